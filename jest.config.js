@@ -1,0 +1,9 @@
+export default {
+  roots: ['core', 'server', 'scripts'],
+  testMatch: ['**/__tests__/**/*.test.js'],
+  transform: {},
+  testTimeout: 60_000,
+  collectCoverageFrom: ['{core,server}/src/**/*.js'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { './core/src': { lines: 80 }, './server/src': { lines: 80 } },
+};

@@ -1,0 +1,3 @@
+import { buildWebApp } from './setup/expo.js';
+
+buildWebApp();
