@@ -1,0 +1,11 @@
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+
+/** Indexes `{ lat, lon }` points. The returned search gives those within reach, nearest first. */
+export function indexNearby(points) {
+  const index = new KDBush(points.length);
+  for (const { lat, lon } of points) index.add(lon, lat);
+  index.finish();
+  return ({ lat, lon }, withinKm, most = Infinity) =>
+    points.length === 0 ? [] : around(index, lon, lat, most, withinKm).map((at) => points[at]);
+}

@@ -1,0 +1,54 @@
+import { layoutOf } from '../layout.js';
+import { MAX_TRIP_ITEMS } from '../rules.js';
+import { cameraKey } from '../trip.js';
+import { dropEmptyStops, keepRemains } from './keeping.js';
+import { Refusal } from './refusal.js';
+import { erase, put, write } from './tables.js';
+import { closeUndo } from './undo.js';
+
+// Android numbers assets per phone, so an asset's id is only telling together with its time.
+const assetKey = (item) => `${item.addedBy}/${item.localAssetId}/${item.wallClock ?? item.utc}`;
+
+export function requireItem(trip, itemId) {
+  if (!trip.items[itemId]) throw new Refusal('ITEM_GONE', 'That photo is no longer in the trip.');
+}
+
+export function addItems(trip, { items }, by) {
+  const assets = new Set(Object.values(trip.items).map(assetKey));
+  const added = [];
+  for (const each of items) {
+    const item = { ...each, addedBy: by };
+    const asset = assetKey(item);
+    if (!assets.has(asset) && !trip.items[item.id]) added.push([item.id, item]);
+    assets.add(asset);
+  }
+  const total = Object.keys(trip.items).length + added.length;
+  if (total > MAX_TRIP_ITEMS) {
+    const limit = `A trip holds up to ${MAX_TRIP_ITEMS} photos and videos`;
+    throw new Refusal('TOO_MANY_ITEMS', `${limit}, and this would make ${total}.`);
+  }
+  // Undoing a removal after its photo was added again would double the photo.
+  return closeUndo(write(trip, 'items', added), null, by);
+}
+
+export function removeItems(trip, { itemIds }) {
+  const edited = layoutOf(trip).stops.filter((stop) => trip.keptStops[stop.id]);
+  const removed = ['items', 'holds', 'favorites', 'landmarks'].reduce(
+    (next, table) => erase(next, table, itemIds),
+    keepRemains(trip, edited, itemIds),
+  );
+  return dropEmptyStops(removed);
+}
+
+export function setFavorite(trip, { itemId, isFavorite }) {
+  requireItem(trip, itemId);
+  return put(trip, 'favorites', itemId, isFavorite);
+}
+
+export function setCover(trip, { itemId }) {
+  requireItem(trip, itemId);
+  return put(trip, 'details', 'coverItemId', itemId);
+}
+
+export const shiftClock = (trip, edit) =>
+  put(trip, 'clockShifts', cameraKey(edit), edit.minutes || undefined);

@@ -1,0 +1,69 @@
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { layoutOf } from '../layout.js';
+import { legEnds, legKey } from '../trip.js';
+import { dropEmptyStops, hold, keep, requireStop } from './keeping.js';
+import { Refusal } from './refusal.js';
+import { put } from './tables.js';
+
+/** Points the user's modes at other stops, after those that they named were merged or split. */
+function repointModes(trip, repoint) {
+  const modes = Object.entries(trip.legModes)
+    .map(([key, mode]) => [...repoint(...legEnds(key)), mode])
+    .filter(([from, to]) => from !== to)
+    .map(([from, to, mode]) => [legKey(from, to), mode]);
+  return { ...trip, legModes: Object.fromEntries(modes) };
+}
+
+export const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip, stop), { name });
+
+export const orderPhotos = (trip, { stop, itemIds }) =>
+  keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
+
+/** The earliest stop takes in the others, with the first name that the user gave to any. */
+export function mergeStops(trip, edit) {
+  const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
+  const kept = stops.map((stop) => trip.keptStops[stop.id] ?? {});
+  const shots = stops.flatMap((stop) => stop.shots);
+  const name = kept.find((each) => each.name)?.name;
+  const isOrdered = kept.some((each) => each.photoOrder);
+  const merged = keep(trip, stops[0], {
+    ...(name && { name }),
+    ...(isOrdered && { photoOrder: shots.map((shot) => shot.item.id) }),
+  });
+
+  const { id } = stops[0];
+  const gone = new Set(stops.map((stop) => stop.id));
+  const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
+  return dropEmptyStops(repointModes(hold(merged, shots, id), repoint));
+}
+
+/** The photos from `itemId` on become a new stop, which takes the edit's id. */
+export function splitStop(trip, { id, itemId }) {
+  const stop = requireStop(trip, [itemId]);
+  const at = stop.shots.findIndex((shot) => shot.item.id === itemId);
+  if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That photo already starts its stop.');
+
+  const { lat, lon, timeZone, orderAt } = stop;
+  const photoOrder = trip.keptStops[stop.id]?.photoOrder;
+  const second = { lat, lon, timeZone, orderAt: orderAt + 1, ...(photoOrder && { photoOrder }) };
+  const both = put(keep(trip, stop), 'keptStops', id, second);
+  const split = hold(hold(both, stop.shots.slice(0, at), stop.id), stop.shots.slice(at), id);
+
+  // With the photos in the user's order, the new stop can be the earlier one.
+  const [first, last] = layoutOf(split).stops.filter((each) => [id, stop.id].includes(each.id));
+  return repointModes(split, (from, to) => [
+    from === stop.id ? last.id : from,
+    to === stop.id ? first.id : to,
+  ]);
+}
+
+export function setMode(trip, edit) {
+  const { stops } = layoutOf(trip);
+  const from = requireStop(trip, edit.from);
+  const to = requireStop(trip, edit.to);
+  if (stops.indexOf(from) >= stops.indexOf(to)) {
+    throw new Refusal('LEG_GONE', 'That leg is no longer part of the trip.');
+  }
+  return put(keep(keep(trip, from), to), 'legModes', legKey(from.id, to.id), edit.mode);
+}

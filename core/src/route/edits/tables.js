@@ -1,0 +1,21 @@
+/** The trip with entries of one table set, or deleted where the value is undefined. */
+export function write(trip, table, entries) {
+  if (entries.length === 0) return trip;
+  const rows = { ...trip[table] };
+  for (const [key, value] of entries) {
+    if (value === undefined) delete rows[key];
+    else rows[key] = value;
+  }
+  return { ...trip, [table]: rows };
+}
+
+export const put = (trip, table, key, value) => write(trip, table, [[key, value]]);
+
+export function erase(trip, table, keys) {
+  const present = keys.filter((key) => key in trip[table]);
+  return write(
+    trip,
+    table,
+    present.map((key) => [key, undefined]),
+  );
+}

@@ -1,0 +1,66 @@
+// The undo log is part of the trip, so that the server undoes an edit just as the device does.
+import isEqual from 'lodash/isEqual.js';
+import { Refusal } from './refusal.js';
+import { write } from './tables.js';
+
+const STEPS_KEPT = 30;
+const TABLES = [
+  'items',
+  'details',
+  'favorites',
+  'holds',
+  'keptStops',
+  'legModes',
+  'clockShifts',
+  'landmarks',
+];
+
+/** `[key, before, after]` for each entry that differs, with null for one that is absent. */
+function differences(before, after) {
+  const added = Object.keys(after).filter((key) => !(key in before));
+  return [...Object.keys(before), ...added]
+    .filter((key) => before[key] !== after[key])
+    .map((key) => [key, before[key] ?? null, after[key] ?? null]);
+}
+
+/** `after`, with a record of how to get back to `before`. */
+export function logForUndo(before, after, edit, by) {
+  const changes = TABLES.filter((table) => before[table] !== after[table]).map((table) => [
+    table,
+    differences(before[table], after[table]),
+  ]);
+  const step = { editId: edit.id, type: edit.type, by, changes };
+  return { ...after, undoLog: [...after.undoLog, step].slice(-STEPS_KEPT) };
+}
+
+/** Takes back one of the sender's edits. What another member has changed since stays. */
+export function undo(trip, { editId }, by) {
+  const step = trip.undoLog.find((each) => each.editId === editId && each.by === by);
+  if (!step) throw new Refusal('UNDO_GONE', 'That change can no longer be undone.');
+  const revert = (next, [table, entries]) => {
+    const untouched = entries.filter(([key, , after]) => isEqual(trip[table][key] ?? null, after));
+    return write(
+      next,
+      table,
+      untouched.map(([key, before]) => [key, before ?? undefined]),
+    );
+  };
+  const undoLog = trip.undoLog.filter((each) => each !== step);
+  return step.changes.reduce(revert, { ...trip, undoLog });
+}
+
+/** Makes the sender's edits final, after which the files of removed photos can go. */
+export const closeUndo = (trip, _edit, by) => ({
+  ...trip,
+  undoLog: trip.undoLog.filter((step) => step.by !== by),
+});
+
+/** The `{ editId, type }` that Undo would take back for a user, if any. */
+export const lastUndoable = (trip, userId) =>
+  trip.undoLog.filter((step) => step.by === userId).pop();
+
+/** The removed items that an Undo can still bring back. */
+export const undoableItemIds = (trip) =>
+  trip.undoLog
+    .flatMap((step) => step.changes.filter(([table]) => table === 'items'))
+    .flatMap(([, entries]) => entries.map(([itemId]) => itemId));

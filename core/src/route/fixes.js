@@ -1,0 +1,56 @@
+import groupBy from 'lodash/groupBy.js';
+import { distanceKm } from '../geo/index.js';
+import { HOUR_MS } from '../time/index.js';
+import { STOP_RADIUS_KM, TOP_SPEED_KMH } from './rules.js';
+import { byInstant } from './sorted.js';
+
+function withinReach(a, b, clock) {
+  const km = distanceKm(a.spot, b.spot);
+  return km <= STOP_RADIUS_KM || km <= (Math.abs(b[clock] - a[clock]) / HOUR_MS) * TOP_SPEED_KMH;
+}
+
+/** The shots that leap away from two neighbours which agree with each other. */
+function loneLeaps(track, clock) {
+  const leaps = new Set();
+  let before = track[0];
+  for (let at = 1; at < track.length - 1; at += 1) {
+    const shot = track[at];
+    const after = track[at + 1];
+    const isLeap =
+      !withinReach(before, shot, clock) &&
+      !withinReach(shot, after, clock) &&
+      withinReach(before, after, clock);
+    if (isLeap) leaps.add(shot);
+    else before = shot;
+  }
+  return leaps;
+}
+
+/**
+ * A bad fix in another zone also gives a bad instant, which carries the shot away from its true
+ * neighbours. The wall clock still shows it between them.
+ */
+function leapsAcrossZones(track) {
+  const byWallClock = track
+    .filter((shot) => shot.wallClock !== null)
+    .sort((a, b) => a.wallClock - b.wallClock);
+  const suspects = loneLeaps(byWallClock, 'wallClock');
+  const isStranded = (shot, at) =>
+    [track[at - 1], track[at + 1]].some((next) => next && !withinReach(shot, next, 'takenAt'));
+  return track.filter(
+    (shot, at) =>
+      suspects.has(shot) &&
+      shot.item.offsetMinutes === null &&
+      shot.spot.timeZone !== (track[at - 1] ?? track[at + 1]).spot.timeZone &&
+      isStranded(shot, at),
+  );
+}
+
+/** The GPS shots whose position the member who took them could not have reached and left again. */
+export function impossibleFixes(shots) {
+  const fixes = shots.filter((shot) => shot.placement === 'gps' && shot.takenAt !== null);
+  return Object.values(groupBy(fixes, (shot) => shot.item.addedBy)).flatMap((track) => {
+    track.sort(byInstant);
+    return [...loneLeaps(track, 'takenAt'), ...leapsAcrossZones(track)];
+  });
+}

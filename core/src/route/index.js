@@ -1,0 +1,10 @@
+export { applyEdit } from './edits/apply.js';
+export { lastUndoable, undoableItemIds } from './edits/undo.js';
+export { Refusal } from './edits/refusal.js';
+export { editSchema, stopNameSchema, titleSchema } from './edits/schema.js';
+export { captureOf, createItem } from './items.js';
+export { withLandmark, withPlaces } from './lookups.js';
+export { camerasOf, stopsByTime, stopsNear } from './queries.js';
+export { routeOf } from './route.js';
+export * from './rules.js';
+export { createTrip, TRIP_FORMAT } from './trip.js';

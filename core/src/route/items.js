@@ -1,0 +1,48 @@
+import { isPosition } from '../geo/index.js';
+import { DAY_MS, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
+
+const EARLIEST_CAPTURE = Date.UTC(1990, 0, 1);
+const MAX_CAMERA_LENGTH = 100;
+
+const instantOf = ({ wallClock, offsetMinutes }) => wallClock - (offsetMinutes ?? 0) * MINUTE_MS;
+
+function believable(timestamp, now) {
+  if (!timestamp) return null;
+  const instant = instantOf(timestamp);
+  return instant >= EARLIEST_CAPTURE && instant <= now + DAY_MS ? timestamp : null;
+}
+
+/** When and where a reading says that it was taken, less whatever cannot be true. */
+export function captureOf(reading, now) {
+  const stated = parseTimestamp(reading.localTime);
+  const offsetMinutes = parseOffset(reading.utcOffset) ?? stated?.offsetMinutes;
+  const local = believable(stated && { wallClock: stated.wallClock, offsetMinutes }, now);
+  const utc = believable(parseTimestamp(reading.utcTime), now);
+  const located = isPosition(reading);
+  return {
+    wallClock: local?.wallClock ?? null,
+    offsetMinutes: local?.offsetMinutes ?? null,
+    utc: utc && instantOf(utc),
+    lat: located ? reading.lat : null,
+    lon: located ? reading.lon : null,
+  };
+}
+
+/**
+ * Turns what a file or the photo library says into the item that an `addItems` edit carries. The
+ * clock and the zone are read here, once, so that every device and the server derive one route.
+ */
+export function createItem(reading, { id, deviceId, now, zoneAt }) {
+  const capture = captureOf(reading, now);
+  return {
+    id,
+    deviceId,
+    localAssetId: reading.localAssetId,
+    kind: reading.kind ?? 'photo',
+    camera: reading.camera?.trim().slice(0, MAX_CAMERA_LENGTH) || null,
+    isFavorite: reading.isFavorite ?? false,
+    altitudeM: Number.isFinite(reading.altitudeM) ? reading.altitudeM : null,
+    timeZone: capture.lat === null ? null : zoneAt(capture),
+    ...capture,
+  };
+}

@@ -1,0 +1,38 @@
+import { indexNearby } from '../geo/index.js';
+import { NEAREST_STOP_MS, STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
+import { countUpTo } from './sorted.js';
+
+/** How far an instant lies outside a stop's stay; 0 within it. */
+export const timeFromStop = (stop, instant) =>
+  Math.max(0, stop.arriveAt - instant, instant - stop.departAt);
+
+/** A search for the stop nearest to an instant, among dated stops in travel order. */
+function indexByTime(stops) {
+  // A merged stop can outlast the ones after it, so track the latest departure so far.
+  const lastToLeave = [];
+  for (const stop of stops) {
+    const latest = lastToLeave[lastToLeave.length - 1];
+    lastToLeave.push(latest?.departAt > stop.departAt ? latest : stop);
+  }
+  return (instant) => {
+    const next = countUpTo(stops, 'arriveAt', instant);
+    const [nearest] = [stops[next - 1], lastToLeave[next - 1], stops[next]]
+      .filter((stop) => stop && timeFromStop(stop, instant) <= NEAREST_STOP_MS)
+      .sort((a, b) => timeFromStop(a, instant) - timeFromStop(b, instant));
+    return nearest;
+  };
+}
+
+/** Puts each shot that is in no stop yet in the nearest one, by time or else by position. */
+export function joinNearestStops(shots, stops) {
+  const nearestInTime = indexByTime(stops.filter((stop) => stop.isDated));
+  const nearby = indexNearby(stops);
+  for (const shot of shots) {
+    if (shot.stopId !== null) continue;
+    let stop;
+    if (shot.takenAt !== null) stop = nearestInTime(shot.takenAt);
+    else if (shot.spot) [stop] = nearby(shot.spot, STOP_RADIUS_KM + TOLERANCE_KM, 1);
+    shot.stopId = stop?.id ?? null;
+    shot.placement = stop ? (shot.placement ?? 'timeNearest') : 'unplaced';
+  }
+}

@@ -1,0 +1,23 @@
+import { HOUR_MS } from '../time/index.js';
+
+// A value exactly on a limit falls inside it, whatever floating point makes of the last digits.
+export const TOLERANCE_KM = 1e-5;
+
+export const STOP_RADIUS_KM = 2;
+export const STOP_GAP_MS = 6 * HOUR_MS;
+export const NEAREST_STOP_MS = 3 * HOUR_MS;
+export const LANDMARK_CONFIDENCE = 0.8;
+export const TOP_SPEED_KMH = 1200;
+export const FLIGHT_ALTITUDE_M = 9000;
+export const WALK_BELOW_KM = 2;
+export const FLY_ABOVE_KM = 400;
+export const SAME_SPOT_KM = 0.5;
+
+export const MAX_TRIP_ITEMS = 20_000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_SHIFT_MINUTES = 48 * 60;
+
+export const MODES = ['plane', 'train', 'car', 'bus', 'boat', 'bike', 'walking'];
+
+/** The landmass of a position that has no coast within reach. */
+export const OPEN_SEA = 'sea';

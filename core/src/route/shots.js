@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '../time/index.js';
+import { impossibleFixes } from './fixes.js';
+import { borrowZones, ownInstant } from './instants.js';
+import { byInstant } from './sorted.js';
+import { cameraKey } from './trip.js';
+
+/** Sets where a shot was taken (`spot`), on what evidence (`placement`), and from that when. */
+function locate(shot, trip, trustGps) {
+  const { item, hold } = shot;
+  const gps = trustGps && item.lat !== null ? item : null;
+  const landmark = trip.landmarks[item.id] ?? null;
+  if (hold) {
+    shot.placement = hold.placement;
+    shot.spot = { gps, landmark, manual: hold.pin }[hold.placement] ?? null;
+  } else {
+    shot.placement = gps ? 'gps' : landmark && 'landmark';
+    shot.spot = gps ?? landmark;
+  }
+  // Moving a photo to another stop does not change the zone in which it was taken.
+  shot.takenAt = ownInstant(shot.spot || !gps ? shot : { ...shot, spot: gps });
+}
+
+function shotOf(item, trip) {
+  const shift = (trip.clockShifts[cameraKey(item)] ?? 0) * MINUTE_MS;
+  const hold = trip.holds[item.id];
+  const shot = {
+    item,
+    hold: hold && trip.keptStops[hold.stopId] ? hold : null,
+    wallClock: item.wallClock === null ? null : item.wallClock + shift,
+    utc: item.utc === null ? null : item.utc + shift,
+    takenAt: null,
+    spot: null,
+    placement: null,
+    stopId: null,
+  };
+  locate(shot, trip, hold?.placement !== 'timeNearest');
+  return shot;
+}
+
+/** The trip's items in time order, each as a "shot": a working record of its instant and spot. */
+export function shotsOf(trip) {
+  const shots = Object.values(trip.items).map((item) => shotOf(item, trip));
+  for (const shot of impossibleFixes(shots)) if (!shot.hold) locate(shot, trip, false);
+  borrowZones(shots);
+  return shots.sort(byInstant);
+}
+
+/** Anchors have both a spot and an instant. They alone give a stop its position and its times. */
+export const isAnchor = (shot) => shot.spot !== null && shot.takenAt !== null;

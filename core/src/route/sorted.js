@@ -1,0 +1,21 @@
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
+
+/** How many entries of a list, sorted by the number in `field`, are at or before `value`. */
+export const countUpTo = (list, field, value) => sortedLastIndexBy(list, { [field]: value }, field);
+
+/** The entry of such a list that is nearest to `value`; the earlier one on a tie. */
+export function nearestBy(list, field, value) {
+  const next = countUpTo(list, field, value);
+  const before = list[next - 1];
+  const after = list[next];
+  if (!before || !after) return before ?? after;
+  return value - before[field] <= after[field] - value ? before : after;
+}
+
+const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Orders shots by instant, undated ones last. Ties go by asset, which counts up in a burst. */
+export function byInstant(a, b) {
+  if (a.takenAt !== b.takenAt) return (a.takenAt ?? Infinity) - (b.takenAt ?? Infinity);
+  return compareText(a.item.localAssetId, b.item.localAssetId) || compareText(a.item.id, b.item.id);
+}

@@ -1,0 +1,3 @@
+export * from './parse.js';
+export * from './units.js';
+export * from './zones.js';

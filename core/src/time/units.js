@@ -1,0 +1,5 @@
+export {
+  millisecondsInDay as DAY_MS,
+  millisecondsInHour as HOUR_MS,
+  millisecondsInMinute as MINUTE_MS,
+} from 'date-fns/constants';

@@ -1,0 +1,29 @@
+// Hermes has no dependable Intl, so offsets come from a library with its own zone data.
+import moment from 'moment-timezone';
+import { DAY_MS, MINUTE_MS } from './units.js';
+
+export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+
+/** What clocks in the zone show at an instant. A wall clock is in ms, as if it were UTC. */
+export function wallClockAt(instant, timeZone) {
+  return instant - moment.tz.zone(timeZone).utcOffset(instant) * MINUTE_MS;
+}
+
+/**
+ * The instant at which clocks in the zone show `wallClock`. On the night when an hour comes twice,
+ * `roughInstant` (a GPS time, say) tells which of the two is meant.
+ */
+export function instantAt(wallClock, timeZone, roughInstant = null) {
+  const zone = moment.tz.zone(timeZone);
+  if (roughInstant !== null) {
+    const hinted = wallClock + zone.utcOffset(roughInstant) * MINUTE_MS;
+    if (wallClockAt(hinted, timeZone) === wallClock) return hinted;
+  }
+  return wallClock + zone.parse(wallClock) * MINUTE_MS;
+}
+
+/** The local calendar day of an instant, counted from 1970-01-01. */
+export const localDay = (instant, timeZone) => Math.floor(wallClockAt(instant, timeZone) / DAY_MS);
+
+/** A calendar day as "2026-04-03". */
+export const dateOfDay = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
