@@ -1,0 +1,2 @@
+// Metro turns an imported asset into a number.
+module.exports = 1;

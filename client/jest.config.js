@@ -1,0 +1,40 @@
+// Packages that ship JSX, Flow or only ES modules, which Babel must translate for Jest.
+const UNTRANSLATED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '(geo)?kdbush',
+  'tinyqueue',
+  'p-(limit|retry)',
+  'yocto-queue',
+  'is-network-error',
+];
+
+const runAs = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  moduleNameMapper: {
+    '^#core/(.+)$': '<rootDir>/../core/src/$1/index.js',
+    '\\.(bin|m4a)$': '<rootDir>/__tests__/support/assetModule.js',
+  },
+  transform: {
+    '\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSLATED.join('|')})`],
+});
+
+module.exports = {
+  projects: [runAs('ios'), runAs('android')],
+  testTimeout: 60_000,
+  // The browser flows cover what runs only in a browser.
+  collectCoverageFrom: ['src/**/*.js', '!**/*.web.js', '!**/{web,webview}/**'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { global: { lines: 80 } },
+};

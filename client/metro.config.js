@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const CORE = path.resolve(__dirname, '../core');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(CORE);
+config.resolver.assetExts.push('bin');
+config.resolver.resolveRequest = (context, name, platform) => {
+  const [, part] = name.match(/^#core\/(.+)/) ?? [];
+  const target = part ? path.join(CORE, 'src', part, 'index.js') : name;
+  return context.resolveRequest(context, target, platform);
+};
+
+module.exports = config;

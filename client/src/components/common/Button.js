@@ -1,0 +1,36 @@
+import PropTypes from 'prop-types';
+import { Button as PaperButton } from 'react-native-paper';
+import { styles } from '../../styles/common/Button.styles';
+import { colors } from '../../theme';
+
+const KINDS = {
+  filled: { mode: 'contained' },
+  outlined: { mode: 'outlined' },
+  text: { mode: 'text' },
+  danger: { mode: 'contained', buttonColor: colors.error },
+  onPrimary: { mode: 'contained', buttonColor: colors.surface, textColor: colors.primary },
+};
+
+export function Button({ label, kind = 'filled', busy = false, disabled, style, ...rest }) {
+  return (
+    <PaperButton
+      {...KINDS[kind]}
+      loading={busy}
+      disabled={disabled || busy}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+      {...rest}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+Button.propTypes = {
+  label: PropTypes.string.isRequired,
+  kind: PropTypes.oneOf(Object.keys(KINDS)),
+  busy: PropTypes.bool,
+  disabled: PropTypes.bool,
+  style: PropTypes.any,
+};

@@ -1,0 +1,29 @@
+import PropTypes from 'prop-types';
+import { ScrollView, Text, View } from 'react-native';
+import { styles } from '../../styles/common/MessageCard.styles';
+import { text } from '../../theme';
+import { IconBadge } from './IconBadge';
+
+/** An empty or failed state: an icon, a title, one sentence, and buttons as its children. */
+export function MessageCard({ icon, title, message, children, testID }) {
+  return (
+    <ScrollView contentContainerStyle={styles.centre}>
+      <View style={styles.card} testID={testID}>
+        <IconBadge icon={icon} size={64} />
+        <Text role="heading" style={[text.title, styles.centred]}>
+          {title}
+        </Text>
+        <Text style={[text.body, styles.centred, styles.message]}>{message}</Text>
+        {children ? <View style={styles.buttons}>{children}</View> : null}
+      </View>
+    </ScrollView>
+  );
+}
+
+MessageCard.propTypes = {
+  icon: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  message: PropTypes.string.isRequired,
+  children: PropTypes.node,
+  testID: PropTypes.string,
+};

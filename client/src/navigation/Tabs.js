@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common/Icon';
+import { ExploreScreen } from '../screens/ExploreScreen';
+import { MyProfileScreen } from '../screens/MyProfileScreen';
+import { StudioScreen } from '../screens/StudioScreen';
+import { TripsScreen } from '../screens/TripsScreen';
+import { colors, fonts } from '../theme';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'Trips', component: TripsScreen, icon: 'map' },
+  { name: 'Studio', component: StudioScreen, icon: 'film' },
+  { name: 'Explore', component: ExploreScreen, icon: 'compass' },
+  { name: 'Profile', component: MyProfileScreen, icon: 'person-circle' },
+];
+
+const optionsOf = ({ name, icon }) => ({
+  tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+  tabBarIcon: ({ focused, color }) => (
+    <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+  ),
+});
+
+export function Tabs() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, fontWeight: 'normal' },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map((tab) => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={optionsOf(tab)}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { card, colors, space } from '../../theme';
+
+export const styles = StyleSheet.create({
+  layer: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+  sheet: {
+    ...card,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    flexShrink: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+  head: { alignItems: 'center', flexDirection: 'row', marginRight: -space.sm },
+  title: { flex: 1 },
+});
