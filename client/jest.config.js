@@ -9,6 +9,9 @@ const UNTRANSLATED = [
   'p-(limit|retry)',
   'yocto-queue',
   'is-network-error',
+  'pbf',
+  'lineclip',
+  'd3-',
 ];
 
 const runAs = (platform) => ({
