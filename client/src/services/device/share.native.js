@@ -1,0 +1,31 @@
+// A file to hand over is `{ uri, title, extension }`; the title becomes its name.
+import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { FILE_KINDS } from '../../data/fileKinds';
+import { fileNameOf } from '../../utils/fileName';
+
+export const SAVE_WORDS = { action: 'Save to library', done: 'Saved to your photo library.' };
+
+/** Only the latest copy is kept, since a video is large. */
+async function namedCopy({ uri, title, extension }) {
+  const folder = new Directory(Paths.cache, 'outgoing');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const copy = new File(folder, fileNameOf(title, extension));
+  await copyAsync({ from: uri, to: copy.uri });
+  return copy.uri;
+}
+
+/** Opens the share sheet. On iOS the promise may never settle, so wait on nothing behind it. */
+export async function shareFile(file) {
+  const options = { ...FILE_KINDS[file.extension], dialogTitle: file.title };
+  await shareAsync(await namedCopy(file), options);
+}
+
+export async function saveFile(file) {
+  const { granted } = await requestPermissionsAsync(true, ['photo', 'video']);
+  if (!granted) throw new Error('Allow Trip Route to add to your photos in Settings, then save.');
+  await saveToLibraryAsync(await namedCopy(file));
+}

@@ -1,0 +1,2 @@
+export * from './options.js';
+export { momentAt, timelineOf } from './timeline.js';

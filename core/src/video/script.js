@@ -1,0 +1,87 @@
+// The script says what a video shows, in order, and for how many beats.
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+const SAME_PLACE_KM = 0.05;
+/** A name cannot be read in less. */
+const NAME_BEATS = 2;
+const SHORTEST = { travel: 3, photo: 2 };
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+const isFlown = (leg) => !leg.isOvernight && leg.distanceKm > SAME_PLACE_KM;
+
+/** Each stop with its usable photos: favorites first, and otherwise in the stop's own order. */
+export const visitsOf = (route, missingIds) =>
+  route.stops.map((stop) => {
+    const items = stop.itemIds.filter((id) => !missingIds.has(id)).map((id) => route.items[id]);
+    return { stop, photos: sortBy(items, (item) => !item.isFavorite) };
+  });
+
+function scriptOf(route, { visits, beats, photosPerStop }) {
+  const scenes = [{ kind: 'dive', beats: beats.dive }];
+  visits.forEach(({ stop, photos }, index) => {
+    const from = visits[index - 1]?.stop.order ?? stop.order;
+    if (route.legs.slice(from, stop.order).some(isFlown)) {
+      scenes.push({ kind: 'travel', from, to: stop.order, beats: beats.travel });
+    }
+    const itemIds = photos.slice(0, photosPerStop).map((item) => item.id);
+    for (let turn = 0; turn < Math.max(1, itemIds.length); turn += 1) {
+      const hold = turn === 0 ? Math.max(NAME_BEATS, beats.photo) : beats.photo;
+      scenes.push({ kind: 'stop', order: stop.order, itemIds, turn, beats: hold });
+    }
+  });
+  return [...scenes, { kind: 'finale', beats: beats.finale }];
+}
+
+/** The ends of the trip first, then the best stop of each city, then those with most to show. */
+function byImportance(visits) {
+  const worth = ({ photos }) => sumBy(photos, (item) => (item.isFavorite ? 3 : 1));
+  // Multiples of the golden ratio spread evenly, so equal stops are kept from all along the route.
+  const byWorth = sortBy(visits, [
+    (visit) => -worth(visit),
+    ({ stop }) => (stop.order * GOLDEN_RATIO) % 1,
+  ]);
+  const bestOfCity = new Map([...byWorth].reverse().map((visit) => [visit.stop.cityId, visit]));
+  return sortBy(byWorth, [
+    (visit) => visit !== visits[0] && visit !== visits[visits.length - 1],
+    (visit) => visit.photos.length === 0,
+    (visit) => !visit.stop.cityId || bestOfCity.get(visit.stop.cityId) !== visit,
+  ]);
+}
+
+/** Ever shorter plans: shorter holds, then fewer photos, then minor stops without a pause. */
+function* plansFrom(wish, mostBeats) {
+  let plan = wish;
+  yield plan;
+  for (const kind of ['travel', 'photo']) {
+    while (plan.beats[kind] > SHORTEST[kind]) {
+      plan = { ...plan, beats: { ...plan.beats, [kind]: plan.beats[kind] - 1 } };
+      yield plan;
+    }
+  }
+  while (plan.photosPerStop > 1) {
+    plan = { ...plan, photosPerStop: plan.photosPerStop - 1 };
+    yield plan;
+  }
+  const ranked = byImportance(wish.visits);
+  for (let count = Math.min(ranked.length - 1, mostBeats); count >= 2; count -= 1) {
+    yield { ...plan, visits: sortBy(ranked.slice(0, count), 'stop.order') };
+  }
+}
+
+/** Spreads the beats that a short trip lacks over all of its scenes, the photos first. */
+function stretched(scenes, fewestBeats) {
+  const turns = sortBy(scenes, (scene) => scene.kind !== 'stop');
+  const lacking = fewestBeats - sumBy(scenes, 'beats');
+  for (let added = 0; added < lacking; added += 1) turns[added % turns.length].beats += 1;
+  return scenes;
+}
+
+/** The fullest script that fits the beat grid, and the plan that it follows. */
+export function fittedScript(route, wish, { fewest, most }) {
+  for (const plan of plansFrom(wish, most)) {
+    const scenes = scriptOf(route, plan);
+    if (sumBy(scenes, 'beats') <= most) return { plan, scenes: stretched(scenes, fewest) };
+  }
+  throw new Error('This track has too few beats to time a video.');
+}

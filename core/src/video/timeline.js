@@ -1,0 +1,39 @@
+import clamp from 'lodash/clamp.js';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
+import { beatGrid } from './beats.js';
+import { PACES } from './options.js';
+import { fittedScript, visitsOf } from './script.js';
+
+/**
+ * The scenes of a route's video, each from one beat of the track to a later one:
+ * `dive`, `travel` { from, to }, `stop` { order, itemIds, turn } (one a photo), and `finale`.
+ * `photosPerStop` and `pausedStopCount` in the result say what was given up to fit.
+ */
+export function timelineOf(route, { pace, photosPerStop, track, missingIds = new Set() }) {
+  if (route.stops.length === 0) throw new Error('A video needs at least one stop.');
+  const grid = beatGrid(track);
+  const wish = { visits: visitsOf(route, missingIds), beats: PACES[pace], photosPerStop };
+  const { plan, scenes } = fittedScript(route, wish, grid);
+
+  let beat = 0;
+  const timed = scenes.map(({ beats, ...scene }) => {
+    const startSec = grid.times[beat];
+    beat += beats;
+    return { ...scene, startSec, endSec: grid.times[beat] };
+  });
+  return {
+    scenes: timed,
+    durationSec: grid.times[beat],
+    photosPerStop: plan.photosPerStop,
+    pausedStopCount: plan.visits.length,
+  };
+}
+
+/** The scene at a time, the seconds since it began, and its progress from 0 to 1. */
+export function momentAt({ scenes, durationSec }, timeSec) {
+  const startSec = clamp(timeSec, 0, durationSec);
+  const index = sortedLastIndexBy(scenes, { startSec }, 'startSec') - 1;
+  const scene = scenes[index];
+  const elapsedSec = startSec - scene.startSec;
+  return { index, scene, elapsedSec, progress: elapsedSec / (scene.endSec - scene.startSec) };
+}
