@@ -14,7 +14,8 @@ const line = (what) =>
 export const titleSchema = line('title');
 export const stopNameSchema = line('name');
 
-const id = z.uuid();
+// Ids name files, and some file systems ignore case.
+const id = z.uuid().lowercase();
 const itemIds = z.array(id).min(1).max(MAX_TRIP_ITEMS);
 const stopRef = z.array(id).min(1).max(10);
 const camera = z.string().max(100).nullable();

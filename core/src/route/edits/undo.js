@@ -16,7 +16,7 @@ const TABLES = [
 ];
 
 /** `[key, before, after]` for each entry that differs, with null for one that is absent. */
-function differences(before, after) {
+export function differences(before, after) {
   const added = Object.keys(after).filter((key) => !(key in before));
   return [...Object.keys(before), ...added]
     .filter((key) => before[key] !== after[key])

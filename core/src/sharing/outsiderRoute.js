@@ -1,0 +1,52 @@
+// An allow-list: a field that is added to a route stays with its members until it is named here.
+import pick from 'lodash/pick.js';
+import round from 'lodash/round.js';
+import { legKey } from '../route/trip.js';
+
+const POSITION_DECIMALS = 2;
+
+const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'title', 'startDate', 'endDate'];
+const FIGURES = ['stopCount', 'countryCount', 'dayCount'];
+const PLACE_FIELDS = ['name', 'city', 'cityId', 'country', 'countryCode', 'isInFlight'];
+
+// A stop's own id is that of an item, which may since have been removed.
+const stopIdAt = (order) => `stop-${order}`;
+
+const outsiderStop = (stop) => ({
+  ...pick(stop, 'order', 'date', 'dayIndex', 'itemIds', PLACE_FIELDS),
+  id: stopIdAt(stop.order),
+  lat: round(stop.lat, POSITION_DECIMALS),
+  lon: round(stop.lon, POSITION_DECIMALS),
+  isDated: false,
+  arriveAt: null,
+  departAt: null,
+});
+
+const outsiderLeg = (leg, order) => ({
+  ...pick(leg, 'mode', 'crossesSea', 'isOvernight'),
+  id: legKey(stopIdAt(order), stopIdAt(order + 1)),
+  fromStopId: stopIdAt(order),
+  toStopId: stopIdAt(order + 1),
+  distanceKm: Math.round(leg.distanceKm),
+});
+
+/**
+ * A route as those outside the trip get it, in the shape that the map and the itinerary show: stops
+ * to about a kilometre, dates without times, and of the photos only which stop they are in.
+ */
+export function outsiderRouteOf(route) {
+  const stops = route.stops.map(outsiderStop);
+  const placed = stops.flatMap((stop) =>
+    stop.itemIds.map((id) => ({ id, kind: route.items[id].kind, stopId: stop.id })),
+  );
+  const cover = placed.find((item) => item.id === route.coverItemId) ?? placed[0];
+  return {
+    ...pick(route, TRIP_FIELDS, FIGURES),
+    coverItemId: cover?.id ?? null,
+    distanceKm: Math.round(route.distanceKm),
+    stops,
+    legs: route.legs.map(outsiderLeg),
+    items: Object.fromEntries(placed.map((item) => [item.id, item])),
+    trayItemIds: [],
+  };
+}

@@ -1,0 +1,3 @@
+export { changesBetween, withChanges } from './changes.js';
+export { heldItemIds } from './heldItems.js';
+export * from './limits.js';
