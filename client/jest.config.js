@@ -22,9 +22,9 @@ const runAs = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   moduleNameMapper: {
     '^#core/(.+)$': '<rootDir>/../core/src/$1/index.js',
-    '\\.(bin|m4a)$': '<rootDir>/__tests__/support/assetModule.js',
   },
   transform: {
+    '\\.(bin|m4a)$': '<rootDir>/__tests__/support/assetTransform.js',
     '\\.[cm]?[jt]sx?$': [
       'babel-jest',
       { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', platform } },

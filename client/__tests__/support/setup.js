@@ -13,3 +13,5 @@ jest.mock('expo-crypto', () => ({
 }));
 // The real icons load their font after the first render, outside any test's control.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// jest-expo brings a mock of the old file API, which would win over the one in __mocks__.
+jest.mock('expo-file-system', () => jest.requireActual('../../__mocks__/expo-file-system'));

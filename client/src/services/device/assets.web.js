@@ -10,6 +10,10 @@ export async function readAsset(assetModule) {
 
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`Could not load ${uri}: status ${response.status}.`);
+  // For a file that an update has removed, a server may send the app's page in its place.
+  if (response.headers.get('content-type')?.includes('text/html')) {
+    throw new Error(`Could not load ${uri}: reload the app.`);
+  }
   const bytes = new Uint8Array(await response.arrayBuffer());
   // With the disk full the asset still serves for now, and is fetched again next time.
   writeBytes(key, bytes).catch(() => {});

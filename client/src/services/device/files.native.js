@@ -1,36 +1,57 @@
 // The app's own files, by key: a relative path such as "trips/1234.json".
+// Every step is synchronous, so that no read or second write can come between two of them.
 import { Directory, File, Paths } from 'expo-file-system';
-import { moveAsync } from 'expo-file-system/legacy';
+import { DiskFull } from './diskFull';
 
-const PARTIAL = '.partial';
+const NEARLY_FULL_BYTES = 1_000_000;
+
 const fileAt = (key) => new File(Paths.document, key);
+const partialAt = (key) => fileAt(`${key}.partial`);
+const wholeAt = (key) => fileAt(`${key}.whole`);
 
-/** A finished `.partial` file stands in while its target is being replaced. */
-const findFile = (key) => [fileAt(key), fileAt(key + PARTIAL)].find((file) => file.exists);
+function remove(entry) {
+  if (entry.exists) entry.delete();
+}
 
-/** Writes beside the target and then moves, so that a crash or a full disk leaves the old file. */
+/** The file of a key, after finishing a replacement that is under way or that a crash cut off. */
+function settled(key) {
+  const file = fileAt(key);
+  const whole = wholeAt(key);
+  if (whole.exists) {
+    remove(file);
+    whole.move(file);
+  }
+  return file;
+}
+
+/**
+ * Neither system moves onto an existing file, so new content goes from `.partial`, which is never
+ * read, by way of `.whole`. A crash or a full disk leaves the old content or the new, never a part.
+ */
 async function write(key, content) {
-  const partial = fileAt(key + PARTIAL);
-  partial.create({ intermediates: true, overwrite: true });
+  settled(key);
+  const partial = partialAt(key);
   try {
+    partial.create({ intermediates: true, overwrite: true });
     partial.write(content);
   } catch (error) {
-    partial.delete();
-    throw error;
+    const isFull = Paths.availableDiskSpace < content.length + NEARLY_FULL_BYTES;
+    remove(partial);
+    throw isFull ? new DiskFull() : error;
   }
-  await moveAsync({ from: partial.uri, to: fileAt(key).uri });
+  partial.move(wholeAt(key));
+  settled(key);
 }
+
+const readWith = (method) => async (key) => {
+  const file = settled(key);
+  return file.exists ? file[method]() : null;
+};
 
 export const writeText = write;
 export const writeBytes = write;
-export const readText = async (key) => (await findFile(key)?.text()) ?? null;
-export const readBytes = async (key) => (await findFile(key)?.bytes()) ?? null;
+export const readText = readWith('textSync');
+export const readBytes = readWith('bytesSync');
 
-export async function removeFile(key) {
-  findFile(key)?.delete();
-}
-
-export async function removeFolder(key) {
-  const folder = new Directory(Paths.document, key);
-  if (folder.exists) folder.delete();
-}
+export const removeFile = async (key) => [settled(key), partialAt(key)].forEach(remove);
+export const removeFolder = async (key) => remove(new Directory(Paths.document, key));

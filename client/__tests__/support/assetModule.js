@@ -1,2 +1,0 @@
-// Metro turns an imported asset into a number.
-module.exports = 1;
