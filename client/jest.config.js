@@ -11,6 +11,7 @@ const UNTRANSLATED = [
   'is-network-error',
   'pbf',
   'lineclip',
+  'quick-lru',
   'd3-',
 ];
 
