@@ -1,0 +1,30 @@
+/* global TextDecoder */
+
+export const COLUMNS_FORMAT = 1;
+export const ALIGNMENT = 8;
+const ARRAY_TYPES = { Uint8Array, Uint16Array, Uint32Array, Int32Array };
+
+/**
+ * Opens a packed table without copying or parsing its rows. The file holds the length of a JSON
+ * header, that header, and then one typed array for each column.
+ */
+export function openColumns(packed) {
+  const { buffer, byteOffset } = packed.byteOffset % ALIGNMENT ? Uint8Array.from(packed) : packed;
+  const [headerLength] = new Uint32Array(buffer, byteOffset, 1);
+  const header = new TextDecoder().decode(new Uint8Array(buffer, byteOffset + 4, headerLength));
+  const { format, layout, values } = JSON.parse(header);
+  if (format !== COLUMNS_FORMAT) throw new Error(`This place data has unknown format ${format}.`);
+
+  const columnsStart = byteOffset + 4 + headerLength;
+  const columns = layout.map(({ name, type, offset, length }) => [
+    name,
+    new ARRAY_TYPES[type](buffer, columnsStart + offset, length),
+  ]);
+  return { ...values, ...Object.fromEntries(columns) };
+}
+
+/** Reads the nth of many texts, stored back to back as UTF-8. */
+export function textReader(bytes, starts) {
+  const decoder = new TextDecoder();
+  return (at) => decoder.decode(bytes.subarray(starts[at], starts[at + 1]));
+}

@@ -1,0 +1,20 @@
+import deburr from 'lodash/deburr.js';
+
+const ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['`\u02b9-\u02bf\u2018\u2019]/g;
+const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u3041-\ud7ff]+/;
+
+/** A name's words without case, accents or punctuation: "St. Pölten" gives st, polten. */
+export function plainWords(text) {
+  const letters = text.normalize('NFKD').replace(ACCENTS, '').toLowerCase();
+  return deburr(letters).replace(APOSTROPHES, '').split(SEPARATORS).filter(Boolean);
+}
+
+/** What names are compared by. Spaces go too, so that "Ha Noi" is "Hanoi". */
+export const searchKey = (text) => plainWords(text).join('');
+
+/** The keys under which the later words of a name find it: "janeiro" for Rio de Janeiro. */
+export function tailKeys(name) {
+  const words = plainWords(name);
+  return words.flatMap((word, at) => (at > 0 && word.length > 3 ? words.slice(at).join('') : []));
+}

@@ -1,0 +1,89 @@
+import { pathToFileURL } from 'node:url';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import { distanceKm } from '../../../core/src/geo/index.js';
+import { outlineColumns } from './packOutlines.js';
+import { sourcePath } from './sources.js';
+
+const BAND_COUNT = 720;
+
+// Where the source departs from ISO 3166-1.
+const ISO_CODES = { Crimea: 'UA', 'Northern Cyprus': 'CY', Akrotiri: 'CY', Dhekelia: 'CY' };
+
+const SHORT_NAMES = {
+  CC: 'Cocos Islands',
+  CD: 'DR Congo',
+  CG: 'Congo',
+  HK: 'Hong Kong',
+  MM: 'Myanmar',
+  MO: 'Macau',
+  PS: 'Palestine',
+};
+
+// Names in these languages find a country, besides the name in its own language.
+const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'pt'];
+const COMMON_NAMES = {
+  AE: ['UAE', 'Emirates'],
+  CD: ['Democratic Republic of the Congo', 'DRC'],
+  CI: ['Ivory Coast'],
+  CV: ['Cabo Verde'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain', 'Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  KR: ['Korea'],
+  MK: ['Macedonia'],
+  MM: ['Burma'],
+  NL: ['Holland', 'The Netherlands'],
+  NZ: ['NZ', 'Aotearoa'],
+  SZ: ['Swaziland'],
+  TL: ['East Timor'],
+  TR: ['Turkey'],
+  US: ['USA', 'US', 'America', 'United States of America'],
+};
+
+const nameIn = (language, code) => new Intl.DisplayNames(language, { type: 'region' }).of(code);
+
+function namesOf(code) {
+  const name = SHORT_NAMES[code] ?? nameIn('en', code).replace(' & ', ' and ');
+  const { language } = new Intl.Locale(`und-${code}`).maximize();
+  const translated = [...LANGUAGES, language].map((each) => nameIn([each, 'en'], code));
+  const others = new Set([...(COMMON_NAMES[code] ?? []), ...translated]);
+  return { name, aliases: [...others].filter((other) => other !== name) };
+}
+
+/** A country is found at its capital, and reaches as far as its farthest town. */
+function extentOf(towns, [[[lon, lat]]]) {
+  const capital = maxBy(towns, (town) => (town.feature === 'PPLC' ? Infinity : town.population));
+  const centre = capital ? { lat: capital.lat, lon: capital.lon } : { lat, lon };
+  const farthest = towns.reduce((km, town) => Math.max(km, distanceKm(town, centre)), 10);
+  return { ...centre, radiusKm: Math.ceil(farthest) };
+}
+
+/** The columns that `openCountries` reads. */
+export async function countryColumns(places) {
+  const coder = sourcePath('@rapideditor/country-coder/dist/country-coder.mjs');
+  const { borders, feature } = await import(pathToFileURL(coder));
+
+  const isCountry = ({ isoStatus }) => ['official', 'usrAssn'].includes(isoStatus);
+  function codeOf({ properties: part }) {
+    const wholes = [part, ...part.groups.map((id) => feature(id).properties)];
+    return ISO_CODES[part.nameEn] ?? wholes.find(isCountry)?.iso1A2;
+  }
+
+  const parts = borders.features.filter((part) => part.geometry && codeOf(part));
+  const townsByCountry = groupBy(places, 'countryCode');
+  const shapes = Object.entries(groupBy(parts, codeOf)).map(([code, ownParts]) => ({
+    code,
+    rings: ownParts.flatMap(({ geometry }) => geometry.coordinates.flat()),
+  }));
+  return {
+    countries: shapes.map(({ code, rings }) => ({
+      code,
+      ...namesOf(code),
+      ...extentOf(townsByCountry[code] ?? [], rings),
+    })),
+    ...outlineColumns(
+      shapes.map(({ rings }) => rings),
+      BAND_COUNT,
+    ),
+  };
+}
