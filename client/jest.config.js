@@ -6,6 +6,7 @@ const UNTRANSLATED = [
   '@?expo',
   '(geo)?kdbush',
   'tinyqueue',
+  'exifreader',
   'p-(limit|retry)',
   'yocto-queue',
   'is-network-error',

@@ -1,0 +1,30 @@
+const WINDOW_BYTES = 80 * 1024;
+
+/** Bytes as text, one character each. For signatures and numbers, which are ASCII. */
+export function latin1(bytes) {
+  let text = '';
+  for (const byte of bytes) text += String.fromCharCode(byte);
+  return text;
+}
+
+export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** Wraps a file so that many small reads close together cost one, and none passes its end. */
+export function buffered({ size, read }) {
+  let start = 0;
+  let held = new Uint8Array(0);
+  return {
+    size,
+    windowBytes: WINDOW_BYTES,
+    async read(offset, length) {
+      const end = Math.min(offset + length, size);
+      if (end <= offset) return new Uint8Array(0);
+      if (offset >= start && end <= start + held.length) {
+        return held.subarray(offset - start, end - start);
+      }
+      const bytes = await read(offset, Math.min(Math.max(length, WINDOW_BYTES), size - offset));
+      [start, held] = [offset, bytes];
+      return bytes.subarray(0, end - offset);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { positionFact } from './facts.js';
+
+const ISO_6709 = /^\s*([+-][\d.]+)\s*([+-][\d.]+)\s*([+-][\d.]+)?/;
+
+/** A number, or a rational such as "5834/100". Cameras write 0/0 for what they do not know. */
+export function numberOf(value) {
+  const [top, bottom = 1] = String(value).split('/').map(parseFloat);
+  return top === 0 ? 0 : top / bottom;
+}
+
+/** The parts of "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number in the first's unit. */
+export function sexagesimalOf(value) {
+  const parts = String(value).match(/[\d.]+(e[+-]?\d+)?(\/-?\d+)?/g) ?? [NaN];
+  return parts.slice(0, 3).reduce((sum, part, at) => sum + numberOf(part) / 60 ** at, 0);
+}
+
+/** Signed degrees. The hemisphere may be a sign, a letter after the number, or a tag of its own. */
+export function degreesOf(value, hemisphere) {
+  const isNegative = /^\s*-|[sw]\s*$/i.test(value) || /^\s*[sw]/i.test(hemisphere ?? '');
+  return sexagesimalOf(value) * (isNegative ? -1 : 1);
+}
+
+/** The position in GPS tags, which EXIF and XMP name alike. */
+export function gpsFact(tags) {
+  const altitude = numberOf(tags.GPSAltitude);
+  return positionFact(
+    degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef),
+    degreesOf(tags.GPSLongitude, tags.GPSLongitudeRef),
+    Number(tags.GPSAltitudeRef) === 1 ? -Math.abs(altitude) : altitude,
+  );
+}
+
+// The count of digits tells degrees (+35.01) from minutes (+3500.7) and seconds (+350042).
+function iso6709Degrees(text, degreeDigits) {
+  const parts = new RegExp(`^.(\\d{${degreeDigits}})(\\d\\d)?(\\d\\d(?:\\.\\d*)?)$`).exec(text);
+  if (!parts) return Number(text);
+  return degreesOf(text[0] + parts.slice(1).filter(Boolean).join(','));
+}
+
+/** A position as videos state it: "+35.0116+135.7681+045.000/". */
+export function iso6709Fact(text) {
+  const [, lat, lon, altitude] = ISO_6709.exec(text ?? '') ?? [];
+  if (!lat) return null;
+  return positionFact(iso6709Degrees(lat, 2), iso6709Degrees(lon, 3), Number(altitude));
+}

@@ -1,0 +1,57 @@
+import { HOUR_MS, parseTimestamp } from '../time/index.js';
+import { gpsFact, sexagesimalOf } from './coordinates.js';
+import { cameraFact, mergeFacts, readingOf, timeFact, utcFact } from './facts.js';
+import { looksLikeScreenshot } from './fileNames.js';
+
+const TOP_RATING = 5;
+
+// Zones reach 14 hours from UTC. A GPS time further from the camera's clock is an old fix's.
+const MAX_GPS_LAG_MS = 15 * HOUR_MS;
+
+/** `OffsetTime` belongs to the last edit, so it counts only while the file has had none. */
+export function exifOriginalTime(tags) {
+  const sameMoment = (time, offset) => (time === tags.DateTimeOriginal ? offset : undefined);
+  return timeFact(tags.DateTimeOriginal, {
+    fraction: tags.SubSecTimeOriginal,
+    offset:
+      tags.OffsetTimeOriginal ??
+      sameMoment(tags.DateTimeDigitized, tags.OffsetTimeDigitized) ??
+      sameMoment(tags.DateTime, tags.OffsetTime),
+  });
+}
+
+export const exifDigitizedTime = (tags) =>
+  timeFact(tags.DateTimeDigitized, {
+    fraction: tags.SubSecTimeDigitized,
+    offset: tags.OffsetTimeDigitized,
+  });
+
+function gpsTime({ GPSDateStamp, GPSTimeStamp }, captureTime) {
+  const midnight = GPSDateStamp && parseTimestamp(`${GPSDateStamp} 00:00`)?.wallClock;
+  const instant = midnight + Math.round(sexagesimalOf(GPSTimeStamp) * HOUR_MS);
+  const lag = Math.abs(instant - parseTimestamp(captureTime?.localTime)?.wallClock);
+  return lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
+}
+
+/** All that flat EXIF tags say, given the capture time chosen from them or from elsewhere. */
+export const exifFacts = (tags, captureTime) =>
+  mergeFacts(
+    captureTime,
+    gpsFact(tags),
+    gpsTime(tags, captureTime),
+    cameraFact(tags.Make, tags.Model),
+    looksLikeScreenshot(tags.UserComment) && { isScreenshot: true },
+    Number(tags.Rating) >= TOP_RATING && { isFavorite: true },
+  );
+
+/**
+ * A reading from EXIF tags by their standard names, as the phone's library gives them. Numbers may
+ * be numbers or text such as "38/1,41/1,5834/100". `DateTime` is a save time, and is never used.
+ */
+export function readingFromExif(flatTags) {
+  const tags = {};
+  for (const [name, value] of Object.entries(flatTags ?? {})) {
+    if (value !== null && value !== undefined) tags[name] = String(value).trim();
+  }
+  return readingOf(exifFacts(tags, exifOriginalTime(tags) ?? exifDigitizedTime(tags)));
+}

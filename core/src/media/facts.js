@@ -1,0 +1,89 @@
+// Each kind of metadata (EXIF, XMP, a video's header) gives facts: any of a reading's fields. The
+// helpers here give a whole fact or nothing, so that facts from two sources never get mixed.
+import { isPosition } from '../geo/index.js';
+import { MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
+
+// Cameras whose clock was never set count from 1904, 1970 or 1980.
+const CLOCK_SET_AFTER = Date.UTC(1990, 0, 1);
+
+const BLANK_READING = {
+  kind: 'photo',
+  localTime: null,
+  utcOffset: null,
+  utcTime: null,
+  lat: null,
+  lon: null,
+  altitudeM: null,
+  camera: null,
+  width: null,
+  height: null,
+  isScreenshot: false,
+  isFavorite: false,
+};
+
+const isoClock = (ms) => new Date(ms).toISOString().replace(/(\.000)?Z$/, '');
+
+function isoOffset(minutes) {
+  if (minutes === null) return null;
+  return `${minutes < 0 ? '-' : '+'}${isoClock(Math.abs(minutes) * MINUTE_MS).slice(11, 16)}`;
+}
+
+/** Mends what firmware gets wrong: blanks for zeros, hour 24 after midnight, a 12-hour clock. */
+function parseCameraTime(text) {
+  if (typeof text !== 'string') return null;
+  const mended = text
+    .replace(/: (?=\d\b)/g, ':0')
+    .replace(/([ T])24:/, '$100:')
+    .replace(
+      /(\d\d?)(:\d\d:\d\d) ?([ap])\.?m\.?/i,
+      (_, hour, rest, half) => `${(hour % 12) + (/p/i.test(half) ? 12 : 0)}${rest}`,
+    );
+  const stamp = parseTimestamp(mended);
+  return stamp?.wallClock >= CLOCK_SET_AFTER ? stamp : null;
+}
+
+export const utcFact = (instant) =>
+  instant >= CLOCK_SET_AFTER && instant < Date.UTC(10000, 0)
+    ? { utcTime: `${isoClock(instant)}Z` }
+    : null;
+
+/** A time that is UTC whether or not it says so, as GPS times are. */
+export function utcTextFact(text) {
+  const stamp = parseCameraTime(text);
+  return stamp && utcFact(stamp.wallClock - (stamp.offsetMinutes ?? 0) * MINUTE_MS);
+}
+
+/** A capture time. One that ends in Z states UTC and says nothing of the wall clock. */
+export function timeFact(text, { offset, fraction } = {}) {
+  const stamp = parseCameraTime(text);
+  if (!stamp) return null;
+  if (/z\s*$/i.test(text)) return utcFact(stamp.wallClock);
+  const digits = stamp.wallClock % 1000 === 0 && /^\d{1,3}/.exec(fraction ?? '')?.[0];
+  return {
+    localTime: isoClock(stamp.wallClock + (digits ? Number(digits.padEnd(3, '0')) : 0)),
+    utcOffset: isoOffset(parseOffset(offset) ?? stamp.offsetMinutes),
+  };
+}
+
+export function positionFact(lat, lon, altitudeM) {
+  if (!isPosition({ lat, lon })) return null;
+  return { lat, lon, altitudeM: Number.isFinite(altitudeM) ? altitudeM : null };
+}
+
+/** "Apple iPhone 15", and "NIKON D5000" in place of "NIKON CORPORATION NIKON D5000". */
+export function cameraFact(make = '', model = '') {
+  const [brand] = make.trim().toLowerCase().split(' ');
+  const camera = model.toLowerCase().includes(brand) && model ? model : `${make.trim()} ${model}`;
+  return camera.trim() ? { camera: camera.trim() } : null;
+}
+
+/** The size as it is shown, after the turn that the file asks for. */
+export function sizeFact(width, height, isSideways) {
+  if (!(width > 0 && height > 0)) return null;
+  return isSideways ? { width: height, height: width } : { width, height };
+}
+
+/** One set of facts from many, the most trusted first. */
+export const mergeFacts = (...facts) => Object.assign({}, ...facts.reverse());
+
+export const readingOf = (...facts) => mergeFacts(...facts, BLANK_READING);

@@ -1,0 +1,8 @@
+/** Why a file cannot be read, in words for the user. */
+export const FAULTS = {
+  empty: 'The file is empty.',
+  cutShort: 'The file is cut short.',
+  damaged: 'The file is damaged.',
+  soundOnly: 'The file holds no picture.',
+  unknown: 'The file is not a JPEG, HEIC, PNG, WebP, AVIF, MP4 or MOV.',
+};

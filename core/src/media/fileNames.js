@@ -1,0 +1,16 @@
+const PHOTO_ENDING = /\.(jpe?g|jpe|jfif|hei[cf]|hif|png|webp|avif)$/i;
+const VIDEO_ENDING = /\.(mp4|m4v|mov|3gp)$/i;
+
+// What phones and computers call a screen capture, in their most used languages.
+const SCREEN_CAPTURE =
+  /screen[ _-]?(shot|record|capture)|bildschirm(foto|aufnahme)|capture d.[eé]cran|captura de (pantalla|tela|ecr)|schermata|schermafbeelding|sk[aä]rmavbild|zrzut ekranu|снимок экрана|スクリーンショット|스크린샷|截屏|截图|截圖/i;
+
+/** What a file's ending promises: 'photo', 'video' or null. Hidden files ("._IMG.JPG") are none. */
+export function kindOfFile(path) {
+  if (/(^|\/)\.[^/]*$/.test(path)) return null;
+  if (PHOTO_ENDING.test(path)) return 'photo';
+  return VIDEO_ENDING.test(path) ? 'video' : null;
+}
+
+/** Whether a file's name, its album's name or its comment marks it as a screen capture. */
+export const looksLikeScreenshot = (text) => SCREEN_CAPTURE.test(text?.normalize('NFC') ?? '');

@@ -1,0 +1,4 @@
+export { readingFromExif } from './exif.js';
+export { kindOfFile, looksLikeScreenshot } from './fileNames.js';
+export { withoutLiveClips } from './liveClips.js';
+export { readMedia } from './readMedia.js';
