@@ -1,0 +1,30 @@
+import clamp from 'lodash/clamp.js';
+
+// `width` runs from its first value at zoom 3 to its second at zoom 12. The coast's strokes lie
+// under the land, so only their seaward half shows.
+const PAINTS = [
+  { id: 'shallows', layer: 'coast', width: [5, 14] },
+  { id: 'coast', layer: 'coast', width: [1.2, 2] },
+  { id: 'land', layer: 'land' },
+  { id: 'desert', layer: 'desert' },
+  { id: 'highland', layer: 'highland' },
+  { id: 'glacier', layer: 'glacier' },
+  { id: 'urban', layer: 'urban' },
+  { id: 'grid', layer: 'grid', width: [1, 1] },
+  { id: 'river', layer: 'river', width: [0.5, 2.6] },
+  { id: 'region', layer: 'region', width: [0.6, 1.1], dash: [3, 4] },
+  { id: 'rail', layer: 'rail', width: [0.4, 1] },
+  { id: 'road', layer: 'road', width: [0.3, 2.2] },
+  { id: 'highway', layer: 'highway', width: [0.3, 3.2] },
+  { id: 'border', layer: 'border', width: [0.7, 1.8] },
+];
+
+/** What to draw at a zoom, in order. A style leaves a paint out by giving it no colour. */
+export function paintsOf(style, zoom) {
+  const closeness = clamp((zoom - 3) / 9, 0, 1);
+  return PAINTS.filter(({ id }) => style.colors[id]).map(({ id, layer, width, dash = null }) => {
+    const color = style.colors[id];
+    if (!width) return { id, layer, fill: color };
+    return { id, layer, stroke: color, width: width[0] + (width[1] - width[0]) * closeness, dash };
+  });
+}

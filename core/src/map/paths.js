@@ -1,0 +1,25 @@
+import { clipPolyline } from 'lineclip';
+import { toScreen } from './projection.js';
+
+// Beyond the widest stroke, so that the cut end of a line never shows.
+const BLEED_PX = 16;
+
+/** SVG path data for lines of `[x, y]`. A fill closes each line by itself. */
+export function pathData(lines) {
+  let data = '';
+  for (const line of lines) {
+    for (let at = 0; at < line.length; at++) {
+      data += `${at === 0 ? 'M' : 'L'}${line[at][0]} ${line[at][1]}`;
+    }
+  }
+  return data;
+}
+
+/** SVG path data, in the view's pixels, for as much of a line of points as the view shows. */
+export function linePath(view, points) {
+  if (points.length < 2) return '';
+  const pixels = points.map((point) => toScreen(view, point)).map(({ x, y }) => [x, y]);
+  const box = [-BLEED_PX, -BLEED_PX, view.width + BLEED_PX, view.height + BLEED_PX];
+  const toTenths = (pixel) => pixel.map((value) => Math.round(value * 10) / 10);
+  return pathData(clipPolyline(pixels, box).map((line) => line.map(toTenths)));
+}

@@ -1,0 +1,55 @@
+import { worldPixels, zoomForWorldPixels } from './projection.js';
+import { MAX_ZOOM } from './views.js';
+
+/** Pins whose centres are closer than this would crowd each other and their touch targets. */
+export const PIN_SPACING_PX = 40;
+
+const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/**
+ * Gathers traced stops whose pins would overlap. A cluster stands on its first stop, so it is on
+ * the route's line, and it depends on the zoom alone, so panning never reshuffles pins.
+ */
+export function clusterPins({ zoom }, stops) {
+  const reach = PIN_SPACING_PX / worldPixels(zoom);
+  const clusters = [];
+  const cells = new Map();
+  for (const stop of stops) {
+    const [column, row] = [Math.floor(stop.x / reach), Math.floor(stop.y / reach)];
+    let nearest = null;
+    for (let around = 0; around < 9; around++) {
+      const key = `${column + (around % 3) - 1},${row + Math.floor(around / 3) - 1}`;
+      for (const cluster of cells.get(key) ?? []) {
+        if (gap(cluster, stop) < (nearest ? gap(nearest, stop) : reach)) nearest = cluster;
+      }
+    }
+    if (nearest) {
+      nearest.stops.push(stop);
+    } else {
+      const cluster = { x: stop.x, y: stop.y, stops: [stop] };
+      clusters.push(cluster);
+      cells.set(`${column},${row}`, [...(cells.get(`${column},${row}`) ?? []), cluster]);
+    }
+  }
+  return clusters;
+}
+
+/** The least zoom at which a cluster comes apart, or null when its stops are at one spot. */
+export function partingZoom(cluster) {
+  const spread = cluster.stops.reduce((most, stop) => Math.max(most, gap(cluster, stop)), 0);
+  const zoom = zoomForWorldPixels((PIN_SPACING_PX + 1) / spread);
+  return zoom <= MAX_ZOOM ? zoom : null;
+}
+
+/** The legs whose middle has room for an icon beside the pins. Longer legs come first. */
+export function legsWithRoom({ zoom }, legs, clusters) {
+  const reach = (PIN_SPACING_PX * 0.8) / worldPixels(zoom);
+  const taken = [...clusters];
+  return [...legs]
+    .sort((a, b) => b.distanceKm - a.distanceKm)
+    .filter(({ middle, points }) => {
+      const hasRoom = gap(middle, points[0]) >= reach && taken.every((it) => gap(it, middle) >= reach);
+      if (hasRoom) taken.push(middle);
+      return hasRoom;
+    });
+}

@@ -1,0 +1,73 @@
+import QuickLRU from 'quick-lru';
+import { cutTile, PATH_EXTENT } from './cut.js';
+import { packOf, sourcesOf, tileKey, tilesCovering } from './grid.js';
+import { decodeTile, openPack } from './pack.js';
+
+// Zero bytes decode as empty lists. Tiles of open sea are not stored.
+const OPEN_SEA = new Uint8Array(32);
+
+function remember(cache, key, make) {
+  if (!cache.has(key)) cache.set(key, make());
+  return cache.get(key);
+}
+
+/**
+ * The world's tiles, loaded as views need them. `readPack(name)` resolves to a pack's bytes, or to
+ * null where there is only sea. A pack that fails to load is asked for again by the next `load`.
+ */
+export function createAtlas(readPack) {
+  const packs = new Map();
+  const requests = new Map();
+  const decoded = new QuickLRU({ maxSize: 16 });
+  const cut = new QuickLRU({ maxSize: 96 });
+
+  async function requestPack(name) {
+    const bytes = await readPack(name);
+    packs.set(name, bytes ? openPack(bytes) : new Map());
+  }
+
+  function loadPack(name) {
+    return remember(requests, name, () =>
+      requestPack(name).then(
+        () => true,
+        () => {
+          requests.delete(name);
+          return false;
+        },
+      ),
+    );
+  }
+
+  async function loadFinest(address) {
+    const sources = sourcesOf(address);
+    for (const source of sources) {
+      if (await loadPack(packOf(source))) return source === sources[0];
+    }
+    return false;
+  }
+
+  /** The tile for one of `tilesCovering`, from the finest data loaded, or null without any. */
+  function tileFor(address) {
+    const source = sourcesOf(address).find((it) => packs.has(packOf(it)));
+    if (!source) return null;
+    const key = tileKey(source);
+    const decode = () => decodeTile(packs.get(packOf(source)).get(key) ?? OPEN_SEA);
+    const name = `${tileKey(address)}/${source.z}`;
+    const { copy, left, top, size } = address;
+    return {
+      ...remember(cut, name, () => cutTile(address, source, remember(decoded, key, decode))),
+      id: `${name}/${copy}`,
+      copy,
+      left,
+      top,
+      scale: size / PATH_EXTENT,
+    };
+  }
+
+  return {
+    /** Resolves to whether the view has its full detail, rather than coarser data or none. */
+    load: async (view) => (await Promise.all(tilesCovering(view).map(loadFinest))).every(Boolean),
+    tileFor,
+    tilesIn: (view) => tilesCovering(view).map(tileFor).filter(Boolean),
+  };
+}

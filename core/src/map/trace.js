@@ -1,0 +1,52 @@
+import { distanceKm, EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
+import { nearestCopy, project } from './projection.js';
+
+const STEP_KM = 100;
+
+/** The position `fraction` of the way along the great circle between two positions. */
+function along(from, to, fraction) {
+  const [lat, toLat, east] = [from.lat, to.lat, to.lon - from.lon].map((deg) => deg * RADIANS);
+  const { sin, cos } = Math;
+  const bearing = Math.atan2(
+    sin(east) * cos(toLat),
+    cos(lat) * sin(toLat) - sin(lat) * cos(toLat) * cos(east),
+  );
+  const arc = (distanceKm(from, to) / EARTH_RADIUS_KM) * fraction;
+  const x = cos(lat) * cos(arc) - sin(lat) * sin(arc) * cos(bearing);
+  const y = sin(arc) * sin(bearing);
+  const z = sin(lat) * cos(arc) + cos(lat) * sin(arc) * cos(bearing);
+  return {
+    lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS,
+    lon: from.lon + Math.atan2(y, x) / RADIANS,
+  };
+}
+
+/** An odd number of points along a great circle, so that one of them is its middle. */
+function greatCircle(from, to) {
+  const steps = 2 * Math.max(1, Math.ceil(distanceKm(from, to) / STEP_KM / 2));
+  const points = [{ x: from.x, y: from.y }];
+  for (let step = 1; step <= steps; step++) {
+    const { x, y } = project(step === steps ? to : along(from, to, step / steps));
+    points.push({ x: nearestCopy(x, points[step - 1].x), y });
+  }
+  return points;
+}
+
+/**
+ * Lays a route out on the world. Its legs take the short way round, and x runs on past the date
+ * line, so that the route is one unbroken line.
+ */
+export function traceRoute(route) {
+  const stops = [];
+  const legs = [];
+  route.stops.forEach((stop, order) => {
+    if (order === 0) {
+      stops.push({ ...stop, ...project(stop) });
+      return;
+    }
+    const points = greatCircle(stops[order - 1], stop);
+    stops.push({ ...stop, ...points[points.length - 1] });
+    legs.push({ ...route.legs[order - 1], points, middle: points[(points.length - 1) / 2] });
+  });
+  return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
+}
