@@ -1,0 +1,4 @@
+// A browser has no keychain. The content security policy keeps others' scripts from this storage.
+export const readSecret = async (key) => localStorage.getItem(key);
+export const writeSecret = async (key, text) => localStorage.setItem(key, text);
+export const removeSecret = async (key) => localStorage.removeItem(key);

@@ -1,0 +1,15 @@
+import { readSecret, removeSecret, writeSecret } from './device/secrets';
+
+const KEY = 'session';
+const FORMAT = 1;
+
+/** The `{ token, user }` that the app last had, so that it also opens offline. */
+export async function loadSavedSession() {
+  const saved = JSON.parse(await readSecret(KEY));
+  return saved?.format === FORMAT ? saved : null;
+}
+
+export const saveSession = ({ token, user }) =>
+  writeSecret(KEY, JSON.stringify({ format: FORMAT, token, user }));
+
+export const forgetSession = () => removeSecret(KEY);

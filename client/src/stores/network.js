@@ -1,0 +1,27 @@
+import { addNetworkStateListener } from 'expo-network';
+import { create } from 'zustand';
+import { listenToApi, probeBackend } from '../services/api';
+
+const PROBE_MS = 3000;
+
+/** `isOnline` is false while the device is offline or the backend is away. */
+export const useNetwork = create(() => ({ isOnline: true }));
+
+function setOnline(isOnline) {
+  if (useNetwork.getState().isOnline !== isOnline) useNetwork.setState({ isOnline });
+}
+
+listenToApi({ onReach: setOnline });
+
+/** Keeps `isOnline` true to life between requests, until the function that it returns is called. */
+export function watchNetwork() {
+  const subscription = addNetworkStateListener(({ isConnected }) => {
+    if (isConnected) probeBackend();
+    else setOnline(false);
+  });
+  const timer = setInterval(() => useNetwork.getState().isOnline || probeBackend(), PROBE_MS);
+  return () => {
+    subscription.remove();
+    clearInterval(timer);
+  };
+}

@@ -1,0 +1,49 @@
+import isEqual from 'lodash/isEqual';
+import { create } from 'zustand';
+import { api, listenToApi, setApiToken } from '../services/api';
+import { forgetSession, loadSavedSession, saveSession } from '../services/savedSession';
+import { notify } from './notices';
+
+/** `user` is null when signed out, and has no `handle` until the profile is set up. */
+export const useSession = create(() => ({ user: null, token: null, isRestored: false }));
+
+function show({ token, user }) {
+  setApiToken(token);
+  useSession.setState({ token, user, isRestored: true });
+}
+
+export async function beginSession(session) {
+  await saveSession(session).catch(() =>
+    notify('This device could not save your sign-in, so it will ask again next time.'),
+  );
+  show(session);
+}
+
+export async function endSession() {
+  show({ token: null, user: null });
+  await forgetSession();
+}
+
+/** Takes the server's newer word on the user, unless they have signed out meanwhile. */
+export async function updateUser(user) {
+  const { token, user: current } = useSession.getState();
+  if (current?.id !== user.id || isEqual(current, user)) return;
+  useSession.setState({ user });
+  // The older copy still signs in, and is refreshed at the next start.
+  await saveSession({ token, user }).catch(() => {});
+}
+
+listenToApi({
+  onSignedOut() {
+    notify('You were signed out. Sign in again: your unsent changes are kept.');
+    endSession();
+  },
+});
+
+/** Opens the app as the last user at once, and then asks the server whether that still holds. */
+export async function restoreSession() {
+  const saved = await loadSavedSession().catch(() => null);
+  show(saved ?? { token: null, user: null });
+  const answer = saved && (await api('/me').catch(() => null));
+  if (answer) await updateUser(answer.user);
+}

@@ -1,0 +1,42 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import { notAvailable } from './errors.js';
+import { answerErrors } from './middleware/answerErrors.js';
+import { identify } from './middleware/auth.js';
+import { logRequests } from './middleware/logRequests.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
+import { API_ROUTES } from './routes/index.js';
+import { webAppRoutes } from './routes/webApp.js';
+
+const visitorJson = express.json({ limit: '16kb' });
+const userJson = express.json({ limit: '8mb' });
+const readJson = (request, ...rest) => (request.user ? userJson : visitorJson)(request, ...rest);
+
+function keepOutOfCaches(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+function refuseUnknown() {
+  throw notAvailable();
+}
+
+export function createApp(context) {
+  const { config, db, log } = context;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  // Any origin may call: a token travels in a header that the caller sets, never in a cookie.
+  app.use(logRequests(log), securityHeaders(), cors({ maxAge: 600 }), compression());
+
+  app.get('/health', keepOutOfCaches, async (_request, response) => {
+    await db.raw('select 1');
+    response.json({ status: 'ok' });
+  });
+  const routers = API_ROUTES.map((routes) => routes(context));
+  app.use('/api', keepOutOfCaches, identify(db), readJson, routers, refuseUnknown);
+  app.use(webAppRoutes(context), refuseUnknown);
+
+  app.use(answerErrors(log));
+  return app;
+}

@@ -1,0 +1,23 @@
+import fs from 'node:fs/promises';
+import pino from 'pino';
+import { openDatabase } from './database.js';
+
+/**
+ * What routes and services share. Work that goes on between requests registers with `onClose`, and
+ * is stopped before the database is.
+ */
+export async function openContext(config, log = pino({ level: config.logLevel, base: null })) {
+  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(config);
+  const closers = [];
+  return {
+    config,
+    db,
+    log,
+    onClose: (closer) => closers.push(closer),
+    async close() {
+      await Promise.allSettled(closers.map((closer) => closer()));
+      await db.destroy();
+    },
+  };
+}

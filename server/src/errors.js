@@ -1,0 +1,15 @@
+/** A refusal that reaches the user as `{ error: { code, message } }`. */
+export class HttpError extends Error {
+  constructor(status, code, message) {
+    super(message);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+/** What is hidden and what is missing answer alike. */
+export const notAvailable = () => new HttpError(404, 'not_available', 'This is not available.');
+
+export const forbidden = (message) => new HttpError(403, 'forbidden', message);
+
+export const signedOut = () => new HttpError(401, 'signed_out', 'Sign in to go on.');

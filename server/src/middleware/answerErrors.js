@@ -1,0 +1,30 @@
+import { ZodError } from 'zod';
+import { HttpError } from '../errors.js';
+
+function invalid({ issues: [{ path, message }] }) {
+  const field = path.length > 0 ? `${path.join('.')}: ` : '';
+  return new HttpError(400, 'invalid_request', field + message);
+}
+
+function refusalOf(error) {
+  if (error instanceof HttpError) return error;
+  if (error instanceof ZodError) return invalid(error);
+  if (error.type === 'entity.too.large') {
+    return new HttpError(413, 'too_large', `The request is larger than ${error.limit} bytes.`);
+  }
+  if (error.status >= 400 && error.status < 500) {
+    return new HttpError(error.status, 'invalid_request', 'The request could not be read.');
+  }
+  return null;
+}
+
+const FAULT = new HttpError(500, 'server_error', 'Something went wrong on the server. Try again.');
+
+export const answerErrors = (log) => (error, _request, response, _next) => {
+  const refusal = refusalOf(error);
+  // Only the stack: a database error's other fields quote the values that it was given.
+  if (!refusal) log.error({ stack: error.stack }, 'request failed');
+  if (response.headersSent) return response.destroy();
+  const { status, code, message } = refusal ?? FAULT;
+  return response.status(status).type('json').json({ error: { code, message } });
+};

@@ -1,0 +1,24 @@
+import { forbidden, signedOut } from '../errors.js';
+import { userOfSession } from '../services/sessions.js';
+
+export const tokenOf = (request) => request.get('authorization')?.replace(/^Bearer /i, '');
+
+/** Sets `request.user`, to null for a visitor. A token that is no longer good is refused. */
+export const identify = (db) => async (request, _response, next) => {
+  const token = tokenOf(request);
+  request.user = token ? await userOfSession(db, token) : null;
+  if (token && !request.user) throw signedOut();
+  next();
+};
+
+export function requireUser(request, _response, next) {
+  if (!request.user) throw signedOut();
+  next();
+}
+
+/** For what other travellers see, which needs a name to show them. */
+export function requireProfile(request, _response, next) {
+  if (!request.user) throw signedOut();
+  if (!request.user.handle) throw forbidden('Set up your profile first.');
+  next();
+}

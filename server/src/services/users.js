@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { isUniqueViolation } from '../database.js';
+import { HttpError } from '../errors.js';
+import { hashPassword, matchesPassword } from './passwords.js';
+import { accountOf } from './people.js';
+
+const newUser = (columns) => ({ id: randomUUID(), created_at: Date.now(), ...columns });
+
+const refuseRepeat = (code, message) => (error) => {
+  throw isUniqueViolation(error) ? new HttpError(409, code, message) : error;
+};
+
+export async function registerUser(db, { email, password }) {
+  const [row] = await db('users')
+    .insert(newUser({ email, password_hash: await hashPassword(password) }))
+    .returning('*')
+    .catch(refuseRepeat('email_taken', 'That address already has an account. Sign in instead.'));
+  return accountOf(row);
+}
+
+export async function userWithPassword(db, { email, password }) {
+  const row = await db('users').where({ email }).first();
+  if (await matchesPassword(password, row?.password_hash)) return accountOf(row);
+  throw new HttpError(401, 'wrong_credentials', 'The email address or the password is wrong.');
+}
+
+/**
+ * The user behind a provider's identity, made on first sight. It is never matched by email: nobody
+ * has proved that they own the address of a password account.
+ */
+export async function userWithIdentity(db, identity) {
+  await db('users').insert(newUser({ identity })).onConflict('identity').ignore();
+  return accountOf(await db('users').where({ identity }).first());
+}
+
+export async function saveProfile(db, userId, { handle, displayName }) {
+  const [row] = await db('users')
+    .where({ id: userId })
+    .update({ handle, display_name: displayName })
+    .returning('*')
+    .catch(refuseRepeat('handle_taken', `@${handle} is taken. Try another handle.`));
+  return accountOf(row);
+}
