@@ -1,0 +1,76 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { kindOfFile } from '#core/media';
+import { causeOf, InputError } from './inputError.js';
+
+// Hidden folders, and those where archivers, NAS boxes and Windows keep thumbnails and deleted files.
+const NOT_THE_USERS = /^(\.|__MACOSX$|@eaDir$|\$RECYCLE\.BIN$)/i;
+
+const withSlashes = (file) => file.split(path.sep).join('/');
+
+/** Notes a file or folder by its real path, and says whether it is new. Links cannot loop then. */
+function isFirstVisit(found, realPath) {
+  return !found.seen.has(realPath) && Boolean(found.seen.add(realPath));
+}
+
+function searchFolder(found, given, folder, below) {
+  if (!isFirstVisit(found, folder)) return;
+  // Links come last, so that a file is listed under its own name where it has one.
+  const entries = fs
+    .readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => !NOT_THE_USERS.test(entry.name))
+    .sort((a, b) => a.isSymbolicLink() - b.isSymbolicLink() || (a.name < b.name ? -1 : 1));
+  for (const entry of entries) {
+    const name = below + entry.name;
+    try {
+      const joined = path.join(folder, entry.name);
+      const realPath = entry.isSymbolicLink() ? fs.realpathSync(joined) : joined;
+      const target = entry.isSymbolicLink() ? fs.statSync(realPath) : entry;
+      if (target.isDirectory()) searchFolder(found, given, realPath, `${name}/`);
+      else if (target.isFile() && kindOfFile(name) && isFirstVisit(found, realPath)) {
+        found.files.push({ name, realPath, folder: given });
+      }
+    } catch (error) {
+      if (entry.isDirectory() || kindOfFile(name)) {
+        found.skipped.push({ file: name, reason: causeOf(error) });
+      }
+    }
+  }
+}
+
+function addPath(found, given) {
+  const stats = fs.statSync(given);
+  const isList = /\.json$/i.test(given);
+  if (!stats.isDirectory() && !stats.isFile()) throw new Error('It is not a file or a folder.');
+  const realPath = fs.realpathSync(given);
+  if (stats.isDirectory()) searchFolder(found, given, realPath, '');
+  else if (!isFirstVisit(found, realPath)) return;
+  else if (isList) found.lists.push(given);
+  else found.files.push({ name: path.basename(given), realPath, folder: path.dirname(given) });
+}
+
+/** Cameras repeat their names, so files of one name in two folders given get their whole paths. */
+function withUniqueNames(files) {
+  const stemOf = ({ name }) => name.slice(0, name.length - path.extname(name).length);
+  const uses = new Map();
+  for (const file of files) uses.set(file.name, (uses.get(file.name) ?? 0) + 1);
+  // A Live Photo's two files must go on sharing their name.
+  const repeated = new Set(files.filter((file) => uses.get(file.name) > 1).map(stemOf));
+  return files.map((file) => ({
+    realPath: file.realPath,
+    name: repeated.has(stemOf(file)) ? withSlashes(path.join(file.folder, file.name)) : file.name,
+  }));
+}
+
+/** What the paths hold: `files` as `{ name, realPath }`, JSON `lists`, and what was `skipped`. */
+export function findInputs(paths) {
+  const found = { files: [], lists: [], skipped: [], seen: new Set() };
+  for (const given of paths) {
+    try {
+      addPath(found, given);
+    } catch (error) {
+      throw new InputError(`${given}: ${causeOf(error)}`);
+    }
+  }
+  return { files: withUniqueNames(found.files), lists: found.lists, skipped: found.skipped };
+}

@@ -1,0 +1,67 @@
+import { applyEdit, createItem, MAX_TRIP_ITEMS, routeOf, withPlaces } from '#core/route';
+import { loadGazetteer } from '../../server/src/services/places.js';
+import { InputError } from './inputError.js';
+
+const OWNER = 'owner';
+
+export function requireRoomFor(count) {
+  if (count <= MAX_TRIP_ITEMS) return;
+  throw new InputError(`A trip holds up to ${MAX_TRIP_ITEMS} photos and videos, not ${count}.`);
+}
+
+/** Ids in a list are any text, so the trip gets safe ones of its own, which sort as those do. */
+function numbered(items) {
+  return [...items]
+    .sort((a, b) => (a.id > b.id) - (a.id < b.id))
+    .map((item, at) => ({ ...item, tripItemId: `i${String(at).padStart(5, '0')}` }));
+}
+
+function tripOf(items, { zoneAt, describe }) {
+  const now = Date.now();
+  const byMember = new Map();
+  for (const { id, tripItemId, addedBy, ...reading } of items) {
+    const member = addedBy ?? OWNER;
+    if (!byMember.has(member)) byMember.set(member, []);
+    const context = { id: tripItemId, deviceId: member, now, zoneAt };
+    byMember.get(member).push(createItem({ ...reading, localAssetId: id }, context));
+  }
+  let trip = applyEdit(null, { type: 'createTrip', tripId: 'trip', status: 'draft' }, OWNER);
+  for (const [member, added] of byMember) {
+    trip = applyEdit(trip, { type: 'addItems', items: added }, member);
+  }
+  return withPlaces(trip, describe);
+}
+
+const iso = (instant) =>
+  instant === null ? null : new Date(instant).toISOString().replace('.000Z', 'Z');
+
+// What is printed of each part of the route. Its instants become ISO 8601.
+const PRINTED = {
+  trip: 'title startDate endDate distanceKm stopCount countryCount dayCount',
+  stop: 'id name lat lon city countryCode timeZone arriveAt departAt dayIndex order',
+  leg: 'fromStopId toStopId mode distanceKm',
+  item: 'localAssetId kind takenAt lat lon placement stopId',
+};
+
+function printer(part) {
+  const keys = PRINTED[part].split(' ');
+  return (record) =>
+    Object.fromEntries(
+      keys.map((key) => [key, key.endsWith('At') ? iso(record[key]) : record[key]]),
+    );
+}
+
+/** The route of `--read` items as the command prints it, and the `repeats` that it left out. */
+export async function routeItems(items) {
+  const given = numbered(items);
+  const route = routeOf(tripOf(given, await loadGazetteer()));
+  return {
+    trip: printer('trip')(route),
+    stops: route.stops.map(printer('stop')),
+    legs: route.legs.map(printer('leg')),
+    items: Object.values(route.items).map(printer('item')),
+    repeats: given
+      .filter(({ tripItemId }) => !route.items[tripItemId])
+      .map(({ id }) => ({ file: id, reason: 'It is listed twice.' })),
+  };
+}
