@@ -4,7 +4,7 @@ export { Refusal } from './edits/refusal.js';
 export { editSchema, stopNameSchema, titleSchema } from './edits/schema.js';
 export { captureOf, createItem } from './items.js';
 export { withLandmark, withPlaces } from './lookups.js';
-export { camerasOf, stopsByTime, stopsNear } from './queries.js';
+export { camerasOf, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
 export { routeOf } from './route.js';
 export * from './rules.js';
 export { createTrip, TRIP_FORMAT } from './trip.js';

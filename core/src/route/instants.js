@@ -1,5 +1,5 @@
 import { instantAt, MINUTE_MS, wallClockAt } from '../time/index.js';
-import { nearestBy } from './sorted.js';
+import { byInstant, nearestBy } from './sorted.js';
 
 /** The instant that a shot's own facts give, or null where it needs a neighbour's zone. */
 export function ownInstant({ wallClock, utc, item, spot }) {
@@ -14,6 +14,7 @@ function zoneWitnesses(shots) {
   const located = dated.filter((shot) => shot.spot);
   const witnesses = located.length ? located : dated.filter((s) => s.item.offsetMinutes !== null);
   return witnesses
+    .sort(byInstant)
     .map((shot) => ({
       shot,
       wallClock: shot.wallClock ?? wallClockAt(shot.takenAt, shot.spot.timeZone),

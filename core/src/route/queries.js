@@ -1,15 +1,20 @@
 import groupBy from 'lodash/groupBy.js';
+import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { distanceKm } from '../geo/index.js';
 import { timeFromStop } from './joining.js';
 import { STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
 import { cameraKey } from './trip.js';
 
+const timeFrom = (instant) => (stop) => (stop.isDated ? timeFromStop(stop, instant) : Infinity);
+
 /** The stops, nearest to an instant first. Without an instant they keep their order. */
 export function stopsByTime(stops, instant) {
   if (instant === null) return stops;
-  return sortBy(stops, (stop) => (stop.isDated ? timeFromStop(stop, instant) : Infinity));
+  return sortBy(stops, timeFrom(instant));
 }
+
+export const nearestStopInTime = (stops, instant) => minBy(stops, timeFrom(instant));
 
 /** The stops that a pin would join, best first: a place can be visited on several days. */
 export function stopsNear(stops, pin, instant) {

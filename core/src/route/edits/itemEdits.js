@@ -24,8 +24,9 @@ export function addItems(trip, { items }, by) {
   }
   const total = Object.keys(trip.items).length + added.length;
   if (total > MAX_TRIP_ITEMS) {
-    const limit = `A trip holds up to ${MAX_TRIP_ITEMS} photos and videos`;
-    throw new Refusal('TOO_MANY_ITEMS', `${limit}, and this would make ${total}.`);
+    const [limit, asked] = [MAX_TRIP_ITEMS, total].map((count) => count.toLocaleString('en-US'));
+    const message = `A trip holds up to ${limit} photos and videos, and this would make ${asked}.`;
+    throw new Refusal('TOO_MANY_ITEMS', message);
   }
   // Undoing a removal after its photo was added again would double the photo.
   return closeUndo(write(trip, 'items', added), null, by);

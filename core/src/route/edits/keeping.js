@@ -21,6 +21,14 @@ export function hold(trip, shots, stopId) {
   return write(trip, 'holds', holds);
 }
 
+/** Holds the anchors that have joined kept stops since, so that the next edit cannot stir them. */
+export function holdNewcomers(trip) {
+  const holds = layoutOf(trip)
+    .shots.filter((shot) => !shot.hold && isAnchor(shot) && trip.keptStops[shot.stopId])
+    .map(({ item, placement, stopId }) => [item.id, { placement, stopId }]);
+  return write(trip, 'holds', holds);
+}
+
 /** Keeps a stop, with any `decisions` (name, photoOrder) about it. */
 export function keep(trip, stop, decisions) {
   const { id, lat, lon, timeZone, orderAt } = stop;
@@ -46,4 +54,19 @@ export function dropEmptyStops(trip) {
     legEnds(key).some((id) => !inUse.has(id)),
   );
   return erase(erase(trip, 'keptStops', empty), 'legModes', cutOff);
+}
+
+/** After an Undo: keeps again the stops that other members' decisions rest on, and drops the rest. */
+export function mendKeptStops(trip) {
+  const needed = new Set([
+    ...Object.values(trip.holds).map(({ stopId }) => stopId),
+    ...Object.keys(trip.legModes).flatMap(legEnds),
+  ]);
+  const mended = layoutOf(trip)
+    .stops.filter((stop) => needed.has(stop.id) && !trip.keptStops[stop.id])
+    .reduce((next, stop) => keep(next, stop), trip);
+  const adrift = Object.entries(mended.holds)
+    .filter(([itemId, { stopId }]) => !mended.keptStops[stopId] || !mended.items[itemId])
+    .map(([itemId]) => itemId);
+  return dropEmptyStops(erase(mended, 'holds', adrift));
 }

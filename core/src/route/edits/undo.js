@@ -1,5 +1,6 @@
 // The undo log is part of the trip, so that the server undoes an edit just as the device does.
 import isEqual from 'lodash/isEqual.js';
+import { mendKeptStops } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { write } from './tables.js';
 
@@ -46,7 +47,7 @@ export function undo(trip, { editId }, by) {
     );
   };
   const undoLog = trip.undoLog.filter((each) => each !== step);
-  return step.changes.reduce(revert, { ...trip, undoLog });
+  return mendKeptStops(step.changes.reduce(revert, { ...trip, undoLog }));
 }
 
 /** Makes the sender's edits final, after which the files of removed photos can go. */

@@ -1,0 +1,237 @@
+import {
+  applyEdit,
+  camerasOf,
+  lastUndoable,
+  MAX_TRIP_ITEMS,
+  stopsByTime,
+  undoableItemIds,
+} from '#core/route';
+import {
+  BUDDY,
+  FLORENCE,
+  NAPLES,
+  northOf,
+  OWNER,
+  photo,
+  pinAt,
+  ROME,
+  tripOf,
+  uuid,
+} from '../support/trips.js';
+
+let trip;
+beforeEach(() => {
+  trip = tripOf(
+    photo('a', '1 10:00', ROME),
+    photo('b', '1 11:00', ROME),
+    photo('c', '1 12:00'),
+    photo('d', '2 10:00', FLORENCE),
+    photo('e', '3 10:00', NAPLES),
+    photo('x', '2 20:00', null, { camera: 'Leica' }),
+    photo('y', null),
+  );
+});
+
+const remove = (...names) => trip.edit({ type: 'removeItems', itemIds: trip.ids(...names) });
+const rename = (order, name) => trip.edit({ type: 'renameStop', stop: trip.ref(order), name });
+const setMode = (order, mode, by) =>
+  trip.edit({ type: 'setMode', from: trip.ref(order), to: trip.ref(order + 1), mode }, by);
+const pin = (name, position, more) =>
+  trip.edit({ type: 'pinItems', itemIds: trip.ids(name), pin: pinAt(position), ...more });
+
+describe('what the user decided outlasts new and removed photos', () => {
+  test('a name, even when every photo that it was given to has gone', () => {
+    rename(0, '  Our   flat ');
+    trip.add([photo('0', '1 09:00', ROME)]);
+    remove('a', 'b');
+    expect([trip.layout(), trip.stops('name')[0]]).toEqual(['0c d e | xy', 'Our flat']);
+  });
+
+  test('a named stop whose last located photo goes', () => {
+    rename(0, 'Our flat');
+    remove('a', 'b');
+    expect(trip.route.stops[0]).toMatchObject({ name: 'Our flat', ...ROME });
+  });
+
+  test('a merge, with the name and the mode of the stops that it took in', () => {
+    rename(1, 'Tuscany');
+    setMode(1, 'train');
+    trip.edit({ type: 'mergeStops', stops: [trip.ref(1), trip.ref(0)] });
+    trip.add([photo('n', '2 10:30', FLORENCE)]);
+    expect([trip.layout(), trip.stops('name')[0], trip.modes()]).toEqual([
+      'abcdn e | xy',
+      'Tuscany',
+      ['train'],
+    ]);
+  });
+
+  test('a split, with the mode moving to the leg that still leaves the stop', () => {
+    setMode(0, 'train');
+    trip.edit({ type: 'splitStop', itemId: trip.item('b').id });
+    trip.add([photo('n', '1 10:10', ROME), photo('m', '1 10:50', ROME)]);
+    expect([trip.layout(), trip.modes()]).toEqual([
+      'an mbc d e | xy',
+      ['walking', 'train', 'plane'],
+    ]);
+  });
+
+  test('a mode, when a photo from the window makes a stop on the way', () => {
+    setMode(0, 'train');
+    trip.add([photo('n', '2 08:00', northOf(ROME, 90))]);
+    expect(trip.modes()).toEqual(['train', 'train', 'plane']);
+    setMode(0, 'bus');
+    expect(trip.modes()).toEqual(['bus', 'train', 'plane']);
+  });
+
+  test('the order of photos, with new ones last', () => {
+    trip.edit({ type: 'orderPhotos', stop: trip.ref(0), itemIds: trip.ids('c', 'a', 'b') });
+    trip.add([photo('n', '1 09:00', ROME)]);
+    expect(trip.layout()).toBe('cabn d e | xy');
+  });
+
+  test('an edit made before another device changed the stop still finds it', () => {
+    const stop = trip.ref(0);
+    trip.edit({ type: 'moveItems', itemIds: trip.ids('a'), stop: trip.ref(2) });
+    trip.edit({ type: 'renameStop', stop, name: 'Trastevere' });
+    expect(trip.stops('name')).toEqual(['Trastevere', 'Florence', 'Naples']);
+  });
+});
+
+describe('placing by hand', () => {
+  test('a photo moved to a stop moves neither its place nor its times', () => {
+    const before = trip.route.stops[2];
+    trip.edit({ type: 'moveItems', itemIds: trip.ids('d', 'y'), stop: trip.ref(2) });
+    expect(trip.layout()).toBe('abc dey | x');
+    expect(trip.route.stops[1]).toMatchObject({ lat: before.lat, arriveAt: before.arriveAt });
+    expect(trip.item('y').placement).toBe('manual');
+  });
+
+  test('a pin within 2 km joins the stop', () => {
+    pin('y', northOf(FLORENCE, 1.9));
+    expect([trip.layout(), trip.item('y').placement]).toEqual(['abc dy e | x', 'manual']);
+  });
+
+  test('a pin at a place visited twice joins the visit nearest in time', () => {
+    trip.add([photo('n', '4 10:00', ROME), photo('z', '4 20:00')]);
+    pin('z', ROME);
+    expect(trip.layout()).toBe('abc d e nz | xy');
+  });
+
+  test('a pin elsewhere makes a stop in time order, which later photos can join', () => {
+    pin('x', northOf(FLORENCE, 30), { name: 'The farm' });
+    trip.add([photo('n', '2 21:00', northOf(FLORENCE, 30.5))]);
+    expect([trip.layout(), trip.stops('name')[2]]).toEqual(['abc d xn e | y', 'The farm']);
+  });
+
+  test.each([
+    [null, 'y abc d e | x', 1],
+    [1, 'abc d y e | x', 2],
+    [2, 'abc d e y | x', 3],
+  ])('a pin without a time goes after stop %p', (order, layout, dayIndex) => {
+    pin('y', northOf(FLORENCE, 30), { after: order === null ? null : trip.ref(order) });
+    const stop = trip.route.stops.find(({ id }) => id === trip.item('y').stopId);
+    expect([trip.layout(), stop.dayIndex, trip.route.dayCount]).toEqual([layout, dayIndex, 3]);
+  });
+
+  test("shifting a camera's clock places its photos, later ones too", () => {
+    trip.edit({ type: 'shiftClock', addedBy: OWNER, camera: 'Leica', minutes: -9 * 60 });
+    trip.add([photo('z', '3 19:30', null, { camera: 'Leica' })]);
+    expect(trip.layout()).toBe('abc dx ez | y');
+    expect(camerasOf(trip.trip)[1]).toMatchObject({ camera: 'Leica', shiftMinutes: -540 });
+  });
+
+  test('stops are offered nearest in time first', () => {
+    const offered = stopsByTime(trip.route.stops, trip.item('x').takenAt);
+    expect(offered.map((stop) => stop.name)).toEqual(['Florence', 'Naples', 'Rome']);
+  });
+});
+
+describe('items', () => {
+  test('an asset is added once, but an id that another phone reuses is another photo', () => {
+    trip.add([photo('a', '1 10:00', ROME), photo('d', '3 11:00'), photo('d', '3 11:00')]);
+    expect(trip.layout()).toBe('abc d ed | xy');
+  });
+
+  test('the cover is the choice, else a favorite, else the first photo', () => {
+    const cover = () => trip.route.items[trip.route.coverItemId].localAssetId;
+    expect(cover()).toBe('a');
+    trip.edit({ type: 'setFavorite', itemId: trip.item('d').id, isFavorite: true });
+    expect(cover()).toBe('d');
+    trip.edit({ type: 'setCover', itemId: trip.item('e').id });
+    expect(cover()).toBe('e');
+    remove('e');
+    expect(cover()).toBe('d');
+  });
+
+  test('more than the limit is refused', () => {
+    const items = Array.from({ length: MAX_TRIP_ITEMS }, (_, at) => ({
+      id: `${at}`,
+      localAssetId: `${at}`,
+    }));
+    expect(() => applyEdit(trip.trip, { type: 'addItems', items }, OWNER)).toThrow(
+      'A trip holds up to 20,000 photos and videos, and this would make 20,007.',
+    );
+  });
+});
+
+describe('undo', () => {
+  test('a removed photo can come back until the log is closed', () => {
+    const [id] = trip.ids('d');
+    remove('d');
+    expect(undoableItemIds(trip.trip)).toEqual([id]);
+    const { editId } = lastUndoable(trip.trip, OWNER);
+    trip.edit({ type: 'closeUndo' });
+    expect(undoableItemIds(trip.trip)).toEqual([]);
+    expect(() => trip.edit({ type: 'undo', editId })).toThrow('can no longer be undone');
+  });
+
+  test("leaves another member's later change, and cannot take back theirs", () => {
+    const mine = setMode(0, 'train');
+    const theirs = setMode(0, 'bus', BUDDY);
+    trip.edit({ type: 'undo', editId: mine });
+    expect(trip.modes()[0]).toBe('bus');
+    expect(() => trip.edit({ type: 'undo', editId: theirs })).toThrow('can no longer be undone');
+  });
+});
+
+describe('a buddy', () => {
+  beforeEach(() => trip.add([photo('m', '2 11:00', FLORENCE)], BUDDY));
+
+  test('places and removes their own photos', () => {
+    trip.edit({ type: 'moveItems', itemIds: trip.ids('m'), stop: trip.ref(0) }, BUDDY);
+    expect(trip.layout()).toBe('abcm d e | xy');
+    trip.edit({ type: 'removeItems', itemIds: trip.ids('m') }, BUDDY);
+    expect(trip.layout()).toBe('abc d e | xy');
+  });
+
+  test.each([
+    ['removeItems', () => ({ itemIds: trip.ids('m', 'a') })],
+    ['moveItems', () => ({ itemIds: trip.ids('a'), stop: trip.ref(1) })],
+    ['pinItems', () => ({ itemIds: trip.ids('y'), pin: pinAt(ROME) })],
+    ['setFavorite', () => ({ itemId: trip.item('a').id, isFavorite: true })],
+    ['shiftClock', () => ({ addedBy: OWNER, camera: 'Leica', minutes: 60 })],
+    ['setTitle', () => ({ title: 'Mine' })],
+    ['setCover', () => ({ itemId: trip.item('m').id })],
+    ['renameStop', () => ({ stop: trip.ref(0), name: 'Mine' })],
+    ['orderPhotos', () => ({ stop: trip.ref(1), itemIds: trip.ids('m', 'd') })],
+    ['mergeStops', () => ({ stops: [trip.ref(0), trip.ref(1)] })],
+    ['splitStop', () => ({ itemId: trip.item('m').id })],
+  ])("may not %s what is the owner's", (type, fields) => {
+    expect(() => trip.edit({ type, ...fields() }, BUDDY)).toThrow('Only the owner');
+  });
+});
+
+test.each([
+  [() => ({ type: 'renameStop', stop: [uuid(9)], name: 'Gone' }), 'That stop is no longer'],
+  [() => ({ type: 'setCover', itemId: uuid(9) }), 'That photo is no longer'],
+  [() => ({ type: 'moveItems', itemIds: [uuid(9)], stop: trip.ref(0) }), 'That photo is no longer'],
+  [() => ({ type: 'splitStop', itemId: trip.item('a').id }), 'already starts its stop'],
+  [
+    () => ({ type: 'setMode', from: trip.ref(1), to: trip.ref(0), mode: 'bus' }),
+    'That leg is no longer',
+  ],
+  [() => ({ type: 'setTitle', title: ' \n ' }), 'Enter a title.'],
+  [() => ({ type: 'setTitle', title: 'x'.repeat(81) }), 'up to 80 characters'],
+])('an edit that does not fit is refused with its cause (%#)', (fields, message) => {
+  expect(() => trip.edit(fields())).toThrow(message);
+});
