@@ -1,10 +1,21 @@
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { Providers } from './src/components/common/Providers';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
+import { watchNetwork } from './src/stores/network';
+import { restoreSession, useSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
 
 export function App() {
   const [hasFonts, fontError] = useFonts(fontFiles);
-  return <Providers>{hasFonts || fontError ? <RootNavigator /> : <LoadingScreen />}</Providers>;
+  const isRestored = useSession((state) => state.isRestored);
+
+  useEffect(() => {
+    restoreSession();
+    return watchNetwork();
+  }, []);
+
+  const isReady = isRestored && (hasFonts || fontError);
+  return <Providers>{isReady ? <RootNavigator /> : <LoadingScreen />}</Providers>;
 }

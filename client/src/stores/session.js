@@ -5,7 +5,12 @@ import { forgetSession, loadSavedSession, saveSession } from '../services/savedS
 import { notify } from './notices';
 
 /** `user` is null when signed out, and has no `handle` until the profile is set up. */
-export const useSession = create(() => ({ user: null, token: null, isRestored: false }));
+export const useSession = create(() => ({
+  user: null,
+  token: null,
+  isRestored: false,
+  endedCount: 0,
+}));
 
 function show({ token, user }) {
   setApiToken(token);
@@ -21,6 +26,7 @@ export async function beginSession(session) {
 
 export async function endSession() {
   show({ token: null, user: null });
+  useSession.setState(({ endedCount }) => ({ endedCount: endedCount + 1 }));
   await forgetSession();
 }
 

@@ -1,9 +1,7 @@
 import { authRoutes } from './auth.js';
+import { avatarRoutes } from './avatars.js';
 import { meRoutes } from './me.js';
+import { providerRoutes } from './provider.js';
 
 /** Each takes the context and returns a router, which is mounted under /api. */
-export const API_ROUTES = [
-  // One to a line.
-  authRoutes,
-  meRoutes,
-];
+export const API_ROUTES = [authRoutes, providerRoutes, meRoutes, avatarRoutes];

@@ -1,0 +1,17 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/account/FormError.styles';
+import { colors, text } from '../../theme';
+import { Icon } from '../common/Icon';
+
+export function FormError({ message }) {
+  if (!message) return null;
+  return (
+    <View role="alert" style={styles.box}>
+      <Icon name="alert-circle" color={colors.error} />
+      <Text style={[text.label, styles.message]}>{message}</Text>
+    </View>
+  );
+}
+
+FormError.propTypes = { message: PropTypes.string };

@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import PropTypes from 'prop-types';
+import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { styles } from '../../styles/account/WelcomePage.styles';
+import { text } from '../../theme';
+
+/** The full burgundy page of the steps before the tabs. */
+export function WelcomePage({ picture, title, lead, children, testID }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+      <StatusBar style="light" />
+      <SafeAreaView style={styles.page}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <View style={styles.column}>
+            {picture}
+            <View style={styles.words}>
+              <Text role="heading" style={text.header}>
+                {title}
+              </Text>
+              <Text style={[text.body, styles.lead]}>{lead}</Text>
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+WelcomePage.propTypes = {
+  picture: PropTypes.node,
+  title: PropTypes.string.isRequired,
+  lead: PropTypes.string.isRequired,
+  children: PropTypes.node,
+  testID: PropTypes.string,
+};

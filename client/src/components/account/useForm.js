@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+/**
+ * A form whose rules are a zod schema. `fieldOfCode` names the field beside which a refusal of the
+ * server belongs; any other failure is the form's `error`.
+ */
+export function useForm({ schema, initial, fieldOfCode, onSubmit }) {
+  const [values, setValues] = useState(initial);
+  const [errors, setErrors] = useState({});
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function submit() {
+    if (isBusy) return;
+    const { data, error } = schema.safeParse(values);
+    const issues = (error?.issues ?? []).map(({ path, message }) => [path[0], message]);
+    setErrors(Object.fromEntries(issues.reverse()));
+    if (error) return;
+    setIsBusy(true);
+    try {
+      await onSubmit(data);
+    } catch ({ code, message }) {
+      setErrors({ [fieldOfCode[code] ?? 'form']: message });
+    }
+    setIsBusy(false);
+  }
+
+  const field = (name) => ({
+    value: values[name],
+    error: errors[name],
+    onChangeText(value) {
+      setValues((before) => ({ ...before, [name]: value }));
+      setErrors((before) => ({ ...before, [name]: undefined, form: undefined }));
+    },
+  });
+
+  return { values, field, submit, isBusy, error: errors.form, clearErrors: () => setErrors({}) };
+}

@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '#core/accounts';
+import { FormError } from '../components/account/FormError';
+import { ProviderButton } from '../components/account/ProviderButton';
+import { RouteSketch } from '../components/account/RouteSketch';
+import { useForm } from '../components/account/useForm';
+import { WelcomeLink } from '../components/account/WelcomeLink';
+import { WelcomePage } from '../components/account/WelcomePage';
+import { Button } from '../components/common/Button';
+import { TextField } from '../components/common/TextField';
+import { signIn, signUp } from '../stores/account';
+
+const RETURNING = {
+  schema: signInSchema,
+  send: signIn,
+  label: 'Sign in',
+  other: 'New here? Create an account',
+  autoComplete: 'current-password',
+};
+const NEW = {
+  schema: signUpSchema,
+  send: signUp,
+  label: 'Create account',
+  other: 'Have an account? Sign in',
+  autoComplete: 'new-password',
+  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
+};
+
+export function SignInScreen() {
+  const [mode, setMode] = useState(RETURNING);
+  const passwordInput = useRef(null);
+  const form = useForm({
+    schema: mode.schema,
+    initial: { email: '', password: '' },
+    fieldOfCode: { email_taken: 'email' },
+    onSubmit: mode.send,
+  });
+
+  function switchMode() {
+    setMode(mode === NEW ? RETURNING : NEW);
+    form.clearErrors();
+  }
+
+  return (
+    <WelcomePage
+      picture={<RouteSketch />}
+      title="Trip Route"
+      lead="Your photos already know the way. Turn them into a route, a video and posters."
+      testID="sign-in"
+    >
+      <TextField
+        {...form.field('email')}
+        label="Email"
+        onPrimary
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current.focus()}
+      />
+      <TextField
+        {...form.field('password')}
+        ref={passwordInput}
+        label="Password"
+        hint={mode.hint}
+        onPrimary
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={mode.autoComplete}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <FormError message={form.error} />
+      <Button
+        kind="onPrimary"
+        label={mode.label}
+        loading={form.isBusy}
+        onPress={form.submit}
+        testID="submit-credentials"
+      />
+      <ProviderButton />
+      <WelcomeLink label={mode.other} onPress={switchMode} testID="switch-mode" />
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,27 @@
+import { expect, makePhoto, setUpProfile, shoot, test } from './support/index.js';
+
+test('check 1: a new account opens on an empty Trips list', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('sign-in')).toBeVisible();
+  await shoot(page, 'sign-in');
+
+  await page.getByTestId('switch-mode').click();
+  await page.getByLabel('Email').fill(' Ana@Example.com');
+  await page.getByLabel('Password').fill('short');
+  await page.getByTestId('submit-credentials').click();
+  await expect(page.getByRole('alert')).toHaveText('Use at least 8 characters.');
+  await page.getByLabel('Password').fill('a long way round');
+  await page.getByTestId('submit-credentials').click();
+
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-avatar').click();
+  await (await chooser).setFiles(await makePhoto({ name: 'me.jpg' }));
+  await expect(page.getByText('Change photo')).toBeVisible();
+  await shoot(page, 'profile-setup');
+  await setUpProfile(page, { handle: '@Ana', displayName: 'Ana Sousa' });
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Pick photos' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find past trips' })).toBeVisible();
+  await shoot(page, 'trips-empty');
+});

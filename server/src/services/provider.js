@@ -1,0 +1,54 @@
+// Social sign-in by OpenID Connect: the app gets a code with PKCE, and the server redeems it.
+import { createRemoteJWKSet, jwtVerify } from 'jose';
+import { HttpError } from '../errors.js';
+
+const TIMEOUT_MS = 10_000;
+
+export function connectProvider({ issuer, clientId, clientSecret, name }) {
+  const away = () => new HttpError(503, 'provider_away', `${name} is not answering. Try again.`);
+  const refused = () =>
+    new HttpError(401, 'provider_refused', `${name} did not confirm your sign-in. Try again.`);
+
+  async function ask(url, init) {
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const response = await fetch(url, { ...init, signal }).catch(() => null);
+    if (!response || response.status >= 500) throw away();
+    return response.ok ? response.json() : null;
+  }
+
+  let known = null;
+  async function discover() {
+    if (known) return known;
+    const document = await ask(`${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`);
+    if (!document) throw away();
+    known = { document, keys: createRemoteJWKSet(new URL(document.jwks_uri)) };
+    return known;
+  }
+
+  const secret = `${encodeURIComponent(clientId)}:${encodeURIComponent(clientSecret)}`;
+  const headers = clientSecret ? { Authorization: `Basic ${btoa(secret)}` } : {};
+
+  return {
+    async describe() {
+      const { document } = await discover();
+      return { name, clientId, authorizationEndpoint: document.authorization_endpoint };
+    },
+
+    /** Who the provider says that a code was given to, as "issuer subject". */
+    async identityOf({ code, codeVerifier, redirectUri, nonce }) {
+      const { document, keys } = await discover();
+      const body = new URLSearchParams({
+        grant_type: 'authorization_code',
+        client_id: clientId,
+        code,
+        code_verifier: codeVerifier,
+        redirect_uri: redirectUri,
+      });
+      const tokens = await ask(document.token_endpoint, { method: 'POST', headers, body });
+      const expected = { issuer: document.issuer, audience: clientId, requiredClaims: ['sub'] };
+      const verified = await jwtVerify(tokens?.id_token, keys, expected).catch(() => null);
+      if (verified?.payload.nonce !== nonce) throw refused();
+      return `${document.issuer} ${verified.payload.sub}`;
+    },
+  };
+}
