@@ -28,7 +28,9 @@ export function placesOf(stops, trip) {
   const explored = exploredCities(stops, places);
   return places.map((place, order) => {
     const lookedUp = place.city && !explored.has(place.cityId) ? place.city : place.name;
-    return { ...place, name: trip.keptStops[stops[order].id]?.name ?? lookedUp };
+    const { city, cityId, country, countryCode, landmass } = place;
+    const name = trip.keptStops[stops[order].id]?.name ?? lookedUp;
+    return { name, city, cityId, country, countryCode, landmass };
   });
 }
 

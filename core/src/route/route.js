@@ -26,7 +26,15 @@ function placedItem({ item, spot, takenAt, placement, stopId }, trip) {
 function placedStop(stop, order, place, day) {
   const { id, lat, lon, timeZone, arriveAt, departAt, isDated, isInFlight } = stop;
   return {
-    ...{ id, order, lat, lon, timeZone, arriveAt, departAt, isDated, isInFlight },
+    id,
+    order,
+    lat,
+    lon,
+    timeZone,
+    arriveAt,
+    departAt,
+    isDated,
+    isInFlight,
     ...place,
     ...day,
     ref: refOf(stop),

@@ -6,12 +6,12 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A small label, or with `onPress` a choice. Give `selected` where it is one of a set. */
-export function Chip({ label, icon, selected, onPress, ...rest }) {
+export function Chip({ label, icon, selected, onPress, style, ...rest }) {
   const Box = onPress ? Touchable : View;
   const color = selected ? colors.onPrimary : colors.title;
   return (
     <Box
-      style={[styles.chip, onPress && styles.choice, selected && styles.selected]}
+      style={[styles.chip, onPress && styles.choice, selected && styles.selected, style]}
       onPress={onPress}
       {...(selected !== undefined && { role: 'radio', 'aria-checked': selected })}
       {...rest}
@@ -29,4 +29,5 @@ Chip.propTypes = {
   icon: PropTypes.string,
   selected: PropTypes.bool,
   onPress: PropTypes.func,
+  style: PropTypes.any,
 };

@@ -1,11 +1,11 @@
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../styles/common/Sheet.styles';
 import { space, text } from '../../theme';
 import { IconButton } from './IconButton';
+import { useBackButton } from './useBackButton';
 
 /**
  * A white sheet that rises over the screen for as long as it is rendered. Its content lies outside
@@ -13,15 +13,7 @@ import { IconButton } from './IconButton';
  */
 export function Sheet({ title, onClose, children, testID }) {
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>
