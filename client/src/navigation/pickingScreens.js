@@ -1,1 +1,3 @@
-export const pickingScreens = {};
+import { PhotoPickerScreen } from '../screens/PhotoPickerScreen';
+
+export const pickingScreens = { PhotoPicker: PhotoPickerScreen };

@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format';
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/picker/AssetTile.styles';
+import { colors, text } from '../../theme';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { AssetPhoto } from '../photos/AssetPhoto';
+import { CheckMark } from './CheckMark';
+
+function lengthOf(durationSec) {
+  const seconds = Math.ceil(durationSec);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+const labelOf = ({ kind, name, createdAt }) =>
+  [kind === 'video' ? 'Video' : 'Photo', name, createdAt && format(createdAt, 'HH:mm')]
+    .filter(Boolean)
+    .join(', ');
+
+function Tile({ asset, side, isSelected, isFavorite = false, onToggle, onToggleFavorite }) {
+  return (
+    <View style={{ width: side, height: side }}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={labelOf(asset)}
+        style={[styles.tile, isSelected && styles.selected]}
+        onPress={() => onToggle(asset)}
+        testID="asset-tile"
+      >
+        <AssetPhoto
+          localAssetId={asset.localAssetId}
+          style={[styles.photo, isSelected && styles.selectedPhoto]}
+        />
+        <View style={styles.check}>
+          <CheckMark isChecked={isSelected} onPhoto />
+        </View>
+        {asset.kind === 'video' ? (
+          <View style={styles.video} testID="video-badge">
+            <Icon name="videocam" size={13} color={colors.onPrimary} />
+            {asset.durationSec ? (
+              <Text style={[text.label, styles.length]}>{lengthOf(asset.durationSec)}</Text>
+            ) : null}
+          </View>
+        ) : null}
+      </Touchable>
+      {onToggleFavorite && isSelected ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={isFavorite}
+          aria-label={`Favorite: ${asset.name}`}
+          style={styles.favorite}
+          onPress={() => onToggleFavorite(asset)}
+          testID="asset-favorite"
+        >
+          <View style={styles.heart}>
+            <Icon name={isFavorite ? 'heart' : 'heart-outline'} size={15} color={colors.primary} />
+          </View>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+Tile.propTypes = {
+  asset: PropTypes.object.isRequired,
+  side: PropTypes.number.isRequired,
+  isSelected: PropTypes.bool.isRequired,
+  isFavorite: PropTypes.bool,
+  onToggle: PropTypes.func.isRequired,
+  onToggleFavorite: PropTypes.func,
+};
+
+export const AssetTile = memo(Tile);

@@ -1,0 +1,21 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/picker/Banner.styles';
+import { text } from '../../theme';
+import { Button } from '../common/Button';
+
+export function Banner({ message, action, onPress, testID }) {
+  return (
+    <View style={styles.banner} testID={testID}>
+      <Text style={[text.secondary, styles.message]}>{message}</Text>
+      <Button kind="text" label={action} onPress={onPress} />
+    </View>
+  );
+}
+
+Banner.propTypes = {
+  message: PropTypes.string.isRequired,
+  action: PropTypes.string.isRequired,
+  onPress: PropTypes.func.isRequired,
+  testID: PropTypes.string,
+};

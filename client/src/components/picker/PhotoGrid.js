@@ -1,0 +1,85 @@
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { GAP, styles } from '../../styles/picker/PhotoGrid.styles';
+import { TOUCH_SIZE } from '../../theme';
+import { AssetTile } from './AssetTile';
+import { DayHeading } from './DayHeading';
+import { dayRows } from './dayRows';
+
+const WIDEST_TILE = 128;
+
+/**
+ * Assets by day, in the order given. Keep the handlers stable, so that a tap redraws one tile.
+ * `onToggleDay` gets that day's assets; `onToggleFavorite` puts a heart on each selected tile.
+ */
+export function PhotoGrid(props) {
+  const { assets, selectedIds, favoriteIds, header, onEndReached } = props;
+  const { onToggle, onToggleDay, onToggleFavorite } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const columns = Math.ceil(width / WIDEST_TILE);
+  const side = (width - GAP * (columns - 1)) / columns;
+  const headingHeight = Math.max(TOUCH_SIZE + 8, 32 * fontScale);
+  const rows = useMemo(
+    () => dayRows(assets, { columns, headingHeight, lineHeight: side + GAP }),
+    [assets, columns, headingHeight, side],
+  );
+  const isSelected = (asset) => selectedIds.has(asset.localAssetId);
+
+  const renderRow = ({ item: row }) =>
+    row.isHeading ? (
+      <DayHeading
+        assets={row.assets}
+        height={row.length}
+        isSelected={row.assets.every(isSelected)}
+        onToggle={onToggleDay}
+      />
+    ) : (
+      <View style={styles.line}>
+        {row.assets.map((asset) => (
+          <AssetTile
+            key={asset.localAssetId}
+            asset={asset}
+            side={side}
+            isSelected={isSelected(asset)}
+            isFavorite={favoriteIds?.has(asset.localAssetId)}
+            onToggle={onToggle}
+            onToggleFavorite={onToggleFavorite}
+          />
+        ))}
+      </View>
+    );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rows[index].length,
+        offset: headerHeight + rows[index].offset,
+      })}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+      }
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      onEndReached={onEndReached}
+      testID="photo-grid"
+    />
+  );
+}
+
+PhotoGrid.propTypes = {
+  assets: PropTypes.array.isRequired,
+  selectedIds: PropTypes.instanceOf(Set).isRequired,
+  favoriteIds: PropTypes.instanceOf(Set),
+  header: PropTypes.node,
+  onToggle: PropTypes.func.isRequired,
+  onToggleDay: PropTypes.func.isRequired,
+  onToggleFavorite: PropTypes.func,
+  onEndReached: PropTypes.func,
+};

@@ -1,0 +1,25 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { styles } from '../../styles/picker/ReadingProgress.styles';
+import { text } from '../../theme';
+import { countOf, formatNumber } from '../../utils/format';
+
+export function ReadingProgress({ done, total }) {
+  return (
+    <View style={styles.centre} testID="reading-files">
+      <Text style={text.heading}>
+        Reading {formatNumber(done)} of {countOf(total, 'file')}
+      </Text>
+      <View style={styles.track}>
+        <ProgressBar animatedValue={done / total} style={styles.bar} />
+      </View>
+      <Text style={text.secondary}>On this device. Nothing is being uploaded.</Text>
+    </View>
+  );
+}
+
+ReadingProgress.propTypes = {
+  done: PropTypes.number.isRequired,
+  total: PropTypes.number.isRequired,
+};

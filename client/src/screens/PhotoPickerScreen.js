@@ -1,0 +1,17 @@
+import PropTypes from 'prop-types';
+import { Page } from '../components/common/Page';
+import { LibraryGate } from '../components/picker/LibraryGate';
+import { LibraryPicker } from '../components/picker/LibraryPicker';
+
+export function PhotoPickerScreen({ route }) {
+  const tripId = route.params?.tripId;
+  return (
+    <Page title={tripId ? 'Add photos' : 'Pick photos'} testID="photo-picker">
+      <LibraryGate>
+        <LibraryPicker tripId={tripId} />
+      </LibraryGate>
+    </Page>
+  );
+}
+
+PhotoPickerScreen.propTypes = { route: PropTypes.object.isRequired };

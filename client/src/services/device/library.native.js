@@ -1,0 +1,92 @@
+import * as MediaLibrary from 'expo-media-library';
+import { Platform } from 'react-native';
+import { looksLikeScreenshot } from '#core/media';
+import { readOnAndroid } from './phone/androidReading';
+import { readOnIos } from './phone/iosReading';
+import { readEach } from './readEach';
+
+const KINDS = ['photo', 'video'];
+const PAGE_SIZE = 200;
+const READS_AT_ONCE = 4;
+
+export const CHOOSES_FILES = false;
+
+const accessOf = ({ granted, accessPrivileges }) => (granted ? accessPrivileges : 'none');
+
+/** How much of the library the app may see: 'all', 'limited' or 'none'. */
+export const checkAccess = async () =>
+  accessOf(await MediaLibrary.getPermissionsAsync(false, KINDS));
+
+/** Asks only without access: under limited access Android would ask again on every visit. */
+export async function requestAccess() {
+  const access = await checkAccess();
+  if (access !== 'none') return access;
+  return accessOf(await MediaLibrary.requestPermissionsAsync(false, KINDS));
+}
+
+const watchers = new Set();
+
+/** Calls `onChange` when assets come or go, until the function that it returns is called. */
+export function watchLibrary(onChange) {
+  const subscription = MediaLibrary.addListener(() => onChange());
+  watchers.add(onChange);
+  return () => {
+    subscription.remove();
+    watchers.delete(onChange);
+  };
+}
+
+/** Lets the user widen limited access. Android sends no event for that. */
+export async function selectMore() {
+  await MediaLibrary.presentPermissionsPickerAsync(KINDS);
+  watchers.forEach((onChange) => onChange());
+}
+
+function assetOf({ id, filename, uri, mediaType, mediaSubtypes = [], creationTime, duration }) {
+  return {
+    localAssetId: id,
+    kind: mediaType,
+    name: filename ?? id,
+    createdAt: creationTime || null,
+    durationSec: duration || null,
+    // On Android the address holds the album's name and the file's.
+    isScreenshot: mediaSubtypes.includes('screenshot') || looksLikeScreenshot(uri),
+    subtypes: mediaSubtypes,
+    uri,
+  };
+}
+
+/** One page, newest first. `from` and `to` are instants, both inside; they drop undated assets. */
+export async function listAssets({ after, from, to, limit = PAGE_SIZE } = {}) {
+  const page = await MediaLibrary.getAssetsAsync({
+    after: after ?? undefined,
+    first: limit,
+    mediaType: KINDS,
+    // Android pages by row number, so assets of one instant need a fixed order too.
+    sortBy: ['creationTime', 'default'],
+    ...(Number.isFinite(from) && { createdAfter: from - 1 }),
+    ...(Number.isFinite(to) && { createdBefore: to + 1 }),
+  });
+  return {
+    assets: page.assets.map(assetOf),
+    next: page.hasNextPage ? page.endCursor : null,
+    total: page.totalCount,
+  };
+}
+
+async function readingOf(asset) {
+  const reading = await (Platform.OS === 'ios' ? readOnIos(asset) : readOnAndroid(asset));
+  const isScreenshot = asset.isScreenshot || reading.isScreenshot;
+  return { ...reading, localAssetId: asset.localAssetId, kind: asset.kind, isScreenshot };
+}
+
+export async function readAssets(assets, { onProgress, signal } = {}) {
+  const options = { concurrency: READS_AT_ONCE, onProgress, signal };
+  const { results, skipped } = await readEach(assets, readingOf, options);
+  return { readings: results, skipped };
+}
+
+// The system's library holds the assets, so the app has nothing of its own to keep or let go.
+export async function keepAssets() {}
+export async function forgetAssets() {}
+export function releaseFiles() {}

@@ -1,0 +1,41 @@
+import { kindOfFile, readingFromExif } from '#core/media';
+import {
+  GONE,
+  infoOf,
+  OutOfReach,
+  readingAt,
+  readLibraryFile,
+  withLibraryInfo,
+} from './systemInfo';
+
+const SCHEME = 'file://';
+
+/** The library puts a bare path behind the scheme, whatever characters it holds. */
+const encoded = (uri) =>
+  SCHEME + uri.slice(SCHEME.length).split('/').map(encodeURIComponent).join('/');
+
+/** Null where the file is out of reach, or of a kind that only the system reads (DNG, WebM). */
+async function fileReading({ name, uri }) {
+  try {
+    return await readLibraryFile(name, encoded(uri));
+  } catch (error) {
+    if (error instanceof OutOfReach || !kindOfFile(name)) return null;
+    throw error;
+  }
+}
+
+/** Android's own details lack the offset, the altitude and a video's position, so the file leads. */
+export async function readOnAndroid(asset) {
+  const reading = await fileReading(asset);
+  if (reading && (reading.lat !== null || asset.kind === 'video')) return reading;
+
+  // Scoped storage can blank the position in the file, while the library still gives it.
+  const info = await infoOf(asset).catch((error) => {
+    if (reading) return {};
+    throw error;
+  });
+  if (!info) throw new Error(GONE);
+  const fromLibrary = () =>
+    asset.kind === 'video' ? readingAt(asset.createdAt) : readingFromExif(info.exif);
+  return withLibraryInfo(reading ?? fromLibrary(), info);
+}

@@ -1,0 +1,51 @@
+import QuickLRU from 'quick-lru';
+import { SIDES } from './pixels';
+import { chosenAsset } from './web/chosenAssets';
+import { decode } from './web/decoding';
+import { keepPart, readPart } from './web/keptPictures';
+
+const urlCache = (maxSize) =>
+  new QuickLRU({ maxSize, onEviction: (_, url) => URL.revokeObjectURL(url) });
+const urls = { thumb: urlCache(400), full: urlCache(12) };
+
+/** What is quickest to decode: the kept copy, else the kept original, else the chosen file. */
+async function sourceOf(id) {
+  const kept = (await readPart(id, 'full')) ?? (await readPart(id, 'original'));
+  return kept ? { kind: 'photo', file: kept } : chosenAsset(id);
+}
+
+async function pictureBlob(id, size, signal) {
+  const kept = await readPart(id, size);
+  if (kept) return kept;
+  const source = await sourceOf(id);
+  if (!source) return null;
+  const blob = await decode(source, { maxSide: SIDES[size] }, signal);
+  // With the disk full the picture still serves for now, and is decoded again next time.
+  await keepPart(id, size, blob).catch(() => {});
+  return blob;
+}
+
+/** Null where the picture is gone. `signal` withdraws a request that is still waiting its turn. */
+export async function pictureUri(localAssetId, size, { signal } = {}) {
+  const cache = urls[size];
+  if (!cache.has(localAssetId)) {
+    const blob = await pictureBlob(localAssetId, size, signal);
+    if (!blob) return null;
+    if (!cache.has(localAssetId)) cache.set(localAssetId, URL.createObjectURL(blob));
+  }
+  return cache.get(localAssetId);
+}
+
+/** An upright JPEG without metadata, or null where the picture is gone. */
+export async function pictureJpeg(localAssetId, maxSide) {
+  const size = maxSide <= SIDES.thumb ? 'thumb' : 'full';
+  const file = await pictureBlob(localAssetId, size);
+  if (!file) return null;
+  const jpeg = maxSide < SIDES[size] ? await decode({ kind: 'photo', file }, { maxSide }) : file;
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+export async function pictureGrey(localAssetId, side) {
+  const source = await sourceOf(localAssetId);
+  return source && decode(source, { maxSide: side, asGrey: true });
+}

@@ -1,0 +1,3 @@
+import { servePictures } from './servePictures';
+
+servePictures(({ source }) => (source instanceof Blob ? createImageBitmap(source) : source));

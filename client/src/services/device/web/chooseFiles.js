@@ -1,0 +1,86 @@
+import { fromByteArray } from 'base64-js';
+import { parseISO } from 'date-fns/parseISO';
+import { kindOfFile, readMedia, withoutLiveClips } from '#core/media';
+import { captureOf } from '#core/route';
+import { readEach } from '../readEach';
+import { addChosen, chosenAsset } from './chosenAssets';
+
+const READS_AT_ONCE = 8;
+const SAMPLE_BYTES = 32 * 1024;
+const ID_BYTES = 18;
+
+function openDialog(folder) {
+  // No `accept`: asked for images, Android's browsers hand them over without their position.
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    multiple: true,
+    hidden: true,
+    webkitdirectory: folder,
+  });
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = () => resolve([...input.files]);
+    input.oncancel = () => resolve(null);
+    input.click();
+  }).finally(() => input.remove());
+}
+
+async function bytesOf(blob) {
+  try {
+    return new Uint8Array(await blob.arrayBuffer());
+  } catch {
+    throw new Error('The file was moved, or may not be opened.');
+  }
+}
+
+/** The same for a copy under any name. It hashes the size and three samples, not gigabytes. */
+async function contentId(file) {
+  const starts = [0, Math.floor(file.size / 2), Math.max(0, file.size - SAMPLE_BYTES)];
+  const samples = starts.map((start) => file.slice(start, start + SAMPLE_BYTES));
+  const sampled = await bytesOf(new Blob([String(file.size), ...samples]));
+  const hash = await crypto.subtle.digest('SHA-256', sampled);
+  return fromByteArray(new Uint8Array(hash, 0, ID_BYTES));
+}
+
+/** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
+function shownTime(reading) {
+  const { wallClock, utc } = captureOf(reading, Date.now());
+  return wallClock === null
+    ? utc
+    : parseISO(new Date(wallClock).toISOString().slice(0, -1)).getTime();
+}
+
+async function assetOf({ name, file }) {
+  const read = (offset, length) => bytesOf(file.slice(offset, offset + length));
+  const reading = await readMedia({ name, size: file.size, read });
+  const localAssetId = await contentId(file);
+  return {
+    localAssetId,
+    kind: reading.kind,
+    name,
+    createdAt: shownTime(reading),
+    isScreenshot: reading.isScreenshot,
+    reading: { ...reading, localAssetId },
+    file,
+  };
+}
+
+/**
+ * Opens the browser's dialog, so call it from a press, and adds the files to the library. Resolves
+ * to `{ assets, skipped }`, or to null if the user chose nothing. `checkCount` may throw, to refuse
+ * the choice before any file is read.
+ */
+export async function chooseFiles({ folder = false, checkCount, onProgress, signal } = {}) {
+  const files = await openDialog(folder);
+  if (!files) return null;
+  const named = files
+    .map((file) => ({ name: file.webkitRelativePath || file.name, file }))
+    .filter(({ name }) => !folder || kindOfFile(name));
+  checkCount?.(withoutLiveClips(named).length);
+
+  const options = { concurrency: READS_AT_ONCE, onProgress, signal };
+  const { results, skipped } = await readEach(named, assetOf, options);
+  addChosen(results);
+  const ids = new Set(results.map((asset) => asset.localAssetId));
+  return { assets: [...ids].map(chosenAsset).filter(Boolean), skipped };
+}
