@@ -1,3 +1,4 @@
+import { startProvider } from '../server/__tests__/support/provider.js';
 import { expect, makePhoto, setUpProfile, shoot, test } from './support/index.js';
 
 test('check 1: a new account opens on an empty Trips list', async ({ page }) => {
@@ -24,4 +25,21 @@ test('check 1: a new account opens on an empty Trips list', async ({ page }) => 
   await expect(page.getByRole('button', { name: 'Pick photos' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Find past trips' })).toBeVisible();
   await shoot(page, 'trips-empty');
+});
+
+test("social sign-in goes through the provider's own page", async ({ page, backend }) => {
+  const provider = await startProvider([`${backend.url}/signed-in`]);
+  await backend.stop();
+  await backend.start(provider.env);
+  await page.goto('/');
+
+  const opening = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Continue with Example ID' }).click();
+  const popup = await opening;
+  await popup.getByLabel('Username').fill('ana');
+  await popup.getByRole('button', { name: 'Log in' }).click();
+
+  await expect(page.getByTestId('profile-setup')).toBeVisible();
+  await setUpProfile(page, { handle: 'ana', displayName: 'Ana Sousa' });
+  await provider.stop();
 });
