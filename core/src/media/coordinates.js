@@ -2,10 +2,13 @@ import { positionFact } from './facts.js';
 
 const ISO_6709 = /^\s*([+-][\d.]+)\s*([+-][\d.]+)\s*([+-][\d.]+)?/;
 
-/** A number, or a rational such as "5834/100". Cameras write 0/0 for what they do not know. */
-export function numberOf(value) {
+// All bits set, like 0/0, is how cameras write what they do not know.
+const UNKNOWN = [0, 2 ** 31 - 1, 2 ** 32 - 1];
+
+/** A number, or a rational such as "5834/100". An unknown part counts as 0. */
+function numberOf(value) {
   const [top, bottom = 1] = String(value).split('/').map(parseFloat);
-  return top === 0 ? 0 : top / bottom;
+  return UNKNOWN.includes(top) || bottom === 0 ? 0 : top / bottom;
 }
 
 /** The parts of "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number in the first's unit. */
@@ -15,14 +18,14 @@ export function sexagesimalOf(value) {
 }
 
 /** Signed degrees. The hemisphere may be a sign, a letter after the number, or a tag of its own. */
-export function degreesOf(value, hemisphere) {
+function degreesOf(value, hemisphere) {
   const isNegative = /^\s*-|[sw]\s*$/i.test(value) || /^\s*[sw]/i.test(hemisphere ?? '');
   return sexagesimalOf(value) * (isNegative ? -1 : 1);
 }
 
 /** The position in GPS tags, which EXIF and XMP name alike. */
 export function gpsFact(tags) {
-  const altitude = numberOf(tags.GPSAltitude);
+  const altitude = /\/0$/.test(tags.GPSAltitude) ? NaN : numberOf(tags.GPSAltitude);
   return positionFact(
     degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef),
     degreesOf(tags.GPSLongitude, tags.GPSLongitudeRef),

@@ -1,12 +1,13 @@
-import { HOUR_MS, parseTimestamp } from '../time/index.js';
+import { HOUR_MS, MINUTE_MS, parseTimestamp } from '../time/index.js';
+import { driftBetween } from './clocks.js';
 import { gpsFact, sexagesimalOf } from './coordinates.js';
 import { cameraFact, mergeFacts, readingOf, timeFact, utcFact } from './facts.js';
 import { looksLikeScreenshot } from './fileNames.js';
 
 const TOP_RATING = 5;
 
-// Zones reach 14 hours from UTC. A GPS time further from the camera's clock is an old fix's.
-const MAX_GPS_LAG_MS = 15 * HOUR_MS;
+// A GPS time that matches the camera's clock in no zone is that of an earlier fix.
+const MAX_GPS_LAG_MS = 2 * MINUTE_MS;
 
 /** `OffsetTime` belongs to the last edit, so it counts only while the file has had none. */
 export function exifOriginalTime(tags) {
@@ -27,10 +28,10 @@ export const exifDigitizedTime = (tags) =>
   });
 
 function gpsTime({ GPSDateStamp, GPSTimeStamp }, captureTime) {
-  const midnight = GPSDateStamp && parseTimestamp(`${GPSDateStamp} 00:00`)?.wallClock;
+  const midnight = parseTimestamp(`${GPSDateStamp} 00:00`)?.wallClock;
   const instant = midnight + Math.round(sexagesimalOf(GPSTimeStamp) * HOUR_MS);
-  const lag = Math.abs(instant - parseTimestamp(captureTime?.localTime)?.wallClock);
-  return lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
+  const lag = driftBetween(parseTimestamp(captureTime?.localTime)?.wallClock, instant);
+  return instant === midnight || lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
 }
 
 /** All that flat EXIF tags say, given the capture time chosen from them or from elsewhere. */

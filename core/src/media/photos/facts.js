@@ -17,12 +17,6 @@ async function loadFromHead(file, load) {
   }
 }
 
-// Stray bytes between a JPEG's segments end the search for metadata, but viewers pass over them.
-async function endsLikeJpeg(file) {
-  const [marker, code] = await file.read(file.size - 2, 2);
-  return marker === 0xff && code === 0xd9;
-}
-
 async function withEditorsFacts(file, { exif, pngTime }) {
   const { xmp = {}, iptc = {} } = (await loadFromHead(file, loadEditorsTags)) ?? {};
   const captureTime =
@@ -40,7 +34,7 @@ async function withEditorsFacts(file, { exif, pngTime }) {
 export async function photoFacts(file) {
   const tags = await loadFromHead(file, loadExif);
   if (!tags) throw new Error(FAULTS.damaged);
-  if (!tags.isComplete && !(await endsLikeJpeg(file))) throw new Error(FAULTS.cutShort);
+  if (!tags.isComplete) throw new Error(FAULTS.cutShort);
 
   const { exif, width, height, turn } = tags;
   // HEIF states its turn twice, and viewers follow the container's.

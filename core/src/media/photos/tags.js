@@ -1,11 +1,12 @@
 // The only module that knows exifreader. It gives tags as flat text, as the phone's library does.
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { createReader } from 'exifreader/core';
-import { avif, gif, heic, jpeg, png, webp, xml } from 'exifreader/formats';
+import { avif, gif, heic, jpeg, png, tiff, webp, xml } from 'exifreader/formats';
 import { iptc, xmp } from 'exifreader/groups';
 import * as exifTags from 'exifreader/tags/exif';
 import { inflate } from 'pako';
-import { latin1 } from '../bytes.js';
+import { latin1, viewOf } from '../bytes.js';
+import { tidyJpegHead } from './jpeg.js';
 
 const EXIF_TAGS = `Make Model Orientation Rating UserComment DateTime OffsetTime
   DateTimeOriginal OffsetTimeOriginal SubSecTimeOriginal
@@ -14,19 +15,24 @@ const EXIF_TAGS = `Make Model Orientation Rating UserComment DateTime OffsetTime
   GPSDateStamp GPSTimeStamp`.split(/\s+/);
 
 const shared = {
-  formats: [jpeg, heic, avif, png, webp, gif, xml],
+  formats: [jpeg, heic, avif, png, webp, gif, tiff, xml],
   decompress: { deflate: (bytes) => inflate(bytes) },
 };
 
 const exifReader = createReader({ ...shared, tags: EXIF_TAGS.map((name) => exifTags[name]) });
 
-// Node and Hermes have no DOM parser of their own.
+// Node and Hermes have no DOM parser. Cameras write padding and bare ampersands that XML forbids.
+const NOT_XML = /[^\t\n\r -\uffff]|&(?!#?\w+;)/g;
+const parser = new DOMParser({ onError: onErrorStopParsing });
 const editorsReader = createReader({
   ...shared,
   groups: [xmp, iptc],
-  domParser: new DOMParser({ onError: onErrorStopParsing }),
+  domParser: {
+    parseFromString: (text, type) => parser.parseFromString(text.replace(NOT_XML, ''), type),
+  },
 });
 
+const TIFF_START = /II\*|MM.\*/;
 const RATIONAL_TAGS = /^GPS(Latitude|Longitude|Altitude|TimeStamp)$/;
 
 function exifText({ value }, name) {
@@ -45,29 +51,59 @@ function flatten(group, textOf) {
   return flat;
 }
 
-/** A photo's EXIF and size, and whether `bytes` reach past all its metadata (or how far they must). */
-export async function loadExif(bytes) {
-  const tags = await exifReader.load(bytes, { includeOffsets: true });
+// A WebP of the simple kind has no room for metadata, and exifreader says nothing about it.
+const isWholeSimpleWebp = (bytes) =>
+  /^WEBPVP8[ L]$/.test(latin1(bytes.subarray(8, 16))) &&
+  bytes.length >= viewOf(bytes).getUint32(4, true);
+
+/** The tags in `bytes`, and whether those reach past all the metadata, or else how far they must. */
+async function load(reader, bytes, mayTidy = true) {
+  const tags = await reader.load(bytes, { includeOffsets: true });
+  const range = tags.metadataRange;
+  const isComplete = range?.complete ?? ('Image Width' in tags.file || isWholeSimpleWebp(bytes));
+  const tidied = !isComplete && mayTidy && tidyJpegHead(bytes);
+  if (tidied) return load(reader, tidied, false);
+  return { tags, bytes, isComplete, metadataEnd: range?.end ?? 0 };
+}
+
+// Some writers put JPEG's "Exif" label before the tags in other formats too.
+async function mislaidExif({ metadataRange }, bytes) {
+  const block = metadataRange?.blocks.find(({ type }) => type === 'exif');
+  const at = block ? latin1(bytes.subarray(block.start, block.start + 32)).search(TIFF_START) : -1;
+  return at < 0 ? {} : (await exifReader.load(bytes.subarray(block.start + at, block.end))).exif;
+}
+
+/** A photo's EXIF and size. */
+export async function loadExif(head) {
+  const { tags, bytes, ...reach } = await load(exifReader, head);
   const frame = { ...tags.file, ...tags.png, ...tags.riff, ...tags.gif };
-  const width = (frame['Image Width'] ?? frame.ImageWidth)?.value;
   return {
-    exif: flatten(tags.exif, exifText),
-    width,
+    ...reach,
+    exif: flatten(tags.exif ?? (await mislaidExif(tags, bytes)), exifText),
+    width: (frame['Image Width'] ?? frame.ImageWidth)?.value,
     height: (frame['Image Height'] ?? frame.ImageHeight)?.value,
     turn: frame.Rotation?.value,
     pngTime: tags.png?.['Creation Time']?.description,
-    isComplete: tags.metadataRange?.complete ?? width !== undefined,
-    metadataEnd: tags.metadataRange?.end ?? 0,
   };
 }
 
+// libvips and ImageMagick put a PNG's XMP in plain text chunks, the latter as hex after a heading.
+async function xmpInText(texts = {}) {
+  const plain = texts['XML:com.adobe.xmp']?.description;
+  const hex = texts['Raw profile type xmp']?.description.split('\n').slice(3).join('');
+  const codes = plain
+    ? Array.from(plain, (letter) => Math.min(letter.charCodeAt(0), 0x7e))
+    : hex?.match(/../g)?.map((pair) => parseInt(pair, 16));
+  return codes && (await editorsReader.load(Uint8Array.from(codes)).catch(() => null))?.xmp;
+}
+
 /** What editors write, from a photo or a bare XMP packet. It costs ten times as much as EXIF. */
-export async function loadEditorsTags(bytes) {
-  const tags = await editorsReader.load(bytes, { includeOffsets: true });
+export async function loadEditorsTags(head) {
+  const { tags, isComplete, metadataEnd } = await load(editorsReader, head);
   return {
-    xmp: flatten(tags.xmp, xmpText),
+    isComplete,
+    metadataEnd,
+    xmp: flatten(tags.xmp ?? (await xmpInText(tags.png)), xmpText),
     iptc: flatten(tags.iptc, ({ description }) => description),
-    isComplete: tags.metadataRange?.complete ?? true,
-    metadataEnd: tags.metadataRange?.end ?? 0,
   };
 }

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { kindOfFile, withoutLiveClips } from '#core/media';
+import {
+  appleKeys,
+  box,
+  photoBytes,
+  readBytes,
+  SYDNEY_EXIF,
+  userText,
+  videoBytes,
+} from './fixtures.js';
+
+test.each([
+  ['a/IMG_1.HEIC', 'photo'],
+  ['x.JpEg', 'photo'],
+  ['clip.MOV', 'video'],
+  ['a/._IMG_1.JPG', null],
+  ['IMG_1.AAE', null],
+  ['jpg', null],
+])('%s is of kind %s', (name, kind) => {
+  expect(kindOfFile(name)).toBe(kind);
+});
+
+describe('Live Photos', () => {
+  const still = { name: 'a/IMG_1.HEIC', reading: { localTime: '2024-05-06T07:08:09' } };
+
+  test.each([
+    ['a/img_1.mov', undefined, false],
+    ['a/IMG_1.MOV', { localTime: '2024-05-06T07:08:08' }, false],
+    ['a/IMG_1.MP4', { utcTime: '2024-05-06T01:23:10Z' }, false],
+    ['a/IMG_1.MOV', { localTime: '2024-05-06T08:08:09' }, true],
+    ['a/IMG_1.MOV', { utcTime: '2024-05-07T07:08:09Z' }, true],
+    ['b/IMG_1.MOV', undefined, true],
+  ])('whether %s with %j is a video of its own', (name, reading, isKept) => {
+    const video = { name, reading };
+    expect(withoutLiveClips([video, still])).toEqual(isKept ? [video, still] : [still]);
+  });
+});
+
+test('however a file is damaged, it is read or refused with a cause', async () => {
+  const photos = ['jpeg', 'png', 'webp', 'avif'].map((format) =>
+    photoBytes({ format, exif: SYDNEY_EXIF }),
+  );
+  const inside = [appleKeys({ make: 'Apple' }), box('udta', userText('©xyz', '+1+2/'))];
+  const samples = [...(await Promise.all(photos)), videoBytes({ inside })];
+  const damage = fc.array(fc.tuple(fc.nat(1500), fc.constantFrom(0, 1, 8, 127, 255)));
+  const property = fc.asyncProperty(
+    fc.constantFrom(...samples),
+    damage,
+    fc.nat(3000),
+    async (sample, changes, length) => {
+      const bytes = Buffer.from(sample.subarray(0, length));
+      for (const [at, byte] of changes) bytes[at] = byte;
+      const outcome = await readBytes(bytes).then(
+        ({ kind }) => kind,
+        ({ message }) => message,
+      );
+      expect(outcome).toMatch(/^(photo|video|The file .*\.)$/);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
+});
