@@ -5,7 +5,7 @@ const CORE = path.resolve(__dirname, '../core');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(CORE);
-config.resolver.assetExts.push('bin');
+config.resolver.assetExts.push('bin', 'wasm');
 config.resolver.resolveRequest = (context, name, platform) => {
   const [, part] = name.match(/^#core\/(.+)/) ?? [];
   const target = part ? path.join(CORE, 'src', part, 'index.js') : name;

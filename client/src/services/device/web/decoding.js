@@ -1,16 +1,12 @@
+import { Asset } from 'expo-asset';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
-const inBrowserDecoder = createWorkerPool({
-  start: () => new Worker(new URL('./browser.worker', window.location.href)),
-  size: 2,
-});
+const start = () => new Worker(new URL('./picture.worker', window.location.href));
+const inBrowserDecoder = createWorkerPool({ start, size: 2 });
+const inHeifDecoder = createWorkerPool({ start, size: 1, idleMs: 5000 });
 
-const inHeifDecoder = createWorkerPool({
-  start: () => new Worker(new URL('./heif.worker', window.location.href)),
-  size: 1,
-  idleMs: 5000,
-});
+const wasmUri = Asset.fromModule(require('libheif-js/libheif-wasm/libheif.wasm')).uri;
 
 const hasHeifHeader = async (file) => (await file.slice(4, 8).text()) === 'ftyp';
 
@@ -25,12 +21,11 @@ export async function decode({ kind, file }, request, signal) {
       return send({ ...request, source }, [source]);
     }, signal);
   }
-  const job = (send) => send({ ...request, source: file });
   try {
-    return await inBrowserDecoder(job, signal);
+    return await inBrowserDecoder((send) => send({ ...request, source: file }), signal);
   } catch (error) {
+    if (!(await hasHeifHeader(file))) throw error;
     // Only Safari decodes HEIC by itself.
-    if (await hasHeifHeader(file)) return inHeifDecoder(job, signal);
-    throw error;
+    return inHeifDecoder((send) => send({ ...request, source: file, wasmUri }), signal);
   }
 }

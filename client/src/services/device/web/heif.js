@@ -1,7 +1,6 @@
 // libheif's C interface, since its JavaScript wrapper cannot reach a file's own thumbnail, which
-// decodes some fifty times as fast as the photo.
-import startLibheif from 'libheif-js/libheif-wasm/libheif-bundle';
-import { servePictures } from './servePictures';
+// has a hundredth of the photo's pixels.
+import startLibheif from 'libheif-js/libheif-wasm/libheif';
 
 const COLORSPACE_RGB = 1;
 const CHROMA_RGBA = 11;
@@ -9,9 +8,17 @@ const CHANNEL_INTERLEAVED = 10;
 // An iPhone's thumbnail, 320 pixels long, is sharp enough for a tile of 384.
 const MAX_ENLARGEMENT = 1.25;
 
-const heif = startLibheif();
-const errorAt = heif._malloc(12);
-const answerAt = heif._malloc(4);
+let heif;
+let errorAt;
+let answerAt;
+
+async function load(wasmUri) {
+  const response = await fetch(wasmUri);
+  heif = startLibheif({ wasmBinary: await response.arrayBuffer() });
+  errorAt = heif._malloc(12);
+  answerAt = heif._malloc(4);
+}
+
 const wordAt = (address) => heif.HEAPU32[address / 4];
 
 /** Calls a function that returns a `heif_error`, and gives what it wrote to `answerAt`. */
@@ -44,7 +51,8 @@ function bitmapOf(image) {
   return createImageBitmap(new ImageData(rows, rowBytes / 4), 0, 0, width, height);
 }
 
-servePictures(async ({ source, maxSide }) => {
+export async function heifBitmap({ source, maxSide, wasmUri }) {
+  if (!heif) await load(wasmUri);
   const bytes = new Uint8Array(await source.arrayBuffer());
   const releases = [];
   const later = (address, release) => {
@@ -62,4 +70,4 @@ servePictures(async ({ source, maxSide }) => {
   } finally {
     releases.forEach((release) => release());
   }
-});
+}

@@ -1,4 +1,6 @@
+// The one worker script: Metro would move what two of them share into a bundle that neither loads.
 import { fitWithin, greyOf, JPEG_QUALITY } from '../pixels';
+import { heifBitmap } from './heif';
 
 function draw(bitmap, { maxSide, asGrey }) {
   const { width, height } = fitWithin(bitmap, maxSide);
@@ -14,13 +16,15 @@ function draw(bitmap, { maxSide, asGrey }) {
     : canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
-/** Makes this worker answer each request with the picture that `bitmapOf(request)` decodes. */
-export function servePictures(bitmapOf) {
-  self.onmessage = async ({ data: request }) => {
-    try {
-      self.postMessage({ result: await draw(await bitmapOf(request), request) });
-    } catch (error) {
-      self.postMessage({ error: `The picture could not be decoded: ${error.message}` });
-    }
-  };
+function bitmapOf(request) {
+  if (request.wasmUri) return heifBitmap(request);
+  return request.source instanceof Blob ? createImageBitmap(request.source) : request.source;
 }
+
+self.onmessage = async ({ data: request }) => {
+  try {
+    self.postMessage({ result: await draw(await bitmapOf(request), request) });
+  } catch (error) {
+    self.postMessage({ error: `The picture could not be decoded: ${error.message}` });
+  }
+};

@@ -1,3 +1,0 @@
-import { servePictures } from './servePictures';
-
-servePictures(({ source }) => (source instanceof Blob ? createImageBitmap(source) : source));
