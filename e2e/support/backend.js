@@ -34,6 +34,8 @@ export async function startBackend(env = {}) {
     async start(more = {}) {
       const PORT = backend.url ? new URL(backend.url).port : '0';
       const place = { HOST: '127.0.0.1', PORT, DATA_DIR: dataDir };
+      // Left to itself, the server would download the landmark model.
+      place.LANDMARK_MODEL_DIR = path.join(dataDir, 'landmark-model');
       child = spawn(process.execPath, [path.join(ROOT, 'server/src/index.js')], {
         env: { ...process.env, ...BLANK, ...place, ...env, ...more },
         stdio: ['ignore', 'pipe', 'inherit'],

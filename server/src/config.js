@@ -14,6 +14,12 @@ const settingsSchema = z
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
     TRUST_PROXY: whole.default(0),
     SIGN_UPS_PER_HOUR: whole.default(200),
+    LANDMARK_MODEL: z
+      .string()
+      .regex(/^\w[\w.-]*\/\w[\w.-]*$/, 'must be a name such as owner/model')
+      .default('google/siglip-base-patch16-224'),
+    LANDMARK_MODEL_DIR: z.string().optional(),
+    HF_ENDPOINT: z.url().default('https://huggingface.co'),
     OIDC_ISSUER: z.url().optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
@@ -31,6 +37,15 @@ const providerOf = (env) => ({
   name: env.OIDC_NAME ?? new URL(env.OIDC_ISSUER).hostname,
 });
 
+/** A folder that the user chose is read as it is. Otherwise the model is downloaded, once. */
+function landmarkModelOf(env, dataDir) {
+  if (env.LANDMARK_MODEL_DIR) return { folder: path.resolve(env.LANDMARK_MODEL_DIR), url: null };
+  return {
+    folder: path.join(dataDir, 'models', env.LANDMARK_MODEL),
+    url: `${env.HF_ENDPOINT.replace(/\/$/, '')}/${env.LANDMARK_MODEL}/resolve/main`,
+  };
+}
+
 /** The server's settings, from environment variables. An empty variable counts as unset. */
 export function readConfig(variables) {
   const { data: env, error } = settingsSchema.safeParse(pickBy(variables));
@@ -46,6 +61,7 @@ export function readConfig(variables) {
     logLevel: env.LOG_LEVEL,
     trustProxy: env.TRUST_PROXY,
     signUpsPerHour: env.SIGN_UPS_PER_HOUR,
+    landmarkModel: landmarkModelOf(env, dataDir),
     provider: env.OIDC_ISSUER ? providerOf(env) : null,
   };
 }

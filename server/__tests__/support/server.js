@@ -22,6 +22,8 @@ export async function startTestServer({ env, config, log } = {}) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'trip-route-'));
   const database = await emptyDatabase();
   const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: database.url };
+  // Left to itself, the server would download the landmark model.
+  settings.LANDMARK_MODEL_DIR = path.join(dataDir, 'landmark-model');
   const context = await openContext(
     { ...readConfig({ ...settings, ...env }), databaseFile: ':memory:', ...config },
     log,

@@ -1,0 +1,2 @@
+export { likeliestLandmark } from './confidence.js';
+export { isWithinReach, needsLandmark, withoutUnreachable } from './reach.js';

@@ -1,0 +1,53 @@
+import { distanceKm } from '../geo/index.js';
+import { ownInstant } from '../route/instants.js';
+import { layoutOf } from '../route/layout.js';
+import { STOP_RADIUS_KM } from '../route/rules.js';
+import { isAnchor } from '../route/shots.js';
+import { HOUR_MS } from '../time/index.js';
+
+const TRAIN_KMH = 300;
+const PLANE_KMH = 1000;
+const AIRPORTS_HOURS = 1.5;
+
+/** The least time in which a traveller gets from one place to another, on the ground or by air. */
+const hoursToCover = (km) => Math.min(km / TRAIN_KMH, AIRPORTS_HOURS + km / PLANE_KMH);
+
+const shotOf = (trip, itemId) => layoutOf(trip).shots.find(({ item }) => item.id === itemId);
+
+/** Whether recognition could place an item: it has a time, and no position that can be trusted. */
+export function needsLandmark(trip, itemId) {
+  const shot = shotOf(trip, itemId);
+  return Boolean(shot) && shot.takenAt !== null && shot.placement !== 'gps';
+}
+
+/**
+ * Whether whoever took an item could have been at `{ lat, lon, timeZone, radiusKm }` then, going by
+ * their located photos just before and after it, or by the others' where they have none. A replica
+ * or a postcard is usually out of reach.
+ */
+export function isWithinReach(trip, itemId, landmark) {
+  const shot = shotOf(trip, itemId);
+  const instant = ownInstant({ ...shot, spot: landmark });
+  const located = layoutOf(trip).shots.filter((other) => other !== shot && isAnchor(other));
+  const own = located.filter(({ item }) => item.addedBy === shot.item.addedBy);
+  const track = own.length > 0 ? own : located;
+
+  const isReachableFrom = (neighbour) => {
+    if (!neighbour) return true;
+    const km = distanceKm(neighbour.spot, landmark) - landmark.radiusKm - STOP_RADIUS_KM;
+    return hoursToCover(km) <= Math.abs(neighbour.takenAt - instant) / HOUR_MS;
+  };
+  return (
+    isReachableFrom(track.findLast(({ takenAt }) => takenAt <= instant)) &&
+    isReachableFrom(track.find(({ takenAt }) => takenAt > instant))
+  );
+}
+
+/** The trip without the recognized landmarks that photos added since have put out of reach. */
+export function withoutUnreachable(trip) {
+  const answers = Object.entries(trip.landmarks);
+  const kept = answers.filter(
+    ([itemId, landmark]) => !trip.items[itemId] || isWithinReach(trip, itemId, landmark),
+  );
+  return kept.length === answers.length ? trip : { ...trip, landmarks: Object.fromEntries(kept) };
+}

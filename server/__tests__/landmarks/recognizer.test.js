@@ -1,0 +1,121 @@
+import { once } from 'node:events';
+import fs from 'node:fs/promises';
+import http from 'node:http';
+import os from 'node:os';
+import path from 'node:path';
+import { readConfig } from '../../src/config.js';
+import { loadClassifier } from '../../src/services/landmarks/classifier.js';
+import { PROMPTS } from '../../src/services/landmarks/prompts.js';
+import { readShippedVectors } from '../../src/services/landmarks/promptVectors.js';
+import {
+  createRecognizer,
+  RecognitionUnavailable,
+} from '../../src/services/landmarks/recognizer.js';
+import {
+  plainPicture,
+  TINY_MODEL_FILES,
+  TINY_SIGHTS,
+  writeTinyModel,
+} from '../support/tinyModel.js';
+
+const jpegOf = (color) => plainPicture(color).jpeg().toBuffer();
+
+let folder;
+let recognizer;
+beforeEach(async () => {
+  folder = await fs.mkdtemp(path.join(os.tmpdir(), 'landmark-model-'));
+});
+afterEach(() => {
+  recognizer?.close();
+  return fs.rm(folder, { recursive: true, force: true });
+});
+
+const nameIn = async (picture) => (await recognizer.recognize(picture)).landmark?.name ?? null;
+
+describe('with a model in a folder', () => {
+  beforeEach(async () => {
+    await writeTinyModel(folder);
+    recognizer = createRecognizer({ folder, url: null });
+  });
+
+  it('answers each of several pictures by its pixels', async () => {
+    const colors = [...Object.values(TINY_SIGHTS), '#808080'];
+    const names = await Promise.all(colors.map(async (color) => nameIn(await jpegOf(color))));
+    expect(names).toEqual(['Eiffel Tower', null, 'Colosseum', null]);
+  });
+
+  it('reads other formats, transparency, grey and CMYK', async () => {
+    const red = () => plainPicture(TINY_SIGHTS.eiffel);
+    expect(await nameIn(await red().ensureAlpha().png().toBuffer())).toBe('Eiffel Tower');
+    expect(await nameIn(await red().toColourspace('cmyk').jpeg().toBuffer())).toBe('Eiffel Tower');
+    expect(await nameIn(await red().toColourspace('b-w').png().toBuffer())).toBeNull();
+  });
+
+  it('blames a broken picture and not the model, and goes on', async () => {
+    const error = await recognizer.recognize(Buffer.from('no picture')).catch((it) => it);
+    expect(error.message).toMatch(/cannot be read as a JPEG/);
+    expect(error).not.toBeInstanceOf(RecognitionUnavailable);
+    expect(await nameIn(await jpegOf(TINY_SIGHTS.colosseum))).toBe('Colosseum');
+  });
+
+  it('is unavailable for the picture under way when its process ends, then starts anew', async () => {
+    const picture = await jpegOf(TINY_SIGHTS.eiffel);
+    const cutOff = recognizer.recognize(picture);
+    await new Promise(setImmediate);
+    recognizer.close();
+    await expect(cutOff).rejects.toThrow(RecognitionUnavailable);
+    expect(await nameIn(picture)).toBe('Eiffel Tower');
+  });
+
+  it.each([
+    ['config.json', '{ "model_type": "bert" }', /holds no SigLIP model/],
+    ['model.safetensors', 'a pointer to the real file', /is not a safetensors file/],
+  ])('names the fault in %s', async (name, content, message) => {
+    await fs.writeFile(path.join(folder, name), content);
+    await expect(loadClassifier({ folder })).rejects.toThrow(message);
+  });
+});
+
+it('is unavailable while the folder is empty, and works once the model is there', async () => {
+  recognizer = createRecognizer(readConfig({ LANDMARK_MODEL_DIR: folder }).landmarkModel);
+  const picture = await jpegOf(TINY_SIGHTS.eiffel);
+  await expect(recognizer.recognize(picture)).rejects.toThrow(/has no config.json/);
+  await writeTinyModel(folder);
+  expect(await nameIn(picture)).toBe('Eiffel Tower');
+});
+
+it('downloads a model by name, each file once, and keeps nothing of a broken download', async () => {
+  const asked = [];
+  const hub = http.createServer(({ url }, response) => {
+    const content = TINY_MODEL_FILES[url.replace('/acme/tiny/resolve/main/', '')];
+    const breaksOff = url.endsWith('safetensors') && !asked.includes(path.basename(url));
+    asked.push(path.basename(url));
+    if (breaksOff) response.write(content.subarray(0, 100), () => response.destroy());
+    else response.end(content);
+  });
+  await once(hub.listen(0, '127.0.0.1'), 'listening');
+  const { landmarkModel } = readConfig({
+    DATA_DIR: folder,
+    LANDMARK_MODEL: 'acme/tiny',
+    HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}/`,
+  });
+  recognizer = createRecognizer(landmarkModel);
+  const picture = await jpegOf(TINY_SIGHTS.eiffel);
+
+  try {
+    await expect(recognizer.recognize(picture)).rejects.toThrow(RecognitionUnavailable);
+    expect(await nameIn(picture)).toBe('Eiffel Tower');
+  } finally {
+    hub.close();
+  }
+  recognizer.close();
+  expect(await nameIn(picture)).toBe('Eiffel Tower');
+  const files = Object.keys(TINY_MODEL_FILES);
+  expect(asked.sort()).toEqual([...files, 'model.safetensors'].sort());
+  expect((await fs.readdir(landmarkModel.folder)).sort()).toEqual(files.sort());
+});
+
+it('ships a vector for every prompt (else run scripts/data/landmarkPrompts.js)', async () => {
+  const { vectors } = await readShippedVectors();
+  expect(Object.keys(vectors)).toEqual(PROMPTS.map(({ text }) => text));
+});
