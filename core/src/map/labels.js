@@ -48,7 +48,9 @@ export function placeLabels(view, tiles, { avoid = [] } = {}) {
   const candidates = tiles
     .flatMap(({ labels, copy }) =>
       labels
-        .filter(({ kind, minZoom }) => minZoom <= view.zoom && !(view.zoom > LABEL_KINDS[kind].maxZoom))
+        .filter(
+          ({ kind, minZoom }) => minZoom <= view.zoom && !(view.zoom > LABEL_KINDS[kind].maxZoom),
+        )
         .map((label) => ({ ...label, point: { x: label.x + copy, y: label.y } })),
     )
     .sort((a, b) => a.minZoom - b.minZoom || a.x - b.x);
@@ -76,7 +78,16 @@ export function placeLabels(view, tiles, { avoid = [] } = {}) {
 
     taken.push(boxAround(spot, width + 2 * CLEARANCE_PX, size + 2 * CLEARANCE_PX), dotBox);
     const dot = hasDot && !isCovered ? at : null;
-    placed.push({ id: `${point.x},${point.y},${kind}`, text, kind, ...spot, size, isBold, dot, point });
+    placed.push({
+      id: `${point.x},${point.y},${kind}`,
+      text,
+      kind,
+      ...spot,
+      size,
+      isBold,
+      dot,
+      point,
+    });
   }
   return placed;
 }

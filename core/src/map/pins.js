@@ -34,12 +34,11 @@ export function clusterPins({ zoom }, stops) {
   return clusters;
 }
 
-/** The least zoom at which a cluster comes apart, or null when its stops are at one spot. */
-export function partingZoom(cluster) {
-  const spread = cluster.stops.reduce((most, stop) => Math.max(most, gap(cluster, stop)), 0);
-  const zoom = zoomForWorldPixels((PIN_SPACING_PX + 1) / spread);
-  return zoom <= MAX_ZOOM ? zoom : null;
-}
+/** For each stop that zooming can part from `point`, the least zoom that does so. */
+export const partingZooms = (point, stops) =>
+  stops
+    .map((stop) => zoomForWorldPixels((PIN_SPACING_PX + 1) / gap(point, stop)))
+    .filter((zoom) => zoom <= MAX_ZOOM);
 
 /** The legs whose middle has room for an icon beside the pins. Longer legs come first. */
 export function legsWithRoom({ zoom }, legs, clusters) {
@@ -48,7 +47,8 @@ export function legsWithRoom({ zoom }, legs, clusters) {
   return [...legs]
     .sort((a, b) => b.distanceKm - a.distanceKm)
     .filter(({ middle, points }) => {
-      const hasRoom = gap(middle, points[0]) >= reach && taken.every((it) => gap(it, middle) >= reach);
+      const hasRoom =
+        gap(middle, points[0]) >= reach && taken.every((it) => gap(it, middle) >= reach);
       if (hasRoom) taken.push(middle);
       return hasRoom;
     });

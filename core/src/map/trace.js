@@ -34,7 +34,7 @@ function greatCircle(from, to) {
 
 /**
  * Lays a route out on the world. Its legs take the short way round, and x runs on past the date
- * line, so that the route is one unbroken line.
+ * line, so that the route is one unbroken line. Both stops of an overnight get one point.
  */
 export function traceRoute(route) {
   const stops = [];
@@ -44,9 +44,11 @@ export function traceRoute(route) {
       stops.push({ ...stop, ...project(stop) });
       return;
     }
-    const points = greatCircle(stops[order - 1], stop);
+    const [from, leg] = [stops[order - 1], route.legs[order - 1]];
+    const bed = { x: from.x, y: from.y };
+    const points = leg.isOvernight ? [bed, bed, bed] : greatCircle(from, stop);
     stops.push({ ...stop, ...points[points.length - 1] });
-    legs.push({ ...route.legs[order - 1], points, middle: points[(points.length - 1) / 2] });
+    legs.push({ ...leg, points, middle: points[(points.length - 1) / 2] });
   });
   return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
 }

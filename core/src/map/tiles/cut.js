@@ -16,8 +16,14 @@ const GRID_STEP = PATH_EXTENT / 16;
 
 const GRID = pathData(
   range(0, PATH_EXTENT, GRID_STEP).flatMap((at) => [
-    [[at, 0], [at, PATH_EXTENT]],
-    [[0, at], [PATH_EXTENT, at]],
+    [
+      [at, 0],
+      [at, PATH_EXTENT],
+    ],
+    [
+      [0, at],
+      [PATH_EXTENT, at],
+    ],
   ]),
 );
 
@@ -89,7 +95,12 @@ export function cutTile(address, source, { shapes, labels }) {
   for (const layer of AREA_LAYERS) {
     const rings = rounded(layer, true);
     add(layer, rings, true);
-    if (layer === 'land') add('coast', rings.map((ring) => [...ring, ring[0]]), false);
+    if (layer === 'land')
+      add(
+        'coast',
+        rings.map((ring) => [...ring, ring[0]]),
+        false,
+      );
   }
   for (const layer of LINE_LAYERS) add(layer, rounded(layer, false), false);
 

@@ -10,8 +10,6 @@ export const DATA_LEVELS = [
   { z: 0, extent: 1024 },
   { z: 2, extent: 1024 },
   { z: 4, extent: 1024 },
-  { z: 6, extent: 1024 },
-  { z: 8, extent: 4096 },
 ];
 
 /** How far a data tile's shapes run past its edges, as a share of its side. */
@@ -53,4 +51,18 @@ export function tilesCovering(view) {
       return { z, x: column - copy * count, y, copy, left: corner.x, top: corner.y, size };
     }),
   );
+}
+
+/** The packs that hold the points and a tile's width around them, the coarsest first. */
+export function packsAround(points) {
+  const names = new Set();
+  for (const { z } of DATA_LEVELS) {
+    const steps = [-1 / 2 ** z, 1 / 2 ** z];
+    for (const { x, y } of points) {
+      for (const east of steps) {
+        for (const south of steps) names.add(packOf(tileAt({ x: x + east, y: y + south }, z)));
+      }
+    }
+  }
+  return [...names];
 }

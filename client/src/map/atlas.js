@@ -1,0 +1,4 @@
+import { createAtlas } from '#core/map';
+import { readMapPack } from './packs';
+
+export const atlas = createAtlas(readMapPack);

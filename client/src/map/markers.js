@@ -1,0 +1,52 @@
+import { clusterPins, legsWithRoom } from '#core/map';
+import { TRANSPORT_MODES } from '../data/transportModes';
+import { countOf, formatKm } from '../utils/format';
+
+function pinOf(cluster, { legs }, selectedStopId) {
+  const { stops } = cluster;
+  const selected = stops.find(({ id }) => id === selectedStopId);
+  const [first] = stops;
+  const shown = selected ?? first;
+  const isOvernight = stops.slice(1).every(({ order }, at) => {
+    return order === stops[at].order + 1 && legs[order - 1].isOvernight;
+  });
+  const others = stops.length - 1;
+  const company = isOvernight ? ', overnight' : `, and ${countOf(others, 'more stop')}`;
+  return {
+    ...cluster,
+    order: first.order,
+    number: shown.order + 1,
+    others,
+    isOvernight: others > 0 && isOvernight,
+    isSelected: Boolean(selected),
+    name: shown.name,
+    label: `Stop ${shown.order + 1}, ${shown.name}${others > 0 ? company : ''}`,
+  };
+}
+
+function legIconOf(leg, stopsById) {
+  const { icon, label } = TRANSPORT_MODES[leg.mode];
+  const [from, to] = [leg.fromStopId, leg.toStopId].map((id) => stopsById.get(id).name);
+  return {
+    ...leg.middle,
+    leg,
+    icon,
+    label: `${label} from ${from} to ${to}, ${formatKm(leg.distanceKm)}`,
+  };
+}
+
+/** What stands on the map at a zoom, for either map to draw: `{ pins, legIcons }`. */
+export function markersAt(zoom, trace, selectedStopId) {
+  const clusters = clusterPins({ zoom }, trace.stops);
+  const stopsById = new Map(trace.stops.map((stop) => [stop.id, stop]));
+  return {
+    pins: clusters.map((cluster) => pinOf(cluster, trace, selectedStopId)),
+    legIcons: legsWithRoom({ zoom }, trace.legs, clusters).map((leg) => legIconOf(leg, stopsById)),
+  };
+}
+
+/** Lines thin out with distance, or a trip of many legs would be one blot. */
+export function lineOf(mode, zoom) {
+  const { width, dash } = TRANSPORT_MODES[mode].line;
+  return { width: zoom < 5 ? Math.max(3, width * 0.6) : width, dash };
+}
