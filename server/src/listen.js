@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createApp } from './app.js';
+import { keepHouse } from './services/housekeeping.js';
 
 const GRACE_MS = 10_000;
 const SWEEP_MS = 50;
@@ -11,6 +12,7 @@ export async function listen(context) {
   // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
   const server = http.createServer({ keepAliveTimeout: 65_000 }, createApp(context));
   await once(server.listen(port, host), 'listening');
+  keepHouse(context);
 
   async function stop() {
     const sweep = setInterval(() => server.closeIdleConnections(), SWEEP_MS);

@@ -1,7 +1,16 @@
 import { authRoutes } from './auth.js';
 import { avatarRoutes } from './avatars.js';
 import { meRoutes } from './me.js';
+import { mediaRoutes } from './media.js';
 import { providerRoutes } from './provider.js';
+import { tripRoutes } from './trips.js';
 
 /** Each takes the context and returns a router, which is mounted under /api. */
-export const API_ROUTES = [authRoutes, providerRoutes, meRoutes, avatarRoutes];
+export const API_ROUTES = [
+  authRoutes,
+  providerRoutes,
+  meRoutes,
+  avatarRoutes,
+  tripRoutes,
+  mediaRoutes,
+];

@@ -1,0 +1,44 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { MAX_EDITS_PER_CALL } from '#core/sync';
+import { requireUser } from '../middleware/auth.js';
+import { requireOwner } from '../services/tripAccess.js';
+import { applyEdits } from '../services/tripEdits.js';
+import { listTripsOf, readTrip } from '../services/tripReads.js';
+import { deleteTrip } from '../services/tripRemoval.js';
+import { requireId } from './ids.js';
+
+const readSchema = z.object({ known: z.uuid().optional() });
+// Each edit is checked by itself later, so that a bad one does not hold up the others.
+const editsSchema = readSchema.extend({
+  edits: z
+    .array(z.looseObject({ id: z.uuid() }))
+    .min(1)
+    .max(MAX_EDITS_PER_CALL),
+});
+
+export function tripRoutes(context) {
+  const { db } = context;
+  const router = Router().param('tripId', requireId);
+
+  router.get('/trips', requireUser, async (request, response) => {
+    response.json({ trips: await listTripsOf(db, request.user.id) });
+  });
+
+  router.get('/trips/:tripId', async ({ params, query, user }, response) => {
+    const { known } = readSchema.parse(query);
+    response.type('json').send(await readTrip(db, params.tripId, user, known));
+  });
+
+  router.post('/trips/:tripId/edits', requireUser, async ({ params, body, user }, response) => {
+    response.json(await applyEdits(context, params.tripId, user, editsSchema.parse(body)));
+  });
+
+  router.delete('/trips/:tripId', requireUser, async ({ params, user }, response) => {
+    await requireOwner(db, params.tripId, user);
+    await deleteTrip(context, params.tripId);
+    response.status(204).end();
+  });
+
+  return router;
+}

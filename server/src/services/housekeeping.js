@@ -1,0 +1,32 @@
+import { DAY_MS, HOUR_MS } from '#core/time';
+import { removeDiscardedFolders } from './mediaFiles.js';
+import { changeTrip } from './tripChanges.js';
+
+/** An editor that was killed never closes its undo log, which would keep removed photos for ever. */
+async function closeAbandonedUndo(context, now) {
+  const abandoned = (db) => db('trips').where('undoable_since', '<', now - DAY_MS);
+  for (const id of await abandoned(context.db).pluck('id')) {
+    const close = async (trip, trx) =>
+      (await abandoned(trx).where({ id }).first('id')) ? { ...trip, undoLog: [] } : trip;
+    await changeTrip(context, id, close, { isQuiet: true });
+  }
+}
+
+export async function tidyUp(context, now = Date.now()) {
+  await removeDiscardedFolders(context);
+  await closeAbandonedUndo(context, now);
+}
+
+/** Tidies up at the start and every hour. Several servers may do so at once. */
+export function keepHouse(context) {
+  let round;
+  function begin() {
+    round = tidyUp(context).catch(({ stack }) => context.log.error({ stack }, 'tidying failed'));
+  }
+  begin();
+  const timer = setInterval(begin, HOUR_MS).unref();
+  context.onClose(() => {
+    clearInterval(timer);
+    return round;
+  });
+}

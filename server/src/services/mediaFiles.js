@@ -1,0 +1,52 @@
+// Pictures lie in DATA_DIR/media/<trip id>/<item id>/, as full.jpg and thumb.jpg.
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+const FOLDERS_AT_ONCE = 500;
+
+export const folderOf = (...ids) => ids.join('/');
+
+const pathOf = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...parts);
+
+export const readPicture = (context, tripId, itemId, size) =>
+  fs.readFile(pathOf(context, tripId, itemId, `${size}.jpg`));
+
+/** Each file appears whole or not at all, and is on the disk before the database hears of it. */
+export async function writePictures(context, tripId, itemId, jpegsBySize) {
+  const folder = pathOf(context, tripId, itemId);
+  await fs.mkdir(folder, { recursive: true });
+  for (const [size, jpeg] of Object.entries(jpegsBySize)) {
+    const partial = path.join(folder, `${randomUUID()}.partial`);
+    try {
+      await fs.writeFile(partial, jpeg, { flush: true });
+      await fs.rename(partial, path.join(folder, `${size}.jpg`));
+    } finally {
+      await fs.rm(partial, { force: true });
+    }
+  }
+}
+
+/** Notes folders for removal along with their rows, so that a crash cannot leave files behind. */
+export const discardFolders = (trx, folders) =>
+  trx('discarded_folders')
+    .insert(folders.map((folder) => ({ folder })))
+    .onConflict()
+    .ignore();
+
+/** A failure is logged, and the next call takes the work up again. */
+export async function removeDiscardedFolders(context) {
+  const discarded = () => context.db('discarded_folders');
+  try {
+    let folders;
+    do {
+      folders = await discarded().limit(FOLDERS_AT_ONCE).pluck('folder');
+      for (const folder of folders) {
+        await fs.rm(pathOf(context, folder), { recursive: true, force: true, maxRetries: 3 });
+      }
+      await discarded().whereIn('folder', folders).delete();
+    } while (folders.length === FOLDERS_AT_ONCE);
+  } catch (error) {
+    context.log.error({ stack: error.stack }, 'could not remove discarded pictures');
+  }
+}
