@@ -32,7 +32,16 @@ const NOT_ON_HERMES = ['toSorted', 'toReversed', 'toSpliced'].map((property) => 
 }));
 
 export default [
-  { ignores: ['**/dist/', '**/coverage/', 'client/{.expo,android,ios}/', 'e2e/output/', '.data/'] },
+  {
+    ignores: [
+      '**/*.json',
+      '**/dist/',
+      '**/coverage/',
+      'client/{.expo,android,ios}/',
+      'e2e/output/',
+      '.data/',
+    ],
+  },
   js.configs.recommended,
   {
     plugins: { import: imports },
