@@ -55,3 +55,15 @@ export const readBytes = readWith('bytesSync');
 
 export const removeFile = async (key) => [settled(key), partialAt(key)].forEach(remove);
 export const removeFolder = async (key) => remove(new Directory(Paths.document, key));
+
+/** The keys of all the files in a folder, at any depth. */
+export async function listFiles(key) {
+  const keysIn = (folder, prefix) =>
+    folder.list().flatMap((entry) => {
+      const entryKey = `${prefix}/${entry.name}`;
+      if (entry instanceof Directory) return keysIn(entry, entryKey);
+      return entryKey.endsWith('.partial') ? [] : [entryKey.replace(/\.whole$/, '')];
+    });
+  const folder = new Directory(Paths.document, key);
+  return folder.exists ? [...new Set(keysIn(folder, key))] : [];
+}

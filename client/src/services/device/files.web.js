@@ -14,8 +14,14 @@ export const readBytes = read;
 
 export const removeFile = (key) => del(key, store);
 
+const inFolder = (key) => IDBKeyRange.bound(`${key}/`, `${key}/\uffff`);
+
 export const removeFolder = (key) =>
   store('readwrite', (files) => {
-    files.delete(IDBKeyRange.bound(`${key}/`, `${key}/\uffff`));
+    files.delete(inFolder(key));
     return promisifyRequest(files.transaction);
   });
+
+/** The keys of all the files in a folder, at any depth. */
+export const listFiles = (key) =>
+  store('readonly', (files) => promisifyRequest(files.getAllKeys(inFolder(key))));

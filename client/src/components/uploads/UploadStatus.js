@@ -1,0 +1,64 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { useNetwork } from '../../stores/network';
+import { editTrip } from '../../stores/trips';
+import { retryUploads, useUploads } from '../../stores/uploads';
+import { styles } from '../../styles/uploads/UploadStatus.styles';
+import { text } from '../../theme';
+import { countOf, formatNumber } from '../../utils/format';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+
+/** How far this device's uploads are, and what to do about those that failed. */
+export function UploadStatus({ tripId }) {
+  const { total, done, failedItemIds, isFinished } = useUploads(tripId);
+  const isOnline = useNetwork((state) => state.isOnline);
+  const [isAsking, setAsking] = useState(false);
+  if (isFinished) return null;
+
+  const waiting = total - done - failedItemIds.length;
+  const failed = countOf(failedItemIds.length, 'photo');
+  const progress = isOnline
+    ? `Uploading photos: ${formatNumber(done)} of ${formatNumber(total)}`
+    : `${countOf(waiting, 'photo')} will upload when you are back online`;
+
+  function removeFailed() {
+    setAsking(false);
+    editTrip(tripId, { type: 'removeItems', itemIds: failedItemIds, undoable: true });
+  }
+
+  return (
+    <View style={styles.status} testID="upload-status">
+      {waiting > 0 && (
+        <View style={styles.progress}>
+          <Text style={text.secondary}>{progress}</Text>
+          <View style={styles.bar}>
+            <ProgressBar progress={done / total} aria-label="Upload progress" />
+          </View>
+        </View>
+      )}
+      {failedItemIds.length > 0 && (
+        <View style={styles.failure}>
+          <Text style={styles.failureText} role="alert">
+            {failed} could not be uploaded
+          </Text>
+          <Button kind="text" label="Retry" onPress={() => retryUploads(tripId)} />
+          <Button kind="text" label="Remove" onPress={() => setAsking(true)} />
+        </View>
+      )}
+      {isAsking && failedItemIds.length > 0 && (
+        <ConfirmSheet
+          title={`Remove ${failed}?`}
+          message="What could not be uploaded leaves this trip. Your photo library stays as it is."
+          confirmLabel="Remove from trip"
+          onConfirm={removeFailed}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+UploadStatus.propTypes = { tripId: PropTypes.string.isRequired };

@@ -1,0 +1,57 @@
+// The uploaded copies of a trip's pictures. They are asked for with the bearer header, so no address
+// that an image is given ever holds a token.
+import { fromByteArray } from 'base64-js';
+import pLimit from 'p-limit';
+import QuickLRU from 'quick-lru';
+import { apiFetch } from './api';
+import { readBytes, removeFolder, writeBytes } from './device/files';
+import { keyOf } from './sync/records';
+
+const limit = pLimit(6);
+const thumbUris = new QuickLRU({ maxSize: 300 });
+let shelf = null;
+
+/** Pictures of the trips for which `isMine(tripId)` holds are kept on the device, for use offline. */
+export function keepPicturesOf(userId, isMine) {
+  shelf = userId && { userId, isMine };
+  thumbUris.clear();
+}
+
+export async function forgetPictures(userId, tripId, itemIds) {
+  for (const itemId of itemIds) await removeFolder(keyOf('pictures', userId, tripId, itemId));
+}
+
+async function download(tripId, itemId, size) {
+  try {
+    const response = await apiFetch(`/trips/${tripId}/media/${itemId}?size=${size}`);
+    return new Uint8Array(await response.arrayBuffer());
+  } catch (error) {
+    if (error.status === 404) return null;
+    throw error;
+  }
+}
+
+/** The JPEG of size 'thumb' or 'full', or null where there is none to see. */
+export async function remotePictureJpeg(tripId, itemId, size) {
+  const asker = shelf;
+  const key =
+    asker?.isMine(tripId) && keyOf('pictures', asker.userId, tripId, itemId, `${size}.jpg`);
+  const kept = key && (await readBytes(key));
+  if (kept) return kept;
+
+  const bytes = await limit(download, tripId, itemId, size);
+  if (shelf !== asker) return null;
+  // With the disk full the picture still shows, and is fetched again next time.
+  if (bytes && key && asker.isMine(tripId)) await writeBytes(key, bytes).catch(() => {});
+  return bytes;
+}
+
+/** As `remotePictureJpeg`, for an image's source. */
+export async function remotePictureUri(tripId, itemId, size) {
+  const key = keyOf(tripId, itemId, size);
+  if (thumbUris.has(key)) return thumbUris.get(key);
+  const bytes = await remotePictureJpeg(tripId, itemId, size);
+  const uri = bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+  if (uri && size === 'thumb') thumbUris.set(key, uri);
+  return uri;
+}

@@ -1,0 +1,42 @@
+import { AppState } from 'react-native';
+
+const POLL_MS = 4000;
+const LONGEST_WAIT_MS = 60_000;
+
+/**
+ * Decides when a replica next talks to the server: at once after an edit, every few seconds while a
+ * screen shows it, and ever more rarely while the server fails. Offline it waits to be woken.
+ */
+export function createSyncTimer(replica, { isOnline, signal }) {
+  let timer;
+  let watchers = 0;
+  let failures = 0;
+  signal.addEventListener('abort', () => clearTimeout(timer));
+
+  const isShown = () => watchers > 0 && AppState.currentState !== 'background';
+  const isWanted = () => replica.hasUnsent() || (isShown() && (replica.trip || replica.failure));
+
+  async function syncNow() {
+    await replica.sync();
+    failures = replica.failure ? failures + 1 : 0;
+    clearTimeout(timer);
+    if (signal.aborted || !isWanted()) return;
+    const wait = failures ? Math.min(LONGEST_WAIT_MS, 500 * 2 ** failures) : POLL_MS;
+    timer = setTimeout(wake, wait);
+  }
+
+  function wake() {
+    if (isOnline() && isWanted()) syncNow();
+  }
+
+  function watch() {
+    watchers += 1;
+    syncNow();
+    return () => {
+      watchers -= 1;
+      if (!isWanted()) clearTimeout(timer);
+    };
+  }
+
+  return { syncNow, wake, watch };
+}

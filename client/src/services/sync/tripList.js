@@ -1,0 +1,73 @@
+// The summaries that the Trips list opens with. Each has its own key, for the sake of two tabs.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import orderBy from 'lodash/orderBy';
+import { decodeRecord, encodeRecord, keyOf } from './records';
+
+const summaryKey = (userId, tripId = '') => keyOf('summaries', userId, tripId);
+
+const keysOf = async (userId) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(summaryKey(userId)));
+
+export async function removeSummaries(userId) {
+  for (const key of await keysOf(userId)) await AsyncStorage.removeItem(key);
+}
+
+// What storage loses here, the next refresh or the outbox brings back.
+const ignore = () => {};
+
+/** One account's trips. `show` gets `{ summaries, isListed }`: the live trip, then the latest. */
+export function createTripList(userId, show) {
+  const summaries = new Map();
+  let isKnown = false;
+
+  function publish() {
+    const order = [(summary) => summary.status === 'live', 'updatedAt'];
+    const sorted = orderBy([...summaries.values()], order, ['desc', 'desc']);
+    show({ summaries: sorted, isListed: isKnown || sorted.length > 0 });
+  }
+
+  function keep(summary) {
+    if (isEqual(summaries.get(summary.id), summary)) return false;
+    summaries.set(summary.id, summary);
+    AsyncStorage.setItem(summaryKey(userId, summary.id), encodeRecord(summary)).catch(ignore);
+    return true;
+  }
+
+  async function load() {
+    for (const [, text] of await AsyncStorage.multiGet(await keysOf(userId))) {
+      const summary = decodeRecord(text);
+      if (summary && !summaries.has(summary.id)) summaries.set(summary.id, summary);
+    }
+    publish();
+  }
+
+  return {
+    load: () => load().catch(ignore),
+    get: (tripId) => summaries.get(tripId),
+    put: (summary) => keep(summary) && publish(),
+
+    async remove(tripId) {
+      if (summaries.delete(tripId)) publish();
+      await AsyncStorage.removeItem(summaryKey(userId, tripId)).catch(ignore);
+    },
+
+    /**
+     * Takes the server's list, and returns the trips to ask about singly: open ones that have changed,
+     * and those that it lacks, which are either gone or newer than the list.
+     */
+    takeListed(listed, isOpen) {
+      for (const summary of listed) if (!isOpen(summary.id)) keep(summary);
+      publish();
+      const current = listed.filter(({ id, version }) => summaries.get(id)?.version === version);
+      const idsOf = (some) => some.map((summary) => summary.id);
+      return [...new Set(difference([...summaries.keys(), ...idsOf(listed)], idsOf(current)))];
+    },
+
+    markKnown() {
+      isKnown = true;
+      publish();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { editSchema } from '#core/route';
+import { editsAdding } from '../services/sync/outbox';
+import { eraseWorkspace } from '../services/sync/workspace';
+import { currentWorkspace, useWorkspace } from './workspace';
+
+const NOTHING = { trip: null, route: null, isOwner: false, isAway: false, hasUnsent: false };
+const LOADING = { ...NOTHING, state: 'loading', uploadedCount: 0 };
+const UNAVAILABLE = { ...LOADING, state: 'unavailable' };
+
+const validated = (edit) => editSchema.parse({ ...edit, id: randomUUID() });
+
+/** The user's own and shared trips, as `summaryOf` gives them. */
+export const useTripSummaries = () => useWorkspace((state) => state.summaries);
+
+/** False while an empty list may only mean that it has not arrived. */
+export const useHasListedTrips = () => useWorkspace((state) => state.isListed);
+
+/**
+ * A trip of which the user is a member, kept up to date while it is shown. `isAway` says that it is
+ * unavailable only because this device has no copy and the server gives no answer.
+ */
+export function useTrip(tripId) {
+  const workspace = useWorkspace((state) => state.workspace);
+  useEffect(() => workspace?.open(tripId).watch(), [workspace, tripId]);
+  return useWorkspace((state) => state.trips[tripId]) ?? (workspace ? LOADING : UNAVAILABLE);
+}
+
+/** How many of an open trip's pictures the server has, whoever sent them. */
+export const useUploadedCount = (tripId) =>
+  useWorkspace((state) => state.trips[tripId]?.uploadedCount ?? 0);
+
+/**
+ * Applies an edit to an open trip at once, or throws a `Refusal` or a `ZodError`. The promise is for
+ * its saving; where that fails the user is told, and the edit is still sent.
+ */
+export const editTrip = (tripId, edit) => currentWorkspace().edit(tripId, [validated(edit)]);
+
+export function startTrip({ status = 'draft' } = {}) {
+  const tripId = randomUUID();
+  editTrip(tripId, { type: 'createTrip', tripId, status });
+  return tripId;
+}
+
+/** Adds the items of a confirmed pick. No other item is ever uploaded. */
+export async function addConfirmedItems(tripId, items) {
+  if (items.length === 0) return;
+  await currentWorkspace().addConfirmed(tripId, items, editsAdding(items).map(validated));
+}
+
+/** Resolves once the server has answered or is found away. */
+export const syncTrip = async (tripId) => currentWorkspace()?.open(tripId).syncNow();
+
+export const refreshTrips = async () => currentWorkspace()?.refresh();
+
+/** Deletes the user's own trip for everyone, as soon as the server can be told. */
+export async function deleteTrip(tripId) {
+  const { replica, loaded, wake } = currentWorkspace().open(tripId);
+  await loaded;
+  await replica.remove(randomUUID());
+  wake();
+}
+
+/** Takes a trip that the user has left off this device. */
+export const forgetTrip = (tripId) => currentWorkspace().open(tripId).replica.forget();
+
+/** Takes a deleted account's trips off this device. */
+export function forgetAccount(userId) {
+  if (currentWorkspace()?.userId === userId) currentWorkspace().close();
+  return eraseWorkspace(userId);
+}
+
+const holdsUnsentWork = ({ trips, uploads }) =>
+  Object.values(trips).some((trip) => trip.hasUnsent) ||
+  Object.values(uploads).some((states) => Object.values(states).some((s) => s !== 'uploaded'));
+
+/** Whether any edit or confirmed photo has yet to reach the server. */
+export const hasUnsentWork = () => holdsUnsentWork(useWorkspace.getState());
