@@ -96,8 +96,8 @@ describe('readings', () => {
 
   test('a video reads as its file does', async () => {
     const keys = appleKeys({
-      'com.apple.quicktime.creationdate': '2024-05-06T07:08:09+1000',
-      'com.apple.quicktime.location.ISO6709': '-33.8600+151.2100+045.000/',
+      creationdate: '2024-05-06T07:08:09+1000',
+      'location.ISO6709': '-33.8600+151.2100+045.000/',
     });
     const bytes = videoBytes({ created: '2025-01-01T00:00:00Z', inside: [keys] });
     const reading = await readOne({ mediaType: 'video', bytes, width: 1920, height: 1080 });

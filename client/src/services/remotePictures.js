@@ -17,6 +17,8 @@ export function keepPicturesOf(userId, isMine) {
   thumbUris.clear();
 }
 
+export const viewerId = () => shelf?.userId;
+
 export async function forgetPictures(userId, tripId, itemIds) {
   for (const itemId of itemIds) await removeFolder(keyOf('pictures', userId, tripId, itemId));
 }

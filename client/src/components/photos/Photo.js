@@ -1,28 +1,35 @@
 import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNetwork } from '../../stores/network';
 import { styles } from '../../styles/photos/Photo.styles';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
 
-/** The picture that `findUri(signal)` resolves to, or a placeholder where there is none. */
-export function Photo({ findUri, contentFit = 'cover', label, style, testID }) {
+/**
+ * The picture that `findUri(signal)` resolves to, or a placeholder where there is none. A missing
+ * one is looked for again when the connection or `retryKey` changes.
+ */
+export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, testID }) {
   const [found, setFound] = useState(null);
   const isOnline = useNetwork((state) => state.isOnline);
   const uri = found?.by === findUri ? found.uri : undefined;
+  const occasion = `${isOnline} ${retryKey}`;
+  const isWanted = uri === undefined || (uri === null && found.occasion !== occasion);
 
-  // A picture on the server or in iCloud gets another try when the connection changes.
+  // The occasion is that of the request, so that a change while it is under way brings another.
+  const latest = useRef(occasion);
+  latest.current = occasion;
   useEffect(() => {
+    if (!isWanted) return undefined;
     const request = new AbortController();
-    const show = (address) =>
-      setFound((old) => (old?.by === findUri && old.uri ? old : { by: findUri, uri: address }));
+    const asked = { by: findUri, occasion: latest.current };
     findUri(request.signal)
       .catch(() => null)
-      .then((address) => request.signal.aborted || show(address));
+      .then((address) => request.signal.aborted || setFound({ ...asked, uri: address }));
     return () => request.abort();
-  }, [findUri, isOnline]);
+  }, [findUri, isWanted, found]);
 
   return (
     <View style={[styles.frame, contentFit === 'contain' && styles.clear, style]} testID={testID}>
@@ -35,7 +42,7 @@ export function Photo({ findUri, contentFit = 'cover', label, style, testID }) {
           recyclingKey={uri}
           style={StyleSheet.absoluteFill}
           testID="photo-picture"
-          onError={() => setFound({ by: findUri, uri: null })}
+          onError={() => setFound({ by: findUri, occasion, uri: null })}
         />
       ) : null}
       {uri === null ? (
@@ -49,6 +56,7 @@ export function Photo({ findUri, contentFit = 'cover', label, style, testID }) {
 
 Photo.propTypes = {
   findUri: PropTypes.func.isRequired,
+  retryKey: PropTypes.number,
   contentFit: PropTypes.oneOf(['cover', 'contain']),
   label: PropTypes.string,
   style: PropTypes.any,

@@ -1,0 +1,24 @@
+// A trip's item shows from this device's library where it came from there, and else from its upload.
+// So only the device that added an asset finds it deleted.
+import { PICTURE_SIDES } from '#core/sync';
+import { loadDeviceId } from './device/deviceId';
+import { pictureJpeg, pictureUri } from './device/pictures';
+import { remotePictureJpeg, remotePictureUri, viewerId } from './remotePictures';
+
+// A buddy's item could name any device and asset, and must not open this library.
+const isFromHere = async ({ addedBy, deviceId }) =>
+  Boolean(addedBy) && addedBy === viewerId() && deviceId === (await loadDeviceId());
+
+export const tripPictureUri = async (tripId, item, size, options) =>
+  (await isFromHere(item))
+    ? pictureUri(item.localAssetId, size, options)
+    : remotePictureUri(tripId, item.id, size);
+
+/** A JPEG of about `maxSide` or more, or null for a picture to leave out. */
+export async function tripPictureJpeg(tripId, item, maxSide) {
+  const uploaded = () =>
+    remotePictureJpeg(tripId, item.id, maxSide > PICTURE_SIDES.thumb ? 'full' : 'thumb');
+  if (!(await isFromHere(item))) return uploaded();
+  // A failure is no deletion: access may be withdrawn, or iCloud out of reach.
+  return pictureJpeg(item.localAssetId, maxSide).catch(uploaded);
+}
