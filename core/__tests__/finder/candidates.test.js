@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+import { findCandidates, placesVisited } from '#core/finder';
+import {
+  AUGSBURG,
+  date,
+  entry,
+  FLORENCE,
+  HAMBURG,
+  MUNICH,
+  ROME,
+  spansOf,
+  stay,
+} from './fixtures.js';
+
+const atHome = () => [...stay(MUNICH, 0, 98, 7), ...stay(MUNICH, 130, 300, 7)];
+const spans = (parts, query) => spansOf(findCandidates(parts.flat(), query));
+const rangeOf = (first, last) => ({ startDate: date(first), endDate: date(last) });
+const gazetteer = {
+  countryCodeAt: ({ lat }) => (lat < 46 ? 'IT' : 'DE'),
+  describe: ({ lat }) => ({ city: lat < 43 ? 'Rome' : 'Florence', country: 'Italy' }),
+};
+
+describe('home', () => {
+  test('is where photos come back, although a holiday has far more', () => {
+    expect(spans([atHome(), stay(ROME, 100, 128)])).toEqual([[100, 128]]);
+  });
+
+  test('reaches 50 km', () => {
+    const north = (km) => ({ ...MUNICH, lat: MUNICH.lat + km / 111.2 });
+    expect(spans([atHome(), stay(north(49), 100), stay(north(51), 110)])).toEqual([[110, 110]]);
+  });
+
+  test('does not exist in a folder of holidays, even to one place', () => {
+    expect(spans([stay(ROME, 0, 20), stay(ROME, 365, 385)])).toEqual([
+      [0, 20],
+      [365, 385],
+    ]);
+  });
+
+  test('moves, and visits to the new one before and the old one after are trips', () => {
+    const homes = [stay(MUNICH, 0, 196, 7), stay(HAMBURG, 200, 400, 7)];
+    const visits = [stay(HAMBURG, 170, 171), stay(MUNICH, 230, 232)];
+    expect(spans([...homes, ...visits])).toEqual([
+      [170, 171],
+      [230, 232],
+    ]);
+  });
+
+  test('takes in a far office, but not a weekend place', () => {
+    const weekends = [0, 1, 2, 3, 4, 5].flatMap((at) => stay(ROME, 4 + 14 * at, 5 + 14 * at));
+    expect(spans([atHome(), stay(AUGSBURG, 1, 300, 7), weekends])).toHaveLength(6);
+  });
+});
+
+describe('a trip', () => {
+  test('ends with a return', () => {
+    const parts = [atHome(), stay(ROME, 100, 101), stay(MUNICH, 102), stay(ROME, 103)];
+    expect(spans(parts)).toEqual([
+      [100, 101],
+      [103, 103],
+    ]);
+  });
+
+  test('outlasts two days without photos, and ends at three', () => {
+    expect(spans([stay(ROME, 0), stay(ROME, 3), stay(ROME, 7)])).toEqual([
+      [0, 3],
+      [7, 7],
+    ]);
+  });
+
+  test('takes photos without GPS on its own days, and they carry it over a silence', () => {
+    const unlocated = [entry(-1), entry(0, { time: '08:00:00' }), entry(3), entry(7)];
+    const [trip] = findCandidates([...stay(ROME, 0), ...stay(ROME, 6), ...unlocated]);
+    expect([spansOf([trip]), trip.moments.length]).toEqual([[[0, 6]], 6]);
+  });
+
+  test('is not broken by a stale fix from home, nor made by one stray photo', () => {
+    const stale = entry(101, { ...MUNICH, time: '12:01:00' });
+    const beside = entry(101, { ...ROME, time: '12:02:00' });
+    const parts = [atHome(), stay(ROME, 100, 102), [stale, beside, entry(120, HAMBURG)]];
+    expect(spans(parts)).toEqual([[100, 102]]);
+  });
+
+  test('has the dates of the place where it was', () => {
+    const tokyo = { lat: 35.68, lon: 139.69, zone: 'Asia/Tokyo', localTime: null };
+    const videos = ['22:00', '23:00'].map((at) =>
+      entry(0, { ...tokyo, utcTime: `${date(0)}T${at}Z` }),
+    );
+    expect(spans([videos])).toEqual([[1, 1]]);
+  });
+
+  test('is named by its places in travel order', () => {
+    const [trip] = findCandidates([...stay(FLORENCE, 0), ...stay(ROME, 1, 3)]);
+    expect(placesVisited(trip, gazetteer)).toEqual({
+      title: 'Florence and Rome',
+      names: ['Florence', 'Rome'],
+    });
+  });
+
+  test('is held back during a scan until the months before it are read', () => {
+    const parts = [atHome(), stay(ROME, 30), stay(ROME, 110)];
+    expect(spans(parts, { readBackTo: Date.parse(date(0)) })).toEqual([[110, 110]]);
+  });
+});
+
+describe('a search', () => {
+  const overItaly = entry(121, { ...FLORENCE, altitudeM: 11_000 });
+  const library = () => [
+    atHome(),
+    stay(ROME, 100, 102),
+    stay(FLORENCE, 103),
+    stay(HAMBURG, 120),
+    [overItaly],
+  ];
+
+  test.each([
+    [{ type: 'city', ...FLORENCE, radiusKm: 9 }, [[100, 103]]],
+    [{ type: 'country', countryCode: 'IT' }, [[100, 103]]],
+    [{ type: 'landmark', lat: 0, lon: 1 }, []],
+  ])('for %j gives whole trips that set foot there', (place, expected) => {
+    expect(spans(library(), { place, gazetteer })).toEqual(expected);
+  });
+
+  test('by dates cuts trips to them, and offers all their photos if any are left over', () => {
+    expect(spans(library(), { range: rangeOf(101, 110) })).toEqual([[101, 103]]);
+    const found = findCandidates(library().flat(), { range: rangeOf(98, 101) });
+    expect(found.map(({ isAllDates, moments }) => [isAllDates, moments.length])).toEqual([
+      [false, 4],
+      [true, 6],
+    ]);
+  });
+});
+
+describe('for any library', () => {
+  const spot = fc.constantFrom(MUNICH, MUNICH, MUNICH, HAMBURG, ROME, {}, { isScreenshot: true });
+  const libraries = fc
+    .array(fc.tuple(fc.nat(250), fc.integer({ min: 10, max: 23 }), spot), { size: 'large' })
+    .map((rows) => rows.map(([day, hour, at]) => entry(day, { ...at, time: `${hour}:00:00` })));
+  const idsIn = (candidates) => candidates.flatMap(({ moments }) => moments.map((m) => m.entry.id));
+  const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1 });
+
+  test('no photo is in two trips, and the order of reading does not matter', () => {
+    check(libraries, (entries) => {
+      const ids = idsIn(findCandidates(entries));
+      expect(new Set(ids).size).toBe(ids.length);
+      expect(idsIn(findCandidates([...entries].reverse()))).toEqual(ids);
+    });
+  });
+
+  test('a date range gives its photos, all and only', () => {
+    check(libraries, fc.nat(250), fc.nat(60), (entries, first, length) => {
+      const range = rangeOf(first, first + length);
+      const inside = entries.filter(({ wallClock }) => {
+        const day = new Date(wallClock).toISOString().slice(0, 10);
+        return day >= range.startDate && day <= range.endDate;
+      });
+      expect(new Set(idsIn(findCandidates(entries, { range })))).toEqual(
+        new Set(inside.map(({ id }) => id)),
+      );
+    });
+  });
+});

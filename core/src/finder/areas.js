@@ -1,0 +1,43 @@
+import { distanceKm, indexNearby } from '../geo/index.js';
+
+export const HOME_RADIUS_KM = 50;
+const AREA_CELL_DEGREES = 0.1;
+
+/** Located moments in lists by the cell of a grid that they lie in, in order of first visit. */
+export function cellsOf(moments, degrees) {
+  const cells = new Map();
+  for (const moment of moments) {
+    if (!moment.spot) continue;
+    const key = Math.floor(moment.spot.lat / degrees) * 1e5 + Math.floor(moment.spot.lon / degrees);
+    if (cells.has(key)) cells.get(key).push(moment);
+    else cells.set(key, [moment]);
+  }
+  return [...cells.values()];
+}
+
+const distinctDays = (days) => [...new Set(days)].sort((a, b) => a - b);
+
+/**
+ * The parts of the world that a timeline visits, as `{ lat, lon, days }`. Each lies around a spot
+ * that was visited on more days than any other near it.
+ */
+export function areasOf(timeline) {
+  const cells = cellsOf(timeline, AREA_CELL_DEGREES)
+    .map((moments) => {
+      const { lat, lon } = moments[moments.length >> 1].spot;
+      return { lat, lon, days: distinctDays(moments.map(({ day }) => day)) };
+    })
+    .sort((a, b) => b.days.length - a.days.length);
+  const near = indexNearby(cells);
+  const claimed = new Set();
+  const areas = [];
+  for (const centre of cells) {
+    if (claimed.has(centre)) continue;
+    const parts = near(centre, HOME_RADIUS_KM).filter((cell) => !claimed.has(cell));
+    parts.forEach((cell) => claimed.add(cell));
+    areas.push({ ...centre, days: distinctDays(parts.flatMap(({ days }) => days)) });
+  }
+  return areas;
+}
+
+export const isWithin = (area, spot) => distanceKm(area, spot) <= HOME_RADIUS_KM;

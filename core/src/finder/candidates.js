@@ -1,0 +1,56 @@
+import { DAY_MS, dateOfDay } from '../time/index.js';
+import { timelineOf } from './entries.js';
+import { passesThrough } from './places.js';
+import { tripsIn } from './trips.js';
+
+// One photo far from home is as often a friend's, or a bad fix, as a trip.
+const MIN_UNASKED_PHOTOS = 2;
+// It takes months of photos to tell home from away.
+const UNSETTLED_MS = 90 * DAY_MS;
+
+const dayOfDate = (date) => Date.parse(date) / DAY_MS;
+
+function candidateOf(moments, isAllDates = false) {
+  let [first, last] = [Infinity, -Infinity];
+  for (const { day } of moments) [first, last] = [Math.min(first, day), Math.max(last, day)];
+  return {
+    id: `${isAllDates ? 'dates' : 'trip'} ${moments[0].entry.id}`,
+    isAllDates,
+    startDate: dateOfDay(first),
+    endDate: dateOfDay(last),
+    moments,
+  };
+}
+
+function rangeFilter(range) {
+  if (!range) return (moments) => moments;
+  const [first, last] = [dayOfDate(range.startDate), dayOfDate(range.endDate)];
+  return (moments) => moments.filter(({ day }) => day >= first && day <= last);
+}
+
+/**
+ * The trips among a library's entries, newest first, as `{ id, startDate, endDate, moments }`.
+ *
+ * `place` (a search result) keeps whole trips that pass through it. `range` (`{ startDate,
+ * endDate }`) cuts them to those local dates, and adds a candidate with `isAllDates` if the trips
+ * leave any of its photos over. During a scan, `readBackTo` is the oldest instant read so far, and
+ * holds back the trips that the rest could still change.
+ */
+export function findCandidates(entries, { place, range, readBackTo, gazetteer } = {}) {
+  const timeline = timelineOf(entries);
+  const inRange = rangeFilter(range);
+  const fewestFixes = place || range ? 1 : MIN_UNASKED_PHOTOS;
+  const trips = tripsIn(timeline)
+    .map(inRange)
+    .filter((moments) => moments.filter(({ spot }) => spot).length >= fewestFixes)
+    .filter((moments) => !place || passesThrough(moments, place, gazetteer))
+    .filter((moments) => !readBackTo || moments[0].takenAt - readBackTo >= UNSETTLED_MS)
+    .reverse();
+
+  const all = range && !readBackTo ? inRange(timeline) : [];
+  const hasLeftovers = all.length > trips.reduce((count, trip) => count + trip.length, 0);
+  return [
+    ...trips.map((moments) => candidateOf(moments)),
+    ...(hasLeftovers ? [candidateOf(all, true)] : []),
+  ];
+}

@@ -1,0 +1,77 @@
+import countBy from 'lodash/countBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { countUpTo } from '../route/sorted.js';
+import { areasOf, isWithin } from './areas.js';
+
+// A place can be home if photos come back to it in five weeks of a half year, over two months.
+const HOME = { weeks: 5, withinDays: 183, overDays: 56 };
+// A move must explain this many weeks of photos. A holiday would need two moves, and so ten.
+const MOVE_COST_WEEKS = 5;
+const MOVING_DAYS = 2;
+// Six day visits in four months are a commute, however far it goes.
+const COMMUTE = { visits: 6, withinDays: 120, marginDays: 30 };
+
+const weekOf = (day) => Math.floor(day / 7);
+
+function couldBeHome({ days }) {
+  const weekly = uniqBy(days, weekOf);
+  let last = 0;
+  return weekly.some((day, first) => {
+    while (weekly[last + 1] - day <= HOME.withinDays) last += 1;
+    return last - first + 1 >= HOME.weeks && weekly[last] - day >= HOME.overDays;
+  });
+}
+
+/** Each week in an area weighs 1, so that a holiday's daily photos do not outweigh home's few. */
+function visitsTo(area) {
+  const daysInWeek = countBy(area.days, weekOf);
+  return area.days.map((day) => ({ area, day, weight: 1 / daysInWeek[weekOf(day)] }));
+}
+
+/** The run of homes that explains the most weeks with the fewest moves (Viterbi's algorithm). */
+function erasOf(areas) {
+  const bestEndingIn = new Map(areas.map((area) => [area, { score: 0, area, from: -Infinity }]));
+  let best = null;
+  for (const { area, day, weight } of areas.flatMap(visitsTo).sort((a, b) => a.day - b.day)) {
+    const stay = bestEndingIn.get(area);
+    const isMove = best && best.score - MOVE_COST_WEEKS > stay.score;
+    const era = isMove
+      ? { score: best.score - MOVE_COST_WEEKS, area, from: day, before: best }
+      : stay;
+    const grown = { ...era, score: era.score + weight };
+    bestEndingIn.set(area, grown);
+    if (!best || grown.score > best.score) best = grown;
+  }
+  const eras = [];
+  for (let era = best; era; era = era.before) eras.unshift(era);
+  return eras;
+}
+
+/** The days on which an area was the far end of a commute. */
+function commuteDays(area, homeOn) {
+  const days = area.days.filter((day) => homeOn(day) !== area);
+  const dayVisits = days.filter((day, at) => days[at - 1] !== day - 1 && days[at + 1] !== day + 1);
+  const spells = dayVisits
+    .map((from, at) => ({ from, to: dayVisits[at + COMMUTE.visits - 1] }))
+    .filter(({ from, to }) => to - from <= COMMUTE.withinDays);
+  return days.filter((day) => {
+    const spell = spells[countUpTo(spells, 'from', day + COMMUTE.marginDays) - 1];
+    return spell && day <= spell.to + COMMUTE.marginDays;
+  });
+}
+
+/** Learns where the owner of a timeline lived and worked when, and tells if a moment was there. */
+export function learnHomes(timeline) {
+  const areas = areasOf(timeline).filter(couldBeHome);
+  const eras = erasOf(areas);
+  const homeOn = (day) => eras[countUpTo(eras, 'from', day) - 1].area;
+  const everyday = new Map();
+  const areasOn = (day) => {
+    if (!everyday.has(day)) {
+      everyday.set(day, [...new Set([homeOn(day - MOVING_DAYS), homeOn(day + MOVING_DAYS)])]);
+    }
+    return everyday.get(day);
+  };
+  for (const area of areas) for (const day of commuteDays(area, homeOn)) areasOn(day).push(area);
+  return ({ day, spot }) => eras.length > 0 && areasOn(day).some((area) => isWithin(area, spot));
+}

@@ -1,0 +1,35 @@
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { distanceKm } from '../geo/index.js';
+import { defaultTitle } from '../route/names.js';
+import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
+import { cellsOf } from './areas.js';
+
+const BORDER_CELL_DEGREES = 0.02;
+const TOWN_CELL_DEGREES = 0.1;
+const MIN_PLACE_RADIUS_KM = 5;
+const MAX_NAMED_SPOTS = 12;
+
+const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM < FLIGHT_ALTITUDE_M);
+
+/** Whether any moment lies in a place from the gazetteer's search. Flying over does not count. */
+export function passesThrough(moments, place, { countryCodeAt }) {
+  const radiusKm = Math.max(place.radiusKm ?? 0, MIN_PLACE_RADIUS_KM);
+  return cellsOf(onTheGround(moments), BORDER_CELL_DEGREES).some(([{ spot }]) =>
+    place.type === 'country'
+      ? countryCodeAt(spot) === place.countryCode
+      : distanceKm(spot, place) <= radiusKm,
+  );
+}
+
+/** A candidate's `title` and the `names` of its most photographed places, in travel order. */
+export function placesVisited({ moments }, { describe }) {
+  const cells = cellsOf(onTheGround(moments), TOWN_CELL_DEGREES);
+  const busiest = new Set(sortBy(cells, (cell) => -cell.length).slice(0, MAX_NAMED_SPOTS));
+  const places = cells.filter((cell) => busiest.has(cell)).map(([{ spot }]) => describe(spot));
+  const nameOf = (place) => place.city ?? place.name;
+  return {
+    title: places.some((place) => place.country) ? defaultTitle(places) : null,
+    names: uniqBy(places, nameOf).map(nameOf),
+  };
+}

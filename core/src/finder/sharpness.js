@@ -1,0 +1,14 @@
+/**
+ * The mean squared Laplacian of a grey picture, which blur and shake lower. It only compares
+ * pictures of one scene at one size.
+ */
+export function sharpnessOf({ pixels, width, height }) {
+  let sum = 0;
+  for (let y = 1; y < height - 1; y += 1) {
+    for (let at = y * width + 1; at < (y + 1) * width - 1; at += 1) {
+      const around = pixels[at - 1] + pixels[at + 1] + pixels[at - width] + pixels[at + width];
+      sum += (around - 4 * pixels[at]) ** 2;
+    }
+  }
+  return sum / (width * height);
+}
