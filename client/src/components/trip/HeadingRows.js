@@ -1,0 +1,46 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/trip/HeadingRows.styles';
+import { text } from '../../theme';
+import { formatDate } from '../../utils/format';
+import { Button } from '../common/Button';
+
+export function DayRow({ stop }) {
+  return (
+    <View style={[styles.row, styles.day]} testID={`day-${stop.dayIndex}`}>
+      <Text role="heading" style={styles.dayName}>
+        Day {stop.dayIndex}
+      </Text>
+      {stop.date ? (
+        <Text style={text.secondary}>{formatDate(stop.date, 'EEEE d MMMM')}</Text>
+      ) : null}
+    </View>
+  );
+}
+
+DayRow.propTypes = { stop: PropTypes.object.isRequired };
+
+export function CityRow({ stop, stopCount, onMergeCity }) {
+  return (
+    <View style={styles.row} testID="city-row">
+      <Text role="heading" style={styles.cityName} numberOfLines={1}>
+        {stop.city} · {stopCount} stops
+      </Text>
+      {onMergeCity ? (
+        <Button
+          kind="text"
+          compact
+          label="Merge all"
+          accessibilityLabel={`Merge all ${stopCount} stops in ${stop.city}`}
+          onPress={() => onMergeCity(stop)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+CityRow.propTypes = {
+  stop: PropTypes.object.isRequired,
+  stopCount: PropTypes.number.isRequired,
+  onMergeCity: PropTypes.func,
+};

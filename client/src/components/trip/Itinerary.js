@@ -1,0 +1,85 @@
+import PropTypes from 'prop-types';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { itineraryRows } from '../../utils/itineraryRows';
+import { routeShape } from '../../utils/shapes';
+import { CityRow, DayRow } from './HeadingRows';
+import { LegRow } from './LegRow';
+import { StopRow } from './StopRow';
+
+// Known heights let the list jump to any stop without laying out the ones before it.
+const ROWS = {
+  day: { Row: DayRow, height: () => 46 },
+  city: { Row: CityRow, height: () => 46 },
+  leg: { Row: LegRow, height: () => 44 },
+  night: { Row: LegRow, height: () => 44 },
+  stop: { Row: StopRow, height: (fontScale) => 80 + 38 * fontScale },
+};
+const LEAD_IN = 44;
+
+function measure(rows, fontScale) {
+  let offset = 0;
+  return rows.map((row, index) => {
+    const length = Math.round(ROWS[row.type].height(Math.max(1, fontScale)));
+    offset += length;
+    return { ...row, index, length, offset: offset - length };
+  });
+}
+
+/**
+ * The route day by day. Read-only, but for the `handlers` given: onStopPress, onLegPress,
+ * onPhotoPress, onPhotosPress and onMergeCity. Its ref has `showStop(stopId)`.
+ */
+export function Itinerary({ ref, route, header, footer, selectedStopId, ...handlers }) {
+  const list = useRef(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const rows = useMemo(() => measure(itineraryRows(route), fontScale), [route, fontScale]);
+
+  useImperativeHandle(ref, () => ({
+    showStop(stopId) {
+      const row = rows.find(({ type, stop }) => type === 'stop' && stop.id === stopId);
+      const offset = Math.max(0, headerHeight + row.offset - LEAD_IN);
+      list.current.scrollToOffset({ offset, animated: false });
+    },
+  }));
+
+  const renderRow = ({ item: { type, length, stop, leg, stopCount } }) => {
+    const { Row } = ROWS[type];
+    const isSelected = stop.id === selectedStopId;
+    return (
+      <View style={{ height: length }}>
+        <Row {...{ route, stop, leg, stopCount, isSelected }} {...handlers} />
+      </View>
+    );
+  };
+
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rows[index].length,
+        offset: headerHeight + rows[index].offset,
+      })}
+      ListHeaderComponent={
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+      }
+      ListFooterComponent={footer}
+      initialNumToRender={10}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      testID="itinerary"
+    />
+  );
+}
+
+Itinerary.propTypes = {
+  ref: PropTypes.object,
+  route: routeShape.isRequired,
+  header: PropTypes.node,
+  footer: PropTypes.element,
+  selectedStopId: PropTypes.string,
+};

@@ -1,0 +1,49 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/trip/TripCard.styles';
+import { text } from '../../theme';
+import { countOf, formatDateRange, formatKm } from '../../utils/format';
+import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { TripPhoto } from '../photos/TripPhoto';
+
+const STATUSES = {
+  draft: { label: 'Draft', icon: 'create-outline' },
+  live: { label: 'Live', icon: 'radio-outline' },
+  published: { label: 'Published', icon: 'checkmark-circle-outline' },
+};
+
+export function TripCard({ summary, onPress }) {
+  const { id, title, status, cover, startDate, endDate, stopCount, distanceKm } = summary;
+  const dates = formatDateRange(startDate, endDate);
+  return (
+    <Touchable
+      style={styles.card}
+      aria-label={`${title}, ${dates}, ${STATUSES[status].label}`}
+      onPress={onPress}
+      testID="trip-card"
+    >
+      <View style={styles.cover}>
+        {cover ? (
+          <TripPhoto tripId={id} item={cover} size="full" style={styles.photo} />
+        ) : (
+          <Icon name="map-outline" size={40} />
+        )}
+        <View style={styles.status}>
+          <Chip {...STATUSES[status]} testID="trip-status" />
+        </View>
+      </View>
+      <View style={styles.words}>
+        <Text style={text.title} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text style={text.secondary}>
+          {dates} · {countOf(stopCount, 'stop')} · {formatKm(distanceKm)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+TripCard.propTypes = { summary: PropTypes.object.isRequired, onPress: PropTypes.func.isRequired };
