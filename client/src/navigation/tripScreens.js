@@ -1,1 +1,4 @@
-export const tripScreens = {};
+import { BuildingScreen } from '../screens/BuildingScreen';
+import { TripEditorScreen } from '../screens/TripEditorScreen';
+
+export const tripScreens = { Building: BuildingScreen, TripEditor: TripEditorScreen };

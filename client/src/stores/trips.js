@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { editSchema } from '#core/route';
+import { editSchema, lastUndoable } from '#core/route';
 import { editsAdding } from '../services/sync/outbox';
 import { eraseWorkspace } from '../services/sync/workspace';
 import { currentWorkspace, useWorkspace } from './workspace';
@@ -77,3 +77,10 @@ const holdsUnsentWork = ({ trips, uploads }) =>
 
 /** Whether any edit or confirmed photo has yet to reach the server. */
 export const hasUnsentWork = () => holdsUnsentWork(useWorkspace.getState());
+
+/** Makes the user's edits of a trip final, which lets the files of removed photos go. */
+export function closeUndo(tripId) {
+  const trip = useWorkspace.getState().trips[tripId]?.trip;
+  const userId = currentWorkspace()?.userId;
+  if (trip && lastUndoable(trip, userId)) editTrip(tripId, { type: 'closeUndo' });
+}

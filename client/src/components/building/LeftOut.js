@@ -1,0 +1,40 @@
+import PropTypes from 'prop-types';
+import { FlatList, Text } from 'react-native';
+import { styles } from '../../styles/building/LeftOut.styles';
+import { text } from '../../theme';
+import { countOf } from '../../utils/format';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { Page } from '../common/Page';
+
+/** Names each file that could not be read, and why. */
+export function LeftOut({ skipped, hasRoute, onContinue }) {
+  const outcome = hasRoute ? 'The rest are on your route.' : 'There was nothing else to place.';
+  return (
+    <Page
+      title="Left out"
+      onBack={onContinue}
+      footer={<Button label={hasRoute ? 'Open the route' : 'Go back'} onPress={onContinue} />}
+      testID="left-out"
+    >
+      <FlatList
+        data={skipped}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Text style={text.body}>
+            {countOf(skipped.length, 'file')} could not be read. {outcome}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ListRow icon="alert-circle-outline" title={item.file} detail={item.reason} />
+        )}
+      />
+    </Page>
+  );
+}
+
+LeftOut.propTypes = {
+  skipped: PropTypes.array.isRequired,
+  hasRoute: PropTypes.bool.isRequired,
+  onContinue: PropTypes.func.isRequired,
+};

@@ -1,0 +1,78 @@
+import PropTypes from 'prop-types';
+import { ScrollView, Text, View } from 'react-native';
+import { camerasOf, MAX_SHIFT_MINUTES } from '#core/route';
+import { styles } from '../../styles/editor/ClockSheet.styles';
+import { text } from '../../theme';
+import { countOf } from '../../utils/format';
+import { takenWords } from '../../utils/routeWords';
+import { editorShape } from '../../utils/shapes';
+import { Chip } from '../common/Chip';
+import { Sheet } from '../common/Sheet';
+
+const STEPS = [
+  { minutes: -60, label: '−1 h' },
+  { minutes: -15, label: '−15 min' },
+  { minutes: 15, label: '+15 min' },
+  { minutes: 60, label: '+1 h' },
+];
+
+function shiftWords(minutes) {
+  if (minutes === 0) return 'Not shifted';
+  const [hours, rest] = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
+  const size = [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
+  return `${size} ${minutes < 0 ? 'earlier' : 'later'}`;
+}
+
+function CameraClock({ editor, clock }) {
+  const { addedBy, camera, itemIds, shiftMinutes } = clock;
+  const name = camera ?? 'Unknown camera';
+  const items = itemIds.map((id) => editor.route.items[id]);
+  const placed = items.filter((item) => item.stopId).length;
+  return (
+    <View style={styles.camera} testID={`clock-${name}`}>
+      <View style={styles.line}>
+        <Text style={[text.heading, styles.name]}>{name}</Text>
+        <Text style={text.label}>{shiftWords(shiftMinutes)}</Text>
+      </View>
+      <Text aria-live="polite" style={text.secondary}>
+        {placed} of {countOf(items.length, 'photo')} placed · one is at{' '}
+        {takenWords(editor.route, items[0])}
+      </Text>
+      <View style={styles.line}>
+        {STEPS.map(({ minutes, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            aria-label={`${name}: ${shiftWords(minutes)}`}
+            disabled={Math.abs(shiftMinutes + minutes) > MAX_SHIFT_MINUTES}
+            onPress={() =>
+              editor.edit({ type: 'shiftClock', addedBy, camera, minutes: shiftMinutes + minutes })
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+CameraClock.propTypes = { editor: editorShape.isRequired, clock: PropTypes.object.isRequired };
+
+export function ClockSheet({ editor }) {
+  const clocks = camerasOf(editor.trip).filter(editor.isMineToEdit);
+  return (
+    <Sheet title="Shift a camera's clock" onClose={editor.close} testID="clock-sheet">
+      <Text style={text.body}>
+        {clocks.length
+          ? "All of the camera's photos move in time, and find their stops again."
+          : 'None of your photos in this trip has a time.'}
+      </Text>
+      <ScrollView>
+        {clocks.map((clock) => (
+          <CameraClock key={clock.key} editor={editor} clock={clock} />
+        ))}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+ClockSheet.propTypes = { editor: editorShape.isRequired };

@@ -1,0 +1,108 @@
+import PropTypes from 'prop-types';
+import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RouteMap } from '../../map/RouteMap';
+import { styles } from '../../styles/editor/Editor.styles';
+import { Dialogs } from './Dialogs';
+import { Drawer } from './Drawer';
+import { EditorControls } from './EditorControls';
+import { PinPrompt } from './PinPrompt';
+import { RouteList } from './RouteList';
+import { TripHeading } from './TripHeading';
+import { useEditor } from './useEditor';
+
+const CONTROLS_HEIGHT = 68;
+const LOW_DRAWER_HEIGHT = 130;
+const PIN_PROMPT_HEIGHT = 170;
+
+/** The drawer's resting heights, and the edges of the map that it and the controls cover. */
+function useFrame(level, isPinning) {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return useMemo(() => {
+    const low = LOW_DRAWER_HEIGHT + bottom;
+    const middle = Math.round(height * 0.54);
+    const drawer = level === 'low' ? low : middle;
+    return {
+      heights: { low, middle, high: height - top - CONTROLS_HEIGHT },
+      insets: {
+        top: top + CONTROLS_HEIGHT,
+        bottom: isPinning ? PIN_PROMPT_HEIGHT + bottom : drawer,
+      },
+    };
+  }, [height, top, bottom, level, isPinning]);
+}
+
+/** The pin that is being dropped. A photo that knows its position starts with it ready. */
+function draftPinOf({ pin, itemIds }, route) {
+  const located = itemIds.map((id) => route.items[id]).find((item) => item && item.lat !== null);
+  return pin ?? (located && { lat: located.lat, lon: located.lon });
+}
+
+export function Editor({ opened }) {
+  const editor = useEditor(opened);
+  const { route, dialogs } = editor;
+  const [level, setLevel] = useState('middle');
+  const [selectedStopId, setSelectedStopId] = useState(null);
+  const itinerary = useRef(null);
+
+  const pinning = dialogs.find(({ type }) => type === 'pin');
+  const draftPin = pinning && draftPinOf(pinning, route);
+  const dropPin = ({ lat, lon }) => editor.replace('pin', { ...pinning, pin: { lat, lon } });
+  const { heights, insets } = useFrame(level, Boolean(pinning));
+  const selectedStop = editor.stopById(selectedStopId);
+
+  function select(stopId) {
+    setSelectedStopId(stopId);
+    if (stopId) setLevel('middle');
+  }
+
+  function findRow(stopId) {
+    select(stopId);
+    itinerary.current.showStop(stopId);
+  }
+
+  return (
+    <View style={styles.editor} testID="trip-editor">
+      <RouteMap
+        route={route}
+        insets={insets}
+        selectedStopId={pinning ? null : selectedStop?.id}
+        draftPin={draftPin}
+        onStopPress={pinning ? (stopId) => dropPin(editor.stopById(stopId)) : findRow}
+        onLegPress={pinning ? undefined : (leg) => editor.open('mode', { legId: leg.id })}
+        onMapPress={pinning ? dropPin : () => select(null)}
+      />
+      <View style={[styles.overlay, pinning && styles.hidden]}>
+        <EditorControls editor={editor} />
+        <Drawer
+          heights={heights}
+          level={level}
+          onLevelChange={setLevel}
+          head={
+            <TripHeading
+              editor={editor}
+              isExpanded={level === 'high'}
+              onToggle={() => setLevel(level === 'high' ? 'middle' : 'high')}
+            />
+          }
+        >
+          <RouteList
+            editor={editor}
+            itineraryRef={itinerary}
+            selectedStop={selectedStop}
+            onSelect={select}
+          />
+        </Drawer>
+      </View>
+      {pinning ? (
+        <PinPrompt editor={editor} itemIds={pinning.itemIds} pin={draftPin} />
+      ) : (
+        <Dialogs editor={editor} />
+      )}
+    </View>
+  );
+}
+
+Editor.propTypes = { opened: PropTypes.object.isRequired };

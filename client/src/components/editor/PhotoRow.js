@@ -1,0 +1,44 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/editor/PhotoRow.styles';
+import { text } from '../../theme';
+import { placementWords, takenWords } from '../../utils/routeWords';
+import { routeShape } from '../../utils/shapes';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { TripPhoto } from '../photos/TripPhoto';
+
+export const PHOTO_ROW_HEIGHT = 68;
+
+/** The props that let a FlatList of these rows skip measuring them. */
+export const PHOTO_LIST = {
+  keyExtractor: (id) => id,
+  getItemLayout: (_, index) => ({
+    index,
+    length: PHOTO_ROW_HEIGHT,
+    offset: index * PHOTO_ROW_HEIGHT,
+  }),
+  maxToRenderPerBatch: 8,
+  windowSize: 9,
+};
+
+/** A thumbnail with when it was taken and how it was placed. */
+export function PhotoRow({ route, itemId, ...rest }) {
+  const item = route.items[itemId];
+  return (
+    <Touchable style={[styles.row, { height: PHOTO_ROW_HEIGHT }]} testID="photo-row" {...rest}>
+      <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+      <View style={styles.words}>
+        <Text style={text.heading} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {takenWords(route, item)}
+        </Text>
+        <Text style={text.secondary} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {placementWords(item)}
+        </Text>
+      </View>
+      {item.isFavorite ? <Icon name="heart" /> : null}
+    </Touchable>
+  );
+}
+
+PhotoRow.propTypes = { route: routeShape.isRequired, itemId: PropTypes.string.isRequired };

@@ -1,0 +1,80 @@
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { FlatList, Text, View } from 'react-native';
+import { camerasOf } from '#core/route';
+import { styles } from '../../styles/editor/TraySheet.styles';
+import { text } from '../../theme';
+import { editorShape } from '../../utils/shapes';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { ActionBar } from './ActionBar';
+import { TrayTile } from './TrayTile';
+
+export function TraySheet({ editor }) {
+  const { route } = editor;
+  const mine = route.trayItemIds.filter((id) => editor.isMineToEdit(route.items[id]));
+  const [chosen, setChosen] = useState(mine.length === 1 ? mine : []);
+  const selected = new Set(chosen);
+  const itemIds = mine.filter((id) => selected.has(id));
+  const hasAll = itemIds.length === mine.length;
+  const hasClock =
+    mine.some((id) => route.items[id].takenAt !== null) && camerasOf(editor.trip).length > 1;
+
+  const action = (icon, label, onPress) => ({ icon, label, onPress, disabled: !itemIds.length });
+  const clockRow = (
+    <ListRow
+      icon="time-outline"
+      title="Shift a camera's clock"
+      detail="For a camera left on another time zone"
+      onPress={() => editor.open('clock')}
+    />
+  );
+
+  return (
+    <Sheet title="Needs placing" onClose={editor.close} testID="tray-sheet">
+      <View style={styles.head}>
+        <Text style={[text.secondary, styles.hint]}>
+          {itemIds.length
+            ? `${itemIds.length} selected`
+            : 'Select photos, then say where they were.'}
+        </Text>
+        <Button
+          kind="text"
+          compact
+          label={hasAll ? 'Select none' : 'Select all'}
+          onPress={() => setChosen(hasAll ? [] : mine)}
+        />
+      </View>
+      <FlatList
+        data={route.trayItemIds}
+        numColumns={3}
+        keyExtractor={(id) => id}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        ListHeaderComponent={hasClock ? clockRow : null}
+        renderItem={({ item: id }) => (
+          <TrayTile
+            route={route}
+            item={route.items[id]}
+            isSelected={selected.has(id)}
+            disabled={!editor.isMineToEdit(route.items[id])}
+            onPress={() => setChosen(xor(itemIds, [id]))}
+            onLongPress={() => editor.open('photo', { itemId: id })}
+          />
+        )}
+      />
+      <ActionBar
+        actions={[
+          action('list', 'Choose stop', () => editor.open('chooseStop', { itemIds })),
+          action('search', 'Search', () => editor.open('search', { itemIds })),
+          action('location', 'Drop pin', () => editor.open('pin', { itemIds })),
+          action('trash-outline', 'Remove', () => editor.remove(itemIds)),
+        ]}
+      />
+    </Sheet>
+  );
+}
+
+TraySheet.propTypes = { editor: editorShape.isRequired };

@@ -1,0 +1,36 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/editor/TrayTile.styles';
+import { takenWords } from '../../utils/routeWords';
+import { routeShape } from '../../utils/shapes';
+import { Touchable } from '../common/Touchable';
+import { TripPhoto } from '../photos/TripPhoto';
+import { CheckMark } from '../picker/CheckMark';
+
+export function TrayTile({ route, item, isSelected, ...rest }) {
+  const taken = takenWords(route, item);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`Photo, ${taken}`}
+      style={styles.tile}
+      testID="tray-photo"
+      {...rest}
+    >
+      <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+      <View style={styles.check}>
+        <CheckMark isChecked={isSelected} onPhoto />
+      </View>
+      <Text style={styles.caption} numberOfLines={1}>
+        {taken}
+      </Text>
+    </Touchable>
+  );
+}
+
+TrayTile.propTypes = {
+  route: routeShape.isRequired,
+  item: PropTypes.object.isRequired,
+  isSelected: PropTypes.bool.isRequired,
+};

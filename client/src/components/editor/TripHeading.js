@@ -1,0 +1,50 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/editor/TripHeading.styles';
+import { colors, text } from '../../theme';
+import { formatDateRange } from '../../utils/format';
+import { editorShape } from '../../utils/shapes';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
+
+export function TripHeading({ editor, isExpanded, onToggle }) {
+  const { route, isOwner } = editor;
+  const Words = isOwner ? Touchable : View;
+  return (
+    <View style={styles.heading}>
+      <Words
+        style={styles.words}
+        aria-label={isOwner ? `Rename ${route.title}` : undefined}
+        onPress={isOwner ? () => editor.open('title') : undefined}
+      >
+        <View style={styles.titleLine}>
+          <Text style={[text.title, styles.title]} numberOfLines={1} testID="trip-title">
+            {route.title}
+          </Text>
+          {isOwner ? <Icon name="pencil" size={14} color={colors.secondary} /> : null}
+        </View>
+        <Text style={text.secondary} numberOfLines={1}>
+          {formatDateRange(route.startDate, route.endDate)}
+          {isOwner ? '' : ' · You are a buddy'}
+        </Text>
+      </Words>
+      <IconButton
+        icon="add"
+        label="Add photos"
+        onPress={() => editor.navigation.navigate('PhotoPicker', { tripId: route.id })}
+      />
+      <IconButton
+        icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+        label={isExpanded ? 'Show more map' : 'Show more itinerary'}
+        onPress={onToggle}
+      />
+    </View>
+  );
+}
+
+TripHeading.propTypes = {
+  editor: editorShape.isRequired,
+  isExpanded: PropTypes.bool.isRequired,
+  onToggle: PropTypes.func.isRequired,
+};

@@ -1,0 +1,21 @@
+import { stopsNear } from '#core/route';
+import { countOf } from '../../utils/format';
+
+export const photosWord = (itemIds) =>
+  itemIds.length === 1 ? 'this photo' : `these ${countOf(itemIds.length, 'photo')}`;
+
+/** The instant that stands for some items: the first that any of them has. */
+export const firstInstant = (route, itemIds) =>
+  itemIds.map((id) => route.items[id]?.takenAt ?? null).find((instant) => instant !== null) ?? null;
+
+/** Pins items at a place. A new stop that has no time to order it by asks the user first. */
+export function pinAt(editor, itemIds, { lat, lon, timeZone, name }) {
+  const { route } = editor;
+  const edit = { type: 'pinItems', itemIds, pin: { lat, lon, timeZone }, name };
+  const needsOrder =
+    firstInstant(route, itemIds) === null &&
+    route.stops.length > 0 &&
+    stopsNear(route.stops, edit.pin, null).length === 0;
+  if (needsOrder) editor.replace('pinOrder', { itemIds, edit });
+  else editor.editAndClose(edit);
+}

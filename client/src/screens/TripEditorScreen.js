@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import PropTypes from 'prop-types';
+import { NotAvailable } from '../components/common/NotAvailable';
+import { Editor } from '../components/editor/Editor';
+import { useTrip } from '../stores/trips';
+import { LoadingScreen } from './LoadingScreen';
+
+export function TripEditorScreen({ route: { params } }) {
+  const opened = useTrip(params.tripId);
+  const isFocused = useIsFocused();
+  if (opened.state === 'loading') return <LoadingScreen />;
+  if (opened.state === 'unavailable') return <NotAvailable title="Trip" isAway={opened.isAway} />;
+  return (
+    <>
+      {isFocused ? <StatusBar style="dark" /> : null}
+      <Editor key={params.tripId} opened={opened} />
+    </>
+  );
+}
+
+TripEditorScreen.propTypes = { route: PropTypes.object.isRequired };

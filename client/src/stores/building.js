@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import chunk from 'lodash/chunk';
+import { create } from 'zustand';
+import { createItem } from '#core/route';
+import { loadDeviceId } from '../services/device/deviceId';
+import { keepAssets, readAssets } from '../services/device/library';
+import { loadDevicePlaces } from '../services/places';
+import { addConfirmedItems, startTrip, syncTrip } from './trips';
+
+// A slow backend must not hold up the route: the names then follow in the editor.
+const NAMING_PATIENCE_MS = 4000;
+const ITEMS_PER_TURN = 200;
+
+/** The steps in order, each with its share of the progress bar. */
+export const BUILD_STEPS = { reading: 0.6, placing: 0.1, saving: 0.2, naming: 0.1 };
+
+export const useBuilding = create(() => ({ step: 'reading', done: 0, total: 0 }));
+
+const progressOf = (step) => (done, total) => useBuilding.setState({ step, done, total });
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+async function itemsOf(readings, favoriteIds = []) {
+  const [deviceId, { zoneAt }] = await Promise.all([loadDeviceId(), loadDevicePlaces()]);
+  const favorites = new Set(favoriteIds);
+  const now = Date.now();
+  const items = [];
+  for (const some of chunk(readings, ITEMS_PER_TURN)) {
+    for (const reading of some) {
+      const isFavorite = reading.isFavorite || favorites.has(reading.localAssetId);
+      items.push(
+        createItem({ ...reading, isFavorite }, { id: randomUUID(), deviceId, now, zoneAt }),
+      );
+    }
+    progressOf('placing')(items.length, readings.length);
+    await pause(0);
+  }
+  return items;
+}
+
+/**
+ * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
+ * is null if nothing could be read or `signal` aborted first. Makes no upload call.
+ */
+export async function buildRoute({ assets, tripId, favoriteIds }, signal) {
+  progressOf('reading')(0, assets.length);
+  const { readings, skipped } = await readAssets(assets, {
+    onProgress: progressOf('reading'),
+    signal,
+  });
+  const items = await itemsOf(readings, favoriteIds);
+  if (items.length === 0 || signal.aborted) return { tripId: null, skipped };
+
+  const read = new Set(items.map((item) => item.localAssetId));
+  const readable = assets.filter((asset) => read.has(asset.localAssetId));
+  await keepAssets(readable, { onProgress: progressOf('saving'), signal });
+  const id = tripId ?? startTrip({ status: 'draft' });
+  await addConfirmedItems(id, items);
+
+  progressOf('naming')(0, 0);
+  await Promise.race([syncTrip(id), pause(NAMING_PATIENCE_MS)]);
+  return { tripId: id, skipped };
+}
