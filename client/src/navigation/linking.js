@@ -16,6 +16,8 @@ export const linkingFrom = (firstScreen) => ({
       VideoMaker: 'trips/:tripId/video',
       PosterMaker: 'trips/:tripId/poster',
       UserProfile: 'people/:handle',
+      Fridge: 'people/:handle/fridge',
+      Account: 'account',
     },
   },
 });

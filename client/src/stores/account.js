@@ -1,7 +1,10 @@
 // What the user can do to their own account.
 import { api } from '../services/api';
 import { sessionFromProvider } from '../services/providerSignIn';
-import { beginSession, endSession, updateUser } from './session';
+import { beginSession, endSession, updateUser, useSession } from './session';
+import { forgetAccount } from './trips';
+
+const DELETION_MS = 120_000;
 
 const enterBy = (path) => async (body) => beginSession(await api(path, { method: 'POST', body }));
 
@@ -24,4 +27,16 @@ export async function saveProfile(profile, avatarJpeg) {
 export function signOut() {
   api('/auth/sign-out', { method: 'POST' }).catch(() => {});
   return endSession();
+}
+
+export async function signOutEverywhere() {
+  await api('/auth/sign-out', { method: 'POST', body: { everywhere: true } });
+  await endSession();
+}
+
+export async function deleteAccount() {
+  const { user } = useSession.getState();
+  await api('/me', { method: 'DELETE', timeoutMs: DELETION_MS });
+  await endSession();
+  await forgetAccount(user.id);
 }

@@ -9,17 +9,23 @@ const client = new QueryClient({
   defaultOptions: { queries: { retry: false, gcTime: 0, networkMode: 'always' } },
 });
 
-/** Reads again whatever is on screen, or only what starts with `prefix`. */
-export const refreshRemote = (prefix = '') =>
-  client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0].startsWith(prefix) });
+/** Reads again whatever is on screen. */
+export const refreshRemote = () => client.invalidateQueries();
 
 useNetwork.subscribe(({ isOnline }) => isOnline && refreshRemote());
 
 const useKey = (path) => [path, useSession((state) => state.user?.id)];
 
+export const isRefusal = (error) => [400, 403, 404].includes(error?.status);
+
+/** An older answer stays through a failure, but not through a refusal. */
 export function useRemote(path, options) {
   const queryFn = ({ signal }) => api(path, { signal });
-  return useQuery({ queryKey: useKey(path), queryFn, ...options }, client);
+  const { data, error, refetch } = useQuery(
+    { queryKey: useKey(path), queryFn, ...options },
+    client,
+  );
+  return { data: isRefusal(error) ? undefined : data, error, refetch };
 }
 
 /** For a route that answers in pages, each naming the `next`. */

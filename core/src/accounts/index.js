@@ -1,5 +1,5 @@
 // The rules of the account forms, which the app and the server both apply.
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -40,3 +40,5 @@ export const profileSchema = z.object({
     .max(50, 'Use at most 50 characters.')
     .regex(ONE_LINE, 'A name is one line of text.'),
 });
+
+export const inviteSchema = z.object({ handle: handleSchema });

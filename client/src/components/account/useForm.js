@@ -4,7 +4,7 @@ import { useState } from 'react';
  * A form whose rules are a zod schema. `fieldOfCode` names the field beside which a refusal of the
  * server belongs; any other failure is the form's `error`.
  */
-export function useForm({ schema, initial, fieldOfCode, onSubmit }) {
+export function useForm({ schema, initial, fieldOfCode = {}, onSubmit }) {
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState({});
   const [isBusy, setIsBusy] = useState(false);
@@ -33,5 +33,13 @@ export function useForm({ schema, initial, fieldOfCode, onSubmit }) {
     },
   });
 
-  return { values, field, submit, isBusy, error: errors.form, clearErrors: () => setErrors({}) };
+  return {
+    values,
+    field,
+    submit,
+    isBusy,
+    error: errors.form,
+    clearErrors: () => setErrors({}),
+    reset: () => setValues(initial),
+  };
 }

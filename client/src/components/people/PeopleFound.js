@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import PropTypes from 'prop-types';
+import { FlatList, Text } from 'react-native';
+import { useRemote } from '../../stores/remote';
+import { styles } from '../../styles/people/PeopleFound.styles';
+import { text } from '../../theme';
+import { RemoteState } from '../common/RemoteState';
+import { PersonRow } from './PersonRow';
+
+export function PeopleFound({ start }) {
+  const navigation = useNavigation();
+  const query = useRemote(`/people?q=${encodeURIComponent(start)}`, {
+    placeholderData: keepPreviousData,
+  });
+  if (!query.data) return <RemoteState query={query} />;
+  return (
+    <FlatList
+      data={query.data.people}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) => (
+        <PersonRow
+          person={item}
+          onPress={() => navigation.navigate('UserProfile', { handle: item.handle })}
+        />
+      )}
+      ListEmptyComponent={
+        <Text style={text.secondary}>No handle starts with “{start}”. Check the spelling.</Text>
+      }
+    />
+  );
+}
+
+PeopleFound.propTypes = { start: PropTypes.string.isRequired };

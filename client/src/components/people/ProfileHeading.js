@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { useSession } from '../../stores/session';
+import { setFollowing } from '../../stores/sharing';
+import { styles } from '../../styles/people/ProfileHeading.styles';
+import { text } from '../../theme';
+import { countOf } from '../../utils/format';
+import { Avatar } from '../account/Avatar';
+import { Button } from '../common/Button';
+import { useAction } from '../common/useAction';
+
+export function ProfileHeading({ profile }) {
+  const { person, trips, followerCount, followingCount, isFollowed } = profile;
+  const navigation = useNavigation();
+  const user = useSession((state) => state.user);
+  const [toggle, isBusy] = useAction(() => setFollowing(person.handle, !isFollowed));
+  const counts = [
+    countOf(trips.length, 'trip'),
+    countOf(followerCount, 'follower'),
+    countOf(followingCount, 'following', 'following'),
+  ];
+  return (
+    <>
+      <View style={styles.person}>
+        <Avatar person={person} size={80} />
+        <View style={styles.words}>
+          <Text role="heading" style={text.title}>
+            {person.displayName}
+          </Text>
+          <Text style={text.secondary}>@{person.handle}</Text>
+          <Text style={[text.label, styles.counts]} testID="profile-counts">
+            {counts.join(' · ')}
+          </Text>
+        </View>
+      </View>
+      {user?.id === person.id ? null : (
+        <Button
+          kind={isFollowed ? 'outlined' : 'filled'}
+          label={isFollowed ? 'Unfollow' : 'Follow'}
+          busy={isBusy}
+          onPress={user ? toggle : () => navigation.navigate('SignIn')}
+        />
+      )}
+    </>
+  );
+}
+
+ProfileHeading.propTypes = { profile: PropTypes.object.isRequired };

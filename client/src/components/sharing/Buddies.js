@@ -1,0 +1,79 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { useRemote } from '../../stores/remote';
+import { useSession } from '../../stores/session';
+import { leaveTrip, removeBuddy } from '../../stores/sharing';
+import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { text } from '../../theme';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { IconButton } from '../common/IconButton';
+import { useAction } from '../common/useAction';
+import { PersonRow } from '../people/PersonRow';
+import { InviteForm } from './InviteForm';
+
+const NOTES = { pending: 'Invited', accepted: 'Buddy', declined: 'Declined' };
+
+const LEAVING = {
+  title: 'Leave this trip?',
+  message: 'It goes from your trips. The photos that you added stay, unless you remove them first.',
+  confirmLabel: 'Leave',
+};
+const removing = ({ displayName }) => ({
+  title: `Remove ${displayName}?`,
+  message: 'They can no longer open or change this trip. Any photos that they added stay.',
+  confirmLabel: 'Remove',
+});
+
+export function Buddies({ tripId, isOwner, onLeft }) {
+  const user = useSession((state) => state.user);
+  const people = useRemote(`/trips/${tripId}/people`).data?.people ?? [];
+  const [going, setGoing] = useState(null);
+  const [confirm, isBusy] = useAction(async () => {
+    if (isOwner) await removeBuddy(tripId, going.id);
+    else await leaveTrip(tripId, going.id).then(onLeft);
+    setGoing(null);
+  });
+
+  const removeButton = (person) => (
+    <IconButton icon="close" label={`Remove @${person.handle}`} onPress={() => setGoing(person)} />
+  );
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" style={text.heading}>
+        Travel Buddies
+      </Text>
+      {people
+        .filter((person) => person.id !== user?.id)
+        .map((person) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            note={person.role === 'owner' ? 'Owner' : NOTES[person.inviteState]}
+            trailing={isOwner ? removeButton(person) : null}
+          />
+        ))}
+      {isOwner ? (
+        <InviteForm tripId={tripId} />
+      ) : (
+        <Button kind="outlined" label="Leave trip" onPress={() => setGoing(user)} />
+      )}
+      {going ? (
+        <ConfirmSheet
+          {...(isOwner ? removing(going) : LEAVING)}
+          busy={isBusy}
+          onConfirm={confirm}
+          onClose={() => setGoing(null)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+Buddies.propTypes = {
+  tripId: PropTypes.string.isRequired,
+  isOwner: PropTypes.bool.isRequired,
+  onLeft: PropTypes.func.isRequired,
+};

@@ -1,0 +1,43 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { VISIBILITIES } from '#core/sharing';
+import { VISIBILITY_LOOKS } from '../../data/visibilities';
+import { setVisibility } from '../../stores/sharing';
+import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { text } from '../../theme';
+import { Chip } from '../common/Chip';
+import { useAction } from '../common/useAction';
+
+function explain({ status, visibility }) {
+  const { audience } = VISIBILITY_LOOKS[visibility];
+  if (visibility === 'private') return `Seen by ${audience}.`;
+  const when = status === 'draft' ? 'Once published, it is seen' : 'Seen';
+  return `${when} by ${audience}. Only buddies get exact positions and times.`;
+}
+
+export function VisibilityChoice({ route }) {
+  const [choose, isBusy] = useAction((visibility) => setVisibility(route.id, visibility));
+  return (
+    <View style={styles.section}>
+      <Text role="heading" style={text.heading}>
+        Who can see it
+      </Text>
+      <View role="radiogroup" aria-busy={isBusy} style={[styles.chips, isBusy && styles.busy]}>
+        {VISIBILITIES.map((visibility) => (
+          <Chip
+            key={visibility}
+            label={VISIBILITY_LOOKS[visibility].label}
+            icon={VISIBILITY_LOOKS[visibility].icon}
+            selected={visibility === route.visibility}
+            disabled={isBusy}
+            onPress={() => choose(visibility)}
+            testID={`visibility-${visibility}`}
+          />
+        ))}
+      </View>
+      <Text style={text.secondary}>{explain(route)}</Text>
+    </View>
+  );
+}
+
+VisibilityChoice.propTypes = { route: PropTypes.object.isRequired };

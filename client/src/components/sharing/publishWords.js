@@ -1,0 +1,25 @@
+import { MAGNET_MIN_PHOTOS, publishObstacle } from '#core/sharing';
+import { countOf } from '../../utils/format';
+
+/** Why Publish is disabled, or null. */
+export function whyNotPublish(route, uploads, isOnline) {
+  if (!isOnline) return 'You are offline. Publish when you are back online.';
+  const failed = uploads.failedItemIds.length;
+  if (failed > 0) return `${countOf(failed, 'photo')} did not upload. Retry or remove to publish.`;
+  if (!uploads.isFinished) return `Waiting for uploads: ${uploads.done} of ${uploads.total} done.`;
+  return publishObstacle(route);
+}
+
+export function whatPublishEarned({ magnets, photoCount }) {
+  if (magnets.length > 0) return `You earned ${countOf(magnets.length, 'magnet')} for your Fridge.`;
+  if (photoCount >= MAGNET_MIN_PHOTOS) return 'No new magnets: each place earns only one.';
+  return `No magnets yet: they take ${MAGNET_MIN_PHOTOS} uploaded photos, and this trip has ${photoCount}.`;
+}
+
+export function whatPublishDoes({ status, visibility }, wasLive) {
+  if (status === 'published') return 'Your changes show on the trip page as you make them.';
+  if (wasLive && visibility !== 'private') {
+    return 'Finished. It is a draft now: followers see it again once you publish.';
+  }
+  return `With ${MAGNET_MIN_PHOTOS} photos or more, publishing earns a magnet for each city and country.`;
+}

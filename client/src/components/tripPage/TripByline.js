@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { useRemote } from '../../stores/remote';
+import { styles } from '../../styles/tripPage/TripByline.styles';
+import { text } from '../../theme';
+import { Avatar } from '../account/Avatar';
+import { Touchable } from '../common/Touchable';
+
+/** Who went on the trip. Each leads to their profile. */
+export function TripByline({ tripId }) {
+  const navigation = useNavigation();
+  const people = useRemote(`/trips/${tripId}/people`).data?.people ?? [];
+  return (
+    <View style={styles.people}>
+      {people
+        .filter((person) => person.inviteState === 'accepted' && person.handle)
+        .map((person) => (
+          <Touchable
+            key={person.id}
+            style={styles.person}
+            onPress={() => navigation.navigate('UserProfile', { handle: person.handle })}
+          >
+            <Avatar person={person} size={28} />
+            <Text style={[text.label, styles.name]} numberOfLines={1}>
+              {person.displayName}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
+  );
+}
+
+TripByline.propTypes = { tripId: PropTypes.string.isRequired };

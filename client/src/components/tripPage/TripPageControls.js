@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { accessTo } from '#core/sharing';
+import { API_URL } from '../../config';
+import { shareLink } from '../../services/device/link';
+import { notify } from '../../stores/notices';
+import { styles } from '../../styles/tripPage/TripPageControls.styles';
+import { goBack } from '../../utils/goBack';
+import { IconButton } from '../common/IconButton';
+import { useAction } from '../common/useAction';
+
+const MEMBERS_ONLY = 'Only you and your buddies can open that link for now.';
+
+export function TripPageControls({ route, isMember }) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const [share] = useAction(async () => {
+    const outcome = await shareLink(`${API_URL}/trips/${route.id}`);
+    const warning = accessTo(route, { isFollower: true }) ? null : MEMBERS_ONLY;
+    if (outcome || warning) notify([outcome, warning].filter(Boolean).join(' '));
+  });
+  const edit = () => navigation.navigate('TripEditor', { tripId: route.id }, { pop: true });
+
+  return (
+    <View style={[styles.controls, { top }]}>
+      <IconButton floating icon="arrow-back" label="Back" onPress={() => goBack(navigation)} />
+      <View style={styles.actions}>
+        <IconButton floating icon="link-outline" label="Share link" onPress={share} />
+        {isMember ? (
+          <IconButton floating icon="create-outline" label="Edit" onPress={edit} />
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+TripPageControls.propTypes = { route: PropTypes.object.isRequired, isMember: PropTypes.bool };

@@ -1,0 +1,9 @@
+export const VISIBILITIES = ['private', 'followers', 'public'];
+
+/** Why a trip cannot be published as it stands, or null. A route always has a title. */
+export function publishObstacle({ status, stopCount }) {
+  if (status === 'live') return 'Finish this Live Trip before you publish it.';
+  if (stopCount === 0)
+    return 'A trip needs at least one stop. Add photos, or place one on the map.';
+  return null;
+}
