@@ -20,10 +20,12 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
   const queued = new Set();
   const sending = new Set();
   // Progress that is lost is found again: a slot says whether its picture is there already.
-  const saveSoon = throttle(() => picks.save().catch(() => {}), SAVE_EVERY_MS);
+  const save = () => picks.save().catch(() => {});
+  const saveSoon = throttle(save, SAVE_EVERY_MS);
   signal.addEventListener('abort', () => {
     limit.clearQueue();
-    saveSoon.flush();
+    saveSoon.cancel();
+    save();
   });
 
   /** The server must know the item, and the user must not have removed it since. */

@@ -1,0 +1,129 @@
+// Runs the app's stores against the real backend, on the phone's storage in memory.
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { waitFor } from '@testing-library/react-native';
+import { encode } from 'jpeg-js';
+import { disk } from '../../__mocks__/expo-file-system/disk';
+
+const SERVER = path.join(__dirname, '../../../server/src/index.js');
+const realFetch = globalThis.fetch;
+const storage = require('@react-native-async-storage/async-storage');
+const running = new Set();
+let url;
+
+export const ROME = { lat: 41.8902, lon: 12.4922, localTime: '2025-05-03T10:00:00' };
+export const FLORENCE = { lat: 43.7731, lon: 11.256, localTime: '2025-05-04T10:00:00' };
+export const JPEG = new Uint8Array(
+  encode({ width: 8, height: 8, data: Buffer.alloc(256, 99) }).data,
+);
+
+export const library = { pictureJpeg: jest.fn(), forgetAssets: jest.fn() };
+
+/** `requests` are like "POST /trips/…/edits". `fault(request, send, init)` may answer for one. */
+export const network = { requests: [], fault: null };
+export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
+export const failing = async () => new Response('{}', { status: 500 });
+export const sentLike = (pattern) => network.requests.filter((request) => pattern.test(request));
+
+export const until = (check) => waitFor(check, { timeout: 20_000, interval: 10 });
+
+/** A call to the backend from outside the app, as from another device. */
+export async function call({ token }, method, route, body) {
+  const headers = {
+    'Content-Type': 'application/json',
+    Authorization: token ? `Bearer ${token}` : '',
+  };
+  const response = await realFetch(`${url}/api${route}`, {
+    method,
+    headers,
+    body: JSON.stringify(body),
+  });
+  return response.json().catch(() => null);
+}
+
+export const editElsewhere = (session, tripId, edit) =>
+  call(session, 'POST', `/trips/${tripId}/edits`, { edits: [{ id: randomUUID(), ...edit }] });
+
+export const onServer = (session, tripId) => call(session, 'GET', `/trips/${tripId}`);
+
+export async function newAccount() {
+  const credentials = { email: `${randomUUID()}@example.com`, password: 'a long way round' };
+  return { ...(await call({}, 'POST', '/auth/sign-up', credentials)), credentials };
+}
+
+/** A fresh run of the app, or a further tab: new modules over the same storage. */
+export async function launch(session) {
+  jest.resetModules();
+  jest.doMock('@react-native-async-storage/async-storage', () => storage);
+  jest.doMock('../../src/config', () => ({ API_URL: url }));
+  jest.doMock('../../src/services/device/pictures', () => library);
+  jest.doMock('../../src/services/device/library', () => library);
+  jest.doMock('p-retry', () => {
+    const { default: retry } = jest.requireActual('p-retry');
+    return (action, options) => retry(action, { ...options, minTimeout: 1 });
+  });
+  const app = {
+    ...require('../../src/services/remotePictures'),
+    ...require('../../src/stores/network'),
+    ...require('../../src/stores/notices'),
+    ...require('../../src/stores/session'),
+    ...require('../../src/stores/trips'),
+    ...require('../../src/stores/uploads'),
+    ...require('../../src/stores/workspace'),
+    ...require('../support/trips'),
+    shown: (tripId) => app.useWorkspace.getState().trips[tripId],
+    titles: () => app.useWorkspace.getState().summaries.map((summary) => summary.title),
+    uploadStates: (tripId) => Object.values(app.useWorkspace.getState().uploads[tripId] ?? {}),
+    notice: () => app.useNotices.getState().notice?.message,
+    reconnect() {
+      network.fault = null;
+      app.useNetwork.setState({ isOnline: true });
+    },
+    quit: () => app.currentWorkspace()?.close(),
+  };
+  running.add(app);
+  await app.beginSession(session);
+  await app.refreshTrips();
+  return app;
+}
+
+/** Starts a backend for the test file, and gives each test an empty device. */
+export function withBackend() {
+  let child, dataDir;
+
+  beforeAll(async () => {
+    dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'trip-route-'));
+    const env = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: '' };
+    child = spawn(process.execPath, [SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    [url] = String(await once(child.stdout, 'data')).match(/http\S+/);
+    globalThis.fetch = (address, init) => {
+      const request = `${init.method} ${address.split('/api')[1]}`;
+      const send = () => realFetch(address, init);
+      if (!init.signal.aborted) network.requests.push(request);
+      return network.fault?.(request, send, init) ?? send();
+    };
+  });
+
+  beforeEach(async () => {
+    disk.reset();
+    await storage.clear();
+    Object.assign(network, { requests: [], fault: null });
+    library.pictureJpeg.mockReset().mockResolvedValue(JPEG);
+    library.forgetAssets.mockReset();
+  });
+
+  afterEach(() => {
+    running.forEach((app) => app.quit());
+    running.clear();
+  });
+
+  afterAll(async () => {
+    child.kill('SIGKILL');
+    await once(child, 'exit');
+    fs.rmSync(dataDir, { recursive: true });
+  });
+}

@@ -1,0 +1,192 @@
+import { disk } from '../../__mocks__/expo-file-system/disk';
+import {
+  editElsewhere,
+  failing,
+  JPEG,
+  launch,
+  library,
+  network,
+  newAccount,
+  onServer,
+  ROME,
+  sentLike,
+  unreachable,
+  until,
+  withBackend,
+} from './harness';
+
+withBackend();
+let ana, app, tripId, items;
+
+beforeAll(async () => {
+  ana = await newAccount();
+});
+beforeEach(async () => {
+  app = await launch(ana);
+  items = Array.from({ length: 5 }, () => app.itemOf(ROME));
+  tripId = await app.tripWith(items);
+  await app.syncTrip(tripId);
+});
+
+const times = (count, state) => Array(count).fill(state);
+const untilStates = (states) => until(() => expect(app.uploadStates(tripId)).toEqual(states));
+const assetsRead = () => library.pictureJpeg.mock.calls.map(([localAssetId]) => localAssetId);
+const freed = () => library.forgetAssets.mock.calls.flat(2);
+
+async function uploadAll() {
+  await app.startUploads(tripId);
+  await untilStates(times(items.length, 'uploaded'));
+}
+async function restart() {
+  app.quit();
+  app = await launch(ana);
+}
+
+test('nothing is uploaded until the editor opens, not even after a restart', async () => {
+  await restart();
+  await app.syncTrip(tripId);
+  expect([sentLike(/media/), assetsRead()]).toEqual([[], []]);
+  expect(app.hasUnsentWork()).toBe(true);
+
+  await uploadAll();
+  expect((await onServer(ana, tripId)).uploadedCount).toBe(5);
+  expect(app.hasUnsentWork()).toBe(false);
+});
+
+test('photos added later wait for the editor again', async () => {
+  await uploadAll();
+  await app.addConfirmedItems(tripId, [app.itemOf(ROME)]);
+  await app.syncTrip(tripId);
+  expect(app.uploadStates(tripId)).toEqual([...times(5, 'uploaded'), 'local']);
+  expect(sentLike(/slot/)).toHaveLength(5);
+});
+
+test('an item that only claims to be from this device is never read or sent', async () => {
+  const claimed = { ...app.itemOf(ROME), localAssetId: 'private-photo' };
+  await editElsewhere(ana, tripId, { type: 'addItems', items: [claimed] });
+  await app.syncTrip(tripId);
+  await uploadAll();
+  expect(app.shown(tripId).route.items[claimed.id]).toBeDefined();
+  expect(assetsRead()).not.toContain('private-photo');
+});
+
+test('the gate itself refuses an item that has not been released', async () => {
+  const { createConfirmedPicks } = require('../../src/services/sync/confirmedPicks');
+  const { uploadPicture } = require('../../src/services/sync/uploadGate');
+  const picks = createConfirmedPicks(ana.user.id);
+  await picks.load();
+  await expect(uploadPicture(picks, tripId, items[0].id)).rejects.toThrow('not confirmed');
+  expect(sentLike(/media/)).toEqual([]);
+});
+
+test('three go at a time, and the rest go on by themselves after a restart', async () => {
+  network.fault = (request, _send, { signal }) =>
+    request.startsWith('PUT')
+      ? new Promise((_, reject) => signal.addEventListener('abort', reject))
+      : null;
+  await app.startUploads(tripId);
+  await until(() => expect(sentLike(/PUT/)).toHaveLength(3));
+  expect(app.uploadStates(tripId)).toEqual([...times(3, 'uploading'), 'local', 'local']);
+  network.fault = null;
+  await restart();
+  await untilStates(times(5, 'uploaded'));
+});
+
+test('a picture is not sent again when only the last answer was lost', async () => {
+  const lost = new Set();
+  network.fault = (request, send) =>
+    request.endsWith('/uploaded') && lost.add(request) ? send().then(failing) : null;
+  await uploadAll();
+  expect([lost.size, sentLike(/PUT/).length]).toEqual([5, 5]);
+});
+
+test('a failing upload is tried four times, ends as failed, and Retry finishes it', async () => {
+  const stubborn = new RegExp(`PUT.*${items[0].id}`);
+  network.fault = (request) => (stubborn.test(request) ? failing() : null);
+  await app.startUploads(tripId);
+  await untilStates(['failed', ...times(4, 'uploaded')]);
+  expect(sentLike(stubborn)).toHaveLength(4);
+
+  network.fault = null;
+  await restart();
+  await untilStates(['failed', ...times(4, 'uploaded')]);
+  app.retryUploads(tripId);
+  await untilStates(times(5, 'uploaded'));
+});
+
+test('offline, uploads wait and do not fail', async () => {
+  network.fault = unreachable;
+  await app.startUploads(tripId);
+  await until(() => expect(app.useNetwork.getState().isOnline).toBe(false));
+  await untilStates(times(5, 'local'));
+  app.reconnect();
+  await untilStates(times(5, 'uploaded'));
+});
+
+test('a photo deleted from the library fails at once, and removing it ends the wait', async () => {
+  library.pictureJpeg.mockImplementation(async (id) =>
+    id === items[0].localAssetId ? null : JPEG,
+  );
+  await app.startUploads(tripId);
+  await untilStates(['failed', ...times(4, 'uploaded')]);
+  expect(assetsRead()).toHaveLength(5);
+  await app.editTrip(tripId, { type: 'removeItems', itemIds: [items[0].id] });
+  expect(app.uploadStates(tripId)).toEqual(times(4, 'uploaded'));
+});
+
+test('a removed photo is not uploaded unless Undo brings it back', async () => {
+  await app.editTrip(tripId, { type: 'removeItems', itemIds: [items[0].id], undoable: true });
+  await app.startUploads(tripId);
+  await untilStates(times(4, 'uploaded'));
+  expect(assetsRead()).not.toContain(items[0].localAssetId);
+  await app.editTrip(tripId, { type: 'undo', editId: app.shown(tripId).trip.undoLog[0].editId });
+  await untilStates(times(5, 'uploaded'));
+});
+
+test('a photo that is picked twice is uploaded once', async () => {
+  const again = app.itemOf({ ...ROME, localAssetId: items[0].localAssetId });
+  await app.addConfirmedItems(tripId, [again]);
+  await uploadAll();
+  expect([assetsRead().length, freed()]).toEqual([5, []]);
+});
+
+test('a kept asset is freed once no trip and no Undo holds it', async () => {
+  const [shared, single] = items.map((item) => item.localAssetId);
+  const otherId = await app.tripWith([app.itemOf({ ...ROME, localAssetId: shared })]);
+  const itemIds = [items[0].id, items[1].id];
+  await app.editTrip(tripId, { type: 'removeItems', itemIds, undoable: true });
+  await app.syncTrip(tripId);
+  expect(freed()).toEqual([]);
+  await app.editTrip(tripId, { type: 'closeUndo' });
+  await app.syncTrip(tripId);
+  expect(freed()).toEqual([single]);
+  await app.deleteTrip(otherId);
+  await app.syncTrip(otherId);
+  expect(freed()).toEqual([single, shared]);
+});
+
+test('an uploaded picture is kept for use offline, for this account alone', async () => {
+  const { id } = items[0];
+  expect(await app.remotePictureUri(tripId, id, 'thumb')).toBeNull();
+  await uploadAll();
+  const uri = await app.remotePictureUri(tripId, id, 'thumb');
+  expect(uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+
+  network.fault = unreachable;
+  await restart();
+  expect(await app.remotePictureUri(tripId, id, 'thumb')).toBe(uri);
+  await expect(app.remotePictureJpeg(tripId, id, 'full')).rejects.toMatchObject({ status: 0 });
+
+  app.reconnect();
+  await app.endSession();
+  expect(await app.remotePictureUri(tripId, id, 'thumb')).toBeNull();
+});
+
+test('a forgotten account leaves nothing on the device', async () => {
+  await uploadAll();
+  await app.remotePictureJpeg(tripId, items[0].id, 'full');
+  await app.forgetAccount(ana.user.id);
+  expect([...disk.files.keys()].filter((file) => file.includes(ana.user.id))).toEqual([]);
+  expect(await require('@react-native-async-storage/async-storage').getAllKeys()).toEqual([]);
+  expect(freed()).toHaveLength(5);
+});
