@@ -1,0 +1,132 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { videoBytes } from '../core/__tests__/media/fixtures.js';
+import { lookOf, writeEveryFormat } from './support/formats.js';
+import { expect, makePhoto, makePhotos, shoot, signUp, test } from './support/index.js';
+import { chooseFiles, confirmPick, pickPhotos } from './support/picking.js';
+
+const UPRIGHT = 'tall, red above blue';
+const ROME = { name: 'rome', localTime: '2025-05-03T10:00:00', lat: 41.8902, lon: 12.4922 };
+const FLORENCE = { name: 'florence', localTime: '2025-05-04T10:00:00', lat: 43.773, lon: 11.256 };
+
+const countIn = (page) => page.getByTestId('picked-count');
+
+async function bytesOf(image) {
+  const read = async ({ src }) => [...new Uint8Array(await (await fetch(src)).arrayBuffer())];
+  return Buffer.from(await image.evaluate(read));
+}
+
+/** How many records the page has in the database of its pictures. */
+const keptPictures = (page) =>
+  page.evaluate(async () => {
+    const answer = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const found = (await indexedDB.databases()).find(({ name }) => name.includes('pictures'));
+    if (!found) return 0;
+    const database = await answer(indexedDB.open(found.name));
+    return answer(database.transaction('pictures').objectStore('pictures').count());
+  });
+
+const storedPictures = ({ dataDir }) =>
+  fs
+    .readdirSync(dataDir, { recursive: true })
+    .filter((file) => file.endsWith('.jpg'))
+    .map((file) => fs.readFileSync(path.join(dataDir, file)));
+
+test.beforeEach(async ({ page }) => {
+  await signUp(page);
+  await page.getByRole('button', { name: 'Pick photos' }).click();
+});
+
+test('every format is upright in the grid and in its upload', async ({ page, backend }, info) => {
+  const folder = info.outputPath('trip');
+  const names = await writeEveryFormat(folder);
+  fs.writeFileSync(path.join(folder, 'notes.txt'), 'Not a photo, and not worth a warning.');
+  await pickPhotos(page, folder);
+
+  await expect(countIn(page)).toHaveText('7 of 7 selected');
+  await expect(page.getByTestId('video-badge')).toHaveCount(2);
+  await expect(page.getByTestId('skipped-files')).toBeHidden();
+  for (const name of names) {
+    const thumb = await bytesOf(page.getByRole('checkbox', { name }).locator('img'));
+    expect.soft(await lookOf(thumb), name).toBe(UPRIGHT);
+    expect((await sharp(thumb).metadata()).height).toBeLessThanOrEqual(384);
+  }
+
+  await confirmPick(page);
+  await expect.poll(() => storedPictures(backend).length).toBe(2 * names.length);
+  for (const picture of storedPictures(backend)) expect(await lookOf(picture)).toBe(UPRIGHT);
+});
+
+test('a video that the browser cannot play gets a tile, which is uploaded', async ({
+  page,
+  backend,
+}) => {
+  const buffer = videoBytes({ created: '2025-05-03T08:30:00Z' });
+  await pickPhotos(page, [{ name: 'clip.mov', mimeType: 'video/quicktime', buffer }]);
+  await expect(page.getByTestId('asset-tile').locator('img')).toBeVisible();
+  await shoot(page, 'picker-video-tile');
+
+  await confirmPick(page);
+  await expect.poll(() => storedPictures(backend).length).toBe(2);
+});
+
+test('photos are told apart by content, and broken files are named', async ({ page }) => {
+  const one = await makePhoto({ ...ROME, name: 'IMG_1.jpg' });
+  const other = await makePhoto({ ...FLORENCE, name: 'IMG_1.jpg' });
+  const cut = { ...one, name: 'cut.jpg', buffer: one.buffer.subarray(0, 60) };
+  await pickPhotos(page, [one, { ...one, name: 'copy.jpg' }, cut]);
+  await expect(countIn(page)).toHaveText('1 of 1 selected');
+  await expect(page.getByTestId('skipped-files')).toContainText('cut.jpg: The file is cut short.');
+
+  const liveClip = { name: 'IMG_1.mov', mimeType: 'video/quicktime', buffer: videoBytes() };
+  await chooseFiles(page, [one, other, liveClip]);
+  await expect(countIn(page)).toHaveText('2 of 2 selected');
+});
+
+test('before Confirm nothing is sent or kept, and leaving forgets it all', async ({ page }) => {
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  await pickPhotos(page, [...(await makePhotos(7, ROME)), ...(await makePhotos(6, FLORENCE))]);
+  await expect(page.getByTestId('asset-tile').locator('img')).toHaveCount(13);
+  await page.getByLabel('Whole day: Sat 3 May 2025').click();
+  await page.getByRole('checkbox', { name: 'rome-2.jpg' }).click();
+  await expect(countIn(page)).toHaveText('7 of 13 selected');
+  await shoot(page, 'picker');
+  await page.getByTestId('use-picked').click();
+  await expect(page.getByText('7 photos will be uploaded')).toBeVisible();
+  await shoot(page, 'picker-confirm');
+  await page.getByRole('button', { name: 'Not yet' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Pick photos' }).click();
+  await expect(page.getByText("Choose your trip's photos")).toBeVisible();
+  expect(await keptPictures(page)).toBe(0);
+  const telling = requests.filter(
+    (request) => request.method() !== 'GET' || /\?|\.wasm$/.test(request.url()),
+  );
+  expect(telling.map((request) => request.url())).toEqual([]);
+});
+
+test('confirmed photos outlast a restart before any is uploaded', async ({ page, backend }) => {
+  await page.route('**/media/**', (route) => route.abort());
+  await pickPhotos(page, await makePhotos(3, ROME));
+  await confirmPick(page);
+  await expect(page.getByTestId('trip-editor')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByTestId('stop-0').locator('img')).toHaveCount(3);
+  expect(storedPictures(backend)).toEqual([]);
+  expect(await keptPictures(page)).toBeGreaterThanOrEqual(3);
+});
+
+test('a full disk is named, and nothing is left half kept', async ({ page, backend }) => {
+  await pickPhotos(page, await makePhotos(45, ROME));
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize: 1 });
+  await confirmPick(page);
+
+  await expect(page.getByText('This device has no storage left.')).toBeVisible();
+  expect(await keptPictures(page)).toBe(0);
+});
