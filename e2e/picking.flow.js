@@ -130,3 +130,26 @@ test('a full disk is named, and nothing is left half kept', async ({ page, backe
   await expect(page.getByText('This device has no storage left.')).toBeVisible();
   expect(await keptPictures(page)).toBe(0);
 });
+
+test('a WebP is upright in each of the eight orientations', async ({ page }) => {
+  const { buffer: scene } = await makePhoto({ name: 'scene', width: 64, height: 48 });
+  const pixelsOf = (bytes) => sharp(bytes).autoOrient().greyscale().raw().toBuffer();
+  const turned = async (orientation) => ({
+    name: `turn-${orientation}.webp`,
+    mimeType: 'image/webp',
+    buffer: await sharp(scene).withMetadata({ orientation }).webp().toBuffer(),
+  });
+  const files = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(turned));
+  await pickPhotos(page, files);
+
+  const wanted = await Promise.all(files.map(({ buffer }) => pixelsOf(buffer)));
+  for (const [at, { name }] of files.entries()) {
+    const shown = await pixelsOf(
+      await bytesOf(page.getByRole('checkbox', { name }).locator('img')),
+    );
+    const gaps = wanted.map((pixels) =>
+      pixels.reduce((sum, grey, index) => sum + Math.abs(grey - shown[index]), 0),
+    );
+    expect(gaps.indexOf(Math.min(...gaps)), name).toBe(at);
+  }
+});

@@ -46,3 +46,6 @@ export async function photoFacts(file) {
     sizeFact(width, height, isSideways),
   );
 }
+
+/** The EXIF orientation in a photo's bytes, from 1 (upright) to 8. */
+export const orientationOf = async (bytes) => Number((await loadExif(bytes)).exif.Orientation ?? 1);

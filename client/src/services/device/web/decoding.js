@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { orientationOf } from '#core/media';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
@@ -8,7 +9,19 @@ const inHeifDecoder = createWorkerPool({ start, size: 1, idleMs: 5000 });
 
 const wasmUri = Asset.fromModule(require('libheif-js/libheif-wasm/libheif.wasm')).uri;
 
-const hasHeifHeader = async (file) => (await file.slice(4, 8).text()) === 'ftyp';
+const WEBP_FLAGS_AT = 20;
+const WEBP_HAS_EXIF = 0x08;
+
+const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
+
+/** Chromium ignores a WebP's orientation, so every browser gets it without, and the worker turns it. */
+async function sourceOf(file) {
+  if (!(await saysAt(file, 8, 'WEBPVP8X'))) return { source: file };
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  const orientation = await orientationOf(bytes);
+  bytes[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
+  return { source: new Blob([bytes]), orientation };
+}
 
 /**
  * Decodes a photo, or one frame of a video, off the main thread and upright. The answer is a JPEG
@@ -22,9 +35,12 @@ export async function decode({ kind, file }, request, signal) {
     }, signal);
   }
   try {
-    return await inBrowserDecoder((send) => send({ ...request, source: file }), signal);
+    return await inBrowserDecoder(
+      async (send) => send({ ...request, ...(await sourceOf(file)) }),
+      signal,
+    );
   } catch (error) {
-    if (!(await hasHeifHeader(file))) throw error;
+    if (!(await saysAt(file, 4, 'ftyp'))) throw error;
     // Only Safari decodes HEIC by itself.
     return inHeifDecoder((send) => send({ ...request, source: file, wasmUri }), signal);
   }

@@ -2,14 +2,29 @@
 import { fitWithin, greyOf, JPEG_QUALITY } from '../pixels';
 import { heifBitmap } from './heif';
 
-function draw(bitmap, { maxSide, asGrey }) {
-  const { width, height } = fitWithin(bitmap, maxSide);
+// For each EXIF orientation, the turn and mirroring about the centre that make a picture upright.
+const TURNS = {
+  1: [1, 0, 0, 1],
+  2: [-1, 0, 0, 1],
+  3: [-1, 0, 0, -1],
+  4: [1, 0, 0, -1],
+  5: [0, 1, 1, 0],
+  6: [0, 1, -1, 0],
+  7: [0, -1, -1, 0],
+  8: [0, -1, 1, 0],
+};
+
+function draw(bitmap, { maxSide, asGrey, orientation }) {
+  const turn = TURNS[orientation] ?? TURNS[1];
+  const { width: across, height: down } = fitWithin(bitmap, maxSide);
+  const [width, height] = turn[0] === 0 ? [down, across] : [across, down];
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, width, height);
+  context.setTransform(...turn, width / 2, height / 2);
+  context.drawImage(bitmap, -across / 2, -down / 2, across, down);
   bitmap.close();
   return asGrey
     ? greyOf(context.getImageData(0, 0, width, height))
