@@ -1,5 +1,6 @@
 import { authRoutes } from './auth.js';
 import { avatarRoutes } from './avatars.js';
+import { landmarkRoutes } from './landmarks.js';
 import { meRoutes } from './me.js';
 import { mediaRoutes } from './media.js';
 import { providerRoutes } from './provider.js';
@@ -13,4 +14,5 @@ export const API_ROUTES = [
   avatarRoutes,
   tripRoutes,
   mediaRoutes,
+  landmarkRoutes,
 ];

@@ -1,5 +1,7 @@
+import { wakeLookups } from './landmarks/queue.js';
+
 /** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
-const AFTER_UPLOAD = [];
+const AFTER_UPLOAD = [wakeLookups];
 
 /** A function that sets off the hooks for an item. The context waits for them before it closes. */
 export function uploadHooksOf(context) {

@@ -1,8 +1,5 @@
 // The process that holds the model. It answers each `{ source, picture }` with one message.
-import { setPriority } from 'node:os';
 import { loadClassifier } from './classifier.js';
-
-const BACKGROUND_PRIORITY = 10;
 
 let classify;
 
@@ -15,6 +12,5 @@ async function answer({ source, picture }) {
   }
 }
 
-setPriority(BACKGROUND_PRIORITY);
 process.on('message', async (request) => process.send(await answer(request)));
 for (const end of ['disconnect', 'SIGINT', 'SIGTERM']) process.on(end, () => process.exit());

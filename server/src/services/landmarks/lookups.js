@@ -1,0 +1,96 @@
+// An uploaded picture waits for its lookup while its `lookup_due_at` is set.
+import difference from 'lodash/difference.js';
+import { isWithinReach, needsLandmark, withoutUnreachable } from '#core/landmarks';
+import { withLandmark } from '#core/route';
+import { MINUTE_MS } from '#core/time';
+import { readPicture } from '../mediaFiles.js';
+import { loadGazetteer } from '../places.js';
+import { changeTrip } from '../tripChanges.js';
+import { RecognitionUnavailable } from './recognizer.js';
+
+export const RETRY_MS = 15 * MINUTE_MS;
+const BATCH = 40;
+
+const waiting = (db) =>
+  db('media')
+    .where({ state: 'uploaded' })
+    .whereNotNull('lookup_due_at')
+    .whereNot({ audience: 'nobody' });
+
+export async function countWaiting(db, tripId) {
+  const [{ count }] = await waiting(db).where({ trip_id: tripId }).count({ count: '*' });
+  return count;
+}
+
+export const makeAllDue = (db) => waiting(db).update({ lookup_due_at: 0 });
+
+/** Takes some of one trip's due pictures. Unless they are finished, they fall due again. */
+async function claim(db) {
+  const due = () => waiting(db).where('lookup_due_at', '<=', Date.now());
+  const first = await due().orderBy('lookup_due_at').first('trip_id');
+  if (!first) return null;
+  const rows = await due()
+    .where(first)
+    .whereIn('item_id', due().where(first).limit(BATCH).select('item_id'))
+    .update({ lookup_due_at: Date.now() + RETRY_MS }, ['item_id']);
+  return { tripId: first.trip_id, itemIds: rows.map((row) => row.item_id) };
+}
+
+const finish = (db, tripId, itemIds) =>
+  db('media')
+    .where({ trip_id: tripId })
+    .whereIn('item_id', itemIds)
+    .update({ lookup_due_at: null });
+
+async function answerFor(context, recognize, tripId, itemId) {
+  try {
+    const picture = await readPicture(context, tripId, itemId, 'thumb');
+    const { landmark, confidence } = await recognize(picture);
+    if (!landmark) return [];
+    const { name, lat, lon, radiusKm } = landmark;
+    const timeZone = (await loadGazetteer()).zoneAt(landmark);
+    return [{ itemId, landmark: { name, lat, lon, radiusKm, timeZone, confidence } }];
+  } catch (error) {
+    if (error instanceof RecognitionUnavailable) throw error;
+    context.log.warn({ reason: error.message }, 'a picture could not be looked up');
+    return [];
+  }
+}
+
+/** The surest answers go first, since each one limits where the next can have been. */
+const withAnswers = (trip, answers) =>
+  answers
+    .toSorted((a, b) => b.landmark.confidence - a.landmark.confidence)
+    .reduce(
+      (next, { itemId, landmark }) =>
+        needsLandmark(next, itemId) && isWithinReach(next, itemId, landmark)
+          ? withLandmark(next, itemId, landmark)
+          : next,
+      withoutUnreachable(trip),
+    );
+
+/** Looks up one batch of due pictures, and resolves to whether there was one. */
+export async function lookUpNext(context, recognize) {
+  const { db } = context;
+  const batch = await claim(db);
+  const row = batch && (await db('trips').where({ id: batch.tripId }).first('document'));
+  if (!row) return Boolean(batch);
+
+  const { tripId, itemIds } = batch;
+  const trip = JSON.parse(row.document);
+  const unplaced = itemIds.filter((itemId) => needsLandmark(trip, itemId));
+  const apply = async (answers, answeredIds) => {
+    const change = (latest) => withAnswers(latest, answers);
+    if (change(trip) !== trip) await changeTrip(context, tripId, change, { isQuiet: true });
+    await finish(db, tripId, answeredIds);
+  };
+  // These need no model, though they may put an earlier answer out of reach.
+  await apply([], difference(itemIds, unplaced));
+
+  const answers = [];
+  for (const itemId of unplaced) {
+    answers.push(...(await answerFor(context, recognize, tripId, itemId)));
+  }
+  await apply(answers, unplaced);
+  return true;
+}
