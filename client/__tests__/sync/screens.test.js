@@ -1,0 +1,71 @@
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { UploadStatus } from '../../src/components/uploads/UploadStatus';
+import { useNetwork } from '../../src/stores/network';
+import { useSession } from '../../src/stores/session';
+import { editTrip, useHasListedTrips, useTrip, useTripSummaries } from '../../src/stores/trips';
+import { useUploadState } from '../../src/stores/uploads';
+import { currentWorkspace, useWorkspace } from '../../src/stores/workspace';
+import { renderInApp } from '../support/render';
+import { actAsNewUser, itemOf, tripWith } from '../support/trips';
+
+jest.mock('../../src/services/api', () => ({
+  ...jest.requireActual('../../src/services/api'),
+  api: () => new Promise(() => {}),
+}));
+
+const ROME = { lat: 41.8902, lon: 12.4922, localTime: '2025-05-03T10:00:00' };
+let tripId, items;
+
+beforeEach(async () => {
+  useNetwork.setState({ isOnline: true });
+  actAsNewUser();
+  items = [itemOf(ROME), itemOf(ROME), itemOf(ROME)];
+  tripId = await tripWith(items);
+  const title = () => useWorkspace.getState().summaries[0].title;
+  await waitFor(() => expect(title()).toBe('Rome'), { timeout: 20_000 });
+});
+afterEach(() => currentWorkspace()?.close());
+
+function showUploads(...states) {
+  const byItem = Object.fromEntries(states.map((state, at) => [items[at].id, state]));
+  act(() => useWorkspace.setState({ uploads: { [tripId]: byItem } }));
+}
+
+test('the hooks show an edit at once, and nothing of a trip after signing out', async () => {
+  const { result } = renderHook(() => ({
+    ...useTrip(tripId),
+    summaries: useTripSummaries(),
+    hasListed: useHasListedTrips(),
+    upload: useUploadState(tripId, items[0].id),
+  }));
+  await act(() => editTrip(tripId, { type: 'setTitle', title: 'Spring' }));
+  expect(result.current).toMatchObject({
+    ...{ state: 'ready', route: { title: 'Spring' }, summaries: [{ title: 'Spring' }] },
+    ...{ hasUnsent: true, hasListed: true, upload: 'local' },
+  });
+  act(() => useSession.setState({ user: null }));
+  expect(result.current).toMatchObject({ state: 'unavailable', route: null, summaries: [] });
+});
+
+test('upload status shows progress, then that it waits offline, then nothing', async () => {
+  renderInApp(<UploadStatus tripId={tripId} />);
+  showUploads('uploaded', 'uploading', 'local');
+  expect(screen.getByText('Uploading photos: 1 of 3')).toBeTruthy();
+  act(() => useNetwork.setState({ isOnline: false }));
+  expect(screen.getByText('2 photos will upload when you are back online')).toBeTruthy();
+  showUploads('uploaded', 'uploaded', 'uploaded');
+  expect(screen.queryByTestId('upload-status')).toBeNull();
+});
+
+test('failed uploads can be retried, or removed after a question', async () => {
+  const retry = jest.spyOn(currentWorkspace(), 'retryUploads').mockImplementation(() => {});
+  renderInApp(<UploadStatus tripId={tripId} />);
+  showUploads('failed', 'uploaded', 'failed');
+  expect(screen.getByText('2 photos could not be uploaded')).toBeTruthy();
+  fireEvent.press(screen.getByText('Retry'));
+  expect(retry).toHaveBeenCalledWith(tripId);
+
+  fireEvent.press(screen.getByText('Remove'));
+  await act(async () => fireEvent.press(screen.getByText('Remove from trip')));
+  expect(Object.keys(useWorkspace.getState().trips[tripId].route.items)).toEqual([items[1].id]);
+});
