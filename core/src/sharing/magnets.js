@@ -1,10 +1,18 @@
+import round from 'lodash/round.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { POSITION_DECIMALS } from './outsiderRoute.js';
 
 export const MAGNET_MIN_PHOTOS = 10;
 
 function placesAt({ city, cityId, country, countryCode, lat, lon }) {
-  const spot = { countryCode, lat, lon };
+  // A magnet is seen outside the trip, so it knows its spot no better than an outsider does.
+  const spot = {
+    country,
+    countryCode,
+    lat: round(lat, POSITION_DECIMALS),
+    lon: round(lon, POSITION_DECIMALS),
+  };
   return [
     { ...spot, type: 'city', placeKey: cityId, name: city },
     { ...spot, type: 'country', placeKey: countryCode, name: country },

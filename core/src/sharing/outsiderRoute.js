@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 import { legKey } from '../route/trip.js';
 
-const POSITION_DECIMALS = 2;
+export const POSITION_DECIMALS = 2;
 
 const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'title', 'startDate', 'endDate'];
 const FIGURES = ['stopCount', 'countryCount', 'dayCount'];

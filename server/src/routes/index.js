@@ -3,7 +3,9 @@ import { avatarRoutes } from './avatars.js';
 import { landmarkRoutes } from './landmarks.js';
 import { meRoutes } from './me.js';
 import { mediaRoutes } from './media.js';
+import { peopleRoutes } from './people.js';
 import { providerRoutes } from './provider.js';
+import { sharingRoutes } from './sharing.js';
 import { tripRoutes } from './trips.js';
 
 /** Each takes the context and returns a router, which is mounted under /api. */
@@ -14,5 +16,7 @@ export const API_ROUTES = [
   avatarRoutes,
   tripRoutes,
   mediaRoutes,
+  sharingRoutes,
+  peopleRoutes,
   landmarkRoutes,
 ];

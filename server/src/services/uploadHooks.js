@@ -1,7 +1,8 @@
+import { awardAfterUpload } from './magnets.js';
 import { wakeLookups } from './landmarks/queue.js';
 
 /** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
-const AFTER_UPLOAD = [wakeLookups];
+const AFTER_UPLOAD = [wakeLookups, awardAfterUpload];
 
 /** A function that sets off the hooks for an item. The context waits for them before it closes. */
 export function uploadHooksOf(context) {

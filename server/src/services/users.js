@@ -3,6 +3,7 @@ import { isUniqueViolation } from '../database.js';
 import { HttpError } from '../errors.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { accountOf } from './people.js';
+import { removeTravellerFromTrips } from './tripRemoval.js';
 
 const newUser = (columns) => ({ id: randomUUID(), created_at: Date.now(), ...columns });
 
@@ -40,4 +41,10 @@ export async function saveProfile(db, userId, { handle, displayName }) {
     .returning('*')
     .catch(refuseRepeat('handle_taken', `@${handle} is taken. Try another handle.`));
   return accountOf(row);
+}
+
+/** The user goes last, so that a deletion that was cut off can be asked for again. */
+export async function deleteUser(context, userId) {
+  await removeTravellerFromTrips(context, userId);
+  await context.db('users').where({ id: userId }).delete();
 }

@@ -1,0 +1,75 @@
+import { serveForTests } from '../support/server.js';
+import { answer, invite, join, profileOf, publish, show, tripPath } from '../support/sharing.js';
+import { newTrip } from '../support/trips.js';
+
+const server = serveForTests();
+const invitesOf = async (user) => (await user.get('/api/invites').expect(200)).body.invites;
+const statesIn = async (trip, viewer) =>
+  (await viewer.get(tripPath(trip, '/people'))).body.people.map((person) => person.inviteState);
+
+let ana, ben, trip;
+beforeEach(async () => {
+  [ana, ben] = [await server.newUser(), await server.newUser()];
+  trip = await newTrip(ana);
+});
+
+test('an invitee sees only the title and who asks, until they accept', async () => {
+  await invite(ana, trip, ` @${ben.handle.toUpperCase()}`).expect(204);
+  const from = { id: ana.id, handle: ana.handle, displayName: ana.displayName, avatarUrl: null };
+  expect(await invitesOf(ben)).toEqual([{ tripId: trip.id, title: 'Rome and Florence', from }]);
+  expect((await profileOf(ben)).trips).toEqual([]);
+
+  await answer(ben, trip, 'accepted').expect(204);
+  await answer(ben, trip, 'accepted').expect(204);
+  expect(await invitesOf(ben)).toEqual([]);
+  expect((await profileOf(ben)).trips).toMatchObject([{ id: trip.id }]);
+});
+
+test('a declined invite cannot be accepted, but can be sent again', async () => {
+  await invite(ana, trip, ben.handle);
+  await answer(ben, trip, 'declined').expect(204);
+  await answer(ben, trip, 'accepted').expect(404);
+  expect(await statesIn(trip, ana)).toEqual(['accepted', 'declined']);
+
+  await invite(ana, trip, ben.handle).expect(204);
+  expect(await invitesOf(ben)).toHaveLength(1);
+});
+
+test('outsiders do not learn who was invited', async () => {
+  await invite(ana, trip, ben.handle);
+  await show(ana, trip, 'public');
+  await publish(ana, trip);
+  expect(await statesIn(trip, server.visitor)).toEqual(['accepted']);
+});
+
+test('an invite that cannot be sent says why', async () => {
+  await join(ana, trip, ben);
+  const reason = async (handle) => (await invite(ana, trip, handle).expect(409)).body.error.message;
+  expect(await reason('nobody')).toBe('Nobody has the handle @nobody.');
+  expect(await reason(ben.handle)).toBe(`@${ben.handle} is already on this trip.`);
+  expect(await reason(ana.handle)).toMatch('already on this trip');
+
+  for (let count = 1; count < 50; count++) {
+    await invite(ana, trip, (await server.newUser()).handle).expect(204);
+  }
+  expect(await reason((await server.newUser()).handle)).toBe('A trip can have up to 50 buddies.');
+});
+
+test('a buddy can leave, and the owner cannot', async () => {
+  await join(ana, trip, ben);
+  await ben.delete(tripPath(trip, `/people/${ben.id}`)).expect(204);
+  await ben.get(tripPath(trip)).expect(404);
+  await ana.delete(tripPath(trip, `/people/${ana.id}`)).expect(409);
+  expect(await statesIn(trip, ana)).toEqual(['accepted']);
+});
+
+test("a buddy's profile shows the trip to the owner's followers, not to their own", async () => {
+  const [ofAna, ofBen] = [await server.newUser(), await server.newUser()];
+  await ofAna.put(`/api/people/${ana.handle}/follow`).expect(204);
+  await ofBen.put(`/api/people/${ben.handle}/follow`).expect(204);
+  await join(ana, trip, ben);
+  await show(ana, trip, 'followers');
+  await publish(ana, trip);
+  expect((await profileOf(ben, ofAna)).trips).toHaveLength(1);
+  expect((await profileOf(ben, ofBen)).trips).toHaveLength(0);
+});

@@ -1,0 +1,107 @@
+import pRetry from 'p-retry';
+import { artOf } from '../../src/services/landShapes.js';
+import { serveForTests } from '../support/server.js';
+import {
+  fridgeOf,
+  join,
+  publish,
+  show,
+  tripPath,
+  uploadAll,
+  uploadedTrip,
+} from '../support/sharing.js';
+import { edit, itemAt, itemsAt, newTrip, ROME, sendEdits } from '../support/trips.js';
+
+const server = serveForTests();
+const PARIS = { lat: 48.8584, lon: 2.2945 };
+const ITALY = ['Florence', 'Italy', 'Rome'];
+const names = (magnets) => magnets.map((magnet) => magnet.name).sort();
+// The award after an upload runs once the upload has been answered.
+const eventually = (check) => pRetry(check, { retries: 200, factor: 1, minTimeout: 50 });
+
+async function addPhotos(user, trip, items) {
+  await sendEdits(user, trip.id, [edit('addItems', { items })]).expect(200);
+  await uploadAll(user, trip, items);
+}
+
+test('ten photos in two cities earn two city magnets and a country, once', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana);
+  expect(await fridgeOf(ana)).toEqual([]);
+  expect(names((await publish(ana, trip).expect(200)).body.magnets)).toEqual(ITALY);
+
+  await sendEdits(ana, trip.id, [edit('renameStop', { stop: [trip.items[0].id], name: 'Oz' })]);
+  expect((await publish(ana, trip)).body).toEqual({ magnets: [], photoCount: 10 });
+  expect(await fridgeOf(ana)).toMatchObject([
+    { type: 'city', name: 'Florence', country: 'Italy', trip: { id: trip.id } },
+    { type: 'city', name: 'Rome' },
+    { type: 'country', name: 'Italy', placeKey: 'IT' },
+  ]);
+});
+
+test('requests that race, on two trips to the same places, earn each place once', async () => {
+  const ana = await server.newUser();
+  const trips = [await uploadedTrip(ana), await uploadedTrip(ana)];
+  const answers = await Promise.all([...trips, ...trips].map((t) => publish(ana, t).expect(200)));
+  expect(names(answers.flatMap(({ body }) => body.magnets))).toEqual(ITALY);
+  expect(names(await fridgeOf(ana))).toEqual(ITALY);
+});
+
+test('nine photos earn nothing, and the tenth earns when it arrives', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana, { items: itemsAt(ROME, 9) });
+  expect((await publish(ana, trip)).body).toEqual({ magnets: [], photoCount: 9 });
+
+  await addPhotos(ana, trip, itemsAt(PARIS, 1, 9));
+  await eventually(async () =>
+    expect(names(await fridgeOf(ana))).toEqual(['France', 'Italy', 'Paris', 'Rome']),
+  );
+});
+
+test('a buddy earns only by adding a photo', async () => {
+  const [ana, ben, cy] = [await server.newUser(), await server.newUser(), await server.newUser()];
+  const trip = await uploadedTrip(ana);
+  await join(ana, trip, ben);
+  await join(ana, trip, cy);
+  await addPhotos(ben, trip, itemsAt(ROME, 1));
+  await publish(ana, trip).expect(200);
+  expect([names(await fridgeOf(ben)), await fridgeOf(cy)]).toEqual([ITALY, []]);
+});
+
+test('magnets outlive their trip, for their owner alone, and are not earned again', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana);
+  await show(ana, trip, 'public');
+  await publish(ana, trip);
+  expect(await fridgeOf(ana, server.visitor)).toHaveLength(3);
+
+  await ana.delete(tripPath(trip)).expect(204);
+  expect((await fridgeOf(ana)).map((magnet) => magnet.trip)).toEqual([null, null, null]);
+  expect(await fridgeOf(ana, server.visitor)).toEqual([]);
+  expect((await publish(ana, await uploadedTrip(ana))).body.magnets).toEqual([]);
+});
+
+test('a trip without a stop, and one that is still live, say why they are not published', async () => {
+  const ana = await server.newUser();
+  const reason = async (trip) => (await publish(ana, trip).expect(409)).body.error.message;
+  expect(await reason(await newTrip(ana, { items: [itemAt()] }))).toMatch('at least one stop');
+
+  const live = await newTrip(ana, { status: 'live' });
+  expect(await reason(live)).toMatch('Finish');
+  await ana.post(tripPath(live, '/finish')).expect(204);
+  await publish(ana, live).expect(200);
+  await ana.post(tripPath(live, '/finish')).expect(204);
+  expect((await ana.get(tripPath(live))).body.trip.status).toBe('published');
+});
+
+test('a magnet is drawn from its own land', () => {
+  const city = (countryCode, lat, lon) => artOf({ type: 'city', countryCode, lat, lon });
+  const [seattle, miami] = [city('US', 47.6, -122.3), city('US', 25.8, -80.2)];
+  expect(seattle.outline).toBe(artOf({ type: 'country', countryCode: 'US' }).outline);
+  expect(seattle.star.x).toBeLessThan(miami.star.x - 50);
+  expect(seattle.star.y).toBeLessThan(miami.star.y - 30);
+
+  const others = [city('US', 21.3, -157.9), city('RE', -20.9, 55.5), city('FR', 48.9, 2.3)];
+  const all = [seattle, ...others, city('VA', 41.9, 12.45)];
+  expect(new Set(all.map((art) => art.outline)).size).toBe(all.length);
+});

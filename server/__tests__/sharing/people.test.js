@@ -1,0 +1,60 @@
+import { serveForTests } from '../support/server.js';
+import { profileOf, publish, show } from '../support/sharing.js';
+import { newTrip } from '../support/trips.js';
+
+const server = serveForTests();
+
+async function publicTrip(user) {
+  const trip = await newTrip(user);
+  await show(user, trip, 'public');
+  await publish(user, trip).expect(200);
+  return trip.id;
+}
+
+test('following twice counts once, and unfollowing undoes it', async () => {
+  const [ana, ben] = [await server.newUser(), await server.newUser()];
+  const path = `/api/people/${ana.handle}/follow`;
+  await ben.put(path).expect(204);
+  await ben.put(path).expect(204);
+  await ana.put(path).expect(409);
+  expect(await profileOf(ana, ben)).toMatchObject({ followerCount: 1, isFollowed: true });
+  expect(await profileOf(ben, ana)).toMatchObject({ followingCount: 1, isFollowed: false });
+
+  await ben.delete(path).expect(204);
+  expect(await profileOf(ana, ben)).toMatchObject({ followerCount: 0, isFollowed: false });
+});
+
+test('a search finds handles by their start, and takes no wildcards', async () => {
+  const [me] = await Promise.all(
+    ['ma_r', 'maya', 'mazr', 'emma'].map((handle) => server.newUser(handle)),
+  );
+  const found = async (q) =>
+    (await me.get('/api/people').query({ q }).expect(200)).body.people.map((p) => p.handle).sort();
+  expect(await found(' @MA')).toEqual(['ma_r', 'maya', 'mazr']);
+  expect(await found('ma_')).toEqual(['ma_r']);
+  for (const nothing of ['%', '', 'ma\u0000']) expect(await found(nothing)).toEqual([]);
+});
+
+test.each(['nobody', 'no%20such%00handle'])(
+  'the profile of %s is not available',
+  async (handle) => {
+    expect((await server.visitor.get(`/api/people/${handle}`)).status).toBe(404);
+  },
+);
+
+test('Explore pages through every public trip once, while new ones arrive', async () => {
+  const ana = await server.newUser();
+  const ids = [];
+  while (ids.length < 26) ids.push(await publicTrip(ana));
+  await server.db('trips').update({ published_at: 1000 });
+
+  const first = (await server.visitor.get('/api/explore').expect(200)).body;
+  const newest = await publicTrip(ana);
+  const second = (await server.visitor.get('/api/explore').query({ after: first.next })).body;
+
+  expect([...first.trips, ...second.trips].map(({ id }) => id).sort()).toEqual(ids.sort());
+  expect(second.next).toBeNull();
+  const [top] = (await server.visitor.get('/api/explore')).body.trips;
+  expect(top).toMatchObject({ id: newest, owner: { handle: ana.handle } });
+  await server.visitor.get('/api/explore?after=yesterday').expect(400);
+});

@@ -1,0 +1,57 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { cleanHandle, handleSchema } from '#core/accounts';
+import { notAvailable } from '../errors.js';
+import { requireProfile } from '../middleware/auth.js';
+import { publicTrips } from '../services/explore.js';
+import {
+  findPeople,
+  follow,
+  fridgeOf,
+  personWithHandle,
+  profileOf,
+  unfollow,
+} from '../services/profiles.js';
+
+const searchSchema = z.object({ q: z.string().max(100).transform(cleanHandle) });
+const cursorSchema = z
+  .string()
+  .regex(/^\d{1,15}_[0-9a-f-]{36}$/, 'Give the `next` of the page before.')
+  .transform((cursor) => [parseInt(cursor, 10), cursor.slice(-36)]);
+const exploreSchema = z.object({ after: cursorSchema.optional() });
+
+export function peopleRoutes({ db }) {
+  const router = Router();
+
+  function personAt({ params }) {
+    const { data: handle } = handleSchema.safeParse(params.handle);
+    if (!handle) throw notAvailable();
+    return personWithHandle(db, handle);
+  }
+
+  router.get('/explore', async (request, response) => {
+    response.json(await publicTrips(db, exploreSchema.parse(request.query).after));
+  });
+
+  router.get('/people', requireProfile, async (request, response) => {
+    const { q } = searchSchema.parse(request.query);
+    response.json({ people: /^\w+$/.test(q) ? await findPeople(db, q) : [] });
+  });
+
+  router.get('/people/:handle', async (request, response) => {
+    response.json(await profileOf(db, await personAt(request), request.user));
+  });
+
+  router.get('/people/:handle/magnets', async (request, response) => {
+    response.json({ magnets: await fridgeOf(db, await personAt(request), request.user) });
+  });
+
+  const changeFollow = (change) => async (request, response) => {
+    await change(db, request.user.id, (await personAt(request)).id);
+    response.status(204).end();
+  };
+  router.put('/people/:handle/follow', requireProfile, changeFollow(follow));
+  router.delete('/people/:handle/follow', requireProfile, changeFollow(unfollow));
+
+  return router;
+}

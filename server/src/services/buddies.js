@@ -1,0 +1,71 @@
+import { HttpError, notAvailable } from '../errors.js';
+import { PERSON_COLUMNS, personOf } from './people.js';
+import { lockTrip } from './tripChanges.js';
+
+const MAX_BUDDIES = 50;
+
+const refusal = (code, message) => new HttpError(409, code, message);
+
+/** A trip's owner and buddies. Only members learn who was invited and has not joined. */
+export async function peopleOfTrip(db, tripId, access) {
+  const rows = await db('trip_members')
+    .join('users', 'users.id', 'trip_members.user_id')
+    .where({ trip_id: tripId, ...(access !== 'member' && { invite_state: 'accepted' }) })
+    .orderBy([{ column: 'role', order: 'desc' }, 'invited_at'])
+    .select(...PERSON_COLUMNS, 'role', 'invite_state');
+  return rows.map((row) => ({ ...personOf(row), role: row.role, inviteState: row.invite_state }));
+}
+
+export async function invite(db, tripId, handle) {
+  const user = await db('users').where({ handle }).first('id');
+  if (!user) throw refusal('unknown_handle', `Nobody has the handle @${handle}.`);
+  const members = await db('trip_members').where({ trip_id: tripId });
+  const known = members.find((member) => member.user_id === user.id);
+  if (known?.invite_state === 'accepted') {
+    throw refusal('already_member', `@${handle} is already on this trip.`);
+  }
+  if (!known && members.length > MAX_BUDDIES) {
+    throw refusal('too_many_buddies', `A trip can have up to ${MAX_BUDDIES} buddies.`);
+  }
+  const pending = { invite_state: 'pending', invited_at: Date.now() };
+  await db('trip_members')
+    .insert({ trip_id: tripId, user_id: user.id, role: 'buddy', ...pending })
+    .onConflict(['trip_id', 'user_id'])
+    .merge(pending)
+    .where('trip_members.invite_state', 'declined');
+}
+
+/** Of a trip, an invitee sees only the title and who is asking. */
+export async function invitesOf(db, userId) {
+  const rows = await db('trip_members')
+    .join('trips', 'trips.id', 'trip_members.trip_id')
+    .join('users', 'users.id', 'trips.owner_id')
+    .where({ user_id: userId, invite_state: 'pending' })
+    .orderBy('invited_at', 'desc')
+    .limit(20)
+    .select(...PERSON_COLUMNS, 'trip_id', 'outsider_summary');
+  return rows.map((row) => ({
+    tripId: row.trip_id,
+    title: JSON.parse(row.outsider_summary).title,
+    from: personOf(row),
+  }));
+}
+
+/** The same answer may be given twice, since the reply to the first can get lost. */
+export async function answerInvite(db, tripId, userId, answer) {
+  const changed = await db('trip_members')
+    .where({ trip_id: tripId, user_id: userId, role: 'buddy' })
+    .whereIn('invite_state', ['pending', answer])
+    .update({ invite_state: answer });
+  if (changed === 0) throw notAvailable();
+}
+
+/** Takes the trip's lock, so that no edit of the buddy's lands after they have gone. */
+export const removeBuddy = (db, tripId, userId) =>
+  db.transaction(async (trx) => {
+    const trip = await lockTrip(trx, tripId);
+    if (trip.owner_id === userId) {
+      throw refusal('owner_stays', 'The owner cannot leave a trip, only delete it.');
+    }
+    await trx('trip_members').where({ trip_id: tripId, user_id: userId }).delete();
+  });

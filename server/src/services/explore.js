@@ -1,0 +1,24 @@
+import { PERSON_COLUMNS, personOf } from './people.js';
+
+const PAGE_SIZE = 24;
+
+/**
+ * A page of public, published trips, newest first. `after` is `[publishedAt, id]` of the last trip
+ * of the page before, so that a deep page costs the same as the first, and none repeats a trip.
+ */
+export async function publicTrips(db, after) {
+  const query = db('trips')
+    .join('users', 'users.id', 'trips.owner_id')
+    .where({ status: 'published', visibility: 'public' })
+    .orderByRaw('published_at desc, trips.id desc')
+    .limit(PAGE_SIZE + 1)
+    .select(...PERSON_COLUMNS, 'outsider_summary', 'published_at', { trip_id: 'trips.id' });
+  const rows = await (after ? query.whereRaw('(published_at, trips.id) < (?, ?)', after) : query);
+  const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
+  return {
+    trips: rows
+      .slice(0, PAGE_SIZE)
+      .map((row) => ({ ...JSON.parse(row.outsider_summary), owner: personOf(row) })),
+    next: last ? `${last.published_at}_${last.trip_id}` : null,
+  };
+}

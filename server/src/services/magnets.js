@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
+import { routeOf } from '#core/route';
+import { magnetsOf } from '#core/sharing';
+import { artOf } from './landShapes.js';
+import { accessColumns, accessOf } from './tripAccess.js';
+
+const ROWS_AT_ONCE = 500;
+
+export const magnetOf = (row) => ({
+  id: row.id,
+  type: row.type,
+  placeKey: row.place_key,
+  name: row.name,
+  country: row.country,
+  earnedAt: row.earned_at,
+  ...artOf({ type: row.type, countryCode: row.country_code, lat: row.lat, lon: row.lon }),
+});
+
+/**
+ * Gives a trip's members the magnets that they lack, and resolves to `{ photoCount, added }` with
+ * the new rows. The table's unique key is what keeps a place to one magnet when requests race.
+ */
+export async function awardMagnets(db, trip) {
+  const ofTrip = (table, where) => db(table).where({ trip_id: trip.id, ...where });
+  const { photoCount, places, earnerIds } = magnetsOf(routeOf(trip), {
+    uploadedIds: await ofTrip('media', { state: 'uploaded' }).pluck('item_id'),
+    memberIds: await ofTrip('trip_members', { invite_state: 'accepted' }).pluck('user_id'),
+  });
+  const earned = { trip_id: trip.id, earned_at: Date.now() };
+  const rows = earnerIds.flatMap((userId) =>
+    places.map(({ placeKey, countryCode, ...place }) => ({
+      ...{ ...place, ...earned, id: randomUUID() },
+      ...{ user_id: userId, place_key: placeKey, country_code: countryCode },
+    })),
+  );
+
+  const added = [];
+  // Always in one order, so that two awards never wait for each other.
+  for (const some of chunk(sortBy(rows, 'user_id', 'place_key'), ROWS_AT_ONCE)) {
+    added.push(...(await db('magnets').insert(some).onConflict().ignore().returning('*')));
+  }
+  return { photoCount, added };
+}
+
+/** A published trip that gains a photo may earn more. */
+export const awardAfterUpload = ({ db }, { tripId }) =>
+  db.transaction(async (trx) => {
+    const trip = () => trx('trips').where({ id: tripId });
+    const row = await trip().forUpdate().first('status');
+    if (row?.status !== 'published') return;
+    await awardMagnets(trx, JSON.parse((await trip().first('document')).document));
+  });
+
+/**
+ * The rows of a user's magnets that a viewer may see, newest first, each with its `trip` where the
+ * viewer may see that. One whose trip is hidden or gone shows to its owner alone.
+ */
+export async function visibleMagnets(db, userId, viewer) {
+  const rows = await db('magnets')
+    .leftJoin('trips', 'trips.id', 'magnets.trip_id')
+    .where('magnets.user_id', userId)
+    .orderBy([{ column: 'earned_at', order: 'desc' }, 'type', 'name'])
+    .select('magnets.*', 'outsider_summary', accessColumns(db, viewer));
+  const tripOf = (row) => ({ id: row.trip_id, title: JSON.parse(row.outsider_summary).title });
+  return rows
+    .map((row) => ({ ...row, trip: accessOf(row) ? tripOf(row) : null }))
+    .filter((row) => row.trip || userId === viewer?.id);
+}

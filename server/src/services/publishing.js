@@ -1,0 +1,33 @@
+import { routeOf } from '#core/route';
+import { publishObstacle } from '#core/sharing';
+import { HttpError } from '../errors.js';
+import { awardMagnets, magnetOf } from './magnets.js';
+import { changeTrip } from './tripChanges.js';
+
+/** Resolves to the owner's new `magnets`, and the `photoCount` that explains their absence. */
+export async function publishTrip(context, tripId) {
+  let answer;
+  await changeTrip(context, tripId, async (trip, trx) => {
+    const obstacle = publishObstacle(routeOf(trip));
+    if (obstacle) throw new HttpError(409, 'cannot_publish', obstacle);
+    // Publishing again does not lift a trip to the top of Explore.
+    const unpublished = trx('trips').where({ id: tripId, published_at: null });
+    await unpublished.update({ published_at: Date.now() });
+
+    const published = { ...trip, status: 'published' };
+    const { photoCount, added } = await awardMagnets(trx, published);
+    const magnets = added.filter((row) => row.user_id === trip.ownerId).map(magnetOf);
+    answer = { photoCount, magnets };
+    return published;
+  });
+  return answer;
+}
+
+/** A Live Trip becomes a draft, which gives it its end date. Any other trip stays as it is. */
+export const finishTrip = (context, tripId) =>
+  changeTrip(context, tripId, (trip) =>
+    trip.status === 'live' ? { ...trip, status: 'draft' } : trip,
+  );
+
+export const setVisibility = (context, tripId, visibility) =>
+  changeTrip(context, tripId, (trip) => ({ ...trip, visibility }));
