@@ -7,6 +7,8 @@ import { Button } from '../components/common/Button';
 import { Chip } from '../components/common/Chip';
 import { MessageCard } from '../components/common/MessageCard';
 import { Page } from '../components/common/Page';
+import { InviteList } from '../components/sharing/InviteList';
+import { StartLiveTripButton } from '../components/sharing/StartLiveTripButton';
 import { TripCard } from '../components/trip/TripCard';
 import { useNetwork } from '../stores/network';
 import { refreshTrips, useHasListedTrips, useTripSummaries } from '../stores/trips';
@@ -45,10 +47,12 @@ export function TripsScreen({ navigation }) {
           windowSize={5}
           ListHeaderComponent={
             <View style={styles.starts}>
+              <InviteList />
               {pick}
               <View style={styles.pair}>
                 <View style={styles.half}>{find}</View>
                 <View style={styles.half}>
+                  <StartLiveTripButton />
                 </View>
               </View>
             </View>
@@ -64,6 +68,7 @@ export function TripsScreen({ navigation }) {
       {!hasTrips && hasListed ? (
         <>
           <View style={styles.invites}>
+            <InviteList />
           </View>
           <MessageCard
             icon="map-outline"
@@ -73,6 +78,7 @@ export function TripsScreen({ navigation }) {
           >
             {pick}
             {find}
+            <StartLiveTripButton />
           </MessageCard>
         </>
       ) : null}

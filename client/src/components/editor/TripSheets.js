@@ -5,6 +5,7 @@ import { editorShape } from '../../utils/shapes';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { SharingPanel } from '../sharing/SharingPanel';
 
 export function TripMenuSheet({ editor }) {
   const { route, isOwner, navigation, replace } = editor;
@@ -51,6 +52,7 @@ DeleteTripSheet.propTypes = { editor: editorShape.isRequired };
 export function ShareSheet({ editor }) {
   return (
     <Sheet title="Share" onClose={editor.close} testID="share-sheet">
+      <SharingPanel tripId={editor.route.id} navigation={editor.navigation} />
     </Sheet>
   );
 }
