@@ -1,1 +1,3 @@
-export const finderScreens = {};
+import { FinderScreen } from '../screens/FinderScreen';
+
+export const finderScreens = { Finder: FinderScreen };

@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { styles } from '../../styles/finder/WorkBar.styles';
+import { text } from '../../theme';
+import { formatNumber } from '../../utils/format';
+import { Button } from '../common/Button';
+
+/** Work that is under way, with the one button that ends it early. */
+export function WorkBar({ doing, done, total, action, onPress }) {
+  const count = total > 0 ? `: ${formatNumber(done)} of ${formatNumber(total)}` : '…';
+  return (
+    <View style={styles.bar} testID="finder-progress">
+      <View style={styles.words}>
+        <Text style={text.label}>{doing + count}</Text>
+        <View style={styles.track}>
+          <ProgressBar animatedValue={total > 0 ? done / total : 0} style={styles.progress} />
+        </View>
+      </View>
+      <Button kind="text" label={action} onPress={onPress} />
+    </View>
+  );
+}
+
+WorkBar.propTypes = {
+  doing: PropTypes.string.isRequired,
+  done: PropTypes.number.isRequired,
+  total: PropTypes.number.isRequired,
+  action: PropTypes.string.isRequired,
+  onPress: PropTypes.func.isRequired,
+};
