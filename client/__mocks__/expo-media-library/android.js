@@ -13,6 +13,7 @@ export const exportAsset = (asset) => ({
   width: asset.width,
   height: asset.height,
   creationTime: asset.creationTime ?? 0,
+  modificationTime: asset.modificationTime ?? asset.creationTime ?? 0,
   duration: asset.duration,
   albumId: '-1739773001',
 });

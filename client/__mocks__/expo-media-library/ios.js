@@ -12,6 +12,7 @@ export const exportAsset = (asset) => ({
   width: asset.width,
   height: asset.height,
   creationTime: asset.creationTime ?? null,
+  modificationTime: asset.modificationTime ?? asset.creationTime ?? null,
   duration: asset.duration,
   pairedVideoAsset: null,
 });

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
 import { GAP, styles } from '../../styles/picker/PhotoGrid.styles';
 import { TOUCH_SIZE } from '../../theme';
 import { AssetTile } from './AssetTile';
@@ -8,6 +8,8 @@ import { DayHeading } from './DayHeading';
 import { dayRows } from './dayRows';
 
 const WIDEST_TILE = 128;
+// A browser decodes every thumbnail itself, so tiles out of sight would delay those in it.
+const SCREENS_DRAWN = Platform.OS === 'web' ? 2 : 5;
 
 /**
  * Assets by day, in the order given. Keep the handlers stable, so that a tap redraws one tile.
@@ -65,8 +67,8 @@ export function PhotoGrid(props) {
           {header}
         </View>
       }
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      maxToRenderPerBatch={3}
+      windowSize={SCREENS_DRAWN}
       onEndReached={onEndReached}
       testID="photo-grid"
     />

@@ -1,5 +1,5 @@
 import throttle from 'lodash/throttle';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import * as library from '../../services/device/library';
 import { notify } from '../../stores/notices';
 
@@ -9,19 +9,21 @@ const PROGRESS_EVERY_MS = 100;
 export function useFileChooser({ checkCount, onChosen }) {
   const [progress, setProgress] = useState(null);
   const [skipped, setSkipped] = useState([]);
-  const visit = useRef(null);
+  const reading = useRef(null);
+  const cancel = useCallback(() => reading.current?.abort(), []);
 
-  useEffect(() => {
-    const controller = new AbortController();
-    visit.current = controller;
-    return () => {
-      controller.abort();
+  useEffect(
+    () => () => {
+      cancel();
       library.releaseFiles();
-    };
-  }, []);
+    },
+    [cancel],
+  );
 
   async function choose({ folder }) {
-    const { signal } = visit.current;
+    cancel();
+    reading.current = new AbortController();
+    const { signal } = reading.current;
     const onProgress = throttle((done, total) => setProgress({ done, total }), PROGRESS_EVERY_MS);
     try {
       const chosen = await library.chooseFiles({ folder, checkCount, onProgress, signal });
@@ -37,5 +39,5 @@ export function useFileChooser({ checkCount, onChosen }) {
     }
   }
 
-  return { choose, progress, skipped };
+  return { choose, cancel, progress, skipped };
 }

@@ -42,12 +42,13 @@ export async function selectMore() {
   watchers.forEach((onChange) => onChange());
 }
 
-function assetOf({ id, filename, uri, mediaType, mediaSubtypes = [], creationTime, duration }) {
+function assetOf({ id, filename, uri, mediaType, mediaSubtypes = [], duration, ...times }) {
   return {
     localAssetId: id,
     kind: mediaType,
     name: filename ?? id,
-    createdAt: creationTime || null,
+    createdAt: times.creationTime || null,
+    modifiedAt: times.modificationTime || null,
     durationSec: duration || null,
     // On Android the address holds the album's name and the file's.
     isScreenshot: mediaSubtypes.includes('screenshot') || looksLikeScreenshot(uri),

@@ -8,6 +8,7 @@ import { addChosen, chosenAsset } from './chosenAssets';
 const READS_AT_ONCE = 8;
 const SAMPLE_BYTES = 32 * 1024;
 const ID_BYTES = 18;
+const FIRST_BATCH = 200;
 
 function openDialog(folder) {
   // No `accept`: asked for images, Android's browsers hand them over without their position.
@@ -68,7 +69,7 @@ async function assetOf({ name, file }) {
 /**
  * Opens the browser's dialog, so call it from a press, and adds the files to the library. Resolves
  * to `{ assets, skipped }`, or to null if the user chose nothing. `checkCount` may throw, to refuse
- * the choice before any file is read.
+ * the choice before any file is read. `signal` drops the rest and rejects, but what was added stays.
  */
 export async function chooseFiles({ folder = false, checkCount, onProgress, signal } = {}) {
   const files = await openDialog(folder);
@@ -78,9 +79,19 @@ export async function chooseFiles({ folder = false, checkCount, onProgress, sign
     .filter(({ name }) => !folder || kindOfFile(name));
   checkCount?.(withoutLiveClips(named).length);
 
-  const options = { concurrency: READS_AT_ONCE, onProgress, signal };
-  const { results, skipped } = await readEach(named, assetOf, options);
-  addChosen(results);
+  const results = [];
+  const skipped = [];
+  // Batches double, so that the first assets show soon and sorting them in stays cheap.
+  for (let start = 0; start < named.length; start = 2 * start + FIRST_BATCH) {
+    const batch = await readEach(named.slice(start, 2 * start + FIRST_BATCH), assetOf, {
+      concurrency: READS_AT_ONCE,
+      onProgress: (done) => onProgress?.(start + done, named.length),
+      signal,
+    });
+    addChosen(batch.results);
+    batch.results.forEach((asset) => results.push(asset));
+    batch.skipped.forEach((file) => skipped.push(file));
+  }
   const ids = new Set(results.map((asset) => asset.localAssetId));
   return { assets: [...ids].map(chosenAsset).filter(Boolean), skipped };
 }

@@ -14,9 +14,18 @@ const TURNS = {
   8: [0, -1, 1, 0],
 };
 
+const JPEG_START = 0xff;
+// Chromium alone can decode a JPEG at a fraction of its size and still report it upright.
+const DECODES_SMALLER = 'userAgentData' in navigator && 'rotation' in VideoFrame.prototype;
+
+const sizeOf = (image) => ({
+  width: image.displayWidth ?? image.width,
+  height: image.displayHeight ?? image.height,
+});
+
 function draw(bitmap, { maxSide, asGrey, orientation }) {
   const turn = TURNS[orientation] ?? TURNS[1];
-  const { width: across, height: down } = fitWithin(bitmap, maxSide);
+  const { width: across, height: down } = fitWithin(sizeOf(bitmap), maxSide);
   const [width, height] = turn[0] === 0 ? [down, across] : [across, down];
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
@@ -31,9 +40,22 @@ function draw(bitmap, { maxSide, asGrey, orientation }) {
     : canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
-function bitmapOf(request) {
-  if (request.wasmUri) return heifBitmap(request);
-  return request.source instanceof Blob ? createImageBitmap(request.source) : request.source;
+/** It takes the largest fraction within the size asked for, and fractions can be a factor 2 apart. */
+async function smallerJpeg(data, maxSide) {
+  const size = { desiredWidth: 2 * maxSide, desiredHeight: 2 * maxSide };
+  const decoder = new ImageDecoder({ data, transfer: [data], type: 'image/jpeg', ...size });
+  const { image } = await decoder.decode().finally(() => decoder.close());
+  return image;
+}
+
+async function bitmapOf(request) {
+  const { source, maxSide, wasmUri } = request;
+  if (wasmUri) return heifBitmap(request);
+  if (!(source instanceof Blob)) return source;
+  const [first] = new Uint8Array(await source.slice(0, 1).arrayBuffer());
+  return DECODES_SMALLER && first === JPEG_START
+    ? smallerJpeg(await source.arrayBuffer(), maxSide)
+    : createImageBitmap(source);
 }
 
 self.onmessage = async ({ data: request }) => {
