@@ -6,6 +6,7 @@ import { LoadingScreen } from './src/screens/LoadingScreen';
 import { watchNetwork } from './src/stores/network';
 import { restoreSession, useSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
+import { prepareForOffline } from './src/video/VideoStage';
 
 export function App() {
   const [hasFonts, fontError] = useFonts(fontFiles);
@@ -13,6 +14,7 @@ export function App() {
 
   useEffect(() => {
     restoreSession();
+    prepareForOffline();
     return watchNetwork();
   }, []);
 

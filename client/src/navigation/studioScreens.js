@@ -1,1 +1,3 @@
-export const studioScreens = {};
+import { VideoMakerScreen } from '../screens/VideoMakerScreen';
+
+export const studioScreens = { VideoMaker: VideoMakerScreen };

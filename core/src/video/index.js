@@ -1,2 +1,5 @@
+export { createCamera } from './camera.js';
+export { frameOf } from './layout.js';
+export * from './motion.js';
 export * from './options.js';
-export { momentAt, timelineOf } from './timeline.js';
+export { momentAt, photoIdsOf, timelineOf } from './timeline.js';

@@ -37,3 +37,7 @@ export function momentAt({ scenes, durationSec }, timeSec) {
   const elapsedSec = startSec - scene.startSec;
   return { index, scene, elapsedSec, progress: elapsedSec / (scene.endSec - scene.startSec) };
 }
+
+/** The photos that a timeline shows, in order. */
+export const photoIdsOf = ({ scenes }) =>
+  scenes.flatMap((scene) => (scene.turn === 0 ? scene.itemIds : []));

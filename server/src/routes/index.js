@@ -2,6 +2,7 @@ import { authRoutes } from './auth.js';
 import { avatarRoutes } from './avatars.js';
 import { landmarkRoutes } from './landmarks.js';
 import { meRoutes } from './me.js';
+import { musicRoutes } from './music.js';
 import { mediaRoutes } from './media.js';
 import { peopleRoutes } from './people.js';
 import { providerRoutes } from './provider.js';
@@ -13,6 +14,7 @@ export const API_ROUTES = [
   authRoutes,
   providerRoutes,
   meRoutes,
+  musicRoutes,
   avatarRoutes,
   tripRoutes,
   mediaRoutes,

@@ -1,0 +1,58 @@
+import Slider from '@react-native-community/slider';
+import PropTypes from 'prop-types';
+import { useEffect, useReducer } from 'react';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/video/PlayBar.styles';
+import { colors, text } from '../../theme';
+import { positionOf } from '../../video/playback';
+import { IconButton } from '../common/IconButton';
+
+const TICK_MS = 250;
+
+const clockOf = (sec) => `${Math.floor(sec / 60)}:${String(Math.floor(sec % 60)).padStart(2, '0')}`;
+
+export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
+  const isPlaying = playback.since !== null;
+  const [, tick] = useReducer((ticks) => ticks + 1, 0);
+
+  useEffect(() => {
+    const timer = isPlaying ? setInterval(tick, TICK_MS) : null;
+    return () => clearInterval(timer);
+  }, [isPlaying]);
+
+  const positionSec = Math.min(positionOf(playback), durationSec);
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={isPlaying ? 'pause' : 'play'}
+        label={isPlaying ? 'Pause' : 'Play'}
+        onPress={isPlaying ? onPause : onPlay}
+      />
+      <Slider
+        aria-label="Position in the preview"
+        style={styles.slider}
+        value={positionSec}
+        maximumValue={durationSec}
+        tapToSeek
+        onSlidingStart={onPause}
+        onValueChange={(value) => isPlaying || onSeek(value)}
+        onSlidingComplete={onSeek}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.primary}
+        testID="video-position"
+      />
+      <Text style={[text.secondary, styles.clock]} testID="video-clock">
+        {clockOf(positionSec)} / {clockOf(durationSec)}
+      </Text>
+    </View>
+  );
+}
+
+PlayBar.propTypes = {
+  playback: PropTypes.object.isRequired,
+  durationSec: PropTypes.number.isRequired,
+  onPlay: PropTypes.func.isRequired,
+  onPause: PropTypes.func.isRequired,
+  onSeek: PropTypes.func.isRequired,
+};

@@ -1,0 +1,64 @@
+import PropTypes from 'prop-types';
+import { VideoStage } from '../../video/VideoStage';
+import { Page } from '../common/Page';
+import { ExportControls } from './ExportControls';
+import { FinishedVideo } from './FinishedVideo';
+import { Preview } from './Preview';
+import { Screening } from './Screening';
+import { useExport } from './useExport';
+import { VideoOptions } from './VideoOptions';
+
+export const VIDEO_TITLE = 'Route video';
+
+export function VideoMaker({ userId, route, project, change, tracks }) {
+  const { aspect, exportState, trackId, outputUri } = project;
+  const track = tracks.find(({ id }) => id === trackId) ?? tracks[0];
+  const { stageProps, progress, start, cancel } = useExport({
+    userId,
+    route,
+    project,
+    track,
+    change,
+  });
+  const controls = (
+    <ExportControls
+      project={project}
+      title={route.title}
+      progress={progress}
+      onExport={start}
+      onCancel={cancel}
+      onChangeOptions={() => change({ exportState: 'idle' })}
+    />
+  );
+
+  return (
+    <Page title={VIDEO_TITLE} footer={controls} testID="video-maker">
+      {exportState === 'rendering' ? (
+        <Screening aspect={aspect}>{stageProps ? <VideoStage {...stageProps} /> : null}</Screening>
+      ) : null}
+      {exportState === 'done' ? (
+        <Screening aspect={aspect} testID="finished-video">
+          <FinishedVideo uri={outputUri} />
+        </Screening>
+      ) : null}
+      {exportState === 'idle' || exportState === 'failed' ? (
+        <>
+          <Preview route={route} project={project} track={track} />
+          <VideoOptions
+            chosen={{ ...project, trackId: track.id }}
+            tracks={tracks}
+            onChange={change}
+          />
+        </>
+      ) : null}
+    </Page>
+  );
+}
+
+VideoMaker.propTypes = {
+  userId: PropTypes.string.isRequired,
+  route: PropTypes.object.isRequired,
+  project: PropTypes.object.isRequired,
+  change: PropTypes.func.isRequired,
+  tracks: PropTypes.array.isRequired,
+};

@@ -1,0 +1,46 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef, useState } from 'react';
+import { runExport } from '../../video/exportJob';
+
+const AWAKE_TAG = 'video-export';
+const NOT_BEGUN = { stageProps: null, progress: 0 };
+
+/** A locked screen would stop the WebView. A browser may refuse to stay awake, and goes on anyway. */
+async function whileAwake(work) {
+  activateKeepAwakeAsync(AWAKE_TAG).catch(() => {});
+  return work().finally(() => deactivateKeepAwake(AWAKE_TAG).catch(() => {}));
+}
+
+/** Runs exports, and records how they end. One that is left behind stays "rendering": cut off. */
+export function useExport({ change, ...subject }) {
+  const [state, setState] = useState(NOT_BEGUN);
+  const controller = useRef(null);
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  async function start() {
+    controller.current?.abort();
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    const show = (news) => signal.aborted || setState((old) => ({ ...old, ...news }));
+    const onStage = (stageProps) => show({ stageProps });
+    const onProgress = (progress) => show({ progress });
+
+    setState(NOT_BEGUN);
+    change({ exportState: 'rendering', failure: null });
+    const outcome = await whileAwake(() =>
+      runExport({ ...subject, signal, onStage, onProgress }),
+    ).then(
+      (result) => ({ exportState: 'done', ...result }),
+      (error) => ({ exportState: 'failed', failure: error.message }),
+    );
+    if (!signal.aborted) change(outcome);
+  }
+
+  function cancel() {
+    controller.current.abort();
+    change({ exportState: 'idle' });
+  }
+
+  return { ...state, start, cancel };
+}

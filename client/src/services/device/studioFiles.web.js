@@ -1,0 +1,47 @@
+// Files that a player opens by address. A video is large, so an account keeps only its latest.
+import { DiskFull } from './diskFull';
+
+const addresses = {};
+const folderName = (userId) => `videos-${userId}`;
+
+/** One address lives for each kind of file, since an address keeps its content alive. */
+function addressOf(kind, blob) {
+  URL.revokeObjectURL(addresses[kind]);
+  addresses[kind] = URL.createObjectURL(blob);
+  return addresses[kind];
+}
+
+async function videoAt(userId, tripId, options) {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(folderName(userId), options);
+  return folder.getFileHandle(`${tripId}.mp4`, options);
+}
+
+/** There is nothing to remove before the first export, nor over plain http, which has no storage. */
+export async function removeVideos(userId) {
+  const root = await navigator.storage?.getDirectory();
+  await root?.removeEntry(folderName(userId), { recursive: true }).catch(() => {});
+}
+
+function explain(error) {
+  throw error.name === 'QuotaExceededError' ? new DiskFull() : error;
+}
+
+export async function createVideoFile(userId, tripId) {
+  await removeVideos(userId);
+  const stream = await (await videoAt(userId, tripId, { create: true })).createWritable();
+  return {
+    write: (data, position) => stream.write({ type: 'write', data, position }).catch(explain),
+    finish: () => stream.close().catch(explain),
+    discard: () => stream.abort(),
+  };
+}
+
+/** Null once a later export has replaced it, or the browser has cleared its storage. */
+export const videoUri = (userId, tripId) =>
+  videoAt(userId, tripId)
+    .then(async (handle) => addressOf('video', await handle.getFile()))
+    .catch(() => null);
+
+export const soundUri = (_trackId, bytes) =>
+  addressOf('sound', new Blob([bytes], { type: 'audio/mp4' }));

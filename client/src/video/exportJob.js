@@ -1,0 +1,83 @@
+import { toByteArray } from 'base64-js';
+import pLimit from 'p-limit';
+import { photoIdsOf } from '#core/video';
+import { createVideoFile, videoUri } from '../services/device/studioFiles';
+import { CUT_OFF } from '../services/videoProjects';
+import { filmOf } from './film';
+import { asText, PHOTO_SIDES, photoOrNull, readPack, readSound } from './sources';
+
+const CHECKS_AT_ONCE = 3;
+/** The share of the progress bar that checking the photos takes. */
+const CHECKING = 0.05;
+
+/** A photo that is gone gives its turn to the next, which must then be checked as well. */
+async function filmOfUsablePhotos({ route, project, track, signal, onProgress }) {
+  const checked = new Set();
+  const missingIds = new Set();
+  for (;;) {
+    const film = filmOf(route, project, track, missingIds);
+    const unchecked = photoIdsOf(film.timeline).filter((id) => !checked.has(id));
+    if (unchecked.length === 0 || signal.aborted) return { film, leftOutCount: missingIds.size };
+    const total = checked.size + unchecked.length;
+    await pLimit(CHECKS_AT_ONCE).map(unchecked, async (id) => {
+      if (signal.aborted) return;
+      if (!(await photoOrNull(route, id, PHOTO_SIDES.check))) missingIds.add(id);
+      onProgress((CHECKING * checked.add(id).size) / total);
+    });
+  }
+}
+
+/**
+ * Exports a trip's video. `onStage(props)` must put a `VideoStage` with those props on screen,
+ * which draws and encodes. Resolves to `{ outputUri, leftOutCount }`, or to null when aborted.
+ */
+export async function runExport(job) {
+  const { userId, route, track, signal, onStage, onProgress } = job;
+  const { film, leftOutCount } = await filmOfUsablePhotos(job);
+  if (signal.aborted) return null;
+
+  let file = null;
+  let hasBegun = false;
+  let isOver = false;
+  const encoding = new Promise((resolve, reject) => {
+    signal.addEventListener('abort', resolve);
+    onStage({
+      task: 'export',
+      filmJson: JSON.stringify(film),
+      readPack,
+      readSound: () => readSound(track),
+      async readPhoto(id) {
+        const bytes = await photoOrNull(route, id, PHOTO_SIDES.export);
+        if (!bytes) throw new Error('A photo went missing during the export.');
+        return asText(bytes);
+      },
+      // A WebView whose process dies is loaded again without a word, and so begins a second time.
+      onReady() {
+        if (hasBegun) reject(new Error(CUT_OFF));
+        hasBegun = true;
+      },
+      async writeChunk(text, position) {
+        if (isOver) return;
+        file ??= createVideoFile(userId, route.id);
+        await (await file).write(toByteArray(text), position);
+      },
+      onProgress: (share) => onProgress(CHECKING + (1 - CHECKING) * share),
+      onDone: () => resolve(),
+      onFailure: (message) => reject(new Error(message)),
+    });
+  }).finally(() => (isOver = true));
+
+  const discard = () => file?.then((it) => it.discard()).catch(() => {});
+  try {
+    await encoding;
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+  if (signal.aborted) {
+    await discard();
+    return null;
+  }
+  await (await file).finish();
+  return { outputUri: await videoUri(userId, route.id), leftOutCount };
+}

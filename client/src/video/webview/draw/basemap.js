@@ -1,0 +1,47 @@
+import { labelColor, paintsOf, toScreen } from '#core/map';
+import { fonts } from '../../../theme';
+import { drawDot, drawText } from './ink';
+
+const shapesByPaths = new WeakMap();
+
+function shapeOf({ paths }, layer) {
+  if (!shapesByPaths.has(paths)) shapesByPaths.set(paths, {});
+  const shapes = shapesByPaths.get(paths);
+  return (shapes[layer] ??= new Path2D(paths[layer]));
+}
+
+function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
+  ctx.save();
+  ctx.transform(tile.scale, 0, 0, tile.scale, tile.left, tile.top);
+  if (fill) {
+    ctx.fillStyle = fill;
+    ctx.fill(shapeOf(tile, layer));
+  } else {
+    Object.assign(ctx, { strokeStyle: stroke, lineWidth: width / tile.scale });
+    ctx.setLineDash(dash?.map((length) => length / tile.scale) ?? []);
+    ctx.stroke(shapeOf(tile, layer));
+  }
+  ctx.restore();
+}
+
+export function drawBasemap(ctx, { view, tiles, style }) {
+  Object.assign(ctx, { fillStyle: style.colors.water, lineJoin: 'round', lineCap: 'round' });
+  ctx.fillRect(0, 0, view.width, view.height);
+  // Antarctica runs on below the edge of the world, which a trip around it brings into view.
+  ctx.fillStyle = style.colors.glacier ?? style.colors.land;
+  ctx.fillRect(0, Math.min(view.height, toScreen(view, { x: 0, y: 1 }).y), view.width, view.height);
+  for (const paint of paintsOf(style, view.zoom)) {
+    for (const tile of tiles) if (tile.paths[paint.layer]) paintTile(ctx, tile, paint);
+  }
+}
+
+/** Labels that were placed for one view keep to their spots in the world when seen in another. */
+export function drawLabels(ctx, { view: placedIn, labels }, { view, style }) {
+  for (const { text, kind, size, isBold, point, dot, x, y } of labels) {
+    const [then, now] = [toScreen(placedIn, point), toScreen(view, point)];
+    const color = labelColor(style, kind);
+    if (dot) drawDot(ctx, now, 2, color);
+    const place = { x: now.x + x - then.x, y: now.y + y - then.y, color, halo: style.colors.halo };
+    drawText(ctx, { text, size, font: isBold ? fonts.semibold : fonts.regular }, place);
+  }
+}

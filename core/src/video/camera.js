@@ -1,0 +1,119 @@
+import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+import { distanceKm, RADIANS } from '../geo/index.js';
+import {
+  anchorView,
+  fitView,
+  flightBetween,
+  toScreen,
+  traceRoute,
+  worldPixels,
+  zoomForKm,
+  zoomForWorldPixels,
+} from '../map/index.js';
+import { easeInOut, mix, mixPoints, ramp } from './motion.js';
+import { trailOf } from './trail.js';
+
+/** How wide a stop is seen: a few times its shortest hop, within what the map has detail for. */
+const SPAN_KM = { least: 16, most: 240, alone: 60, perHop: 3 };
+const EDGE_POINTS = 48;
+/** The Earth's radius in points as the dive begins, and how far it is tipped away and rolled. */
+const ORBIT = { radius: 430, tilt: 58 * RADIANS, roll: -14 * RADIANS };
+/** The globe gives way to the flat map between these radii. */
+const FLATTENING = [1250, 1900];
+const PULL_BACK_SHARE = 0.45;
+
+const isTravel = (scene) => scene?.kind === 'travel';
+
+/** For each scene, the stop at which the camera last came to rest, and its view. */
+function restsOf(scenes, stops, frame) {
+  const travels = scenes.filter(isTravel);
+  const restAt = (order, hops) => {
+    const stop = stops[order];
+    const hopsKm = hops.filter(Boolean).map(({ from, to }) => distanceKm(stops[from], stops[to]));
+    const wishKm = hopsKm.length > 0 ? Math.min(...hopsKm) * SPAN_KM.perHop : SPAN_KM.alone;
+    const km = clamp(wishKm, SPAN_KM.least, SPAN_KM.most);
+    const zoom = zoomForKm(km, Math.min(frame.width, frame.height), stop.y);
+    const view = { x: stop.x, y: stop.y, zoom, width: frame.width, height: frame.height };
+    return { stop, view: anchorView(view, stop, frame.focus) };
+  };
+  let travelled = 0;
+  let rest = restAt(0, [travels[0]]);
+  return scenes.map((scene) => {
+    if (isTravel(scene)) rest = restAt(scene.to, [scene, travels[(travelled += 1)]]);
+    return rest;
+  });
+}
+
+/** The whole route, in whichever of the frame's free boxes shows it largest. */
+function overviewOf({ points }, { width, height, overviews }, hasTravel) {
+  const minKm = hasTravel ? SPAN_KM.least : SPAN_KM.most;
+  const views = overviews.map((box) => {
+    const padding = { ...box, right: width - box.right, bottom: height - box.bottom };
+    return fitView(points, { width, height, padding, minKm });
+  });
+  return maxBy(views, 'zoom');
+}
+
+/**
+ * Where the camera is at each moment of a timeline. A shot has the `view`, how many legs are
+ * `done`, and the `head` of the line while it draws itself or the `globe` while it shows.
+ */
+export function createCamera(route, { scenes }, frame) {
+  const trace = traceRoute(route);
+  const trail = trailOf(trace);
+  const rests = restsOf(scenes, trace.stops, frame);
+  const overview = overviewOf(trace, frame, scenes.some(isTravel));
+  const centre = { x: frame.width / 2, y: frame.height / 2 };
+  const inFrame = ({ x, y }) => ({
+    x: clamp(x, EDGE_POINTS, frame.width - EDGE_POINTS),
+    y: clamp(y, EDGE_POINTS, frame.height - EDGE_POINTS),
+  });
+
+  function dive({ progress }) {
+    const { stop, view } = rests[0];
+    const equator = 2 * Math.PI * Math.max(0.1, Math.cos(stop.lat * RADIANS));
+    const fallen = easeInOut(progress ** 2.7);
+    const zoom = mix(zoomForWorldPixels(ORBIT.radius * equator), view.zoom, fallen);
+    const radius = worldPixels(zoom) / equator;
+    const tipped = 1 - easeInOut(ramp(progress, -0.3, 0.72) ** 2.4);
+    const below = { x: centre.x, y: frame.height * 0.4 + 84 };
+    const pixel = mixPoints(mixPoints(centre, below, tipped), frame.focus, fallen);
+    const opacity = 1 - ramp(radius, ...FLATTENING);
+    const tilt = ORBIT.tilt * tipped;
+    const horizon = pixel.y - radius * (1 - Math.sin(tilt));
+    const globe = { radius, pixel, opacity, tilt, horizon, roll: ORBIT.roll * tipped };
+    return { view: anchorView({ ...view, zoom }, stop, pixel), done: 0, globe };
+  }
+
+  /** The flight is worked out along the line, straightened, so that a round trip rises too. */
+  function travel({ index, scene, progress }) {
+    const [from, to] = [rests[index - 1], rests[index]];
+    const [start, end] = [scene.from, scene.to].map((order) => trail.stopDistances[order]);
+    const flight = flightBetween({ ...from.view, x: start, y: 0 }, { ...to.view, x: end, y: 0 });
+    const { x: distance, zoom } = flight.at(easeInOut(progress));
+    const head = trail.headAt(clamp(distance, start, end), scene.to - 1);
+    const over = mixPoints(from.stop, to.stop, ramp(distance, start, end));
+    const pixel = mixPoints(frame.focus, centre, Math.sin(Math.PI * progress) ** 2);
+    const view = anchorView({ ...to.view, zoom }, over, pixel);
+    const kept = anchorView(view, head.point, inFrame(toScreen(view, head.point)));
+    return { view: kept, done: head.order, head };
+  }
+
+  const stop = ({ index, scene }) => ({ view: rests[index].view, done: scene.order });
+
+  function finale({ index, progress }) {
+    const share = easeInOut(ramp(progress, 0, PULL_BACK_SHARE));
+    const view = flightBetween(rests[index].view, overview).at(share);
+    return { view, done: trace.legs.length, isOverview: share === 1 };
+  }
+
+  const shots = { dive, travel, stop, finale };
+  return {
+    trace,
+    rests,
+    overview,
+    pauses: scenes.filter(({ turn }) => turn === 0).map(({ order }) => trace.stops[order]),
+    shotAt: (moment) => shots[moment.scene.kind](moment),
+  };
+}
