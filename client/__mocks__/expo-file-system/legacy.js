@@ -1,4 +1,4 @@
-import { pathOf, readFile } from './disk';
+import { pathOf, readFile, writeFile } from './disk';
 
 export const EncodingType = { UTF8: 'utf8', Base64: 'base64' };
 
@@ -10,3 +10,5 @@ export async function readAsStringAsync(uri, { encoding = 'utf8', position = 0, 
   if (position >= bytes.length) throw new Error('ArrayIndexOutOfBoundsException');
   return bytes.subarray(position, position + length).toString(encoding);
 }
+
+export const copyAsync = async ({ from, to }) => writeFile(pathOf(to), readFile(pathOf(from)));

@@ -19,8 +19,9 @@ export async function previewFilm(film, { canvas, sources, signal, host }) {
     for (let shown = null; !signal.aborted; await nextPaint()) {
       const timeSec = Math.min(positionOf(host().playback), film.timeline.durationSec);
       const frame = Math.floor(timeSec * FRAMES_PER_SEC);
-      if (frame !== shown) await renderer.drawFrame(frame);
-      shown = frame;
+      if (frame === shown) continue;
+      await renderer.drawFrame(frame);
+      canvas.dataset.frame = shown = frame;
     }
   } finally {
     renderer.release();

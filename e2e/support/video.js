@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+import { button, openFromMenu } from './trips.js';
+
+/** From the editor to a preview that plays. */
+export async function openVideoMaker(page) {
+  await openFromMenu(page, 'Route video');
+  await expect(page.getByTestId('video-canvas')).toHaveAttribute('data-frame', /\d/);
+}
+
+/** Picks options by the project's own names: `{ aspect: '4:5', photosPerStop: 5 }`. */
+export async function chooseOptions(page, options) {
+  for (const [key, value] of Object.entries(options)) {
+    await page.getByTestId(`video-${key}-${value}`).click();
+  }
+}
+
+/** Pauses the preview a share of the way in, and waits until that frame is drawn. */
+export async function seekPreview(page, share) {
+  const slider = page.getByTestId('video-position');
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width * share, y: height / 2 } });
+  await expect(async () => {
+    const frame = await page.getByTestId('video-canvas').getAttribute('data-frame');
+    const seconds = await slider.getAttribute('aria-valuenow');
+    expect(Number(frame)).toBe(Math.floor(seconds * 30));
+  }).toPass({ intervals: [20, 100], timeout: 30_000 });
+}
+
+export async function exportVideo(page, label = 'Export') {
+  await button(page, label).click();
+  await expect(page.getByTestId('finished-video')).toBeVisible({ timeout: 480_000 });
+}
+
+export async function downloadVideo(page, file) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId('save-file').click(),
+  ]);
+  await download.saveAs(file);
+}
