@@ -1,5 +1,6 @@
 import { startProvider } from '../server/__tests__/support/provider.js';
-import { expect, makePhoto, setUpProfile, shoot, test } from './support/index.js';
+import { expect, makePhoto, setUpProfile, shoot, signIn, signUp, test } from './support/index.js';
+import { button } from './support/trips.js';
 
 test('check 1: a new account opens on an empty Trips list', async ({ page }) => {
   await page.goto('/');
@@ -42,4 +43,27 @@ test("social sign-in goes through the provider's own page", async ({ page, backe
   await expect(page.getByTestId('profile-setup')).toBeVisible();
   await setUpProfile(page, { handle: 'ana', displayName: 'Ana Sousa' });
   await provider.stop();
+});
+
+test('signing out, in again, and deleting the account', async ({ page }) => {
+  const account = await signUp(page);
+  async function chooseInAccount(choice) {
+    await page.getByTestId('tab-profile').click();
+    await button(page, 'Account').click();
+    await expect(page.getByLabel('Handle')).toHaveValue(account.handle);
+    await shoot(page, 'account');
+    await page.getByText(choice, { exact: true }).click();
+  }
+
+  await chooseInAccount('Sign out');
+  await expect(page.getByTestId('sign-in')).toBeVisible();
+  await page.reload();
+  await signIn(page, account);
+  await chooseInAccount('Delete my account');
+  await button(page, 'Delete for good').click();
+
+  await page.getByLabel('Email').fill(account.email);
+  await page.getByLabel('Password').fill(account.password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('address or the password is wrong');
 });

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 async function sendCredentials(page, { email, password }) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByTestId('submit-credentials').click();
+  const form = page.getByTestId('sign-in').filter({ visible: true });
+  await form.getByLabel('Email', { exact: true }).fill(email);
+  await form.getByLabel('Password', { exact: true }).fill(password);
+  await form.getByTestId('submit-credentials').click();
 }
 
 export async function setUpProfile(page, { handle, displayName }) {
@@ -32,7 +33,7 @@ export async function signUp(page, { handle = `t_${randomUUID().slice(0, 8)}`, d
 export async function signIn(page, account) {
   if (page.url() === 'about:blank') await page.goto('/');
   await sendCredentials(page, account);
-  await expect(page.getByTestId('sign-in')).toBeHidden();
+  await expect(page.getByTestId('sign-in')).toHaveCount(0);
 }
 
 /** The bearer token of whoever is signed in on a page. */
