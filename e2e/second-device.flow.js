@@ -1,0 +1,38 @@
+import { expect, shoot, signIn, signUp, test } from './support/index.js';
+import { expectAgreement, mediaFiles, stopNamesOn, storedKeys } from './support/syncing.js';
+import { buildTrip, button, openFromMenu, renameStop, twoCities } from './support/trips.js';
+
+test('a second device shows the trip with its photos, and follows it to its deletion', async ({
+  page,
+  backend,
+  newTraveller,
+}) => {
+  const account = await signUp(page);
+  await buildTrip(page, await twoCities());
+  await expectAgreement(page, backend, { stops: ['Rome', 'Florence'], photos: 12 });
+
+  const tablet = await newTraveller();
+  await signIn(tablet, account);
+  await tablet.getByTestId('trip-card').click();
+  await expect(stopNamesOn(tablet)).toHaveText(['Rome', 'Florence']);
+  const picture = tablet.getByTestId('stop-0').locator('img').first();
+  await expect(picture).toHaveJSProperty('naturalWidth', 480);
+  await expect(tablet.getByTestId('photo-placeholder')).toHaveCount(0);
+  await shoot(tablet, 'second-device');
+
+  await renameStop(page, 1, 'Duomo');
+  await expect(stopNamesOn(tablet)).toHaveText(['Rome', 'Duomo']);
+
+  const [tripId] = page.url().match(/[\da-f-]{36}/);
+  await openFromMenu(tablet, 'Delete trip');
+  await button(tablet, 'Delete trip').click();
+  await expect(page.getByTestId('notice')).toContainText('no longer available');
+  await expect.poll(() => mediaFiles(backend)).toEqual([]);
+  for (const device of [page, tablet]) {
+    const remains = async () =>
+      (await storedKeys(device)).filter(
+        (key) => key.includes(tripId) || /,(full|thumb)$/.test(key),
+      );
+    await expect.poll(remains).toEqual([]);
+  }
+});
