@@ -90,12 +90,14 @@ test('check 8: the Finder leaves out a screenshot and burst repeats, and uploads
   await expect(page.getByRole('checkbox', { name: /^Photo, burst/ })).toHaveAccessibleName(
     new RegExp(`burst-${SHARP_FRAME}`),
   );
+  await expect(page.getByTestId('finder-review').getByTestId('photo-picture')).toHaveCount(7);
   await shoot(page, 'finder-review');
   await page.getByTestId('show-left-out').click();
   await expect(page.getByTestId('left-out')).toHaveText([
     ...Array(4).fill(/^Repeat in a burst/),
     /^Screenshot/,
   ]);
+  await expect(page.getByTestId('finder-review').getByTestId('photo-picture')).toHaveCount(5);
   await shoot(page, 'finder-left-out');
 
   await page.getByTestId('use-picked').click();

@@ -1,3 +1,6 @@
+import partition from 'lodash/partition';
+import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
@@ -14,8 +17,9 @@ const THUMBNAILS = 4;
 
 /** Favorites, then photos spread over the whole trip. */
 function samplesOf(chosen) {
-  const step = Math.max(1, Math.floor(chosen.length / THUMBNAILS));
-  return chosen.filter((entry, at) => entry.isFavorite || at % step === 0).slice(0, THUMBNAILS);
+  const [favorites, others] = partition(chosen, 'isFavorite');
+  const spread = times(THUMBNAILS, (at) => others[Math.floor((at * others.length) / THUMBNAILS)]);
+  return uniq([...favorites, ...spread.filter(Boolean)]).slice(0, THUMBNAILS);
 }
 
 export function CandidateCard({ candidate, gazetteer, onOpen }) {

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { findCandidates } from '#core/finder';
+import { CHOOSES_FILES } from '../../services/device/library';
 import { styles } from '../../styles/finder/TripSearch.styles';
 import { Banner } from '../picker/Banner';
 import { SkippedFiles } from '../picker/SkippedFiles';
@@ -20,7 +21,8 @@ export function TripSearch({ onOpen }) {
   const { gazetteer, hasFailed, retry } = useDevicePlaces();
   const search = usePlaceSearch(gazetteer);
   const [range, setRange] = useState(null);
-  const scan = useScan(range);
+  // A browser has read its files already, and those outside the range tell where home is.
+  const scan = useScan(CHOOSES_FILES ? null : range);
   const chooser = useFileChooser({ onChosen: scan.start });
   const { place } = search;
   const { found } = scan;

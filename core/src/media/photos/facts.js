@@ -18,9 +18,11 @@ async function loadFromHead(file, load) {
 }
 
 async function withEditorsFacts(file, { exif, pngTime }) {
-  const { xmp = {}, iptc = {} } = (await loadFromHead(file, loadEditorsTags)) ?? {};
+  const exifTime = exifOriginalTime(exif);
+  const load = (head) => loadEditorsTags(head, { hasTime: exifTime !== null });
+  const { xmp = {}, iptc = {} } = (await loadFromHead(file, load)) ?? {};
   const captureTime =
-    exifOriginalTime(exif) ??
+    exifTime ??
     xmpOriginalTime(xmp) ??
     exifDigitizedTime(exif) ??
     // An editor gives an IPTC time the offset of its own computer.

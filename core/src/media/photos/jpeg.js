@@ -1,39 +1,60 @@
+// Most photos are JPEGs, and exifreader would take half of the route command's time over them. It
+// also stops at stray bytes between segments, which viewers pass over.
+import { latin1 } from '../bytes.js';
+import { addExifTags } from './tiff.js';
+
 const MARK = 0xff;
-const START_OF_IMAGE = 0xd8;
-const START_OF_SCAN = 0xda;
+const [START_OF_IMAGE, START_OF_SCAN, EXIF_OR_XMP, IPTC] = [0xd8, 0xda, 0xe1, 0xed];
+const FRAME_HEADERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca];
 
 const beginsSegment = (code) => code >= 0xc0 && code < MARK && (code < 0xd0 || code > 0xd9);
-// Application data (EXIF, XMP, IPTC), and the two usual kinds of frame header.
-const isWanted = (code) => (code >= 0xe0 && code <= 0xef) || code === 0xc0 || code === 0xc2;
+const uint16 = (bytes, at) => bytes[at] * 256 + bytes[at + 1];
+const isExif = (segment) => segment[1] === EXIF_OR_XMP && latin1(segment.subarray(4, 8)) === 'Exif';
 
-/**
- * A JPEG's head with only its metadata, found as viewers find it: past stray bytes and segments of
- * rare kinds, either of which ends exifreader's search. Null if the bytes end before the pixels.
- */
-export function tidyJpegHead(bytes) {
-  if (bytes[0] !== MARK || bytes[1] !== START_OF_IMAGE) return null;
-  const kept = [bytes.subarray(0, 2)];
+export const isJpeg = (bytes) => bytes[0] === MARK && bytes[1] === START_OF_IMAGE;
+
+/** The segments before the pixels, or null if the bytes end sooner. */
+function segmentsOf(bytes) {
+  const segments = [];
   for (let at = 2; at + 4 <= bytes.length;) {
-    const code = bytes[at + 1];
-    if (bytes[at] !== MARK || !beginsSegment(code)) {
+    if (bytes[at] !== MARK || !beginsSegment(bytes[at + 1])) {
       at += 1;
-    } else if (code === START_OF_SCAN) {
-      return joined([...kept, bytes.subarray(at, at + 16)]);
+    } else if (bytes[at + 1] === START_OF_SCAN) {
+      return segments;
     } else {
-      const end = at + 2 + bytes[at + 2] * 256 + bytes[at + 3];
-      if (isWanted(code)) kept.push(bytes.subarray(at, end));
+      const end = at + 2 + uint16(bytes, at + 2);
+      segments.push(bytes.subarray(at, end));
       at = end;
     }
   }
   return null;
 }
 
-function joined(parts) {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+/** A JPEG's EXIF and size. */
+export function loadJpegExif(bytes) {
+  const segments = segmentsOf(bytes);
+  if (!segments) return { isComplete: false };
+  const frame = segments.find((segment) => FRAME_HEADERS.includes(segment[1])) ?? [];
+  return {
+    isComplete: true,
+    exif: segments.filter(isExif).reduce(addExifTags, {}),
+    width: uint16(frame, 7),
+    height: uint16(frame, 5),
+  };
+}
+
+/** A JPEG of only the XMP and IPTC segments, or null if the bytes end before the pixels. */
+export function editorsPartOf(bytes) {
+  const segments = segmentsOf(bytes)?.filter(
+    (segment) => [EXIF_OR_XMP, IPTC].includes(segment[1]) && !isExif(segment),
+  );
+  if (!segments) return null;
+  const parts = [[MARK, START_OF_IMAGE], ...segments, [MARK, START_OF_SCAN], new Uint8Array(16)];
+  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let at = 0;
   for (const part of parts) {
-    bytes.set(part, at);
+    joined.set(part, at);
     at += part.length;
   }
-  return bytes;
+  return joined;
 }

@@ -1,38 +1,38 @@
 // The only module that knows exifreader. It gives tags as flat text, as the phone's library does.
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { createReader } from 'exifreader/core';
-import { avif, gif, heic, jpeg, png, tiff, webp, xml } from 'exifreader/formats';
+import { avif, gif, heic, jpeg, png, webp, xml } from 'exifreader/formats';
 import { iptc, xmp } from 'exifreader/groups';
 import * as exifTags from 'exifreader/tags/exif';
 import { inflate } from 'pako';
 import { latin1, viewOf } from '../bytes.js';
-import { tidyJpegHead } from './jpeg.js';
-
-const EXIF_TAGS = `Make Model Orientation Rating UserComment DateTime OffsetTime
-  DateTimeOriginal OffsetTimeOriginal SubSecTimeOriginal
-  DateTimeDigitized OffsetTimeDigitized SubSecTimeDigitized
-  GPSLatitude GPSLatitudeRef GPSLongitude GPSLongitudeRef GPSAltitude GPSAltitudeRef
-  GPSDateStamp GPSTimeStamp`.split(/\s+/);
+import { editorsPartOf, isJpeg, loadJpegExif } from './jpeg.js';
+import { addExifTags, EXIF_TAG_NAMES } from './tiff.js';
 
 const shared = {
-  formats: [jpeg, heic, avif, png, webp, gif, tiff, xml],
+  formats: [jpeg, heic, avif, png, webp, gif, xml],
   decompress: { deflate: (bytes) => inflate(bytes) },
 };
 
-const exifReader = createReader({ ...shared, tags: EXIF_TAGS.map((name) => exifTags[name]) });
+const exifReader = createReader({ ...shared, tags: EXIF_TAG_NAMES.map((name) => exifTags[name]) });
 
 // Node and Hermes have no DOM parser. Cameras write padding and bare ampersands that XML forbids.
 const NOT_XML = /[^\t\n\r -\uffff]|&(?!#?\w+;)/g;
 const parser = new DOMParser({ onError: onErrorStopParsing });
-const editorsReader = createReader({
-  ...shared,
-  groups: [xmp, iptc],
-  domParser: {
-    parseFromString: (text, type) => parser.parseFromString(text.replace(NOT_XML, ''), type),
-  },
-});
 
-const TIFF_START = /II\*|MM.\*/;
+/** Parsing is dear, so a packet that does not mention what is `wanted` passes for an empty one. */
+const editorsReaderFor = (wanted) =>
+  createReader({
+    ...shared,
+    groups: [xmp, iptc],
+    domParser: {
+      parseFromString: (text, type) =>
+        parser.parseFromString(wanted.test(text) ? text.replace(NOT_XML, '') : '<x/>', type),
+    },
+  });
+const editorsReader = editorsReaderFor(/date|latitude|screenshot/i);
+const untimedReader = editorsReaderFor(/latitude|screenshot/i);
+
 const RATIONAL_TAGS = /^GPS(Latitude|Longitude|Altitude|TimeStamp)$/;
 
 function exifText({ value }, name) {
@@ -57,29 +57,27 @@ const isWholeSimpleWebp = (bytes) =>
   bytes.length >= viewOf(bytes).getUint32(4, true);
 
 /** The tags in `bytes`, and whether those reach past all the metadata, or else how far they must. */
-async function load(reader, bytes, mayTidy = true) {
+async function load(reader, bytes) {
   const tags = await reader.load(bytes, { includeOffsets: true });
   const range = tags.metadataRange;
   const isComplete = range?.complete ?? ('Image Width' in tags.file || isWholeSimpleWebp(bytes));
-  const tidied = !isComplete && mayTidy && tidyJpegHead(bytes);
-  if (tidied) return load(reader, tidied, false);
-  return { tags, bytes, isComplete, metadataEnd: range?.end ?? 0 };
+  return { tags, isComplete, metadataEnd: range?.end };
 }
 
-// Some writers put JPEG's "Exif" label before the tags in other formats too.
-async function mislaidExif({ metadataRange }, bytes) {
+// exifreader finds, but cannot read, a block that has JPEG's "Exif" label in another format.
+function labelledExif({ metadataRange }, bytes) {
   const block = metadataRange?.blocks.find(({ type }) => type === 'exif');
-  const at = block ? latin1(bytes.subarray(block.start, block.start + 32)).search(TIFF_START) : -1;
-  return at < 0 ? {} : (await exifReader.load(bytes.subarray(block.start + at, block.end))).exif;
+  return block ? addExifTags({}, bytes.subarray(block.start, block.end)) : {};
 }
 
 /** A photo's EXIF and size. */
 export async function loadExif(head) {
-  const { tags, bytes, ...reach } = await load(exifReader, head);
+  if (isJpeg(head)) return loadJpegExif(head);
+  const { tags, ...reach } = await load(exifReader, head);
   const frame = { ...tags.file, ...tags.png, ...tags.riff, ...tags.gif };
   return {
     ...reach,
-    exif: flatten(tags.exif ?? (await mislaidExif(tags, bytes)), exifText),
+    exif: tags.exif ? flatten(tags.exif, exifText) : labelledExif(tags, head),
     width: (frame['Image Width'] ?? frame.ImageWidth)?.value,
     height: (frame['Image Height'] ?? frame.ImageHeight)?.value,
     turn: frame.Rotation?.value,
@@ -97,9 +95,13 @@ async function xmpInText(texts = {}) {
   return codes && (await editorsReader.load(Uint8Array.from(codes)).catch(() => null))?.xmp;
 }
 
-/** What editors write, from a photo or a bare XMP packet. It costs ten times as much as EXIF. */
-export async function loadEditorsTags(head) {
-  const { tags, isComplete, metadataEnd } = await load(editorsReader, head);
+/** What editors write, from a photo or a bare XMP packet. */
+export async function loadEditorsTags(head, { hasTime = false } = {}) {
+  const bytes = (isJpeg(head) && editorsPartOf(head)) || head;
+  const { tags, isComplete, metadataEnd } = await load(
+    hasTime ? untimedReader : editorsReader,
+    bytes,
+  );
   return {
     isComplete,
     metadataEnd,
