@@ -19,14 +19,14 @@ export const useBuilding = create(() => ({ step: 'reading', done: 0, total: 0 })
 const progressOf = (step) => (done, total) => useBuilding.setState({ step, done, total });
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-async function itemsOf(readings, favoriteIds = []) {
+async function itemsOf(readings, favoriteIds) {
   const [deviceId, { zoneAt }] = await Promise.all([loadDeviceId(), loadDevicePlaces()]);
   const favorites = new Set(favoriteIds);
   const now = Date.now();
   const items = [];
   for (const some of chunk(readings, ITEMS_PER_TURN)) {
     for (const reading of some) {
-      const isFavorite = reading.isFavorite || favorites.has(reading.localAssetId);
+      const isFavorite = favoriteIds ? favorites.has(reading.localAssetId) : reading.isFavorite;
       items.push(
         createItem({ ...reading, isFavorite }, { id: randomUUID(), deviceId, now, zoneAt }),
       );

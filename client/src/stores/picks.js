@@ -1,7 +1,7 @@
 // The one way from picked assets to a trip: nothing is kept or sent that has not passed here.
 let confirmed = null;
 
-export function confirmPick({ assets, tripId, favoriteIds = [] }) {
+export function confirmPick({ assets, tripId, favoriteIds }) {
   confirmed = { assets, tripId, favoriteIds };
 }
 

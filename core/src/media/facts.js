@@ -1,10 +1,7 @@
 // Each kind of metadata (EXIF, XMP, a video's header) gives facts: any of a reading's fields. The
 // helpers here give a whole fact or nothing, so that facts from two sources never get mixed.
 import { isPosition } from '../geo/index.js';
-import { MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
-
-// Cameras whose clock was never set count from 1904, 1970 or 1980.
-const CLOCK_SET_AFTER = Date.UTC(1990, 0, 1);
+import { EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
 
 const BLANK_READING = {
   kind: 'photo',
@@ -39,11 +36,11 @@ function parseCameraTime(text) {
       (_, hour, rest, half) => `${(hour % 12) + (/p/i.test(half) ? 12 : 0)}${rest}`,
     );
   const stamp = parseTimestamp(mended);
-  return stamp?.wallClock >= CLOCK_SET_AFTER ? stamp : null;
+  return stamp?.wallClock >= EARLIEST_CAPTURE ? stamp : null;
 }
 
 export const utcFact = (instant) =>
-  instant >= CLOCK_SET_AFTER && instant < Date.UTC(10000, 0)
+  instant >= EARLIEST_CAPTURE && instant < Date.UTC(10000, 0)
     ? { utcTime: `${isoClock(instant)}Z` }
     : null;
 

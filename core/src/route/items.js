@@ -1,7 +1,6 @@
 import { isPosition } from '../geo/index.js';
-import { DAY_MS, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
+import { DAY_MS, EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
 
-const EARLIEST_CAPTURE = Date.UTC(1990, 0, 1);
 const MAX_CAMERA_LENGTH = 100;
 
 const instantOf = ({ wallClock, offsetMinutes }) => wallClock - (offsetMinutes ?? 0) * MINUTE_MS;
