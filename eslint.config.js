@@ -62,7 +62,7 @@ export default [
     },
   },
   {
-    files: ['*.js', '{server,scripts,e2e}/**', 'client/*.config.js'],
+    files: ['*.js', '{bin,server,scripts,e2e}/**', 'client/*.config.js'],
     languageOptions: { globals: globals.node },
   },
   {

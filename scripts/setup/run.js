@@ -5,11 +5,11 @@ import path from 'node:path';
 export const ROOT = path.resolve(import.meta.dirname, '../..');
 
 /** Runs a command in the project's root, and ends this process if it fails. */
-export function run(command, args, { cwd = ROOT, env } = {}) {
+export function run(command, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio,
     shell: process.platform === 'win32',
   });
   if (error) console.error(`Could not run ${command}: ${error.message}`);

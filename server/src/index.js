@@ -1,11 +1,10 @@
-import path from 'node:path';
 import dotenv from 'dotenv';
 import once from 'lodash/once.js';
 import { readConfig } from './config.js';
 import { openContext } from './context.js';
 import { listen } from './listen.js';
 
-dotenv.config({ path: path.resolve(import.meta.dirname, '../../.env'), quiet: true });
+dotenv.config({ quiet: true });
 
 function reasonOf(error) {
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT to another.`;

@@ -1,0 +1,18 @@
+#!/usr/bin/env node
+const USAGE = `Usage:
+  trip-route                          serve the app (settings: PORT, DATA_DIR, or a .env file)
+  trip-route route [--read] PATH...   print the route of some photos as JSON`;
+
+const [command, ...args] = process.argv.slice(2);
+
+if (command === undefined) {
+  await import('../server/src/index.js');
+} else if (command === 'route') {
+  const { routeCommand } = await import('../scripts/route/command.js');
+  process.exitCode = await routeCommand(args);
+} else if (['--help', '-h'].includes(command)) {
+  console.log(USAGE);
+} else {
+  console.error(`There is no command "${command}".\n\n${USAGE}`);
+  process.exitCode = 1;
+}
