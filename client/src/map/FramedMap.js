@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { MAP_CREDIT, traceRoute } from '#core/map';
 import { clusterView, paddingFor } from './framing';
+import { useGoogleMap } from './google/useGoogleMap';
 import { MapControls } from './MapControls';
 import { OwnMap } from './own/OwnMap';
 import { insetsShape, mapStyleShape } from './shapes';
@@ -15,9 +16,12 @@ export function FramedMap(props) {
   const { top = 0, bottom = 0 } = props.insets;
   const { stops, legs } = route;
   const trace = useMemo(() => traceRoute({ stops, legs }), [stops, legs]);
-  const padding = useMemo(() => paddingFor({ top, bottom }), [top, bottom]);
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+const padding = useMemo(() => paddingFor(insets), [insets]);
   const { camera, showRoute } = useCamera({ trace, size, padding, selectedStopId, draftPin });
   useOfflinePacks(trace);
+const GoogleMap = useGoogleMap();
+const Surface = GoogleMap ?? OwnMap;
 
   function pressPin(pin) {
     const { view, flyTo } = camera.getState();
@@ -35,7 +39,7 @@ export function FramedMap(props) {
 
   return (
     <>
-      <OwnMap
+      <Surface insets={insets}
         camera={camera}
         trace={trace}
         mapStyle={mapStyle}
@@ -48,8 +52,8 @@ export function FramedMap(props) {
       <MapControls
         camera={camera}
         mapStyle={mapStyle}
-        insets={{ top, bottom }}
-        credit={MAP_CREDIT}
+        insets={insets}
+        credit={GoogleMap ? null : MAP_CREDIT}
         onZoom={(by) => camera.getState().flyCloser(by, middle)}
         onShowRoute={showRoute}
       />

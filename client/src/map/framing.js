@@ -1,21 +1,29 @@
-import { centreView, fitView, partingZooms, PIN_SPACING_PX, toScreen } from '#core/map';
+import { centreView, fitView, partingZooms, PIN_SPACING_PX, project, toScreen, zoomForWorldPixels } from '#core/map';
 import { space, TOUCH_SIZE } from '../theme';
 
+const WORLD_MIDDLE = { lat: 25, lon: 10 };
 const ROUTE_MIN_KM = 4;
 // A single place is shown with the country around it.
 const LONE_PLACE_KM = 25;
 const SELECTION_MAX_ZOOM = 13;
 
 /** What the route stays clear of: the insets, the buttons on the right and the scale bar. */
-export const paddingFor = ({ top = 0, bottom = 0 }) => ({
+export const paddingFor = ({ top, bottom }) => ({
   top: top + space.xl,
   right: TOUCH_SIZE + space.md + space.xl,
   bottom: bottom + TOUCH_SIZE,
   left: PIN_SPACING_PX,
 });
 
+/** The world from top to bottom, since a strip of all of it is too small to drop a pin on. */
+function worldView(size, padding) {
+  const middle = project(WORLD_MIDDLE);
+  return centreView({ ...size, ...middle, zoom: zoomForWorldPixels(size.height * 1.5) }, middle, padding);
+}
+
 export function routeView({ points, stops }, { width, height }, padding) {
-  const isLone = partingZooms(stops[0], stops).length === 0;
+  if (stops.length === 0) return worldView({ width, height }, padding);
+const isLone = partingZooms(stops[0], stops).length === 0;
   return fitView(points, { width, height, padding, minKm: isLone ? LONE_PLACE_KM : ROUTE_MIN_KM });
 }
 

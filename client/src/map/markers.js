@@ -45,6 +45,9 @@ export function markersAt(zoom, trace, selectedStopId) {
   };
 }
 
+/** How much wider than a line its pale edge is. */
+export const CASING_PX = 3;
+
 /** Lines thin out with distance, or a trip of many legs would be one blot. */
 export function lineOf(mode, zoom) {
   const { width, dash } = TRANSPORT_MODES[mode].line;

@@ -9,4 +9,4 @@ export * from './tiles/grid.js';
 export * from './tiles/pack.js';
 export { linePath } from './paths.js';
 
-export const MAP_CREDIT = 'Natural Earth · GSHHG · GeoNames';
+export const MAP_CREDIT = '© OpenStreetMap · GeoNames · GSHHG · Natural Earth';

@@ -1,3 +1,5 @@
+import { clipPolyline } from 'lineclip';
+import { pixelLines } from './paths.js';
 import { toScreen } from './projection.js';
 
 /** How each kind of label is set, and the zoom past which it is too vague to show. */
@@ -8,7 +10,7 @@ export const LABEL_KINDS = {
   city: { size: 13, isBold: true, hasDot: true, color: 'label', maxZoom: 13 },
   town: { size: 11, hasDot: true, color: 'label' },
   district: { size: 10, isUpperCase: true, color: 'minorLabel' },
-  landmark: { size: 11, isBold: true, hasDot: true, color: 'route' },
+  landmark: { size: 10.5, hasDot: true, color: 'route' },
 };
 
 export const labelColor = (style, kind) => style.colors[LABEL_KINDS[kind].color];
@@ -42,9 +44,9 @@ function spotsAround({ x, y }, width, height, gap) {
 
 /**
  * Chooses and places the tiles' labels, the most important first, so that none touches another,
- * a box in `avoid` or the view's edge.
+ * a box in `avoid` or the view's edge. Only a city, or a place under a box, may lie across one of `lines`.
  */
-export function placeLabels(view, tiles, { avoid = [] } = {}) {
+export function placeLabels(view, tiles, { avoid = [], lines = [] } = {}) {
   const candidates = tiles
     .flatMap(({ labels, copy }) =>
       labels
@@ -58,7 +60,9 @@ export function placeLabels(view, tiles, { avoid = [] } = {}) {
   const placed = [];
   const isInView = (box) =>
     box.left >= 0 && box.top >= 0 && box.right <= view.width && box.bottom <= view.height;
-  const hits = (boxes, box) => boxes.some((other) => overlap(box, other));
+  const strokes = lines.flatMap((points) => pixelLines(view, points));
+const isCrossed = ({ left, top, right, bottom }) => strokes.some((stroke) => clipPolyline(stroke, [left, top, right, bottom]).length > 0);
+const hits = (boxes, box) => boxes.some((other) => overlap(box, other));
 
   for (const { kind, point, text: name } of candidates) {
     const { size, isBold = false, isUpperCase, hasDot } = LABEL_KINDS[kind];
@@ -70,11 +74,12 @@ export function placeLabels(view, tiles, { avoid = [] } = {}) {
     const width = text.length * size * LETTER_WIDTH[isUpperCase ? 'upper' : 'mixed'];
     const isCovered = hits(avoid, dotBox);
     const spots = hasDot ? spotsAround(at, width, size, isCovered ? PIN_GAP_PX : DOT_GAP_PX) : [at];
-    const spot = spots.find((it) => {
+    const free = spots.filter((it) => {
       const box = boxAround(it, width, size);
       return isInView(box) && !hits(taken, box) && !hits(avoid, box);
     });
-    if (!spot) continue;
+    const spot = free.find((it) => !isCrossed(boxAround(it, width + 2 * CLEARANCE_PX, size + CLEARANCE_PX))) ?? (isCovered || kind === 'city' ? free[0] : null);
+if (!spot) continue;
 
     taken.push(boxAround(spot, width + 2 * CLEARANCE_PX, size + 2 * CLEARANCE_PX), dotBox);
     const dot = hasDot && !isCovered ? at : null;

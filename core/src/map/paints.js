@@ -1,3 +1,4 @@
+import { interpolateRgb } from 'd3-interpolate';
 import clamp from 'lodash/clamp.js';
 
 // `width` runs from its first value at zoom 3 to its second at zoom 12. The coast's strokes lie
@@ -6,8 +7,8 @@ const PAINTS = [
   { id: 'shallows', layer: 'coast', width: [5, 14] },
   { id: 'coast', layer: 'coast', width: [1.2, 2] },
   { id: 'land', layer: 'land' },
-  { id: 'desert', layer: 'desert' },
-  { id: 'highland', layer: 'highland' },
+  { id: 'desert', layer: 'desert', isRough: true },
+  { id: 'highland', layer: 'highland', isRough: true },
   { id: 'glacier', layer: 'glacier' },
   { id: 'urban', layer: 'urban' },
   { id: 'grid', layer: 'grid', width: [1, 1] },
@@ -19,12 +20,19 @@ const PAINTS = [
   { id: 'border', layer: 'border', width: [0.7, 1.8] },
 ];
 
+// Deserts and ranges are rough outlines, so they melt into the land before that shows.
+const ROUGH_FADES = { from: 4.5, to: 8.5 };
+
 /** What to draw at a zoom, in order. A style leaves a paint out by giving it no colour. */
 export function paintsOf(style, zoom) {
   const closeness = clamp((zoom - 3) / 9, 0, 1);
-  return PAINTS.filter(({ id }) => style.colors[id]).map(({ id, layer, width, dash = null }) => {
-    const color = style.colors[id];
+  const thinning = clamp(zoom / 3, 0.4, 1);
+  const fade = clamp((zoom - ROUGH_FADES.from) / (ROUGH_FADES.to - ROUGH_FADES.from), 0, 1);
+  const { colors } = style;
+  return PAINTS.filter(({ id }) => colors[id]).map(({ id, layer, width, dash = null, isRough }) => {
+    const color = isRough && colors.land ? interpolateRgb(colors[id], colors.land)(fade) : colors[id];
     if (!width) return { id, layer, fill: color };
-    return { id, layer, stroke: color, width: width[0] + (width[1] - width[0]) * closeness, dash };
+    const [far, near] = width;
+    return { id, layer, stroke: color, width: (far + (near - far) * closeness) * thinning, dash };
   });
 }

@@ -15,11 +15,14 @@ export function pathData(lines) {
   return data;
 }
 
-/** SVG path data, in the view's pixels, for as much of a line of points as the view shows. */
-export function linePath(view, points) {
-  if (points.length < 2) return '';
+/** The parts of a line of points that the view shows, as lines of `[x, y]` in its pixels. */
+export function pixelLines(view, points) {
+  if (points.length < 2) return [];
   const pixels = points.map((point) => toScreen(view, point)).map(({ x, y }) => [x, y]);
   const box = [-BLEED_PX, -BLEED_PX, view.width + BLEED_PX, view.height + BLEED_PX];
   const toTenths = (pixel) => pixel.map((value) => Math.round(value * 10) / 10);
-  return pathData(clipPolyline(pixels, box).map((line) => line.map(toTenths)));
+  return clipPolyline(pixels, box).map((line) => line.map(toTenths));
 }
+
+/** SVG path data, in the view's pixels, for as much of a line of points as the view shows. */
+export const linePath = (view, points) => pathData(pixelLines(view, points));

@@ -36,7 +36,7 @@ function townLabels() {
     if (town.feature === 'PPLX') {
       return label('district', town.name, town, Math.max(minZoom, DISTRICTS_FROM_ZOOM));
     }
-    const isLostInCrowd = town.population < 3000 && km < 8;
+    const isLostInCrowd = town.population < 3000 && km < 8 && !/^PPLA[23]?$/.test(town.feature);
     if (isLostInCrowd) return [];
     return label(weight(town) >= CITY_PEOPLE ? 'city' : 'town', town.name, town, minZoom);
   });

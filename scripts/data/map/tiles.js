@@ -1,8 +1,6 @@
-import Clipper from 'clipper-lib';
 import GeoJSONVT from 'geojson-vt';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import simplify from 'simplify-js';
 import {
   AREA_LAYERS,
   DATA_LEVELS,
@@ -12,63 +10,41 @@ import {
   tileAt,
   tileKey,
 } from '#core/map';
+import { grown, linesWithin, nested, thinned, within, without } from './polygons.js';
+import { exactLand } from './shore.js';
 
-const { ClipType, PolyFillType, PolyType } = Clipper;
 const FINEST = DATA_LEVELS.at(-1);
 
 // A level is on screen from half a zoom above its own to half a zoom above the next level's.
 const zoomsOf = ({ z }) => [z + 0.5, z === FINEST.z ? Infinity : z + 2.5];
 
-const toClipper = (shapes) => shapes.map((shape) => shape.map(([X, Y]) => ({ X, Y })));
-const fromClipper = (shapes) => shapes.map((shape) => shape.map(({ X, Y }) => [X, Y]));
-
-function combine(operation, subject, other, { areLines = false, otherFill } = {}) {
-  if (subject.length === 0) return [];
-  const clipper = new Clipper.Clipper();
-  clipper.AddPaths(toClipper(subject), PolyType.ptSubject, !areLines);
-  clipper.AddPaths(toClipper(other), PolyType.ptClip, true);
-  const result = areLines ? new Clipper.PolyTree() : [];
-  clipper.Execute(operation, result, PolyFillType.pftNonZero, otherFill ?? PolyFillType.pftNonZero);
-  return fromClipper(areLines ? Clipper.Clipper.OpenPathsFromPolyTree(result) : result);
-}
+// Natural Earth's towns stop short of the true shore by about this many units of the finest tiles.
+const URBAN_SHORTFALL = 24;
 
 /** How far, in tile units, a shore may be moved. Bytes go where travellers zoom in. */
 function shoreTolerance(level, labels) {
-  const isSettled = labels.some(({ kind }) => kind === 'town' || kind === 'city');
-  if (level !== FINEST) return isSettled || level.z < 6 ? 0.8 : 1.6;
-  if (labels.some(({ kind }) => kind === 'landmark' || kind === 'city')) return 2;
-  return isSettled ? 6 : 24;
-}
-
-function thin(shapes, tolerance, leastArea) {
-  return shapes
-    .filter(
-      (shape) => !leastArea || Math.abs(Clipper.Clipper.Area(toClipper([shape])[0])) >= leastArea,
-    )
-    .map((shape) =>
-      simplify(
-        shape.map(([x, y]) => ({ x, y })),
-        tolerance,
-        true,
-      ),
-    )
-    .map((shape) => shape.map(({ x, y }) => [x, y]));
+  const has = (...kinds) => labels.some(({ kind }) => kinds.includes(kind));
+  if (level !== FINEST) return has('city', 'landmark') || level.z < 6 ? 1 : 2.5;
+  if (has('city', 'landmark')) return 2;
+  return has('town') ? 6 : 36;
 }
 
 function shapesOf(level, raw, labels) {
   const shore = shoreTolerance(level, labels);
-  const loose = level === FINEST ? Math.max(shore, 4) : 1;
-  const lakes = thin(raw.lake, loose, 40 * loose ** 2);
-  const land = combine(ClipType.ctDifference, thin(raw.land, shore, 4 * shore ** 2), lakes, {
-    otherFill: PolyFillType.pftEvenOdd,
-  });
+  const loose = level === FINEST ? Math.max(shore / 2, 9) : 1.4 * shore;
+  const [rough, sea] = [raw.land, raw.sea].map((rings) => thinned(rings, shore, 6 * shore ** 2));
+  const lakes = nested(thinned(raw.lake, level === FINEST ? 1.5 * shore : shore, 30 * loose ** 2));
+  const land = without(level === FINEST ? exactLand(level, sea, rough) : rough, lakes);
+  const urban = level === FINEST ? grown(thinned(raw.urban, loose), URBAN_SHORTFALL) : raw.urban;
+
   // Natural Earth's shapes are coarser than the shore, and would spill into the sea.
-  const onLand = (shapes, areLines) => combine(ClipType.ctIntersection, shapes, land, { areLines });
   const shapes = { land };
-  for (const layer of AREA_LAYERS)
-    shapes[layer] ??= onLand(thin(raw[layer], 1.5 * loose, 8 * loose ** 2));
-  for (const layer of LINE_LAYERS) shapes[layer] = thin(raw[layer], loose);
-  return { ...shapes, river: onLand(shapes.river, true) };
+  for (const layer of AREA_LAYERS) {
+    const rings = layer === 'urban' ? urban : raw[layer];
+    shapes[layer] ??= within(thinned(rings, 1.5 * loose, 10 * loose ** 2), land);
+  }
+  for (const layer of LINE_LAYERS) shapes[layer] = thinned(raw[layer], loose);
+  return { ...shapes, river: linesWithin(shapes.river, land) };
 }
 
 /** Every tile of a level that is not open sea: `{ address, shapes, labels }`. */

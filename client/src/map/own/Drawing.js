@@ -24,7 +24,7 @@ function boxesOf(view, markers) {
 /** Terrain, route and labels for one view. Labels keep clear of the markers. */
 export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapStyle }) {
   const { width, height, zoom } = view;
-  const labels = placeLabels(view, tiles, { avoid: boxesOf(view, markers) });
+  const labels = placeLabels(view, tiles, { avoid: boxesOf(view, markers), lines: trace.legs.map(({ points }) => points) });
   return (
     <Svg width={width} height={height} testID="map-drawing">
       <Rect width={width} height={height} fill={mapStyle.colors.water} />

@@ -2,10 +2,10 @@ import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
 import { G, Path } from 'react-native-svg';
 import { linePath } from '#core/map';
-import { lineOf } from '../markers';
+import { CASING_PX, lineOf } from '../markers';
 import { mapStyleShape, viewShape } from '../shapes';
 
-const CASING_PX = 3;
+
 
 /** One path for each mode. All casings come first, so that legs join without a break. */
 export function RouteLines({ view, legs, mapStyle }) {

@@ -10,6 +10,8 @@ export const DATA_LEVELS = [
   { z: 0, extent: 1024 },
   { z: 2, extent: 1024 },
   { z: 4, extent: 1024 },
+  { z: 6, extent: 1024 },
+  { z: 8, extent: 4096 },
 ];
 
 /** How far a data tile's shapes run past its edges, as a share of its side. */

@@ -1,0 +1,178 @@
+import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { distanceKm } from '#core/geo';
+import {
+  FLORENCE,
+  INSETS,
+  pinIds,
+  press,
+  ROME,
+  routeThrough,
+  settle,
+  showMap,
+  SIZE,
+  VATICAN,
+  VENICE,
+} from './support';
+
+beforeEach(() => jest.useFakeTimers());
+
+const ITALY = routeThrough(ROME, { ...FLORENCE, leg: { mode: 'train' } }, VENICE);
+
+/** Where a marker is on the screen: the sum of the moves of the views around it. */
+function placeOf(testID) {
+  const place = { x: 0, y: 0 };
+  for (let node = screen.getByTestId(testID); node; node = node.parent) {
+    if (typeof node.type !== 'string') continue;
+    for (const move of StyleSheet.flatten(node.props.style)?.transform ?? []) {
+      place.x += move.translateX ?? 0;
+      place.y += move.translateY ?? 0;
+    }
+  }
+  return place;
+}
+
+function pinGap() {
+  const [a, b] = ['pin-0', 'pin-1'].map(placeOf);
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+const near = ({ x, y }) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) });
+const labels = () => screen.UNSAFE_root.findAll(({ props }) => props.textAnchor).map(({ props }) => props.children);
+
+async function gesture(name, ...events) {
+  act(() => fireGestureHandler(getByGestureTestId(name), events));
+  await settle();
+}
+
+const drag = (x, y, velocityX = 0) =>
+  gesture(
+    'map-pan',
+    ...[0, 0, 0.5, 1].map((share) => ({ translationX: x * share, translationY: y * share })).map(
+      (event, at) => ({ ...event, state: at === 0 ? State.BEGAN : State.ACTIVE }),
+    ),
+    { state: State.END, velocityX, velocityY: 0 },
+  );
+
+test('fits the route inside the insets, on a map with towns', async () => {
+  await showMap({ route: ITALY });
+  expect(pinIds()).toEqual(['pin-0', 'pin-1', 'pin-2']);
+  for (const { x, y } of pinIds().map(placeOf)) {
+    expect(x).toBeGreaterThan(0);
+    expect(x).toBeLessThan(SIZE.width);
+    expect(y).toBeGreaterThan(INSETS.top);
+    expect(y).toBeLessThan(SIZE.height - INSETS.bottom);
+  }
+  expect(labels()).toEqual(expect.arrayContaining(['Rome', 'Bologna']));
+  expect(screen.getByLabelText('Stop 2, Florence')).toBeOnTheScreen();
+});
+
+test('a pin reports its stop, and a leg’s icon its leg', async () => {
+  const [onStopPress, onLegPress] = [jest.fn(), jest.fn()];
+  await showMap({ route: ITALY, onStopPress, onLegPress });
+  await press('pin-2');
+  await press('map-leg-train');
+  expect(onStopPress.mock.calls).toEqual([['s2']]);
+  expect(onLegPress.mock.calls).toEqual([[ITALY.legs[0]]]);
+  expect(screen.getByRole('button', { name: 'Train from Rome to Florence, 231 km' })).toBeTruthy();
+});
+
+test('a walk is dashed and a drive is not', async () => {
+  await showMap({ route: routeThrough(ROME, { ...FLORENCE, leg: { mode: 'walking' } }, VENICE) });
+  expect(screen.getByTestId('map-line-walking').props.strokeDasharray).toHaveLength(2);
+  expect(screen.getByTestId('map-line-car').props.strokeDasharray).toBeFalsy();
+});
+
+test('a cluster zooms in until it comes apart', async () => {
+  const onStopPress = jest.fn();
+  await showMap({ route: routeThrough(ROME, VATICAN, VENICE), onStopPress });
+  expect(screen.getByTestId('pin-0')).toHaveAccessibleName('Stop 1, Rome, and 1 more stop');
+  await press('pin-0');
+  expect(pinIds()).toEqual(['pin-0', 'pin-1']);
+  expect(onStopPress).not.toHaveBeenCalled();
+});
+
+test('an overnight is one pin, which goes through its two stops', async () => {
+  const onStopPress = jest.fn();
+  const morning = { ...ROME, lat: 41.903, leg: { isOvernight: true } };
+  const update = await showMap({ route: routeThrough(ROME, morning), onStopPress });
+  expect(screen.getByTestId('pin-0')).toHaveAccessibleName('Stop 1, Rome, overnight');
+  for (const selectedStopId of [undefined, 's0', 's1']) {
+    await update({ selectedStopId });
+    await press('pin-0');
+  }
+  expect(pinIds()).toEqual(['pin-0']);
+  expect(onStopPress.mock.calls.flat()).toEqual(['s0', 's1', 's0']);
+});
+
+test('flies to the selected stop, out of its cluster', async () => {
+  const update = await showMap({ route: routeThrough(ROME, VATICAN, VENICE) });
+  await update({ selectedStopId: 's1' });
+  expect(screen.getByTestId('pin-1')).toBeSelected();
+  expect(Math.abs(placeOf('pin-1').x - SIZE.width / 2)).toBeLessThan(30);
+  expect(Math.abs(placeOf('pin-1').y - 330)).toBeLessThan(30);
+});
+
+test('a drag moves the map, a fling moves it farther, and the button brings it back', async () => {
+  await showMap({ route: ITALY });
+  const start = placeOf('pin-1');
+  await drag(30, -20);
+  expect(placeOf('pin-1')).toEqual(near({ x: start.x + 30, y: start.y - 20 }));
+  await drag(10, 0, 600);
+  expect(placeOf('pin-1').x).toBeGreaterThan(start.x + 100);
+  await press('map-fit');
+  expect(placeOf('pin-1')).toEqual(near(start));
+});
+
+test('a pinch, a double tap and the buttons zoom', async () => {
+  await showMap({ route: ITALY });
+  const start = pinGap();
+  const { x, y } = placeOf('pin-0');
+  const fingers = [1, 1, 0.5].map((scale) => ({ scale, focalX: x, focalY: y }));
+  await gesture('map-pinch', ...fingers);
+  expect(pinGap()).toBeCloseTo(start / 2);
+  expect(placeOf('pin-0')).toEqual(near({ x, y }));
+  await gesture('map-double-tap', { x, y });
+  expect(pinGap()).toBeCloseTo(start);
+  await press('map-zoom-out');
+  expect(pinGap()).toBeCloseTo(start / 2);
+  await press('map-zoom-in');
+  expect(pinGap()).toBeCloseTo(start);
+});
+
+test('keeps a growing route in view, until the user has moved the map', async () => {
+  const update = await showMap({ route: routeThrough(ROME) });
+  await update({ route: routeThrough(ROME, FLORENCE) });
+  expect(pinIds()).toEqual(['pin-0', 'pin-1']);
+  await drag(20, 0);
+  const moved = placeOf('pin-0');
+  await update({ route: ITALY });
+  expect(placeOf('pin-0')).toEqual(near(moved));
+});
+
+test('a tap gives the position under it', async () => {
+  const onMapPress = jest.fn();
+  await showMap({ route: ITALY, onMapPress });
+  await gesture('map-tap', placeOf('pin-1'));
+  expect(distanceKm(onMapPress.mock.calls[0][0], FLORENCE)).toBeLessThan(0.01);
+});
+
+test('without stops it shows the world, and flies to a draft pin out of sight', async () => {
+  const update = await showMap({ route: routeThrough() });
+  expect(labels()).toContain('Atlantic Ocean');
+  await update({ draftPin: { lat: -33.86, lon: 151.2 } });
+  expect(Math.abs(placeOf('draft-pin').x - SIZE.width / 2)).toBeLessThan(30);
+});
+
+test('a route over the date line runs from left to right', async () => {
+  await showMap({ route: routeThrough({ lat: -17.8, lon: 177.4 }, { lat: -13.8, lon: -171.8 }) });
+  expect(placeOf('pin-1').x).toBeGreaterThan(placeOf('pin-0').x);
+  expect(screen.getByLabelText('Scale: 200 km')).toBeOnTheScreen();
+});
+
+test('inside one city, landmarks carry the map', async () => {
+  await showMap({ route: routeThrough(ROME, VATICAN) });
+  expect(labels()).toContain('Pantheon');
+});

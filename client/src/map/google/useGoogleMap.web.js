@@ -1,0 +1,2 @@
+/** The web always has the own map. */
+export const useGoogleMap = () => null;
