@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { Providers } from './src/components/common/Providers';
+import { useOfflinePacks } from './src/map/useOfflinePacks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
 import { watchNetwork } from './src/stores/network';
@@ -12,6 +13,7 @@ export function App() {
   const [hasFonts, fontError] = useFonts(fontFiles);
   const isRestored = useSession((state) => state.isRestored);
 
+  useOfflinePacks();
   useEffect(() => {
     restoreSession();
     prepareForOffline();

@@ -4,7 +4,17 @@ import { PixelRatio, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { MAP_STYLES } from '../../src/map/styles';
 import { useNetwork } from '../../src/stores/network';
-import { FLORENCE, pinIds, press, ROME, routeThrough, settle, showMap, VATICAN, VENICE } from './support';
+import {
+  FLORENCE,
+  pinIds,
+  press,
+  ROME,
+  routeThrough,
+  settle,
+  showMap,
+  VATICAN,
+  VENICE,
+} from './support';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
@@ -94,7 +104,8 @@ test('a new stop mounts the map anew where it was, and a draft pin does not', as
 test('dashes a walk in each system’s own unit', async () => {
   await showMap({ route: routeThrough(ROME, { ...VATICAN, leg: { mode: 'walking' } }) });
   const [dash] = screen.getByTestId('map-line-walking').props.lineDashPattern;
-  const metresPerPoint = (40_030_000 * Math.cos((41.9 * Math.PI) / 180)) / 2 ** (map().camera.zoom + 8);
+  const metresPerPoint =
+    (40_030_000 * Math.cos((41.9 * Math.PI) / 180)) / 2 ** (map().camera.zoom + 8);
   expect(dash).toBeCloseTo(6 * (Platform.OS === 'ios' ? metresPerPoint : PixelRatio.get()), 1);
 });
 

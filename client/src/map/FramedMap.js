@@ -17,11 +17,11 @@ export function FramedMap(props) {
   const { stops, legs } = route;
   const trace = useMemo(() => traceRoute({ stops, legs }), [stops, legs]);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
-const padding = useMemo(() => paddingFor(insets), [insets]);
+  const padding = useMemo(() => paddingFor(insets), [insets]);
   const { camera, showRoute } = useCamera({ trace, size, padding, selectedStopId, draftPin });
-  useOfflinePacks(trace);
-const GoogleMap = useGoogleMap();
-const Surface = GoogleMap ?? OwnMap;
+  useOfflinePacks(trace.points);
+  const GoogleMap = useGoogleMap();
+  const Surface = GoogleMap ?? OwnMap;
 
   function pressPin(pin) {
     const { view, flyTo } = camera.getState();
@@ -39,7 +39,8 @@ const Surface = GoogleMap ?? OwnMap;
 
   return (
     <>
-      <Surface insets={insets}
+      <Surface
+        insets={insets}
         camera={camera}
         trace={trace}
         mapStyle={mapStyle}

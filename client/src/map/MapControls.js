@@ -7,19 +7,16 @@ import { insetsShape, mapStyleShape } from './shapes';
 
 /** The buttons, scale and credit that float over either map, inside the insets. */
 export function MapControls({ camera, mapStyle, insets, credit, onZoom, onShowRoute }) {
+  const { halo, minorLabel } = mapStyle.colors;
   return (
     <View style={[styles.area, insets]}>
-      <View style={styles.legend}>
+      <View style={[styles.legend, !credit && styles.aboveLogo]}>
         <ScaleBar camera={camera} mapStyle={mapStyle} />
-        <Text
-          style={[
-            styles.credit,
-            !credit && styles.roomForLogo,
-            { color: mapStyle.colors.minorLabel },
-          ]}
-        >
-          {credit}
-        </Text>
+        {credit && (
+          <Text style={[styles.credit, { color: minorLabel, backgroundColor: `${halo}b0` }]}>
+            {credit}
+          </Text>
+        )}
       </View>
       <View style={styles.buttons}>
         <IconButton

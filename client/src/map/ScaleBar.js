@@ -17,10 +17,16 @@ export function ScaleBar({ camera, mapStyle }) {
       return [bar.km, Math.round(bar.pixels)];
     }),
   );
-  const { label } = mapStyle.colors;
+  const { halo, label } = mapStyle.colors;
   const length = km < 1 ? `${formatNumber(km * 1000)} m` : formatKm(km);
   return (
-    <View accessible role="img" aria-label={`Scale: ${length}`} testID="map-scale">
+    <View
+      accessible
+      role="img"
+      aria-label={`Scale: ${length}`}
+      testID="map-scale"
+      style={[styles.plate, { backgroundColor: `${halo}b0` }]}
+    >
       <Text style={[styles.length, { color: label }]}>{length}</Text>
       <View style={[styles.bar, { width, borderColor: label }]} />
     </View>

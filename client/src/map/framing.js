@@ -1,4 +1,12 @@
-import { centreView, fitView, partingZooms, PIN_SPACING_PX, project, toScreen, zoomForWorldPixels } from '#core/map';
+import {
+  centreView,
+  fitView,
+  partingZooms,
+  PIN_SPACING_PX,
+  project,
+  toScreen,
+  zoomForWorldPixels,
+} from '#core/map';
 import { space, TOUCH_SIZE } from '../theme';
 
 const WORLD_MIDDLE = { lat: 25, lon: 10 };
@@ -18,12 +26,16 @@ export const paddingFor = ({ top, bottom }) => ({
 /** The world from top to bottom, since a strip of all of it is too small to drop a pin on. */
 function worldView(size, padding) {
   const middle = project(WORLD_MIDDLE);
-  return centreView({ ...size, ...middle, zoom: zoomForWorldPixels(size.height * 1.5) }, middle, padding);
+  return centreView(
+    { ...size, ...middle, zoom: zoomForWorldPixels(size.height * 1.5) },
+    middle,
+    padding,
+  );
 }
 
 export function routeView({ points, stops }, { width, height }, padding) {
   if (stops.length === 0) return worldView({ width, height }, padding);
-const isLone = partingZooms(stops[0], stops).length === 0;
+  const isLone = partingZooms(stops[0], stops).length === 0;
   return fitView(points, { width, height, padding, minKm: isLone ? LONE_PLACE_KM : ROUTE_MIN_KM });
 }
 

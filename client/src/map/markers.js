@@ -2,6 +2,9 @@ import { clusterPins, legsWithRoom } from '#core/map';
 import { TRANSPORT_MODES } from '../data/transportModes';
 import { countOf, formatKm } from '../utils/format';
 
+const sharedBy = ([first, ...rest], field) =>
+  rest.every((stop) => stop[field] === first[field]) && first[field];
+
 function pinOf(cluster, { legs }, selectedStopId) {
   const { stops } = cluster;
   const selected = stops.find(({ id }) => id === selectedStopId);
@@ -20,6 +23,7 @@ function pinOf(cluster, { legs }, selectedStopId) {
     isOvernight: others > 0 && isOvernight,
     isSelected: Boolean(selected),
     name: shown.name,
+    caption: ['name', 'city'].map((field) => sharedBy(stops, field)).find(Boolean),
     label: `Stop ${shown.order + 1}, ${shown.name}${others > 0 ? company : ''}`,
   };
 }

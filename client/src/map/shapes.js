@@ -18,6 +18,7 @@ export const surfaceProps = {
   camera: object.isRequired,
   trace: traceShape.isRequired,
   mapStyle: mapStyleShape.isRequired,
+  insets: insetsShape.isRequired,
   selectedStopId: string,
   draftPin: shape({ lat: number, lon: number }),
   onPinPress: func.isRequired,

@@ -4,9 +4,15 @@ import { createCamera } from './camera';
 import { isInSight, limitsFor, routeView, stopView } from './framing';
 import { useSteadyView } from './useSteadyView';
 
+function bringIntoSight(camera, point, padding) {
+  const { view, destination, flyTo } = camera.getState();
+  const next = destination ?? view;
+  if (!isInSight(next, point, padding)) flyTo(centreView(next, point, padding));
+}
+
 /**
  * A camera that starts on the whole route and keeps it framed until the user moves the map. It
- * flies to a stop when that is selected, and to a draft pin that is out of sight.
+ * flies to a stop when that is selected, and keeps that and a draft pin out from under the insets.
  */
 export function useCamera({ trace, size, padding, selectedStopId, draftPin }) {
   const fitted = useSteadyView(
@@ -15,7 +21,7 @@ export function useCamera({ trace, size, padding, selectedStopId, draftPin }) {
   const [camera] = useState(() => createCamera(fitted));
   const latest = useRef();
   useEffect(() => {
-    latest.current = { trace, padding };
+    latest.current = { trace, padding, selectedStopId };
   });
 
   useEffect(() => {
@@ -35,14 +41,20 @@ export function useCamera({ trace, size, padding, selectedStopId, draftPin }) {
     if (stop) flyTo(stopView(view, stop, stops, latest.current.padding));
   }, [camera, selectedStopId]);
 
+  useEffect(() => {
+    const stop = latest.current.trace.stops.find(({ id }) => id === latest.current.selectedStopId);
+    if (stop) bringIntoSight(camera, stop, padding);
+  }, [camera, padding]);
+
   const { lat, lon } = draftPin ?? {};
   useEffect(() => {
     if (lat === undefined) return;
-    const { view, flyTo } = camera.getState();
     const { x, y } = project({ lat, lon });
-    const point = { x: nearestCopy(x, view.x), y };
-    const { padding: clear } = latest.current;
-    if (!isInSight(view, point, clear)) flyTo(centreView(view, point, clear));
+    bringIntoSight(
+      camera,
+      { x: nearestCopy(x, camera.getState().view.x), y },
+      latest.current.padding,
+    );
   }, [camera, lat, lon]);
 
   return { camera, showRoute: () => camera.getState().flyTo(fitted, true) };

@@ -15,7 +15,16 @@ import {
   unproject,
   zoomView,
 } from '#core/map';
-import { AUCKLAND, AVARUA, BEIJING, LISBON, northOf, photo, ROME, tripOf } from '../support/trips.js';
+import {
+  AUCKLAND,
+  AVARUA,
+  BEIJING,
+  LISBON,
+  northOf,
+  photo,
+  ROME,
+  tripOf,
+} from '../support/trips.js';
 
 const RUNS = { seed: 11, numRuns: 200 };
 const PHONE = { width: 390, height: 844 };
@@ -97,7 +106,10 @@ describe('a traced route', () => {
   });
 
   test('gives both stops of an overnight one point', () => {
-    const { route } = tripOf(photo('a', '1 22:00', ROME), photo('b', '2 08:00', northOf(ROME, 0.4)));
+    const { route } = tripOf(
+      photo('a', '1 22:00', ROME),
+      photo('b', '2 08:00', northOf(ROME, 0.4)),
+    );
     const [evening, morning] = traceRoute(route).stops;
     expect([morning.x, morning.y]).toEqual([evening.x, evening.y]);
   });
@@ -105,7 +117,9 @@ describe('a traced route', () => {
   test('is cut to the view, however far its ends lie outside', () => {
     const close = { ...project(ROME), zoom: 14, ...PHONE };
     const { points } = traceOf(ROME, BEIJING).legs[0];
-    const numbers = linePath(close, points).match(/-?[\d.]+/g).map(Number);
+    const numbers = linePath(close, points)
+      .match(/-?[\d.]+/g)
+      .map(Number);
     expect(numbers.slice(0, 2)).toEqual([195, 422]);
     expect(Math.max(...numbers.map(Math.abs))).toBeLessThan(900);
     expect(linePath({ ...close, ...project(LISBON) }, points)).toBe('');

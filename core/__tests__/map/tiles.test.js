@@ -15,7 +15,12 @@ import {
 } from '#core/map';
 
 const RUNS = { seed: 3, numRuns: 100 };
-const square = (from, to) => [[from, from], [to, from], [to, to], [from, to]];
+const square = (from, to) => [
+  [from, from],
+  [to, from],
+  [to, to],
+  [from, to],
+];
 const pointsIn = (data) => [...data.matchAll(/(-?\d+) (-?\d+)/g)].map(([, x, y]) => [+x, +y]);
 
 // One island in the middle of the world, known roughly on level 0 and with a town on level 2.
@@ -30,12 +35,16 @@ describe('packs', () => {
   test('give back the shapes and labels that went in', () => {
     const whole = fc.integer({ min: -64, max: 4160 });
     fc.assert(
-      fc.property(fc.array(fc.array(fc.tuple(whole, whole))), fc.constantFrom(...LINE_LAYERS), (lines, layer) => {
-        const pack = encodePack([['8-1-2', { shapes: { [layer]: lines }, labels: [TOWN] }]]);
-        const { shapes, labels } = decodeTile(openPack(pack).get('8-1-2'));
-        expect(shapes[layer]).toEqual(lines);
-        expect(labels).toEqual([TOWN]);
-      }),
+      fc.property(
+        fc.array(fc.array(fc.tuple(whole, whole))),
+        fc.constantFrom(...LINE_LAYERS),
+        (lines, layer) => {
+          const pack = encodePack([['8-1-2', { shapes: { [layer]: lines }, labels: [TOWN] }]]);
+          const { shapes, labels } = decodeTile(openPack(pack).get('8-1-2'));
+          expect(shapes[layer]).toEqual(lines);
+          expect(labels).toEqual([TOWN]);
+        },
+      ),
       RUNS,
     );
   });
@@ -59,7 +68,10 @@ describe('addressing', () => {
     fc.assert(
       fc.property(view, (seen) => {
         const tiles = tilesCovering(seen);
-        const area = sumBy(tiles, ({ left, top, size }) => inside(left, size, 390) * inside(top, size, 844));
+        const area = sumBy(
+          tiles,
+          ({ left, top, size }) => inside(left, size, 390) * inside(top, size, 844),
+        );
         expect(area).toBeCloseTo(390 * 844, 0);
         expect(tiles.every(({ x, z }) => x >= 0 && x < 2 ** z)).toBe(true);
       }),
@@ -69,10 +81,13 @@ describe('addressing', () => {
 
   test('the packs around a point serve every close view of it', () => {
     fc.assert(
-      fc.property(view.filter(({ zoom }) => zoom > 9), (seen) => {
-        const needed = tilesCovering(seen).flatMap(sourcesOf).map(packOf);
-        expect(packsAround([seen])).toEqual(expect.arrayContaining(needed));
-      }),
+      fc.property(
+        view.filter(({ zoom }) => zoom > 9),
+        (seen) => {
+          const needed = tilesCovering(seen).flatMap(sourcesOf).map(packOf);
+          expect(packsAround([seen])).toEqual(expect.arrayContaining(needed));
+        },
+      ),
       RUNS,
     );
   });
@@ -105,7 +120,9 @@ describe('the atlas', () => {
       return PACKS[name];
     });
     expect(await atlas.load(VIEW)).toBe(false);
-    expect(atlas.tilesIn(VIEW)).toMatchObject([{ labels: [], paths: { land: expect.any(String) } }]);
+    expect(atlas.tilesIn(VIEW)).toMatchObject([
+      { labels: [], paths: { land: expect.any(String) } },
+    ]);
     isOnline = true;
     expect(await atlas.load(VIEW)).toBe(true);
     expect(atlas.tilesIn(VIEW)[0].labels).toHaveLength(1);

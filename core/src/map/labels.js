@@ -11,6 +11,7 @@ export const LABEL_KINDS = {
   town: { size: 11, hasDot: true, color: 'label' },
   district: { size: 10, isUpperCase: true, color: 'minorLabel' },
   landmark: { size: 10.5, hasDot: true, color: 'route' },
+  stop: { size: 12, isBold: true, hasDot: true, color: 'label' },
 };
 
 export const labelColor = (style, kind) => style.colors[LABEL_KINDS[kind].color];
@@ -19,7 +20,8 @@ export const labelColor = (style, kind) => style.colors[LABEL_KINDS[kind].color]
 const LETTER_WIDTH = { upper: 0.7, mixed: 0.58 };
 const CLEARANCE_PX = 5;
 const DOT_GAP_PX = 6;
-const PIN_GAP_PX = 22;
+const PIN_GAP_PX = 20;
+const REPEAT_PX = 200;
 
 const overlap = (a, b) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
@@ -31,68 +33,78 @@ const boxAround = ({ x, y }, width, height) => ({
   bottom: y + height / 2,
 });
 
-/** Where a name may stand: around its dot, then clear of a pin that covers the dot. */
+/** Where a name may stand around its dot, the best first. */
 function spotsAround({ x, y }, width, height, gap) {
   const [across, down] = [width / 2 + gap, height / 2 + gap];
-  return [
-    { x, y: y - down },
-    { x, y: y + down },
-    { x: x + across, y },
-    { x: x - across, y },
+  const aside = Math.max(0, width / 2 - gap);
+  const offsets = [
+    [0, -down],
+    [0, down],
+    [across, 0],
+    [-across, 0],
+    [aside, -down],
+    [-aside, -down],
+    [aside, down],
+    [-aside, down],
   ];
+  return offsets.map(([east, south]) => ({ x: x + east, y: y + south }));
+}
+
+const hits = (boxes, box) => boxes.some((other) => overlap(box, other));
+
+const crosses = (strokes, { left, top, right, bottom }) =>
+  strokes.some((stroke) => clipPolyline(stroke, [left, top, right, bottom]).length > 0);
+
+const isWithin = ({ width, height }, box, margin = 0) =>
+  Math.min(box.left, box.top, width - box.right, height - box.bottom) >= margin;
+
+function candidatesIn({ zoom }, tiles) {
+  const isDue = ({ kind, minZoom }) => minZoom <= zoom && !(zoom > LABEL_KINDS[kind].maxZoom);
+  return tiles
+    .flatMap(({ labels, copy }) =>
+      labels.filter(isDue).map((label) => ({ ...label, point: { x: label.x + copy, y: label.y } })),
+    )
+    .sort((a, b) => a.minZoom - b.minZoom || a.x - b.x);
 }
 
 /**
  * Chooses and places the tiles' labels, the most important first, so that none touches another,
- * a box in `avoid` or the view's edge. Only a city, or a place under a box, may lie across one of `lines`.
+ * a box in `avoid` or the view's edge. Only a city, or a place under such a box, may lie across
+ * one of `lines`. The latter also keeps out of the view's `margin` where it can.
  */
-export function placeLabels(view, tiles, { avoid = [], lines = [] } = {}) {
-  const candidates = tiles
-    .flatMap(({ labels, copy }) =>
-      labels
-        .filter(
-          ({ kind, minZoom }) => minZoom <= view.zoom && !(view.zoom > LABEL_KINDS[kind].maxZoom),
-        )
-        .map((label) => ({ ...label, point: { x: label.x + copy, y: label.y } })),
-    )
-    .sort((a, b) => a.minZoom - b.minZoom || a.x - b.x);
+export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } = {}) {
+  const strokes = lines.flatMap((points) => pixelLines(view, points));
   const taken = [];
   const placed = [];
-  const isInView = (box) =>
-    box.left >= 0 && box.top >= 0 && box.right <= view.width && box.bottom <= view.height;
-  const strokes = lines.flatMap((points) => pixelLines(view, points));
-const isCrossed = ({ left, top, right, bottom }) => strokes.some((stroke) => clipPolyline(stroke, [left, top, right, bottom]).length > 0);
-const hits = (boxes, box) => boxes.some((other) => overlap(box, other));
 
-  for (const { kind, point, text: name } of candidates) {
+  for (const { kind, point, text: name } of candidatesIn(view, tiles)) {
     const { size, isBold = false, isUpperCase, hasDot } = LABEL_KINDS[kind];
     const at = toScreen(view, point);
     const dotBox = boxAround(at, DOT_GAP_PX, DOT_GAP_PX);
-    if (!isInView(dotBox) || hits(taken, dotBox)) continue;
+    if (!isWithin(view, dotBox) || hits(taken, dotBox)) continue;
 
     const text = isUpperCase ? name.toUpperCase() : name;
+    const isRepeat = (other) =>
+      other.text === text && Math.hypot(other.x - at.x, other.y - at.y) < REPEAT_PX;
+    if (placed.some(isRepeat)) continue;
+
     const width = text.length * size * LETTER_WIDTH[isUpperCase ? 'upper' : 'mixed'];
+    const boxAt = (spot, by = 0) => boxAround(spot, width + 2 * by, size + 2 * by);
     const isCovered = hits(avoid, dotBox);
     const spots = hasDot ? spotsAround(at, width, size, isCovered ? PIN_GAP_PX : DOT_GAP_PX) : [at];
-    const free = spots.filter((it) => {
-      const box = boxAround(it, width, size);
-      return isInView(box) && !hits(taken, box) && !hits(avoid, box);
-    });
-    const spot = free.find((it) => !isCrossed(boxAround(it, width + 2 * CLEARANCE_PX, size + CLEARANCE_PX))) ?? (isCovered || kind === 'city' ? free[0] : null);
-if (!spot) continue;
+    const free = spots.filter(
+      (it) => isWithin(view, boxAt(it)) && !hits(taken, boxAt(it)) && !hits(avoid, boxAt(it)),
+    );
+    const inner = isCovered ? free.filter((it) => isWithin(view, boxAt(it), margin)) : [];
+    const choices = inner.length > 0 ? inner : free;
+    const clear = choices.find((it) => !crosses(strokes, boxAt(it, CLEARANCE_PX)));
+    const spot = clear ?? (isCovered || kind === 'city' ? choices[0] : null);
+    if (!spot) continue;
 
-    taken.push(boxAround(spot, width + 2 * CLEARANCE_PX, size + 2 * CLEARANCE_PX), dotBox);
+    taken.push(boxAt(spot, CLEARANCE_PX), dotBox);
     const dot = hasDot && !isCovered ? at : null;
-    placed.push({
-      id: `${point.x},${point.y},${kind}`,
-      text,
-      kind,
-      ...spot,
-      size,
-      isBold,
-      dot,
-      point,
-    });
+    const id = `${point.x},${point.y},${kind}`;
+    placed.push({ id, text, kind, ...spot, size, isBold, dot, point });
   }
   return placed;
 }

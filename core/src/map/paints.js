@@ -30,7 +30,8 @@ export function paintsOf(style, zoom) {
   const fade = clamp((zoom - ROUGH_FADES.from) / (ROUGH_FADES.to - ROUGH_FADES.from), 0, 1);
   const { colors } = style;
   return PAINTS.filter(({ id }) => colors[id]).map(({ id, layer, width, dash = null, isRough }) => {
-    const color = isRough && colors.land ? interpolateRgb(colors[id], colors.land)(fade) : colors[id];
+    const color =
+      isRough && colors.land ? interpolateRgb(colors[id], colors.land)(fade) : colors[id];
     if (!width) return { id, layer, fill: color };
     const [far, near] = width;
     return { id, layer, stroke: color, width: (far + (near - far) * closeness) * thinning, dash };

@@ -43,16 +43,14 @@ function townLabels() {
 }
 
 /** Labels in the roomiest part of each area. */
-function areaLabels(kind, features) {
+function areaLabels(kind, features, column = 'name') {
   return features
-    .filter(({ properties }) => properties.name_en && properties.min_label)
+    .filter(({ properties }) => properties[column] && properties.min_label)
     .map((feature) => {
-      const { name_en: english, name, featurecla, min_label: minZoom } = feature.properties;
+      const { min_label: minZoom } = feature.properties;
       const poles = polygonsOf(feature).map((polygon) => polylabel(polygon, 0.02));
       const [lon, lat] = maxBy(poles, 'distance');
-      // The English names of lakes lack the word "Lake".
-      const text = /lake|reservoir/i.test(featurecla) ? name || english : english;
-      return label(kind, text, { lat, lon }, minZoom + ZOOM_SHIFT);
+      return label(kind, feature.properties[column], { lat, lon }, minZoom + ZOOM_SHIFT);
     });
 }
 
@@ -90,7 +88,7 @@ export async function readLabels(read) {
       ...it,
       minZoom: Math.max(it.minZoom, 5),
     })),
-    ...areaLabels('water', await read.physical('geography_marine_polys')),
+    ...areaLabels('water', await read.physical('geography_marine_polys'), 'name_en'),
     ...areaLabels('water', await read.physical('lakes')),
     ...townLabels(),
     // A canyon is named from far off, a fountain only inside its city.

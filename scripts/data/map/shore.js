@@ -12,7 +12,14 @@ const LEAST_INLET = (2 * DRIFT) ** 2;
  */
 export function exactLand({ extent }, sea, olderLand) {
   const [near, far] = [-extent * DATA_MARGIN, extent * (1 + DATA_MARGIN)];
-  const tile = [[[near, near], [far, near], [far, far], [near, far]]];
+  const tile = [
+    [
+      [near, near],
+      [far, near],
+      [far, far],
+      [near, far],
+    ],
+  ];
   const olderSea = without(tile, olderLand);
   const land = without(tile, sea);
   const roughSea = thinned(sea, DRIFT / 4);

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useStore } from 'zustand';
 import { TRANSPORT_MODES } from '../../data/transportModes';
-import { insetsShape, surfaceProps } from '../shapes';
+import { surfaceProps } from '../shapes';
 import { googleCameraOf, viewOfRegion } from './conversions';
 import { GoogleRoute } from './GoogleRoute';
 import { googleStyleOf } from './googleStyle';
 
-function MountedMap({ insets, ...props }) {
-  const { camera, mapStyle, onMapPress } = props;
+function MountedMap(props) {
+  const { camera, mapStyle, insets, onMapPress } = props;
   const map = useRef();
   const [isReady, setReady] = useState(false);
   const [initialCamera] = useState(() => googleCameraOf(camera.getState().view, insets));
@@ -55,7 +55,7 @@ function MountedMap({ insets, ...props }) {
   );
 }
 
-MountedMap.propTypes = { ...surfaceProps, insets: insetsShape.isRequired };
+MountedMap.propTypes = surfaceProps;
 
 /**
  * The route on Google's map. That can crash when markers or lines come and go, and never takes a

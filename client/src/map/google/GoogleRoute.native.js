@@ -26,7 +26,6 @@ export function GoogleRoute(props) {
   const pinOfStop = new Map(pins.flatMap((pin) => pin.stops.map(({ id }) => [id, pin])));
   const iconOfLeg = new Map(legIcons.map((legIcon) => [legIcon.leg.id, legIcon]));
   const { route, routeCasing } = mapStyle.colors;
-  
 
   function lineFor(leg, order, isCasing) {
     const { width, dash } = lineOf(leg.mode, view.zoom);
@@ -60,7 +59,7 @@ export function GoogleRoute(props) {
             look={`${mapStyle.id} ${leg.mode}`}
             zIndex={1}
             // Android lets a hidden marker be tapped, which the user means as a tap on the map.
-onPress={legIcon ? () => onLegPress?.(leg) : onGroundPress}
+            onPress={legIcon ? () => onLegPress?.(leg) : onGroundPress}
           >
             <LegIcon icon={TRANSPORT_MODES[leg.mode].icon} mapStyle={mapStyle} />
           </SteadyMarker>

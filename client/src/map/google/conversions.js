@@ -28,7 +28,9 @@ export function viewOfRegion({ latitude, longitude, latitudeDelta }, before, ins
   const [north, south] = [1, -1].map((side) =>
     project({ lat: latitude + (side * latitudeDelta) / 2, lon: longitude }),
   );
-  const zoom = zoomForWorldPixels((before.height - insets.top - insets.bottom) / (south.y - north.y));
+  const zoom = zoomForWorldPixels(
+    (before.height - insets.top - insets.bottom) / (south.y - north.y),
+  );
   const middle = { x: nearestCopy(north.x, before.x), y: (north.y + south.y) / 2 };
   return centreView({ ...before, zoom }, middle, insets);
 }

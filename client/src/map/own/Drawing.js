@@ -1,13 +1,18 @@
+import truncate from 'lodash/truncate';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { paintsOf, placeLabels, toScreen } from '#core/map';
 import { Labels } from '../Labels';
-import { mapStyleShape, traceShape, viewShape } from '../shapes';
+import { insetsShape, mapStyleShape, traceShape, viewShape } from '../shapes';
 import { Terrain } from '../Terrain';
 import { RouteLines } from './RouteLines';
+import { MARGIN_PX } from './useDrawnView';
 
 const PIN_RADIUS = 16;
+const BUTTONS = { width: 60, height: 156 };
+const LEGEND = { width: 220, height: 36 };
+const CAPTION = { length: 24, omission: '…' };
 
 function boxesOf(view, markers) {
   return [...markers.pins, ...markers.legIcons].map((marker) => {
@@ -21,10 +26,36 @@ function boxesOf(view, markers) {
   });
 }
 
+function controlBoxes({ width, height }, insets) {
+  const [right, bottom] = [width - MARGIN_PX, height - MARGIN_PX - insets.bottom];
+  return [
+    { left: right - BUTTONS.width, top: bottom - BUTTONS.height, right, bottom },
+    { left: MARGIN_PX, top: bottom - LEGEND.height, right: MARGIN_PX + LEGEND.width, bottom },
+  ];
+}
+
+/** The pins' names as a tile of labels that outrank all others. */
+const captionsOf = ({ pins }) => ({
+  copy: 0,
+  labels: pins
+    .filter(({ caption, isSelected }) => caption && !isSelected)
+    .map(({ caption, x, y }) => ({
+      kind: 'stop',
+      minZoom: -1,
+      text: truncate(caption, CAPTION),
+      x,
+      y,
+    })),
+});
+
 /** Terrain, route and labels for one view. Labels keep clear of the markers. */
-export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapStyle }) {
+export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapStyle, insets }) {
   const { width, height, zoom } = view;
-  const labels = placeLabels(view, tiles, { avoid: boxesOf(view, markers), lines: trace.legs.map(({ points }) => points) });
+  const labels = placeLabels(view, [captionsOf(markers), ...tiles], {
+    avoid: [...boxesOf(view, markers), ...controlBoxes(view, insets)],
+    lines: trace.legs.map(({ points }) => points),
+    margin: MARGIN_PX,
+  });
   return (
     <Svg width={width} height={height} testID="map-drawing">
       <Rect width={width} height={height} fill={mapStyle.colors.water} />
@@ -41,4 +72,5 @@ Drawing.propTypes = {
   trace: traceShape.isRequired,
   markers: PropTypes.object.isRequired,
   mapStyle: mapStyleShape.isRequired,
+  insets: insetsShape.isRequired,
 };

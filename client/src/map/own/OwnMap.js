@@ -19,7 +19,7 @@ const NO_TILES = [];
 
 /** The app's own map. A gesture only moves what is drawn; the drawing catches up behind it. */
 export function OwnMap(props) {
-  const { camera, trace, mapStyle, selectedStopId, draftPin } = props;
+  const { camera, trace, mapStyle, insets, selectedStopId, draftPin } = props;
   const { onPinPress, onLegPress, onMapPress } = props;
   const wanted = useDrawnView(camera);
   const { view, tiles } = useTiles(wanted) ?? { view: wanted, tiles: NO_TILES };
@@ -53,7 +53,7 @@ export function OwnMap(props) {
             >
               <Backdrop camera={camera} around={wanted} mapStyle={mapStyle} />
               <Following camera={camera} drawn={view}>
-                <Drawing {...{ view, tiles, trace, markers, mapStyle }} />
+                <Drawing {...{ view, tiles, trace, markers, mapStyle, insets }} />
               </Following>
             </View>
           </GestureDetector>

@@ -5,8 +5,6 @@ import { linePath } from '#core/map';
 import { CASING_PX, lineOf } from '../markers';
 import { mapStyleShape, viewShape } from '../shapes';
 
-
-
 /** One path for each mode. All casings come first, so that legs join without a break. */
 export function RouteLines({ view, legs, mapStyle }) {
   const { route, routeCasing } = mapStyle.colors;

@@ -1,7 +1,7 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
 import range from 'lodash/range.js';
 import { pathData } from '../paths.js';
-import { DATA_MARGIN } from './grid.js';
+import { DATA_LEVELS, DATA_MARGIN } from './grid.js';
 import { AREA_LAYERS, LINE_LAYERS } from './pack.js';
 
 /** The side of a drawn tile, in the units of its paths. */
@@ -11,7 +11,7 @@ export const PATH_EXTENT = 4096;
 const OVERLAP = 1 / 256;
 // Corners are rounded over so short a stretch that both sides of a data tile's edge agree.
 const ROUNDING = DATA_MARGIN / 4;
-const GRID_FROM_Z = 10;
+const GRID_FROM_Z = 9;
 const GRID_STEP = PATH_EXTENT / 16;
 
 const GRID = pathData(
@@ -69,7 +69,8 @@ export function cutTile(address, source, { shapes, labels }) {
   const top = address.y * side - source.y * source.extent;
   const boxWith = (by) => [left - by, top - by, left + side + by, top + side + by];
   const box = boxWith(side * OVERLAP);
-  const roundings = depth < 2 ? 0 : Math.min(depth, 3);
+  const isFinest = source.z === DATA_LEVELS[DATA_LEVELS.length - 1].z;
+  const roundings = depth < (isFinest ? 1 : 2) ? 0 : Math.min(depth, 3);
 
   function rounded(layer, isRing) {
     if (roundings === 0) return shapes[layer];
