@@ -1,1 +1,3 @@
-export const posterScreens = {};
+import { PosterMakerScreen } from '../screens/PosterMakerScreen';
+
+export const posterScreens = { PosterMaker: PosterMakerScreen };

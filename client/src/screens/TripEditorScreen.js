@@ -3,12 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { NotAvailable } from '../components/common/NotAvailable';
 import { Editor } from '../components/editor/Editor';
+import { useOfflineTypefaces } from '../components/poster/useOfflineTypefaces';
 import { useTrip } from '../stores/trips';
 import { LoadingScreen } from './LoadingScreen';
 
 export function TripEditorScreen({ route: { params } }) {
   const opened = useTrip(params.tripId);
   const isFocused = useIsFocused();
+  useOfflineTypefaces();
   if (opened.state === 'loading') return <LoadingScreen />;
   if (opened.state === 'unavailable') return <NotAvailable title="Trip" isAway={opened.isAway} />;
   return (

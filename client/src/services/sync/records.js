@@ -5,7 +5,7 @@ import { readText, removeFolder, writeText } from '../device/files';
 
 const FORMAT = 1;
 // The outbox goes last: should the app die halfway, a queued deletion is still there to finish.
-const KINDS = ['pictures', 'picks', 'copies', 'outbox'];
+const KINDS = ['posters', 'pictures', 'picks', 'copies', 'outbox'];
 
 export const keyOf = (...parts) => parts.join('/');
 export const tripIdOf = (key) => key.split('/')[2];

@@ -1,0 +1,70 @@
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { FlatList, Text, View } from 'react-native';
+import { Poster } from '../../posters/Poster';
+import { QUALITIES } from '../../posters/prepare';
+import { useNetwork } from '../../stores/network';
+import { CELL_WIDTH, styles, THUMBNAIL_WIDTH } from '../../styles/poster/Gallery.styles';
+import { text } from '../../theme';
+import { routeShape } from '../../utils/shapes';
+import { Touchable } from '../common/Touchable';
+import { usePoster } from './usePoster';
+
+const cellAt = (_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH });
+
+const Thumbnail = memo(function DesignThumbnail({ design, route }) {
+  const isOnline = useNetwork((network) => network.isOnline);
+  const { poster } = usePoster(design, route, QUALITIES.thumbnail, isOnline);
+  return (
+    <View style={styles.picture} aria-hidden>
+      {poster ? <Poster poster={poster} title={route.title} width={THUMBNAIL_WIDTH} /> : null}
+    </View>
+  );
+});
+
+Thumbnail.propTypes = { design: PropTypes.object.isRequired, route: routeShape.isRequired };
+
+/** A strip of designs, each drawn with the user's own trip. */
+export function Gallery({ designs, chosen, route, onChoose }) {
+  const renderDesign = ({ item: design }) => (
+    <Touchable
+      role="radio"
+      aria-checked={design === chosen}
+      aria-label={design.name}
+      style={styles.cell}
+      onPress={() => onChoose(design)}
+      testID={`design-${design.id}`}
+    >
+      <View style={[styles.ring, design === chosen && styles.chosenRing]}>
+        <Thumbnail design={design} route={route} />
+      </View>
+      <Text style={[text.secondary, design === chosen && styles.chosenName]} numberOfLines={1}>
+        {design.name}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <FlatList
+      horizontal
+      data={designs}
+      extraData={chosen}
+      renderItem={renderDesign}
+      getItemLayout={cellAt}
+      initialScrollIndex={Math.max(0, designs.indexOf(chosen) - 1)}
+      initialNumToRender={5}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+      testID="poster-gallery"
+    />
+  );
+}
+
+Gallery.propTypes = {
+  designs: PropTypes.array.isRequired,
+  chosen: PropTypes.object.isRequired,
+  route: routeShape.isRequired,
+  onChoose: PropTypes.func.isRequired,
+};

@@ -1,0 +1,111 @@
+import { Image } from 'expo-image';
+import PropTypes from 'prop-types';
+import { useEffect, useState } from 'react';
+import { Text, View } from 'react-native';
+import { MAX_NAME_LENGTH } from '#core/route';
+import { DESIGNS } from '../../posters/templates';
+import { styles } from '../../styles/poster/PosterMaker.styles';
+import { text } from '../../theme';
+import { routeShape } from '../../utils/shapes';
+import { Button } from '../common/Button';
+import { Page } from '../common/Page';
+import { TextField } from '../common/TextField';
+import { ShareButtons } from '../studio/ShareButtons';
+import { Easel } from './Easel';
+import { Gallery } from './Gallery';
+import { PosterPreview } from './PosterPreview';
+import { Press } from './Press';
+import { useIsKeyboardUp } from './useIsKeyboardUp';
+
+export const POSTER_TITLE = 'Poster';
+
+// Saved when an export starts, so that it is what remains if the app is closed meanwhile.
+const CUT_OFF = 'The export was cut off.';
+
+export function PosterMaker({ route, project, change }) {
+  const design = DESIGNS.find(({ id }) => id === project.designId) ?? DESIGNS[0];
+  const title = project.title?.trim() || route.title;
+  const [isExporting, setIsExporting] = useState(false);
+  const [png, setPng] = useState(null);
+  const isKeyboardUp = useIsKeyboardUp();
+
+  useEffect(() => png?.release, [png]);
+
+  function setExport(isOn, failure, result = null) {
+    change({ failure });
+    setIsExporting(isOn);
+    setPng(result);
+  }
+
+  const page = (content, footer) => (
+    <Page title={POSTER_TITLE} footer={footer} testID="poster-maker">
+      {content}
+    </Page>
+  );
+
+  if (isExporting) {
+    return page(
+      <Press
+        {...{ design, route, title }}
+        onDone={(result) => setExport(false, null, result)}
+        onFail={(error) => setExport(false, `The export failed. ${error.message}`)}
+      />,
+      <Button kind="outlined" label="Cancel" onPress={() => setExport(false, null)} />,
+    );
+  }
+
+  if (png) {
+    return page(
+      <Easel testID="finished-poster">
+        {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
+      </Easel>,
+      <>
+        <ShareButtons file={{ uri: png.uri, title, extension: 'png' }} />
+        <Button kind="text" label="Make another" onPress={() => setPng(null)} />
+      </>,
+    );
+  }
+
+  return page(
+    <>
+      <PosterPreview {...{ design, route, title }} />
+      {isKeyboardUp ? null : (
+        <Gallery
+          designs={DESIGNS}
+          chosen={design}
+          route={route}
+          onChoose={({ id }) => change({ designId: id })}
+        />
+      )}
+      <View style={styles.field}>
+        <TextField
+          label="Title"
+          value={project.title ?? route.title}
+          placeholder={route.title}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          onChangeText={(typed) => change({ title: typed })}
+          testID="poster-title"
+        />
+      </View>
+    </>,
+    <>
+      {project.failure ? (
+        <Text role="alert" style={[text.label, styles.failure]} testID="export-failure">
+          {project.failure}
+        </Text>
+      ) : null}
+      <Button
+        icon={project.failure ? 'refresh' : 'image-outline'}
+        label={project.failure ? 'Retry' : 'Export'}
+        onPress={() => setExport(true, CUT_OFF)}
+      />
+    </>,
+  );
+}
+
+PosterMaker.propTypes = {
+  route: routeShape.isRequired,
+  project: PropTypes.object.isRequired,
+  change: PropTypes.func.isRequired,
+};

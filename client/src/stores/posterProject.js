@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { keyOf, readRecord, writeRecord } from '../services/sync/records';
+import { notify } from './notices';
+import { useSession } from './session';
+
+const UNTOUCHED = { designId: null, title: null, failure: null };
+
+/**
+ * `[project, change]` for the signed-in user's poster of a trip: its design, its own title if it has
+ * one, and why its last export failed. The project is null while it loads.
+ */
+export function usePosterProject(tripId) {
+  const key = useSession(({ user }) => keyOf('posters', user?.id, tripId, 'poster.json'));
+  const [project, setProject] = useState(null);
+
+  useEffect(() => {
+    readRecord(key)
+      .catch(() => null)
+      .then((saved) => setProject({ ...UNTOUCHED, ...saved }));
+  }, [key]);
+
+  function change(changes) {
+    const next = { ...project, ...changes };
+    setProject(next);
+    writeRecord(key, next).catch((error) => notify(`Your poster was not saved. ${error.message}`));
+  }
+
+  return [project, change];
+}

@@ -1,0 +1,16 @@
+import { formatNumber } from './format';
+
+const FIGURES = [
+  { field: 'distanceKm', one: 'km', many: 'km' },
+  { field: 'stopCount', one: 'stop', many: 'stops' },
+  { field: 'countryCount', one: 'country', many: 'countries' },
+  { field: 'dayCount', one: 'day', many: 'days' },
+];
+
+/** A route's four figures, such as `{ id: 'stops', value: '1', unit: 'stop' }`. */
+export const figuresOf = (route) =>
+  FIGURES.map(({ field, one, many }) => ({
+    id: many,
+    value: formatNumber(route[field]),
+    unit: route[field] === 1 ? one : many,
+  }));
