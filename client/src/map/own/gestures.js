@@ -4,6 +4,7 @@ import { toWorld, unproject } from '#core/map';
 // A map let go of glides as far as it would travel in this time.
 const GLIDE_SECONDS = 0.16;
 const LEAST_GLIDE_SPEED = 250;
+const REST_MS = 100;
 const DOUBLE_TAP_MS = 220;
 const TAP_SLOP_PX = 10;
 const CLICK_AFTER_DRAG_MS = 60;
@@ -21,7 +22,8 @@ export function createGestures(camera, onMapPress) {
   const { moveTo, zoomBy, flyCloser, glideTo } = camera.getState();
   const view = () => camera.getState().view;
   let draggedAt = -Infinity;
-  let hasPinched = false;
+  let movedAt = -Infinity;
+let hasPinched = false;
 
   const pan = Gesture.Pan()
     .withTestId('map-pan')
@@ -31,10 +33,15 @@ export function createGestures(camera, onMapPress) {
     .onBegin(() => {
       hasPinched = false;
     })
-    .onChange(({ changeX, changeY }) => moveTo(shifted(view(), changeX, changeY)))
+    .onChange(({ changeX, changeY }) => {
+movedAt = Date.now();
+moveTo(shifted(view(), changeX, changeY));
+})
     .onEnd(({ velocityX, velocityY }) => {
       draggedAt = Date.now();
-      if (hasPinched || Math.hypot(velocityX, velocityY) < LEAST_GLIDE_SPEED) return;
+      // On the web a finger that rests before it lifts still reports its last speed.
+const hasRested = draggedAt - movedAt > REST_MS;
+if (hasPinched || hasRested || Math.hypot(velocityX, velocityY) < LEAST_GLIDE_SPEED) return;
       glideTo(shifted(view(), velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS));
     });
 
