@@ -34,7 +34,7 @@ test('a second scan reads only what is new or changed, and forgets what is delet
   expect((await scan()).last.entries).toEqual(first.last.entries);
 
   const added = takePhoto('2025-05-04T10:00:00', ROME);
-  library.assets.get(changed).creationTime += 1000;
+  library.assets.get(changed).modificationTime = Date.now();
   library.remove(deleted);
   expect((await scan()).readIds).toEqual([added, changed]);
   expect([...disk.files.values()].join()).not.toContain(`"${deleted}"`);

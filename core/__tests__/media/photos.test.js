@@ -13,6 +13,7 @@ const NOTHING = { localTime: null, utcOffset: null, utcTime: null, lat: null, lo
 const XMP_FIX = 'exif:GPSLatitude="5,30.0S" exif:GPSLongitude="7,15,0W"';
 
 const readPhoto = async (options, name) => readBytes(await photoBytes(options), name);
+const segmentOf = (code, body) => concat('\xff', code, words(body.length + 2).subarray(2), body);
 const insert = (bytes, at, extra) => concat(bytes.subarray(0, at), extra, bytes.subarray(at));
 
 describe.each(['jpeg', 'png', 'webp', 'avif'])('a %s', (format) => {
@@ -67,13 +68,32 @@ test("a drone's own tags give its position, in a packet that is not quite XML", 
   expect(await readPhoto({ xmp })).toMatchObject({ lat: 47.35, lon: -10.5 });
 });
 
+test('five stars make a favorite', async () => {
+  const stars = (count) => readPhoto({ exif: SYDNEY_EXIF, xmp: `xmp:Rating="${count}"` });
+  expect([(await stars(5)).isFavorite, (await stars(4)).isFavorite]).toEqual([true, false]);
+});
+
+test('XMP elements are read, but not those about the files that went into a collage', async () => {
+  const date = (year) => `<xmp:CreateDate>${year}-05-06T07:08:09</xmp:CreateDate>`;
+  const packet = `http://ns.adobe.com/xap/1.0/\0<xmpMM:Pantry>${date(2001)}</xmpMM:Pantry>${date(2024)}`;
+  const bytes = insert(await photoBytes(), 2, segmentOf('\xe1', packet));
+  expect(await readBytes(bytes)).toMatchObject({ localTime: SYDNEY.localTime });
+});
+
+test("an IPTC time is read without its editor's offset", async () => {
+  const records = '\x1c\x02\x37\0\x0820240506\x1c\x02\x3c\0\x0b070809-0400';
+  const block = concat('Photoshop 3.0\x008BIM\x04\x04\0\0', words(records.length), records, '\0');
+  const bytes = insert(await photoBytes(), 2, segmentOf('\xed', block));
+  expect(await readBytes(bytes)).toMatchObject({ localTime: SYDNEY.localTime, utcOffset: null });
+});
+
 test('stray bytes between the segments of a JPEG are passed over', async () => {
   const bytes = await photoBytes({ exif: SYDNEY_EXIF });
   expect(await readBytes(insert(bytes, 2, '\0\x01\0'))).toMatchObject(SYDNEY);
 });
 
 test('EXIF is found behind segments that are larger than the first read', async () => {
-  const segment = concat('\xff\xe5\xff\xff', Buffer.alloc(0xfffd));
+  const segment = segmentOf('\xe5', Buffer.alloc(65_000));
   const bytes = insert(
     await photoBytes({ exif: SYDNEY_EXIF }),
     2,

@@ -1,9 +1,12 @@
 const WINDOW_BYTES = 80 * 1024;
+const MAX_ARGUMENTS = 8192;
 
 /** Bytes as text, one character each. For signatures and numbers, which are ASCII. */
 export function latin1(bytes) {
   let text = '';
-  for (const byte of bytes) text += String.fromCharCode(byte);
+  for (let at = 0; at < bytes.length; at += MAX_ARGUMENTS) {
+    text += String.fromCharCode.apply(null, bytes.subarray(at, at + MAX_ARGUMENTS));
+  }
   return text;
 }
 

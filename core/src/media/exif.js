@@ -1,10 +1,7 @@
 import { HOUR_MS, MINUTE_MS, parseTimestamp } from '../time/index.js';
 import { driftBetween } from './clocks.js';
 import { gpsFact, sexagesimalOf } from './coordinates.js';
-import { cameraFact, mergeFacts, readingOf, timeFact, utcFact } from './facts.js';
-import { looksLikeScreenshot } from './fileNames.js';
-
-const TOP_RATING = 5;
+import { cameraFact, marksOf, mergeFacts, readingOf, timeFact, utcFact } from './facts.js';
 
 // A GPS time that matches the camera's clock in no zone is that of an earlier fix.
 const MAX_GPS_LAG_MS = 2 * MINUTE_MS;
@@ -41,8 +38,7 @@ export const exifFacts = (tags, captureTime) =>
     gpsFact(tags),
     gpsTime(tags, captureTime),
     cameraFact(tags.Make, tags.Model),
-    looksLikeScreenshot(tags.UserComment) && { isScreenshot: true },
-    Number(tags.Rating) >= TOP_RATING && { isFavorite: true },
+    marksOf(tags),
   );
 
 /**

@@ -2,6 +2,9 @@
 // helpers here give a whole fact or nothing, so that facts from two sources never get mixed.
 import { isPosition } from '../geo/index.js';
 import { EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
+import { looksLikeScreenshot } from './fileNames.js';
+
+const TOP_RATING = 5;
 
 const BLANK_READING = {
   kind: 'photo',
@@ -73,6 +76,12 @@ export function cameraFact(make = '', model = '') {
   const camera = model.toLowerCase().includes(brand) && model ? model : `${make.trim()} ${model}`;
   return camera.trim() ? { camera: camera.trim() } : null;
 }
+
+/** Apple comments on its screenshots, and a file's five stars are a library's heart. */
+export const marksOf = ({ UserComment, Rating }) => ({
+  ...(looksLikeScreenshot(UserComment) && { isScreenshot: true }),
+  ...(Number(Rating) >= TOP_RATING && { isFavorite: true }),
+});
 
 /** The size as it is shown, after the turn that the file asks for. */
 export function sizeFact(width, height, isSideways) {

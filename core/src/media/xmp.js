@@ -1,6 +1,27 @@
 import { gpsFact } from './coordinates.js';
-import { cameraFact, mergeFacts, timeFact, utcTextFact } from './facts.js';
-import { looksLikeScreenshot } from './fileNames.js';
+import { cameraFact, marksOf, mergeFacts, timeFact, utcTextFact } from './facts.js';
+
+const NAMES =
+  'DateTimeOriginal|DateTimeDigitized|DateCreated|CreateDate|GPS\\w+|Gps\\w+|AbsoluteAltitude|Make|Model|UserComment|Rating';
+// A property is an attribute, or an element whose text may lie in a list.
+const PROPERTY = new RegExp(
+  `:(${NAMES})(?:\\s*=\\s*["']([^"']*)|>(?:\\s*<rdf:[^<>]*>)*([^<]*))`,
+  'g',
+);
+// These describe other files that went into this one, and places that it shows.
+const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
+
+/**
+ * The simple properties in an XMP packet, by name. No XML parser is used: Hermes has none and cannot
+ * load xmldom, and cameras write packets that are not well formed.
+ */
+export function xmpTagsOf(packet) {
+  const tags = {};
+  for (const [, name, attribute, text] of packet.replace(ABOUT_OTHERS, '').matchAll(PROPERTY)) {
+    tags[name] ??= (attribute ?? text).trim() || undefined;
+  }
+  return tags;
+}
 
 export const xmpOriginalTime = (tags) =>
   timeFact(tags.DateTimeOriginal) ?? timeFact(tags.DateCreated);
@@ -22,5 +43,5 @@ export const xmpFacts = (tags) =>
     gpsFact(tags) ?? droneFix(tags),
     utcTextFact(tags.GPSTimeStamp ?? tags.GPSDateTime),
     cameraFact(tags.Make, tags.Model),
-    looksLikeScreenshot(tags.UserComment) && { isScreenshot: true },
+    marksOf(tags),
   );

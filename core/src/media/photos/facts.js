@@ -1,53 +1,46 @@
 import { exifDigitizedTime, exifFacts, exifOriginalTime } from '../exif.js';
 import { mergeFacts, sizeFact, timeFact } from '../facts.js';
 import { FAULTS } from '../faults.js';
-import { xmpDigitizedTime, xmpFacts, xmpOriginalTime } from '../xmp.js';
-import { loadEditorsTags, loadExif } from './tags.js';
+import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, xmpTagsOf } from '../xmp.js';
+import { loadIptcTime, loadTags } from './tags.js';
 
 const MAX_HEAD_BYTES = 128 * 1024 * 1024;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
 
 /** Loads tags from ever more of the file, until they are all in. Most files need one read. */
-async function loadFromHead(file, load) {
+async function readTags(file) {
   const most = Math.min(file.size, MAX_HEAD_BYTES);
   for (let length = file.windowBytes; ;) {
-    const tags = await load(await file.read(0, length)).catch(() => null);
-    if (tags?.isComplete || length >= most) return tags;
+    const head = await file.read(0, length);
+    const tags = await loadTags(head).catch(() => null);
+    if (tags?.isComplete) return { tags, head };
+    if (length >= most) throw new Error(tags ? FAULTS.cutShort : FAULTS.damaged);
     length = Math.min(Math.max(length * 4, tags?.metadataEnd ?? 0), most);
   }
 }
 
-async function withEditorsFacts(file, { exif, pngTime }) {
-  const exifTime = exifOriginalTime(exif);
-  const load = (head) => loadEditorsTags(head, { hasTime: exifTime !== null });
-  const { xmp = {}, iptc = {} } = (await loadFromHead(file, load)) ?? {};
+/** A photo's facts. What the camera wrote in EXIF wins over what editors write. */
+export async function photoFacts(file) {
+  const { tags, head } = await readTags(file);
+  const { exif, width, height, turn } = tags;
+  const xmp = xmpTagsOf(tags.xmpPacket);
   const captureTime =
-    exifTime ??
+    exifOriginalTime(exif) ??
     xmpOriginalTime(xmp) ??
     exifDigitizedTime(exif) ??
-    // An editor gives an IPTC time the offset of its own computer.
-    timeFact(`${iptc['Date Created']} ${iptc['Time Created']?.slice(0, 8)}`) ??
+    (tags.hasIptc ? timeFact(await loadIptcTime(head)) : null) ??
     xmpDigitizedTime(xmp) ??
-    timeFact(pngTime);
-  return mergeFacts(exifFacts(exif, captureTime), xmpFacts(xmp));
-}
-
-/** A photo's facts: from EXIF, and from XMP and IPTC where EXIF lacks the time or the position. */
-export async function photoFacts(file) {
-  const tags = await loadFromHead(file, loadExif);
-  if (!tags) throw new Error(FAULTS.damaged);
-  if (!tags.isComplete) throw new Error(FAULTS.cutShort);
-
-  const { exif, width, height, turn } = tags;
+    timeFact(tags.pngTime);
   // HEIF states its turn twice, and viewers follow the container's.
   const isSideways =
     turn === undefined ? exif.Orientation >= FIRST_SIDEWAYS_ORIENTATION : turn % 180 !== 0;
-  const facts = exifFacts(exif, exifOriginalTime(exif));
   return mergeFacts(
-    facts.localTime && 'lat' in facts ? facts : await withEditorsFacts(file, tags),
+    exifFacts(exif, captureTime),
+    xmpFacts(xmp),
     sizeFact(width, height, isSideways),
   );
 }
 
 /** The EXIF orientation in a photo's bytes, from 1 (upright) to 8. */
-export const orientationOf = async (bytes) => Number((await loadExif(bytes)).exif.Orientation ?? 1);
+export const orientationOf = async (bytes) =>
+  Number((await loadTags(bytes)).exif?.Orientation ?? 1);

@@ -9,7 +9,6 @@ const FRAME_HEADERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca];
 
 const beginsSegment = (code) => code >= 0xc0 && code < MARK && (code < 0xd0 || code > 0xd9);
 const uint16 = (bytes, at) => bytes[at] * 256 + bytes[at + 1];
-const isExif = (segment) => segment[1] === EXIF_OR_XMP && latin1(segment.subarray(4, 8)) === 'Exif';
 
 export const isJpeg = (bytes) => bytes[0] === MARK && bytes[1] === START_OF_IMAGE;
 
@@ -30,31 +29,23 @@ function segmentsOf(bytes) {
   return null;
 }
 
-/** A JPEG's EXIF and size. */
-export function loadJpegExif(bytes) {
+const labelled = (segments, label) =>
+  segments.filter(
+    (segment) =>
+      segment[1] === EXIF_OR_XMP && latin1(segment.subarray(4, 4 + label.length)) === label,
+  );
+
+/** A JPEG's tags and size, as `loadTags` gives them. */
+export function jpegTags(bytes) {
   const segments = segmentsOf(bytes);
   if (!segments) return { isComplete: false };
   const frame = segments.find((segment) => FRAME_HEADERS.includes(segment[1])) ?? [];
   return {
     isComplete: true,
-    exif: segments.filter(isExif).reduce(addExifTags, {}),
+    exif: labelled(segments, 'Exif').reduce(addExifTags, {}),
+    xmpPacket: labelled(segments, 'http://ns.adobe.com/xap/').map(latin1).join(''),
+    hasIptc: segments.some((segment) => segment[1] === IPTC),
     width: uint16(frame, 7),
     height: uint16(frame, 5),
   };
-}
-
-/** A JPEG of only the XMP and IPTC segments, or null if the bytes end before the pixels. */
-export function editorsPartOf(bytes) {
-  const segments = segmentsOf(bytes)?.filter(
-    (segment) => [EXIF_OR_XMP, IPTC].includes(segment[1]) && !isExif(segment),
-  );
-  if (!segments) return null;
-  const parts = [[MARK, START_OF_IMAGE], ...segments, [MARK, START_OF_SCAN], new Uint8Array(16)];
-  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    joined.set(part, at);
-    at += part.length;
-  }
-  return joined;
 }

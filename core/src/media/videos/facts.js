@@ -2,8 +2,7 @@ import { latin1, viewOf } from '../bytes.js';
 import { iso6709Fact } from '../coordinates.js';
 import { cameraFact, mergeFacts, positionFact, sizeFact, timeFact, utcFact } from '../facts.js';
 import { FAULTS } from '../faults.js';
-import { loadEditorsTags } from '../photos/tags.js';
-import { xmpDigitizedTime, xmpFacts, xmpOriginalTime } from '../xmp.js';
+import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, xmpTagsOf } from '../xmp.js';
 import { bodyOf, boxesIn, boxOfType, uint64 } from './boxes.js';
 import { makerFacts } from './makers.js';
 import { textsIn } from './texts.js';
@@ -59,10 +58,9 @@ async function xmpOf(file, { topLevel, userData }) {
   let packet = boxOfType(userData, 'XMP_');
   for (const box of topLevel.filter(({ type }) => type === 'uuid')) {
     const isXmp = latin1(await file.read(box.start, 4)) === XMP_UUID;
-    if (isXmp) packet = { ...box, start: box.start + 16 };
+    if (isXmp) packet = box;
   }
-  if (!packet) return {};
-  return (await loadEditorsTags(await bodyOf(file, packet)).catch(() => null))?.xmp ?? {};
+  return xmpTagsOf(latin1(await bodyOf(file, packet)));
 }
 
 /** A video's facts. The header's time comes late, because every export writes it anew. */
