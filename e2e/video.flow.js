@@ -140,7 +140,7 @@ test('check 7: a 4:5 export, made offline, has a 4:5 frame, cuts on the beat and
   await expect
     .poll(() => page.evaluate(() => window.shared))
     .toEqual({
-      name: expect.stringMatching(/Rome.*\.mp4$/),
+      name: 'Italy.mp4',
       type: 'video/mp4',
       size: fs.statSync(file).size,
     });

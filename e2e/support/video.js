@@ -21,14 +21,15 @@ export async function seekPreview(page, share) {
   await slider.click({ position: { x: width * share, y: height / 2 } });
   await expect(async () => {
     const frame = await page.getByTestId('video-canvas').getAttribute('data-frame');
-    const seconds = await slider.getAttribute('aria-valuenow');
-    expect(Number(frame)).toBe(Math.floor(seconds * 30));
+    expect(frame).toBe(await slider.getAttribute('aria-valuenow'));
   }).toPass({ intervals: [20, 100], timeout: 30_000 });
 }
 
-export async function exportVideo(page, label = 'Export') {
-  await button(page, label).click();
-  await expect(page.getByTestId('finished-video')).toBeVisible({ timeout: 480_000 });
+export async function exportVideo(page) {
+  await button(page, 'Export').click();
+  const failure = page.getByTestId('export-failure');
+  await page.getByTestId('finished-video').or(failure).waitFor({ timeout: 480_000 });
+  expect(await failure.allTextContents()).toEqual([]);
 }
 
 export async function downloadVideo(page, file) {

@@ -12,6 +12,7 @@ const CHECKING = 0.05;
 
 /** A photo that is gone gives its turn to the next, which must then be checked as well. */
 async function filmOfUsablePhotos({ route, project, track, signal, onProgress }) {
+  const limit = pLimit(CHECKS_AT_ONCE);
   const checked = new Set();
   const missingIds = new Set();
   for (;;) {
@@ -19,11 +20,12 @@ async function filmOfUsablePhotos({ route, project, track, signal, onProgress })
     const unchecked = photoIdsOf(film.timeline).filter((id) => !checked.has(id));
     if (unchecked.length === 0 || signal.aborted) return { film, leftOutCount: missingIds.size };
     const total = checked.size + unchecked.length;
-    await pLimit(CHECKS_AT_ONCE).map(unchecked, async (id) => {
+    const check = async (id) => {
       if (signal.aborted) return;
       if (!(await photoOrNull(route, id, PHOTO_SIDES.check))) missingIds.add(id);
       onProgress((CHECKING * checked.add(id).size) / total);
-    });
+    };
+    await Promise.all(unchecked.map((id) => limit(check, id)));
   }
 }
 

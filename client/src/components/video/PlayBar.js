@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import PropTypes from 'prop-types';
 import { useEffect, useReducer } from 'react';
 import { Text, View } from 'react-native';
+import { FRAMES_PER_SEC } from '#core/video';
 import { styles } from '../../styles/video/PlayBar.styles';
 import { colors, text } from '../../theme';
 import { positionOf } from '../../video/playback';
@@ -30,6 +31,10 @@ export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
       />
       <Slider
         aria-label="Position in the preview"
+        // In frames, because a phone takes only whole numbers here.
+        aria-valuenow={Math.floor(positionSec * FRAMES_PER_SEC)}
+        aria-valuemax={Math.floor(durationSec * FRAMES_PER_SEC)}
+        aria-valuetext={clockOf(positionSec)}
         style={styles.slider}
         value={positionSec}
         maximumValue={durationSec}
