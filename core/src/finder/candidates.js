@@ -22,6 +22,17 @@ function candidateOf(moments, isAllDates = false) {
   };
 }
 
+const surveys = new WeakMap();
+
+/** The dear part, which another place or range does not change. */
+function surveyOf(entries) {
+  if (!surveys.has(entries)) {
+    const timeline = timelineOf(entries);
+    surveys.set(entries, { timeline, allTrips: tripsIn(timeline) });
+  }
+  return surveys.get(entries);
+}
+
 function rangeFilter(range) {
   if (!range) return (moments) => moments;
   const [first, last] = [dayOfDate(range.startDate), dayOfDate(range.endDate)];
@@ -37,10 +48,10 @@ function rangeFilter(range) {
  * holds back the trips that the rest could still change.
  */
 export function findCandidates(entries, { place, range, readBackTo, gazetteer } = {}) {
-  const timeline = timelineOf(entries);
+  const { timeline, allTrips } = surveyOf(entries);
   const inRange = rangeFilter(range);
   const fewestFixes = place || range ? 1 : MIN_UNASKED_PHOTOS;
-  const trips = tripsIn(timeline)
+  const trips = allTrips
     .map(inRange)
     .filter((moments) => moments.filter(({ spot }) => spot).length >= fewestFixes)
     .filter((moments) => !place || passesThrough(moments, place, gazetteer))

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
+import uniq from 'lodash/uniq.js';
 import { distanceKm } from '../geo/index.js';
 import { defaultTitle } from '../route/names.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
@@ -9,6 +9,8 @@ const BORDER_CELL_DEGREES = 0.02;
 const TOWN_CELL_DEGREES = 0.1;
 const MIN_PLACE_RADIUS_KM = 5;
 const MAX_NAMED_SPOTS = 12;
+// With this many to name, the spots between them would only be noise.
+const ENOUGH_CITIES = 3;
 
 const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM < FLIGHT_ALTITUDE_M);
 
@@ -26,10 +28,13 @@ export function passesThrough(moments, place, { countryCodeAt }) {
 export function placesVisited({ moments }, { describe }) {
   const cells = cellsOf(onTheGround(moments), TOWN_CELL_DEGREES);
   const busiest = new Set(sortBy(cells, (cell) => -cell.length).slice(0, MAX_NAMED_SPOTS));
-  const places = cells.filter((cell) => busiest.has(cell)).map(([{ spot }]) => describe(spot));
-  const nameOf = (place) => place.city ?? place.name;
+  const places = cells
+    .filter((cell) => busiest.has(cell))
+    .map((cell) => describe(cell[cell.length >> 1].spot));
+  const cities = uniq(places.map(({ city }) => city).filter(Boolean));
   return {
     title: places.some((place) => place.country) ? defaultTitle(places) : null,
-    names: uniqBy(places, nameOf).map(nameOf),
+    names:
+      cities.length >= ENOUGH_CITIES ? cities : uniq(places.map(({ city, name }) => city ?? name)),
   };
 }

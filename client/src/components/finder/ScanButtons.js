@@ -6,14 +6,14 @@ import { Button } from '../common/Button';
 import { WorkBar } from './WorkBar';
 
 /** Starts, stops and resumes the scan. In a browser it starts with choosing what to scan. */
-export function ScanButtons({ scan, chooser, isReady, mayStart }) {
+export function ScanButtons({ scan, chooser, onStopReading, isReady, mayStart }) {
   if (chooser.progress) {
     return (
       <WorkBar
         doing="Reading files"
         {...chooser.progress}
         action="Cancel"
-        onPress={chooser.cancel}
+        onPress={onStopReading}
       />
     );
   }
@@ -56,6 +56,7 @@ export function ScanButtons({ scan, chooser, isReady, mayStart }) {
 ScanButtons.propTypes = {
   scan: PropTypes.object.isRequired,
   chooser: PropTypes.object.isRequired,
+  onStopReading: PropTypes.func.isRequired,
   isReady: PropTypes.bool.isRequired,
   mayStart: PropTypes.func.isRequired,
 };

@@ -22,6 +22,11 @@ const NOTES = {
     title: 'Search stopped',
     message: 'Go on to find older trips. What has been read is not read again.',
   },
+  partlyRead: {
+    icon: 'pause-outline',
+    title: 'Reading stopped',
+    message: 'Trips may lack photos. Choose the same files again to read them all.',
+  },
 };
 
 function nothingFound({ place, range, hasResults }) {

@@ -1,35 +1,27 @@
-import { parseISO } from 'date-fns/parseISO';
 import sortBy from 'lodash/sortBy';
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { styles } from '../../styles/finder/Selection.styles';
+import { deviceTimeOf } from '../../utils/deviceTime';
 import { formatNumber } from '../../utils/format';
-import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
-import { ConfirmPickSheet } from '../picker/ConfirmPickSheet';
 import { dayOf } from '../picker/dayRows';
 import { PhotoGrid } from '../picker/PhotoGrid';
-import { countAssets } from '../picker/pickWords';
+import { PickFooter } from '../picker/PickFooter';
 import { LeftOutList } from './LeftOutList';
 import { useChoice } from './useChoice';
 
-/** The grid shows times in the device's zone, so it gets the trip's wall clock as such a time. */
-function shownAsset(asset, { wallClock }) {
-  if (wallClock === null) return asset;
-  return {
-    ...asset,
-    createdAt: parseISO(new Date(wallClock).toISOString().slice(0, -1)).getTime(),
-  };
-}
+const shownAsset = (asset, { wallClock, isFavorite }) => ({
+  ...asset,
+  isFavorite,
+  createdAt: wallClock === null ? asset.createdAt : deviceTimeOf(wallClock),
+});
 
 /** The preselected photos to toggle, what was left out to put back, and the way to Confirm. */
 export function Selection({ preselection, assets }) {
   const { suggested, leftOut } = useMemo(() => {
-    const assetOf = (entry) => ({
-      ...shownAsset(assets.get(entry.id), entry),
-      isFavorite: entry.isFavorite,
-    });
+    const assetOf = (entry) => shownAsset(assets.get(entry.id), entry);
     return {
       suggested: sortBy(preselection.chosen.map(assetOf), dayOf),
       leftOut: preselection.leftOut.map(({ entry, reason }) => ({ ...assetOf(entry), reason })),
@@ -39,7 +31,6 @@ export function Selection({ preselection, assets }) {
   const selection = useChoice(suggested);
   const favorites = useChoice(all.filter((asset) => asset.isFavorite));
   const [showsLeftOut, setShowsLeftOut] = useState(suggested.length === 0);
-  const [isConfirming, setConfirming] = useState(false);
   const selected = all.filter((asset) => selection.ids.has(asset.localAssetId));
 
   const tab = (label, { length }, isLeftOut, testID) => (
@@ -71,21 +62,7 @@ export function Selection({ preselection, assets }) {
           onToggleFavorite={favorites.toggle}
         />
       )}
-      <View style={styles.footer}>
-        <Button
-          label={selected.length > 0 ? `Use ${countAssets(selected)}` : 'Select photos to go on'}
-          disabled={selected.length === 0}
-          onPress={() => setConfirming(true)}
-          testID="use-picked"
-        />
-      </View>
-      {isConfirming ? (
-        <ConfirmPickSheet
-          assets={selected}
-          favoriteIds={[...favorites.ids]}
-          onClose={() => setConfirming(false)}
-        />
-      ) : null}
+      <PickFooter assets={selected} favoriteIds={[...favorites.ids]} />
     </>
   );
 }

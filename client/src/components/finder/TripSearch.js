@@ -23,7 +23,13 @@ export function TripSearch({ onOpen }) {
   const [range, setRange] = useState(null);
   // A browser has read its files already, and those outside the range tell where home is.
   const scan = useScan(CHOOSES_FILES ? null : range);
-  const chooser = useFileChooser({ onChosen: scan.start });
+  const [isPartlyRead, setPartlyRead] = useState(false);
+  const chooser = useFileChooser({
+    onChosen() {
+      setPartlyRead(false);
+      scan.start();
+    },
+  });
   const { place } = search;
   const { found } = scan;
 
@@ -32,12 +38,17 @@ export function TripSearch({ onOpen }) {
     return findCandidates(found.entries, { place, range, readBackTo: found.readBackTo, gazetteer });
   }, [found, gazetteer, place, range]);
 
+  function stopReading() {
+    chooser.cancel();
+    setPartlyRead(true);
+  }
+
   const header = (
     <View style={styles.form}>
       <PlaceField search={search} />
       <DatesField range={range} onChange={setRange} />
       <ScanStatus
-        status={scan.status}
+        status={isPartlyRead ? 'partlyRead' : scan.status}
         isReading={Boolean(chooser.progress)}
         tripCount={candidates.filter((candidate) => !candidate.isAllDates).length}
         hasResults={candidates.length > 0}
@@ -71,6 +82,7 @@ export function TripSearch({ onOpen }) {
       <ScanButtons
         scan={scan}
         chooser={chooser}
+        onStopReading={stopReading}
         isReady={Boolean(gazetteer)}
         mayStart={search.settle}
       />

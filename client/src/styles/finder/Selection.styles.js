@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { styles as page } from '../common/Page.styles';
 
 export const styles = StyleSheet.create({
   tabs: {
@@ -9,5 +8,4 @@ export const styles = StyleSheet.create({
     paddingBottom: space.sm,
     paddingHorizontal: space.lg,
   },
-  footer: page.footer,
 });
