@@ -17,12 +17,22 @@ function jpegOf({ width, height, greyAt = () => 128 }) {
 const imageRef = (picture) => ({
   ...picture,
   release: jest.fn(),
-  async saveAsync() {
+  async saveAsync({ base64 } = {}) {
     const path = `/app/cache/ImageManipulator/${randomUUID()}.jpg`;
-    writeFile(path, jpegOf(picture));
-    return { uri: `file://${path}`, width: picture.width, height: picture.height };
+    const jpeg = jpegOf(picture);
+    writeFile(path, jpeg);
+    return {
+      uri: `file://${path}`,
+      width: picture.width,
+      height: picture.height,
+      base64: base64 ? Buffer.from(jpeg).toString('base64') : null,
+    };
   },
 });
+
+/** Given a width alone, the height keeps the picture's proportions. */
+const sizeOf = ({ width, height }, size) =>
+  size && { height: Math.round((height * size.width) / width), ...size };
 
 export const ImageManipulator = {
   manipulate(source) {
@@ -35,7 +45,7 @@ export const ImageManipulator = {
       },
       async renderAsync() {
         const picture = typeof source === 'string' ? library.pictureAt(source) : source;
-        return imageRef({ ...picture, ...size });
+        return imageRef({ ...picture, ...sizeOf(picture, size) });
       },
     };
   },

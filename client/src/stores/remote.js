@@ -12,7 +12,10 @@ const client = new QueryClient({
 /** Reads again whatever is on screen. */
 export const refreshRemote = () => client.invalidateQueries();
 
-useNetwork.subscribe(({ isOnline }) => isOnline && refreshRemote());
+// Only what failed, and what is not being tried already: one route that is out of reach among
+// others that answer must not set off a storm of requests.
+const FAILED = { fetchStatus: 'idle', predicate: ({ state }) => state.status === 'error' };
+useNetwork.subscribe(({ isOnline }) => isOnline && client.invalidateQueries(FAILED));
 
 const useKey = (path) => [path, useSession((state) => state.user?.id)];
 

@@ -1,0 +1,156 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { routeOf } from '#core/route';
+import { outsiderRouteOf, summaryOf } from '#core/sharing';
+import { ExploreScreen } from '../../src/screens/ExploreScreen';
+import { FridgeScreen } from '../../src/screens/FridgeScreen';
+import { MyProfileScreen } from '../../src/screens/MyProfileScreen';
+import { TripPageScreen } from '../../src/screens/TripPageScreen';
+import { UserProfileScreen } from '../../src/screens/UserProfileScreen';
+import { refreshRemote } from '../../src/stores/remote';
+import { destination, press, pressLabel, type } from '../support/acting';
+import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
+import { renderScreen } from '../support/render';
+import { actAsNewUser } from '../support/trips';
+import { BEN, magnet, serveToMember, tripOf } from './fixtures';
+
+withStandInBackend();
+
+const bensRoute = outsiderRouteOf(
+  routeOf(tripOf(BEN.id, { status: 'published', visibility: 'public' })),
+);
+const bensSummary = summaryOf(bensRoute);
+const profile = (fields) => ({
+  ...{ person: BEN, followerCount: 0, followingCount: 2, isFollowed: false },
+  ...{ trips: [bensSummary], magnetCount: 0, newestMagnets: [], ...fields },
+});
+
+describe('the trip page', () => {
+  const path = `GET /trips/${bensRoute.id}`;
+  function openAsVisitor() {
+    backend.routes[path] = { access: 'outsider', route: bensRoute };
+    backend.routes[`${path}/people`] = { people: [{ ...BEN, inviteState: 'accepted' }] };
+    renderScreen(TripPageScreen, {
+      params: { tripId: bensRoute.id },
+      leadsTo: ['UserProfile', 'SignIn'],
+    });
+  }
+
+  test('shows a visitor the figures, the photos and who went, and nothing to edit', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    openAsVisitor();
+    expect(await screen.findByTestId('figure-stops')).toHaveTextContent('2stops');
+    expect(screen.queryByLabelText('Edit')).not.toBeOnTheScreen();
+    expect(screen.queryByTestId('visibility-chip')).not.toBeOnTheScreen();
+
+    await pressLabel('Share link');
+    expect(share.mock.lastCall[0].message).toMatch(`/trips/${bensRoute.id}`);
+    await press('Photos');
+    fireEvent.press(screen.getAllByTestId('page-photo')[0]);
+    await pressLabel('Next photo');
+    await screen.findByText('2 of 2');
+    await pressLabel('Close');
+    await press('Ben');
+    expect(await destination()).toEqual(['UserProfile', { handle: 'ben' }]);
+  });
+
+  test('stays through a lost connection, and goes when it is no longer shared', async () => {
+    openAsVisitor();
+    await screen.findByText('Spring in Italy');
+    backend.routes[path] = unreachable;
+    await act(refreshRemote);
+    expect(screen.getByText('Spring in Italy')).toBeOnTheScreen();
+    // The first read and three tries, although the page's other route kept answering.
+    expect(callsTo(path)).toHaveLength(4);
+
+    backend.routes[path] = refusal(404);
+    await act(refreshRemote);
+    await screen.findByText('Not available');
+    await press('Sign in');
+    expect(await destination()).toEqual(['SignIn', null]);
+  });
+
+  test('gives its owner the visibility chip and Edit', async () => {
+    const trip = tripOf(actAsNewUser().id);
+    serveToMember(trip);
+    renderScreen(TripPageScreen, { params: { tripId: trip.id }, leadsTo: ['TripEditor'] });
+    await press('Private');
+    await screen.findByText('Who can see it');
+    await pressLabel('Close');
+    await pressLabel('Edit');
+    expect(await destination()).toEqual(['TripEditor', { tripId: trip.id }]);
+  });
+});
+
+test('following a traveller shows at once, and their trips open', async () => {
+  actAsNewUser();
+  const showing = (fields) => void (backend.routes['GET /people/ben'] = profile(fields));
+  showing({ trips: [] });
+  backend.routes['PUT /people/ben/follow'] = () => showing({ isFollowed: true, followerCount: 1 });
+  renderScreen(UserProfileScreen, { params: { handle: 'ben' }, leadsTo: ['TripPage'] });
+
+  await screen.findByText('No trips that you can see.');
+  await press('Follow');
+  await screen.findByText('Unfollow');
+  expect(screen.getByTestId('profile-counts')).toHaveTextContent(
+    '1 trip · 1 follower · 2 following',
+  );
+  await press('Spring in Italy');
+  expect(await destination()).toEqual(['TripPage', { tripId: bensRoute.id }]);
+});
+
+test("one's own profile can be tried again after a failure, and leads to the Fridge", async () => {
+  const person = actAsNewUser();
+  backend.routes['GET /people/ana'] = unreachable;
+  renderScreen(MyProfileScreen, { leadsTo: ['Fridge'] });
+  await screen.findByText('You are offline');
+
+  backend.routes['GET /people/ana'] = profile({
+    person,
+    magnetCount: 4,
+    newestMagnets: [magnet('Rome')],
+  });
+  await press('Try again');
+  await screen.findByText('4 magnets');
+  expect(screen.queryByText('Follow')).not.toBeOnTheScreen();
+  await press('Virtual Fridge');
+  expect(await destination()).toEqual(['Fridge', { handle: 'ana' }]);
+});
+
+test('a magnet shows its place and its trip, if that is still there', async () => {
+  const trip = { id: 'spring', title: 'Spring in Italy' };
+  const magnets = [magnet('Rome', { trip }), magnet('Italy', { type: 'country', trip: null })];
+  backend.routes['GET /people/ben/magnets'] = { magnets };
+  renderScreen(FridgeScreen, { params: { handle: 'ben' }, leadsTo: ['TripPage'] });
+
+  await pressLabel('Italy magnet');
+  await screen.findByText('A trip that is no longer available');
+  await pressLabel('Close');
+  await pressLabel('Rome magnet');
+  await screen.findByText('Rome, Italy');
+  await press('Spring in Italy');
+  expect(await destination()).toEqual(['TripPage', { tripId: 'spring' }]);
+});
+
+test('Explore loads page after page, and finds a handle', async () => {
+  actAsNewUser();
+  const page = (title, next) => ({
+    trips: [{ ...bensSummary, id: title, title, owner: BEN }],
+    next,
+  });
+  Object.assign(backend.routes, {
+    'GET /explore': page('Newer', '5_x'),
+    'GET /explore?after=5_x': page('Older', null),
+    'GET /people?q=zz': { people: [] },
+    'GET /people?q=be': { people: [BEN] },
+  });
+  renderScreen(ExploreScreen, { leadsTo: ['UserProfile'] });
+  await press('More trips');
+  await waitFor(() => expect(screen.getAllByTestId('trip-tile')).toHaveLength(2));
+
+  await type('Find a traveller', 'zz');
+  await screen.findByText(/No handle starts with “zz”/);
+  await type('Find a traveller', ' @Be');
+  await press('Ben');
+  expect(await destination()).toEqual(['UserProfile', { handle: 'ben' }]);
+});

@@ -1,0 +1,42 @@
+// A stand-in for the backend behind `fetch`, for tests of what the screens make of its answers.
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { useNetwork } from '../../src/stores/network';
+import { dismissNotice } from '../../src/stores/notices';
+import { endSession } from '../../src/stores/session';
+
+/** `routes` maps "GET /me" to a JSON value, or to a function of the body. `calls` lists requests. */
+export const backend = { routes: {}, calls: [] };
+
+export const refusal =
+  (status, code = 'refused', message = 'Refused.') =>
+  () =>
+    Response.json({ error: { code, message } }, { status });
+export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
+
+export const callsTo = (route) => backend.calls.filter((call) => call.route === route);
+
+async function answer(url, { method = 'GET', headers, body: text, signal }) {
+  const route = `${method} ${url.replace(/^\w+:\/\/[^/]+(\/api)?/, '')}`;
+  const body = text && JSON.parse(text);
+  backend.calls.push({ route, body, headers });
+  const handler = route in backend.routes ? backend.routes[route] : refusal(503);
+  const value = typeof handler === 'function' ? await handler(body, signal) : handler;
+  if (value instanceof Response) return value;
+  return value ? Response.json(value) : new Response(null, { status: 204 });
+}
+
+/** Gives each test of a file a signed-out app, and a backend that answers 503 until told more. */
+export function withStandInBackend() {
+  // A failed read takes a second of retries.
+  configure({ asyncUtilTimeout: 20_000 });
+  beforeEach(() => {
+    globalThis.fetch = answer;
+    Object.assign(backend, { routes: { 'GET /trips': { trips: [] } }, calls: [] });
+    useNetwork.setState({ isOnline: true });
+    dismissNotice();
+  });
+  afterEach(() => {
+    cleanup();
+    return act(endSession);
+  });
+}

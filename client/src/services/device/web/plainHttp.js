@@ -1,0 +1,13 @@
+// Opened over plain http from another machine, a browser withholds two functions that the app uses.
+import { v4 } from 'uuid';
+
+if (!isSecureContext) {
+  crypto.randomUUID = () => v4({ random: crypto.getRandomValues(new Uint8Array(16)) });
+  crypto.subtle = {
+    async digest(algorithm, bytes) {
+      if (algorithm !== 'SHA-256') throw new Error(`${algorithm} needs https.`);
+      const { sha256 } = await import('@noble/hashes/sha2.js');
+      return sha256(new Uint8Array(bytes)).buffer;
+    },
+  };
+}
