@@ -106,6 +106,16 @@ test('a server that fails is tried again without the user', async () => {
   await expectAgreement();
 });
 
+test('a server that keeps failing is named, and the edit is kept', async () => {
+  await syncedTrip();
+  network.fault = failing;
+  await rename(app, 0, 'Colosseum');
+  await until(() => expect(app.notice()).toMatch(/kept on this device.*status 500/));
+  app.reconnect();
+  await expectAgreement();
+  expect(stopNames()[0]).toBe('Colosseum');
+});
+
 test('an edit that no longer fits is explained and taken back, and the next goes through', async () => {
   await syncedTrip();
   await editElsewhere(ana, tripId, { type: 'removeItems', itemIds: [items[0].id] });

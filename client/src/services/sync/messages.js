@@ -12,3 +12,6 @@ export function saveFailureMessage(error) {
 
 export const goneMessage = (title, hadUnsent) =>
   `“${title}” is no longer available${hadUnsent ? ', so your last changes were not saved' : ''}.`;
+
+export const stuckMessage = (error) =>
+  `Your changes are kept on this device, but could not be sent yet. ${error.message}`;

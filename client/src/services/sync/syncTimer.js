@@ -2,12 +2,14 @@ import { AppState } from 'react-native';
 
 const POLL_MS = 4000;
 const LONGEST_WAIT_MS = 60_000;
+const FAILURES_TO_TELL = 3;
 
 /**
  * Decides when a replica next talks to the server: at once after an edit, every few seconds while a
  * screen shows it, and ever more rarely while the server fails. Offline it waits to be woken.
+ * `onStuck(error)` is called once when a server that answers keeps failing to take the outbox.
  */
-export function createSyncTimer(replica, { isOnline, signal }) {
+export function createSyncTimer(replica, { isOnline, signal, onStuck }) {
   let timer;
   let watchers = 0;
   let failures = 0;
@@ -18,7 +20,8 @@ export function createSyncTimer(replica, { isOnline, signal }) {
 
   async function syncNow() {
     await replica.sync();
-    failures = replica.failure ? failures + 1 : 0;
+    failures = replica.failure && isOnline() ? failures + 1 : 0;
+    if (failures === FAILURES_TO_TELL && replica.hasUnsent()) onStuck(replica.failure);
     clearTimeout(timer);
     if (signal.aborted || !isWanted()) return;
     const wait = failures ? Math.min(LONGEST_WAIT_MS, 500 * 2 ** failures) : POLL_MS;

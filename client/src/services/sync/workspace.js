@@ -9,7 +9,7 @@ import { api } from '../api';
 import { forgetPictures, keepPicturesOf } from '../remotePictures';
 import { createConfirmedPicks } from './confirmedPicks';
 import { createNamer } from './deviceNames';
-import { goneMessage, refusalMessage, saveFailureMessage } from './messages';
+import { goneMessage, refusalMessage, saveFailureMessage, stuckMessage } from './messages';
 import { tripsInOutbox } from './outbox';
 import { removeRecords } from './records';
 import { createReplica } from './replica';
@@ -33,12 +33,8 @@ function itemsLost({ before, after, edits }) {
 export function openWorkspace(userId, { isOnline, ...outputs }) {
   const closing = new AbortController();
   const { signal } = closing;
-  const host = mapValues(
-    outputs,
-    (tell) =>
-      (...news) =>
-        signal.aborted || tell(...news),
-  );
+  const whileOpen = (tell, ...news) => signal.aborted || tell(...news);
+  const host = mapValues(outputs, (tell) => whileOpen.bind(null, tell));
   const trips = new Map();
   const list = createTripList(userId, host.showList);
   const picks = createConfirmedPicks(userId);
@@ -55,11 +51,12 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     const trip = replica.trip && namer.withNames(replica.trip);
     const route = trip && routeOf(trip);
     const { version, uploadedCount = 0 } = replica.serverCopy() ?? {};
+    const isSettled = replica.hasAsked || replica.isRemoved();
     host.showTrip(tripId, {
       ...{ trip, route, uploadedCount },
-      state: trip ? 'ready' : replica.hasAsked || replica.isRemoved() ? 'unavailable' : 'loading',
+      state: (trip && 'ready') ?? (isSettled ? 'unavailable' : 'loading'),
       isOwner: trip?.ownerId === userId,
-      isAway: !trip && replica.failure !== null,
+      isAway: !trip && !replica.isRemoved() && replica.failure !== null,
       hasUnsent: replica.hasUnsent(),
     });
     if (route) list.put({ ...summaryOf(route), version, updatedAt: replica.updatedAt() });
@@ -98,7 +95,9 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       await namer.settled();
       show(tripId);
     });
-    trips.set(tripId, { replica, loaded, ...createSyncTimer(replica, { isOnline, signal }) });
+    const onStuck = (error) => host.notify(stuckMessage(error));
+    const timer = createSyncTimer(replica, { isOnline, signal, onStuck });
+    trips.set(tripId, { replica, loaded, ...timer });
     return trips.get(tripId);
   }
 
