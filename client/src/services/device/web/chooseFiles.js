@@ -6,8 +6,9 @@ import { readEach } from '../readEach';
 import { addChosen, chosenAsset } from './chosenAssets';
 
 const READS_AT_ONCE = 8;
-const SAMPLE_BYTES = 32 * 1024;
-const ID_BYTES = 18;
+const HEAD_BYTES = 96 * 1024;
+const TAIL_BYTES = 16 * 1024;
+const ID_BYTES = 15;
 const FIRST_BATCH = 200;
 
 function openDialog(folder) {
@@ -34,13 +35,14 @@ async function bytesOf(blob) {
   }
 }
 
-/** The same for a copy under any name. It hashes the size and three samples, not gigabytes. */
-async function contentId(file) {
-  const starts = [0, Math.floor(file.size / 2), Math.max(0, file.size - SAMPLE_BYTES)];
-  const samples = starts.map((start) => file.slice(start, start + SAMPLE_BYTES));
-  const sampled = await bytesOf(new Blob([String(file.size), ...samples]));
-  const hash = await crypto.subtle.digest('SHA-256', sampled);
-  return fromByteArray(new Uint8Array(hash, 0, ID_BYTES));
+/** The same for a copy under any name. It hashes the file's size and two ends, not gigabytes. */
+async function contentId(file, head) {
+  const tail = await bytesOf(file.slice(-TAIL_BYTES));
+  const sample = new Uint8Array(head.length + tail.length);
+  sample.set(head);
+  sample.set(tail, head.length);
+  const hash = await crypto.subtle.digest('SHA-256', sample);
+  return `${fromByteArray(new Uint8Array(hash, 0, ID_BYTES))}-${file.size}`;
 }
 
 /** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
@@ -52,9 +54,14 @@ function shownTime(reading) {
 }
 
 async function assetOf({ name, file }) {
-  const read = (offset, length) => bytesOf(file.slice(offset, offset + length));
+  // Each read is a round trip to the browser's own process, so one serves the id and the reader.
+  const head = await bytesOf(file.slice(0, HEAD_BYTES));
+  const read = async (offset, length) =>
+    offset + length <= head.length
+      ? head.subarray(offset, offset + length)
+      : bytesOf(file.slice(offset, offset + length));
   const reading = await readMedia({ name, size: file.size, read });
-  const localAssetId = await contentId(file);
+  const localAssetId = await contentId(file, head);
   return {
     localAssetId,
     kind: reading.kind,

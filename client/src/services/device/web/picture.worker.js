@@ -23,12 +23,15 @@ const sizeOf = (image) => ({
   height: image.displayHeight ?? image.height,
 });
 
+// One canvas for all requests: a worker seldom collects its garbage.
+const canvas = new OffscreenCanvas(1, 1);
+const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+
 function draw(bitmap, { maxSide, asGrey, orientation }) {
   const turn = TURNS[orientation] ?? TURNS[1];
   const { width: across, height: down } = fitWithin(sizeOf(bitmap), maxSide);
   const [width, height] = turn[0] === 0 ? [down, across] : [across, down];
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  Object.assign(canvas, { width, height });
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
