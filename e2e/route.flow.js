@@ -4,12 +4,8 @@ import { actOnStop, buildTrip, button, twoCities } from './support/trips.js';
 
 test.beforeEach(({ page }) => signUp(page));
 
-async function expectPicturesShown(page, count) {
-  const pictures = page.getByTestId('strip-photo').locator('img');
-  const loaded = () =>
-    pictures.evaluateAll((all) => all.filter((each) => each.naturalWidth).length);
-  await expect.poll(loaded).toBe(count);
-}
+const expectPicturesShown = (page, count) =>
+  expect(page.getByTestId('strip-photo').getByTestId('photo-picture')).toHaveCount(count);
 
 test('check 2: twelve photos in two cities become two stops on two days', async ({ page }) => {
   await buildTrip(page, await twoCities());

@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useNetwork } from '../../stores/network';
 import { styles } from '../../styles/photos/Photo.styles';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
+import { Picture } from './Picture';
 
 /**
  * The picture that `findUri(signal)` resolves to, or a placeholder where there is none. A missing
@@ -34,14 +34,11 @@ export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, t
   return (
     <View style={[styles.frame, contentFit === 'contain' && styles.clear, style]} testID={testID}>
       {uri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={label ?? ''}
-          cachePolicy="memory"
+        <Picture
+          key={uri}
+          uri={uri}
           contentFit={contentFit}
-          recyclingKey={uri}
-          style={StyleSheet.absoluteFill}
-          testID="photo-picture"
+          label={label}
           onError={() => setFound({ by: findUri, occasion, uri: null })}
         />
       ) : null}

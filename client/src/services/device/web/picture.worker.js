@@ -18,18 +18,13 @@ const JPEG_START = 0xff;
 // Chromium alone can decode a JPEG at a fraction of its size and still report it upright.
 const DECODES_SMALLER = 'userAgentData' in navigator && 'rotation' in VideoFrame.prototype;
 
-const sizeOf = (image) => ({
-  width: image.displayWidth ?? image.width,
-  height: image.displayHeight ?? image.height,
-});
-
 // One canvas for all requests: a worker seldom collects its garbage.
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
 
 function draw(bitmap, { maxSide, asGrey, orientation }) {
   const turn = TURNS[orientation] ?? TURNS[1];
-  const { width: across, height: down } = fitWithin(sizeOf(bitmap), maxSide);
+  const { width: across, height: down } = fitWithin(bitmap, maxSide);
   const [width, height] = turn[0] === 0 ? [down, across] : [across, down];
   Object.assign(canvas, { width, height });
   context.fillStyle = 'white';
@@ -48,7 +43,8 @@ async function smallerJpeg(data, maxSide) {
   const size = { desiredWidth: 2 * maxSide, desiredHeight: 2 * maxSide };
   const decoder = new ImageDecoder({ data, transfer: [data], type: 'image/jpeg', ...size });
   const { image } = await decoder.decode().finally(() => decoder.close());
-  return image;
+  // A frame that is drawn directly stays in Chromium's image cache after it is closed.
+  return createImageBitmap(image).finally(() => image.close());
 }
 
 async function bitmapOf(request) {
