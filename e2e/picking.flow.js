@@ -35,7 +35,15 @@ const storedPictures = ({ dataDir }) =>
     .filter((file) => file.endsWith('.jpg'))
     .map((file) => fs.readFileSync(path.join(dataDir, file)));
 
-test.beforeEach(async ({ page }) => {
+test.beforeEach(async ({ page, backend }, { tags }) => {
+  // Chromium remembers how much room it has, so the limit must be there from the start.
+  if (tags.includes('@small-disk')) {
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Storage.overrideQuotaForOrigin', {
+      origin: backend.url,
+      quotaSize: 200_000,
+    });
+  }
   await signUp(page);
   await page.getByRole('button', { name: 'Pick photos' }).click();
 });
@@ -120,37 +128,52 @@ test('confirmed photos outlast a restart before any is uploaded', async ({ page,
   expect(await keptPictures(page)).toBeGreaterThanOrEqual(3);
 });
 
-test('a full disk is named, and nothing is left half kept', async ({ page, backend }) => {
-  await pickPhotos(page, await makePhotos(45, ROME));
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize: 1 });
-  await confirmPick(page);
+test(
+  'a full disk is named, and nothing is left half kept',
+  { tag: '@small-disk' },
+  async ({ page }) => {
+    await pickPhotos(page, await makePhotos(45, ROME));
+    await confirmPick(page);
 
-  await expect(page.getByText('This device has no storage left.')).toBeVisible();
-  expect(await keptPictures(page)).toBe(0);
-});
+    await expect(page.getByText('This device has no storage left.')).toBeVisible();
+    expect(await keptPictures(page)).toBe(0);
+  },
+);
 
 for (const format of ['jpeg', 'webp']) {
-test(`a ${format} is upright in each of the eight orientations`, async ({ page }) => {
-  const { buffer: scene } = await makePhoto({ name: 'scene', width: 64, height: 48 });
-  const pixelsOf = (bytes) => sharp(bytes).autoOrient().greyscale().raw().toBuffer();
-  const turned = async (orientation) => ({
-    name: `turn-${orientation}`,
-    mimeType: `image/${format}`,
-    buffer: await sharp(scene).withMetadata({ orientation }).toFormat(format).toBuffer(),
-  });
-  const files = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(turned));
-  await pickPhotos(page, files);
+  test(`a ${format} is upright in each of the eight orientations`, async ({ page }) => {
+    const { buffer: scene } = await makePhoto({ name: 'scene', width: 64, height: 48 });
+    const pixelsOf = (bytes) => sharp(bytes).autoOrient().greyscale().raw().toBuffer();
+    const turned = async (orientation) => ({
+      name: `turn-${orientation}`,
+      mimeType: `image/${format}`,
+      buffer: await sharp(scene).withMetadata({ orientation }).toFormat(format).toBuffer(),
+    });
+    const files = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(turned));
+    await pickPhotos(page, files);
 
-  const wanted = await Promise.all(files.map(({ buffer }) => pixelsOf(buffer)));
-  for (const [at, { name }] of files.entries()) {
-    const shown = await pixelsOf(
-      await tilePicture(page, name),
-    );
-    const gaps = wanted.map((pixels) =>
-      pixels.reduce((sum, grey, index) => sum + Math.abs(grey - shown[index]), 0),
-    );
-    expect(gaps.indexOf(Math.min(...gaps)), name).toBe(at);
-  }
-});
+    const wanted = await Promise.all(files.map(({ buffer }) => pixelsOf(buffer)));
+    for (const [at, { name }] of files.entries()) {
+      const shown = await pixelsOf(await tilePicture(page, name));
+      const gaps = wanted.map((pixels) =>
+        pixels.reduce((sum, grey, index) => sum + Math.abs(grey - shown[index]), 0),
+      );
+      expect(gaps.indexOf(Math.min(...gaps)), name).toBe(at);
+    }
+  });
 }
+
+test('a file deleted after it was chosen is named, and the rest build', async ({ page }, info) => {
+  const folder = info.outputPath('trip');
+  fs.mkdirSync(folder, { recursive: true });
+  for (const { name, buffer } of await makePhotos(3, ROME)) {
+    fs.writeFileSync(path.join(folder, name), buffer);
+  }
+  await pickPhotos(page, folder);
+  fs.rmSync(path.join(folder, 'rome-2.jpg'));
+  await confirmPick(page);
+
+  await expect(page.getByText('trip/rome-2.jpg').first()).toBeVisible();
+  await expect(page.getByText('The file was moved or changed').first()).toBeVisible();
+  expect(await keptPictures(page)).toBe(2);
+});

@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk';
 import { SIDES } from './pixels';
+import { readEach } from './readEach';
+import { bytesOf, READS_AT_ONCE } from './web/chooseFiles';
 import { chosenAssets } from './web/chosenAssets';
 import { decode } from './web/decoding';
 import { forgetAssets, keepFirstParts, keptIds } from './web/keptPictures';
@@ -31,11 +33,16 @@ export async function listAssets({ after, from, to, limit = Infinity } = {}) {
   };
 }
 
-/** Files are read as they are chosen, since the grid needs their days. */
+// Files are read as they are chosen, since the grid needs their days. One may have gone since.
+async function readingOf({ file, reading }) {
+  await bytesOf(file.slice(0, 1));
+  return reading;
+}
+
 export async function readAssets(assets, { onProgress, signal } = {}) {
-  signal?.throwIfAborted();
-  onProgress?.(assets.length, assets.length);
-  return { readings: assets.map((asset) => asset.reading), skipped: [] };
+  const options = { concurrency: READS_AT_ONCE, onProgress, signal };
+  const { results, skipped } = await readEach(assets, readingOf, options);
+  return { readings: results, skipped };
 }
 
 // Copying a photo is far quicker than shrinking it, which waits for its first use at full size.

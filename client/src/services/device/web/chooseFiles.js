@@ -5,7 +5,7 @@ import { captureOf } from '#core/route';
 import { readEach } from '../readEach';
 import { addChosen, chosenAsset } from './chosenAssets';
 
-const READS_AT_ONCE = 8;
+export const READS_AT_ONCE = 8;
 const HEAD_BYTES = 96 * 1024;
 const TAIL_BYTES = 16 * 1024;
 const ID_BYTES = 15;
@@ -27,11 +27,11 @@ function openDialog(folder) {
   }).finally(() => input.remove());
 }
 
-async function bytesOf(blob) {
+export async function bytesOf(blob) {
   try {
     return new Uint8Array(await blob.arrayBuffer());
   } catch {
-    throw new Error('The file was moved, or may not be opened.');
+    throw new Error('The file was moved or changed, or may not be opened.');
   }
 }
 

@@ -1,6 +1,7 @@
 // The one worker script: Metro would move what two of them share into a bundle that neither loads.
 import { fitWithin, greyOf, JPEG_QUALITY } from '../pixels';
 import { heifBitmap } from './heif';
+import { decodesSmaller, smallerJpeg } from './smallerJpeg';
 
 // For each EXIF orientation, the turn and mirroring about the centre that make a picture upright.
 const TURNS = {
@@ -14,15 +15,11 @@ const TURNS = {
   8: [0, -1, 1, 0],
 };
 
-const JPEG_START = 0xff;
-// Chromium alone can decode a JPEG at a fraction of its size and still report it upright.
-const DECODES_SMALLER = 'userAgentData' in navigator && 'rotation' in VideoFrame.prototype;
-
 // One canvas for all requests: a worker seldom collects its garbage.
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
 
-function draw(bitmap, { maxSide, asGrey, orientation }) {
+function draw({ bitmap, orientation }, { maxSide, asGrey }) {
   const turn = TURNS[orientation] ?? TURNS[1];
   const { width: across, height: down } = fitWithin(bitmap, maxSide);
   const [width, height] = turn[0] === 0 ? [down, across] : [across, down];
@@ -38,28 +35,18 @@ function draw(bitmap, { maxSide, asGrey, orientation }) {
     : canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
-/** It takes the largest fraction within the size asked for, and fractions can be a factor 2 apart. */
-async function smallerJpeg(data, maxSide) {
-  const size = { desiredWidth: 2 * maxSide, desiredHeight: 2 * maxSide };
-  const decoder = new ImageDecoder({ data, transfer: [data], type: 'image/jpeg', ...size });
-  const { image } = await decoder.decode().finally(() => decoder.close());
-  // A frame that is drawn directly stays in Chromium's image cache after it is closed.
-  return createImageBitmap(image).finally(() => image.close());
-}
-
-async function bitmapOf(request) {
-  const { source, maxSide, wasmUri } = request;
-  if (wasmUri) return heifBitmap(request);
-  if (!(source instanceof Blob)) return source;
-  const [first] = new Uint8Array(await source.slice(0, 1).arrayBuffer());
-  return DECODES_SMALLER && first === JPEG_START
-    ? smallerJpeg(await source.arrayBuffer(), maxSide)
-    : createImageBitmap(source);
+/** A bitmap, with the EXIF orientation that is still to be applied to it. */
+async function decode(request) {
+  const { source, maxSide, wasmUri, orientation } = request;
+  if (wasmUri) return { bitmap: await heifBitmap(request) };
+  if (!(source instanceof Blob)) return { bitmap: source };
+  if (await decodesSmaller(source, maxSide)) return smallerJpeg(source, maxSide);
+  return { bitmap: await createImageBitmap(source), orientation };
 }
 
 self.onmessage = async ({ data: request }) => {
   try {
-    self.postMessage({ result: await draw(await bitmapOf(request), request) });
+    self.postMessage({ result: await draw(await decode(request), request) });
   } catch (error) {
     self.postMessage({ error: `The picture could not be decoded: ${error.message}` });
   }
