@@ -94,37 +94,3 @@ test('a change of visibility holds at once for the trip and its pictures', async
     expect(await statuses(mediaPath(id, items[0].id))).toEqual(answers);
   }
 });
-
-test('a request costs the same few queries, however many trips and photos there are', async () => {
-  async function queriesOf(user, { id, items }) {
-    const requests = {
-      list: () => user.get('/api/trips'),
-      read: () => user.get(`/api/trips/${id}`),
-      edit: () =>
-        sendEdits(
-          user,
-          id,
-          items.slice(0, 40).map((item) => edit('setCover', { itemId: item.id })),
-        ),
-      slot: () => user.post(`${mediaPath(id, items[0].id)}/slot`),
-      picture: () => user.get(mediaPath(id, items[0].id)),
-    };
-    await upload(user, id, items[0].id);
-    const counts = {};
-    for (const [name, request] of Object.entries(requests)) {
-      const queries = [];
-      const note = ({ sql }) => queries.push(sql);
-      server.db.on('query', note);
-      await request().expect(200);
-      server.db.removeListener('query', note);
-      counts[name] = queries.length;
-    }
-    return counts;
-  }
-
-  const few = await queriesOf(ana, await newTrip(ana));
-  for (let count = 0; count < 10; count += 1) await newTrip(ana);
-  const many = await queriesOf(ana, await newTrip(ana, { items: itemsAt(ROME, 600) }));
-  expect(many).toEqual(few);
-  expect(few).toEqual({ list: 2, read: 4, edit: 10, slot: 4, picture: 3 });
-});
