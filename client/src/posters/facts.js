@@ -65,6 +65,6 @@ export function factsOf(route) {
     coordinates: `${degrees(lat, 'NS')} / ${degrees(lon, 'EW')}`,
     from: places[0].name,
     to: places[places.length - 1].name,
-    highlights: uniq(mainPlaces(places, 4).map(({ name }) => name)).join(' · '),
+    highlights: uniq(mainPlaces(places, 4).map(({ name }) => name)).join(', '),
   };
 }

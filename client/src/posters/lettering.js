@@ -6,7 +6,7 @@ import { TYPEFACES } from './typefaces';
 
 export const LINE_HEIGHT = 1.18;
 
-const LETTERS = /\P{M}\p{M}*(?:\u200d\P{M}\p{M}*)*/gu;
+const LETTERS = /.\p{M}*(?:\u200d\P{M}\p{M}*)*/gu;
 const THIN = /^[ iIjlft.,:;'’!|()·]/;
 const BROAD = /^[mwMW@%ÆŒæœ—…жмшщыюфЖМШЩЫЮФ]/;
 const LATIN_OR_CYRILLIC = /^[ -\u024f\u0400-\u04ff\u1e00-\u1eff\u2010-\u2027]/;

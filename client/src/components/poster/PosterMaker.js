@@ -5,9 +5,10 @@ import { Text, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '#core/route';
 import { DESIGNS } from '../../posters/templates';
 import { styles } from '../../styles/poster/PosterMaker.styles';
-import { text } from '../../theme';
+import { colors, text } from '../../theme';
 import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
 import { TextField } from '../common/TextField';
 import { ShareButtons } from '../studio/ShareButtons';
@@ -37,8 +38,8 @@ export function PosterMaker({ route, project, change }) {
     setPng(result);
   }
 
-  const page = (content, footer) => (
-    <Page title={POSTER_TITLE} footer={footer} testID="poster-maker">
+  const page = (content, footer, actions) => (
+    <Page title={POSTER_TITLE} footer={footer} actions={actions} testID="poster-maker">
       {content}
     </Page>
   );
@@ -59,10 +60,13 @@ export function PosterMaker({ route, project, change }) {
       <Easel testID="finished-poster">
         {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
       </Easel>,
-      <>
-        <ShareButtons file={{ uri: png.uri, title, extension: 'png' }} />
-        <Button kind="text" label="Make another" onPress={() => setPng(null)} />
-      </>,
+      <ShareButtons file={{ uri: png.uri, title, extension: 'png' }} />,
+      <IconButton
+        icon="create-outline"
+        label="Edit poster"
+        color={colors.onPrimary}
+        onPress={() => setPng(null)}
+      />,
     );
   }
 

@@ -12,7 +12,7 @@ import { routeShape } from '../../utils/shapes';
 import { usePoster } from './usePoster';
 
 const PRINT_PIXELS = 2400;
-export const PATIENCE_MS = 90_000;
+const PATIENCE_MS = 90_000;
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 

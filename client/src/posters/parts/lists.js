@@ -108,7 +108,7 @@ const STAMP_OUTLINES = [
 /** A rubber stamp for each place. The fewer they are, the larger. */
 export const rubberStamps = (box, inks) => (trip) => {
   const places = mainPlaces(trip.places, 9);
-  const columns = Math.ceil(Math.sqrt(places.length));
+  const columns = Math.round(Math.sqrt(places.length));
   const cells = cellsOf(box, columns, Math.ceil(places.length / columns));
   return places.map((place, at) => {
     const [x, y] = middleOf(cells[at]);

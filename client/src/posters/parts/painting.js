@@ -92,7 +92,7 @@ const DOODLES = {
   highland: [peak, peak, fir, nothing],
   urban: [houses, nothing, nothing],
   desert: [dunes, dunes, nothing],
-  land: [grove, fir, grove, nothing, nothing, nothing, nothing],
+  land: [grove, fir, grove, nothing, nothing, nothing],
   water: [sailboat, ...Array(5).fill(ripples), ...Array(20).fill(nothing)],
 };
 

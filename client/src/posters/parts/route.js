@@ -9,6 +9,7 @@ import { holds, overlap } from './framing';
 const BOWED_BELOW_KM = 2500;
 const BOW = 0.1;
 const BOW_STEPS = 16;
+const CELL = 7;
 const MOST_NAMES = 12;
 const LONGEST_NAME = 170;
 
@@ -21,6 +22,20 @@ function courseOf({ points, distanceKm }, at) {
     const aside = 4 * BOW * along * (1 - along);
     return [x + (toX - x) * along + (toY - y) * aside, y + (toY - y) * along - (toX - x) * aside];
   });
+}
+
+/** The cells of a coarse grid that the line runs through, for other things to keep clear of. */
+function footprintOf(courses) {
+  const cells = courses.flatMap((points) =>
+    points.slice(1).flatMap(([toX, toY], at) => {
+      const [x, y] = points[at];
+      const steps = Math.ceil(Math.hypot(toX - x, toY - y) / CELL);
+      const cellAt = (along) =>
+        [x + (toX - x) * along, y + (toY - y) * along].map((it) => CELL * Math.round(it / CELL));
+      return range(steps).map((step) => cellAt(step / steps));
+    }),
+  );
+  return uniqBy(cells, String).map(([x, y]) => boxAround(x, y, CELL));
 }
 
 function marksOf({ stops }, at, { pin, casing, weight }) {
@@ -90,7 +105,7 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
       .flatMap((points, index) => (isWanted(trace.legs[index]) ? line(...points) : []))
       .join('');
   const hasDashes = ({ mode }) => isDashed || (mode === 'plane' && !isSolid);
-  const course = courses.flat().map(([x, y]) => boxAround(x, y, 2 * weight));
+  const course = footprintOf(courses);
   const taken = [...avoid, ...trace.stops.map((stop) => boxAround(...at(stop), 3.6 * weight))];
   const labels = names ? namesOf(trace, at, { taken, course, bounds, style: names, weight }) : [];
 

@@ -12,7 +12,7 @@ export const swiss = {
     title([34, 34, 532, 190], { font: 'heavy', size: 104, color: '#fff8ee', align: 0, valign: 0 }),
     routeLine(
       [20, 220, 560, 470],
-      { route: '#161616', routeCasing: '#fff8ee', pin: '#161616', label: '#fff8ee' },
+      { route: '#161616', routeCasing: '#ea4f36', pin: '#161616', label: '#fff8ee' },
       { weight: 6, margins: [60, 90], isSolid: true, names: { size: 16 } },
     ),
     stroke(rule(36, 700, 528), '#fff8ee', 2),

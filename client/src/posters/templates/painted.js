@@ -22,13 +22,13 @@ export const pastel = {
     paper('#fff6ee'),
     title([50, 26, 500, 92], { font: 'script', size: 76, color: '#553d63' }),
     fact('dates', [50, 118, 500, 18], { ...SPACED, color: '#a2567d' }),
-    map([30, 154, 540, 510], styled('Pastel', BARE), {
+    map([30, 154, 540, 510], styled('Pastel', { ...BARE, water: '#a9ded8', river: '#a9ded8' }), {
       outline: rect([30, 154, 540, 510], 44),
       margins: [70, 80, 120],
       hasTowns: false,
       isDashed: true,
       names: { font: 'script', size: 24 },
-      washes: shoreBands('#c9ede8', '#d6f2ee'),
+      washes: shoreBands('#b8e5df', '#ccede8'),
       decorate: doodles({
         rock: '#cdbbea',
         shade: '#b19fd8',
@@ -39,7 +39,7 @@ export const pastel = {
         roof: '#f59aa8',
         sand: '#f0c896',
         foam: '#ffffff',
-        pools: ['#ffd3e2', '#fff3bf'],
+        pools: [],
       }),
     }),
     [

@@ -24,8 +24,8 @@ export const classic = {
     title([50, 586, 500, 86], { font: 'serif', size: 54, color: '#2a2426' }),
     fact('dates', [50, 672, 500, 20], { ...SPACED, color: '#912338' }),
     figures([80, 708, 440, 52], {
-      font: 'serif',
-      size: 24,
+      font: 'strong',
+      size: 21,
       color: '#2a2426',
       labelColor: '#6f6561',
     }),
@@ -47,7 +47,7 @@ export const blackAndWhite = {
         urban: '#dcdcdc',
         grid: null,
       }),
-      { isSolid: true },
+      { isSolid: true, hasTowns: false },
     ),
     stroke(rect([36, 36, 528, 600]) + rect([24, 24, 552, 752]), '#000000', 1.5),
     title([50, 650, 500, 66], {

@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, PixelRatio } from 'react-native';
+import { Image } from 'react-native-svg';
+import { captureRef } from 'react-native-view-shot';
+import { disk } from '../../__mocks__/expo-file-system/disk';
+import { library } from '../../__mocks__/expo-media-library/library';
+import { atlas } from '../../src/map/atlas';
+import { PosterMakerScreen } from '../../src/screens/PosterMakerScreen';
+import { loadDeviceId } from '../../src/services/device/deviceId';
+import { useSession } from '../../src/stores/session';
+import { renderScreen } from '../support/render';
+import { actAsNewUser, itemOf, tripWith } from '../support/trips';
+
+jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
+
+const PATIENT = { timeout: 30_000 };
+const find = (testId) => screen.findByTestId(testId, { includeHiddenElements: true }, PATIENT);
+const press = async (label) => fireEvent.press(await screen.findByText(label, {}, PATIENT));
+const snapshots = () => [...disk.files.keys()].filter((name) => name.includes('snapshot'));
+
+let tripId;
+
+async function open() {
+  const view = renderScreen(PosterMakerScreen, { params: { tripId } });
+  const layout = { width: 390, height: 440 };
+  fireEvent(await find('poster-easel'), 'layout', { nativeEvent: { layout } });
+  await find('poster-preview');
+  return view;
+}
+
+beforeEach(async () => {
+  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+  jest.clearAllMocks();
+  disk.reset();
+  library.reset();
+  actAsNewUser();
+  const deviceId = await loadDeviceId();
+  const photo = (lat, lon, localTime) =>
+    itemOf({ localAssetId: library.add({ width: 8, height: 6 }), lat, lon, localTime }, deviceId);
+  tripId = await tripWith([
+    photo(41.9, 12.5, '2026-05-01T10:00:00'),
+    photo(43.77, 11.25, '2026-05-02T10:00:00'),
+  ]);
+});
+
+afterEach(() => act(async () => useSession.setState({ user: null })));
+
+test('captures at print size only once every photo is drawn, then shares the file', async () => {
+  await open();
+  fireEvent.press(screen.getByLabelText('Collage'));
+  fireEvent.changeText(screen.getByTestId('poster-title'), 'Our May');
+  await press('Export');
+
+  const sheet = await find('print-sheet');
+  const { width, height } = sheet.props.style[1];
+  expect(width * PixelRatio.get()).toBeGreaterThanOrEqual(2400);
+  expect(height).toBe((width * 4) / 3);
+  const [first, second] = within(sheet).UNSAFE_getAllByType(Image);
+  await act(async () => {
+    first.props.onLoad();
+    for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+  });
+  expect(captureRef).not.toHaveBeenCalled();
+  act(() => second.props.onLoad());
+
+  await press('Share');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(decodeURI(shareAsync.mock.calls[0][0])).toMatch(/^file:.*\/Our May\.png$/);
+
+  expect(snapshots()).toHaveLength(1);
+  fireEvent.press(screen.getByLabelText('Edit poster'));
+  expect(snapshots()).toHaveLength(0);
+});
+
+test('keeps a failed export, its design and its title through a restart, and retries', async () => {
+  captureRef.mockRejectedValueOnce(new Error('Out of memory.'));
+  const view = await open();
+  fireEvent.press(screen.getByLabelText('B/W print'));
+  fireEvent.changeText(screen.getByTestId('poster-title'), 'Our May');
+  await press('Export');
+  await find('export-failure');
+  view.unmount();
+
+  await open();
+  expect(screen.getByText('The export failed. Out of memory.')).toBeVisible();
+  expect(screen.getByLabelText('B/W print poster: Our May')).toBeVisible();
+  await press('Retry');
+  await find('finished-poster');
+});
+
+test('counts an export that was left as failed, and a cancelled one as none', async () => {
+  const view = await open();
+  fireEvent.press(screen.getByText('Export'));
+  view.unmount();
+
+  await open();
+  expect(screen.getByText('The export was cut off.')).toBeVisible();
+  fireEvent.press(screen.getByText('Retry'));
+  fireEvent.press(screen.getByText('Cancel'));
+  expect(screen.getByText('Export')).toBeVisible();
+  expect(captureRef).not.toHaveBeenCalled();
+});
+
+test("an empty title falls back on the trip's, and the gallery makes way for the keyboard", async () => {
+  await open();
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+  expect(screen.queryByTestId('poster-gallery')).toBeNull();
+  fireEvent.changeText(screen.getByTestId('poster-title'), '  ');
+  expect(screen.getByLabelText('Classic poster: Rome and Florence')).toBeVisible();
+});
+
+test('says when the map is missing, and draws it on the next try', async () => {
+  await open();
+  const tilesIn = jest.spyOn(atlas, 'tilesIn').mockReturnValue([]);
+  fireEvent.press(screen.getByLabelText('B/W print'));
+  await screen.findByText(/map is not on this device/, {}, PATIENT);
+  tilesIn.mockRestore();
+  await press('Try again');
+  await find('poster-easel');
+});
