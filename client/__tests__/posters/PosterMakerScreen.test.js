@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import { disk } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { atlas } from '../../src/map/atlas';
+import { Poster } from '../../src/posters/Poster';
 import { PosterMakerScreen } from '../../src/screens/PosterMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
 import { useSession } from '../../src/stores/session';
@@ -26,7 +27,14 @@ async function open() {
   const layout = { width: 390, height: 440 };
   fireEvent(await find('poster-easel'), 'layout', { nativeEvent: { layout } });
   await find('poster-preview');
+  const thumbnails = () => within(screen.getByTestId('poster-gallery')).UNSAFE_getAllByType(Poster);
+  await waitFor(() => expect(thumbnails()).toHaveLength(5), PATIENT);
   return view;
+}
+
+async function choose(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await screen.findByLabelText(`${name} poster`, { exact: false }, PATIENT);
 }
 
 beforeEach(async () => {
@@ -48,7 +56,7 @@ afterEach(() => act(async () => useSession.setState({ user: null })));
 
 test('captures at print size only once every photo is drawn, then shares the file', async () => {
   await open();
-  fireEvent.press(screen.getByLabelText('Collage'));
+  await choose('Collage');
   fireEvent.changeText(screen.getByTestId('poster-title'), 'Our May');
   await press('Export');
 
@@ -76,7 +84,7 @@ test('captures at print size only once every photo is drawn, then shares the fil
 test('keeps a failed export, its design and its title through a restart, and retries', async () => {
   captureRef.mockRejectedValueOnce(new Error('Out of memory.'));
   const view = await open();
-  fireEvent.press(screen.getByLabelText('B/W print'));
+  await choose('B/W print');
   fireEvent.changeText(screen.getByTestId('poster-title'), 'Our May');
   await press('Export');
   await find('export-failure');

@@ -7,7 +7,7 @@ import { formatDateRange } from '../utils/format';
 
 const MOST_COUNTRIES = 4;
 
-/** Stops in a row that share a name are one place, with the way and distance by which it was reached. */
+/** Stops in a row that share a name are one place, with the mode by which it was reached. */
 function placesOf({ stops, legs }) {
   const places = [];
   stops.forEach(({ name, country, date, itemIds, isInFlight }, order) => {
@@ -16,8 +16,7 @@ function placesOf({ stops, legs }) {
       last.photoCount += itemIds.length;
       return;
     }
-    const { mode = null, distanceKm = 0 } = legs[order - 1] ?? {};
-    places.push({ name, country, date, mode, distanceKm, photoCount: itemIds.length });
+    places.push({ name, country, date, mode: legs[order - 1]?.mode, photoCount: itemIds.length });
   });
   return places;
 }

@@ -3,19 +3,20 @@ import { fitView, toScreen } from '#core/map';
 
 // Closer than this, the map's data runs thin.
 const LEAST_KM = 40;
+const AROUND_LONE_STOP_KM = 110;
 
 /**
  * The view that shows `points` in a box, inside `margins` (a number, or top, right, bottom, left),
  * and `at`, which takes a point of the world to the sheet. A `coarseness` of 2 draws half the detail.
  */
-export function frameOf(points, box, { margins = 60, minKm = LEAST_KM, coarseness = 1 }) {
+export function frameOf(points, box, { margins = 60, minKm, coarseness = 1 }) {
   const [x, y, width, height] = box;
   const [top, right = top, bottom = top, left = right] = [margins].flat();
   const view = fitView(points, {
     width: width / coarseness,
     height: height / coarseness,
     padding: mapValues({ top, right, bottom, left }, (side) => side / coarseness),
-    minKm,
+    minKm: minKm ?? (points.length === 1 ? AROUND_LONE_STOP_KM : LEAST_KM),
   });
   return {
     box,

@@ -1,6 +1,6 @@
 // The trip's figures and places, set in several ways. A long trip shows its main places.
 import { TRANSPORT_MODES } from '../../data/transportModes';
-import { formatDate, formatKm } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 import { mainPlaces } from '../facts';
 import {
   boxAround,
@@ -25,7 +25,11 @@ export const figures =
       const label = labelSize ?? Math.min(15, Math.max(9, size / 3.2));
       const top = y + (h - 1.2 * size - 1.5 * label) / 2;
       return [
-        words(trip.figures[at].value, [x, top, w, 1.2 * size], { size, font: 'heavy', ...style }),
+        words(
+          trip.figures[at].value,
+          [x + w * (style.align ?? 0.5) * 0.14, top, 0.86 * w, 1.2 * size],
+          { size, font: 'heavy', ...style },
+        ),
         words(trip.figures[at].unit, [x, top + 1.2 * size, w, 1.5 * label], {
           ...SPACED,
           size: label,
@@ -40,7 +44,6 @@ const CELLS = {
   date: (place) => dayOf(place),
   name: ({ name }) => name,
   mode: ({ mode }) => TRANSPORT_MODES[mode]?.label ?? 'Start',
-  distance: ({ distanceKm }) => formatKm(distanceKm),
 };
 
 /** A row for each place. `fields` maps names in `CELLS` to a `width` (a share) and a text style. */

@@ -1,8 +1,10 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 import { paintsOf, placeLabels } from '#core/map';
 import { atlas } from '../../map/atlas';
 import { MAP_STYLES } from '../../map/styles';
-import { boxAround, inset, rect } from '../outlines';
-import { fill, group, placed } from './basics';
+import { boxAround, circle, inset, middleOf, rect } from '../outlines';
+import { fill, group, placed, stroke } from './basics';
 import { frameOf, holds } from './framing';
 import { routeDrawing } from './route';
 
@@ -23,13 +25,19 @@ export async function tilesOf({ view }) {
   return tiles;
 }
 
-export const terrain = ({ box: [x, y], view, coarseness }, tiles, style, more = []) => [
-  placed(x, y, coarseness, {
-    type: 'terrain',
-    tiles,
-    paints: [...more, ...paintsOf(style, view.zoom)],
-  }),
-];
+/** The land in a frame. Antarctica runs on below the edge of the projection. */
+export function terrain({ box: [x, y, w, h], view, coarseness, at }, tiles, style, washes = []) {
+  const thinner = clamp(view.zoom / 5, 0.3, 1);
+  const paints = [
+    ...washes.map((wash) => ({ ...wash, width: wash.width * thinner })),
+    ...paintsOf(style, view.zoom),
+  ];
+  const [, edge] = at({ x: 0, y: 1 });
+  return [
+    placed(x, y, coarseness, { type: 'terrain', tiles, paints }),
+    edge < y + h && fill(rect([x, edge - 1, w, h]), style.colors.glacier ?? style.colors.land),
+  ];
+}
 
 /** The map's own names: those inside `bounds` that the route has neither said nor covered. */
 function townNames({ box: [x, y], view }, tiles, style, { taken, names }, bounds) {
@@ -107,8 +115,15 @@ export const map = (box, style, options = {}) =>
     );
   };
 
-/** The route alone, as large as its box allows. */
+/** The route alone, as large as its box allows. A lone stop gets rings to fill the room. */
 export const routeLine =
-  (box, colors, { margins, ...look } = {}) =>
-  ({ trace }) =>
-    routeOn(trace, frameOf(trace.points, box, { margins, minKm: 1 }), { colors }, look).parts;
+  (box, colors, { margins, ...look }) =>
+  ({ trace }) => {
+    const frame = frameOf(trace.points, box, { margins, minKm: 1 });
+    const reach = Math.min(...frame.inner.slice(2)) / 2;
+    const rings = range(3, 9).map((ring) => circle(...middleOf(frame.inner), (reach * ring) / 8));
+    return [
+      trace.stops.length === 1 && stroke(rings.join(''), colors.route, look.weight / 3),
+      routeOn(trace, frame, { colors }, look).parts,
+    ];
+  };

@@ -14,50 +14,10 @@ import {
 } from '../outlines';
 import { fill, glow, placed, stroke, words } from './basics';
 import { holds, overlap } from './framing';
+import { groundFinder } from './ground';
 
-const STEP = 34;
-const SIZE = 26;
-
-/** By the winding rule, for path data of straight lines. */
-function encloses(rings, x, y) {
-  let winding = 0;
-  for (const ring of rings) {
-    ring.forEach(([fromX, fromY], at) => {
-      const [toX, toY] = ring[(at + 1) % ring.length];
-      if (fromY <= y === toY <= y) return;
-      if (fromX + ((y - fromY) / (toY - fromY)) * (toX - fromX) > x)
-        winding += toY > fromY ? 1 : -1;
-    });
-  }
-  return winding !== 0;
-}
-
-const ringsOf = (d = '') =>
-  d
-    .split('M')
-    .slice(1)
-    .map((ring) => ring.split('L').map((point) => point.split(' ').map(Number)));
-
-/** Names what lies at a spot of the sheet, where it lies all round that spot too. */
-function groundFinder({ box: [left, top], coarseness }, tiles) {
-  const layers = ['glacier', 'urban', 'highland', 'desert', 'land'].map((name) => ({
-    name,
-    shapes: tiles.map((tile) => ({ ...tile, rings: ringsOf(tile.paths[name]) })),
-  }));
-  const covers = ({ shapes }, [x, y]) =>
-    shapes.some(({ rings, scale, ...tile }) =>
-      encloses(
-        rings,
-        ((x - left) / coarseness - tile.left) / scale,
-        ((y - top) / coarseness - tile.top) / scale,
-      ),
-    );
-  return (x, y) => {
-    const dry = range(4).filter((at) => covers(layers[4], onCircle(x, y, SIZE / 2, at / 4))).length;
-    if (dry === 0) return covers(layers[4], [x, y]) ? null : 'water';
-    return dry === 4 ? layers.find((layer) => covers(layer, [x, y]))?.name : null;
-  };
-}
+const STEP = 36;
+const SIZE = 24;
 
 const peak = ({ rock, shade, light }) => [
   fill(polygon([0, 9], [9, -4], [17, 9]), shade),
@@ -90,7 +50,7 @@ const nothing = () => null;
 const DOODLES = {
   glacier: [peak, nothing, nothing],
   highland: [peak, peak, fir, nothing],
-  urban: [houses, nothing, nothing],
+  urban: [houses, houses, grove, ...Array(5).fill(nothing)],
   desert: [dunes, dunes, nothing],
   land: [grove, fir, grove, nothing, nothing, nothing],
   water: [sailboat, ...Array(5).fill(ripples), ...Array(20).fill(nothing)],
@@ -107,12 +67,12 @@ const pools = ([x, y, w, h], colors) =>
 /** A map's `decorate`, in the colours of `paints`. */
 export const doodles = (paints) => (frame, tiles, taken) => {
   const [left, top, width, height] = frame.box;
-  const groundAt = groundFinder(frame, tiles);
+  const groundAt = groundFinder(frame, tiles, SIZE / 2);
   const across = Math.floor(width / STEP);
   const pictures = range(across * Math.floor(height / STEP)).map((at) => {
     const row = Math.floor(at / across);
     const x = left + STEP * ((at % across) + (row % 2) / 2 + 0.5 * noise(at));
-    const y = top + STEP * (row + 0.25 + 0.5 * noise(at + 0.5));
+    const y = top + STEP * row + (SIZE / 2) * Math.round(1 + noise(at + 0.5));
     const box = boxAround(x, y, SIZE);
     if (!holds(inset(frame.box, 14), box) || taken.some((other) => overlap(other, box)))
       return null;

@@ -1,21 +1,18 @@
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { emsOf, LINE_HEIGHT } from '../lettering';
 import { boxAround, circle, line } from '../outlines';
-import { fill, stroke, words } from './basics';
-import { holds, overlap } from './framing';
+import { fill, stroke } from './basics';
+import { stopNames } from './names';
 
 const BOWED_BELOW_KM = 2500;
 const BOW = 0.1;
 const BOW_STEPS = 16;
 const CELL = 7;
-const MOST_NAMES = 12;
-const LONGEST_NAME = 170;
+const MANY_STOPS = 40;
 
 /** A short great circle looks ruled, so it bends a little, and the way back bends the other way. */
-function courseOf({ points, distanceKm }, at) {
-  if (distanceKm >= BOWED_BELOW_KM) return points.map(at);
+function courseOf({ points, distanceKm }, at, isDense) {
+  if (isDense || distanceKm >= BOWED_BELOW_KM) return points.map(at);
   const [[x, y], [toX, toY]] = [points[0], points[points.length - 1]].map(at);
   return range(BOW_STEPS + 1).map((step) => {
     const along = step / BOW_STEPS;
@@ -53,61 +50,26 @@ function marksOf({ stops }, at, { pin, casing, weight }) {
   ];
 }
 
-/** The ends first, then the stops with the most photos, each where it covers the least. */
-function namesOf({ stops }, at, { taken, course, bounds, style, weight }) {
-  const ranked = sortBy(stops, (stop, order) =>
-    order === 0 || order === stops.length - 1 ? -Infinity : -stop.itemIds.length,
-  );
-  const names = [];
-  for (const stop of uniqBy(ranked, 'name').filter(({ isInFlight }) => !isInFlight)) {
-    const [x, y] = at(stop);
-    const w = Math.min(
-      LONGEST_NAME,
-      emsOf(style.isUpperCase ? stop.name.toUpperCase() : stop.name, style) * style.size,
-    );
-    const h = style.size * LINE_HEIGHT;
-    const gap = 2.7 * weight + 3;
-    const free = [
-      [1, 0],
-      [-1, 0],
-      [0, -1],
-      [0, 1],
-      [0.8, -0.9],
-      [-0.8, 0.9],
-      [-0.8, -0.9],
-      [0.8, 0.9],
-    ]
-      .map(([east, south]) => ({
-        box: boxAround(x + east * (w / 2 + gap), y + south * (h / 2 + gap), w, h),
-        align: (1 - Math.sign(east)) / 2,
-      }))
-      .filter(({ box }) => holds(bounds, box) && !taken.some((other) => overlap(other, box)));
-    const [best] = sortBy(free, ({ box }) => course.filter((dot) => overlap(dot, box)).length);
-    if (!best) continue;
-    taken.push(best.box);
-    names.push(
-      words(stop.name, best.box, { ...style, align: best.align, minSize: 0.8 * style.size }),
-    );
-    if (names.length === MOST_NAMES) break;
-  }
-  return names;
-}
-
 /**
  * The route through `at`: its line (flights dashed), its pins, and the names that fit in `bounds`
  * clear of `avoid`. `taken` are the boxes that it covers.
  */
 export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, isSolid, ...look }) {
-  const weight = look.weight * (trace.stops.length > 40 ? 0.6 : 1);
-  const courses = trace.legs.map((leg) => courseOf(leg, at));
+  const isDense = trace.stops.length > MANY_STOPS;
+  const weight = look.weight * (isDense ? 0.6 : 1);
+  const courses = trace.legs.map((leg) => courseOf(leg, at, isDense));
   const pathOf = (isWanted) =>
     courses
       .flatMap((points, index) => (isWanted(trace.legs[index]) ? line(...points) : []))
       .join('');
   const hasDashes = ({ mode }) => isDashed || (mode === 'plane' && !isSolid);
   const course = footprintOf(courses);
-  const taken = [...avoid, ...trace.stops.map((stop) => boxAround(...at(stop), 3.6 * weight))];
-  const labels = names ? namesOf(trace, at, { taken, course, bounds, style: names, weight }) : [];
+  const pins = uniqBy(trace.stops.map(at), (spot) =>
+    spot.map((it) => Math.round(it / weight)).join(),
+  );
+  const taken = [...avoid, ...pins.map(([x, y]) => boxAround(x, y, 3.6 * weight))];
+  const gap = 2.7 * weight + 3;
+  const labels = names ? stopNames(trace.stops, at, { taken, course, bounds, gap }, names) : [];
 
   const parts = [
     look.glow &&
@@ -126,5 +88,6 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
     marksOf(trace, at, { ...look, weight }),
     labels,
   ];
-  return { parts, taken: [...taken, ...course], names: labels.map(({ text }) => text) };
+  const covered = [...taken, ...course, ...labels.map(({ box }) => box)];
+  return { parts, taken: covered, names: labels.map(({ text }) => text) };
 }

@@ -45,7 +45,7 @@ function sketchOverTable({ places }) {
       ...TILL,
       rows: count,
       size: 13,
-      fields: { number: { width: 0.1 }, name: { width: 0.6 }, distance: { width: 0.3, align: 1 } },
+      fields: { number: { width: 0.1 }, name: { width: 0.6 }, date: { width: 0.3, align: 1 } },
     }),
   ];
 }
@@ -196,7 +196,7 @@ export const postcard = {
       ),
       stroke(rows([342, 604, 186, 120], 40), '#b9ae9a'),
       ['dates', 'countries', 'extent'].map((name, at) =>
-        fact(name, [344, 574 + 40 * at, 184, 32], PEN),
+        fact(name, [344, 574 + 40 * at, 184, 32], { ...PEN, minSize: 16 }),
       ),
       words('Wish you were here!', [344, 694, 184, 32], PEN),
     ),
