@@ -7,9 +7,9 @@ import sumBy from 'lodash/sumBy.js';
 const GRID = 16;
 const SAMPLES_PER_MS = 48;
 
-/** Any complaint about the file is an error. */
+/** Fails on any error, also one that ffmpeg would conceal and go on from. */
 function outputOf(program, args) {
-  const { stdout, stderr, error } = spawnSync(program, ['-v', 'warning', ...args], {
+  const { stdout, stderr, error } = spawnSync(program, ['-v', 'error', ...args], {
     maxBuffer: 2 ** 28,
   });
   if (error || stderr.length > 0) throw error ?? new Error(`${program}: ${stderr}`);

@@ -24,7 +24,15 @@ jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
 
 const PATIENT = { timeout: 30_000 };
 const base64 = (text) => Buffer.from(text).toString('base64');
-const press = async (label) => fireEvent.press(await screen.findByText(label, {}, PATIENT));
+
+async function press(label) {
+  const target = await screen.findByText(label, {}, PATIENT);
+  // Not returned: the promise of an export lasts until the page ends it.
+  await act(async () => {
+    fireEvent.press(target);
+  });
+}
+
 const untilStage = (task) => waitFor(() => expect(stageProps().task).toBe(task), PATIENT);
 
 let user;

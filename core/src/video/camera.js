@@ -15,7 +15,7 @@ import { easeInOut, mix, mixPoints, ramp } from './motion.js';
 import { trailOf } from './trail.js';
 
 /** How wide a stop is seen: a few times its shortest hop, within what the map has detail for. */
-const SPAN_KM = { least: 16, most: 240, alone: 60, perHop: 3 };
+const SPAN_KM = { least: 12, most: 240, alone: 60, perHop: 3 };
 const EDGE_POINTS = 48;
 /** The Earth's radius in points as the dive begins, and how far it is tipped away and rolled. */
 const ORBIT = { radius: 430, tilt: 58 * RADIANS, roll: -14 * RADIANS };

@@ -5,6 +5,6 @@ export const styles = StyleSheet.create({
   panel: { flexGrow: 0, maxHeight: '42%' },
   rows: { gap: space.sm, paddingVertical: space.sm },
   row: { alignItems: 'center', flexDirection: 'row' },
-  title: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.sm, width: 84 },
-  choices: { gap: 6, paddingRight: space.lg },
+  title: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.sm, width: 96 },
+  choices: { gap: space.sm, paddingRight: space.lg },
 });

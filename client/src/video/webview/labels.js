@@ -30,7 +30,10 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
 
   function atRest(index) {
     const rest = camera.rests[index];
-    return setFor(rest, rest.view, { avoid: [nameBoxOf(frame)], said: [{ text: rest.stop.name }] });
+    return setFor(rest, rest.view, {
+      avoid: [nameBoxOf(frame), frame.photos],
+      said: [{ text: rest.stop.name }],
+    });
   }
 
   /** The closing view names the trip's own stops before any town. */

@@ -2,6 +2,8 @@ import { labelColor, paintsOf, toScreen } from '#core/map';
 import { fonts } from '../../../theme';
 import { drawDot, drawText } from './ink';
 
+const SOLID_ICE_Y = 0.985;
+
 const shapesByPaths = new WeakMap();
 
 function shapeOf({ paths }, layer) {
@@ -27,12 +29,13 @@ function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
 export function drawBasemap(ctx, { view, tiles, style }) {
   Object.assign(ctx, { fillStyle: style.colors.water, lineJoin: 'round', lineCap: 'round' });
   ctx.fillRect(0, 0, view.width, view.height);
-  // Antarctica runs on below the edge of the world, which a trip around it brings into view.
-  ctx.fillStyle = style.colors.glacier ?? style.colors.land;
-  ctx.fillRect(0, Math.min(view.height, toScreen(view, { x: 0, y: 1 }).y), view.width, view.height);
   for (const paint of paintsOf(style, view.zoom)) {
     for (const tile of tiles) if (tile.paths[paint.layer]) paintTile(ctx, tile, paint);
   }
+  // Antarctica runs on below the edge of the world, which a trip around it brings into view.
+  const iceFrom = toScreen(view, { x: 0, y: SOLID_ICE_Y }).y;
+  ctx.fillStyle = style.colors.glacier ?? style.colors.land;
+  if (iceFrom < view.height) ctx.fillRect(0, iceFrom, view.width, view.height - iceFrom);
 }
 
 /** Labels that were placed for one view keep to their spots in the world when seen in another. */
