@@ -12,6 +12,7 @@ import { disk } from '../../__mocks__/expo-file-system/disk';
 const SERVER = path.join(__dirname, '../../../server/src/index.js');
 const realFetch = globalThis.fetch;
 const storage = require('@react-native-async-storage/async-storage');
+const keychain = require('expo-secure-store');
 const running = new Set();
 let url;
 
@@ -59,6 +60,7 @@ export async function newAccount() {
 export async function launch(session) {
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
+  jest.doMock('expo-secure-store', () => keychain);
   jest.doMock('../../src/config', () => ({ API_URL: url }));
   jest.doMock('../../src/services/device/pictures', () => library);
   jest.doMock('../../src/services/device/library', () => library);
@@ -86,18 +88,20 @@ export async function launch(session) {
     quit: () => app.currentWorkspace()?.close(),
   };
   running.add(app);
-  await app.beginSession(session);
+  await (session ? app.beginSession(session) : app.restoreSession());
   await app.refreshTrips();
   return app;
 }
 
-/** Starts a backend for the test file, and gives each test an empty device. */
-export function withBackend() {
+/** Starts a backend for the test file, on a copy of any `data`, and gives each test an empty device. */
+export function withBackend({ data } = {}) {
   let child, dataDir;
 
   beforeAll(async () => {
     dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'trip-route-'));
-    const env = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: '' };
+    if (data) fs.cpSync(data, dataDir, { recursive: true });
+    const folders = { DATA_DIR: dataDir, LANDMARK_MODEL_DIR: path.join(dataDir, 'no-model') };
+    const env = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '', ...folders };
     child = spawn(process.execPath, [SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
     [url] = String(await once(child.stdout, 'data')).match(/http\S+/);
     globalThis.fetch = (address, init) => {
