@@ -8,6 +8,8 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { emptyDatabase } from '../support/database.js';
 import { callerOf } from '../support/server.js';
+import { fridgeOf, publish, show, tripPath, uploadedTrip } from '../support/sharing.js';
+import { edit, itemsAt, mediaPath, ROME, sendEdits } from '../support/trips.js';
 
 const ENTRY = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const account = { email: 'ana@example.com', password: 'correct horse' };
@@ -45,6 +47,32 @@ test('servers that start together on an empty database share it', async () => {
   for (const url of others) {
     expect((await callerOf(url, body.token).get('/api/me')).body.user).toEqual(body.user);
   }
+});
+
+// SQLite is for one server alone.
+const onPostgres = process.env.TEST_DATABASE_URL ? test : test.skip;
+
+onPostgres('two servers on one database and one media folder act as one', async () => {
+  const urls = await Promise.all([launch(), launch()].map(urlOf));
+  const { body } = await callerOf(urls[0]).post('/api/auth/sign-up').send(account).expect(201);
+  const [one, two] = urls.map((url) => ({ handle: 'ana', ...callerOf(url, body.token) }));
+  await two.put('/api/me').send({ handle: 'ana', displayName: 'Ana' }).expect(200);
+  const trip = await uploadedTrip(one);
+
+  const edits = itemsAt(ROME, 6).map((item) => edit('addItems', { items: [item] }));
+  const race = (ana) => [
+    publish(ana, trip),
+    ...edits.map((each) => sendEdits(ana, trip.id, [each])),
+  ];
+  await Promise.all([one, two].flatMap(race).map((request) => request.expect(200)));
+  expect(Object.keys((await two.get(tripPath(trip))).body.trip.items)).toHaveLength(16);
+  expect(await fridgeOf(two)).toHaveLength(3);
+
+  const picture = () => callerOf(urls[1]).get(mediaPath(trip.id, trip.items[0].id));
+  await show(one, trip, 'public');
+  await picture().expect(200);
+  await show(one, trip, 'private');
+  await picture().expect(404);
 });
 
 test('a server that is told to stop first answers the request under way', async () => {

@@ -18,14 +18,18 @@ export function callerOf(url, token) {
 }
 
 /** The real server on an empty database: in memory, or in the PostgreSQL of TEST_DATABASE_URL. */
-export async function startTestServer({ env, config, log } = {}) {
+export async function startTestServer({ env, config, log, isOnDisk } = {}) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'trip-route-'));
   const database = await emptyDatabase();
   const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: database.url };
   // Left to itself, the server would download the landmark model.
   settings.LANDMARK_MODEL_DIR = path.join(dataDir, 'landmark-model');
   const context = await openContext(
-    { ...readConfig({ ...settings, ...env }), databaseFile: ':memory:', ...config },
+    {
+      ...readConfig({ ...settings, ...env }),
+      ...(!isOnDisk && { databaseFile: ':memory:' }),
+      ...config,
+    },
     log,
   );
   const { url, stop } = await listen(context);
