@@ -8,7 +8,7 @@ import {
   stopNamesOn,
   tripsOnServer,
 } from './support/syncing.js';
-import { addPhotos, buildTrip, button, renameStop, twoCities } from './support/trips.js';
+import { actOnStop, addPhotos, buildTrip, button, renameStop, twoCities } from './support/trips.js';
 
 const NAPLES = { name: 'naples', localTime: '2026-05-03T10:00:00', lat: 40.8478, lon: 14.2565 };
 const BUILT = { stops: ['Rome', 'Florence'], photos: 12 };
@@ -167,6 +167,9 @@ test('fault: the server’s disk is full, and uploads end in Retry and Remove', 
   await page.route(PICTURES, (route) => route.fulfill({ status: 413, json }), { times: 1 });
   await button(page, 'Retry').click();
   await expect(status).toContainText('1 photo could not be uploaded');
+  await actOnStop(page, 0, 'Photos');
+  await expect(page.getByTestId('photo-row').getByText('Could not be uploaded')).toHaveCount(1);
+  await button(page, 'Close').click();
   await button(page, 'Remove').click();
   await button(page, 'Remove from trip').click();
   await expectAgreement(page, backend, { stops: ['Naples'], photos: 1 });

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
+import { useUploadState } from '../../stores/uploads';
 import { styles } from '../../styles/editor/PhotoRow.styles';
 import { text } from '../../theme';
 import { placementWords, takenWords } from '../../utils/routeWords';
@@ -25,6 +26,7 @@ export const PHOTO_LIST = {
 /** A thumbnail with when it was taken and how it was placed. */
 export function PhotoRow({ route, itemId, ...rest }) {
   const item = route.items[itemId];
+  const hasFailed = useUploadState(route.id, itemId) === 'failed';
   return (
     <Touchable style={[styles.row, { height: PHOTO_ROW_HEIGHT }]} testID="photo-row" {...rest}>
       <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
@@ -33,7 +35,7 @@ export function PhotoRow({ route, itemId, ...rest }) {
           {takenWords(route, item)}
         </Text>
         <Text style={text.secondary} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {placementWords(item)}
+          {hasFailed ? 'Could not be uploaded' : placementWords(item)}
         </Text>
       </View>
       {item.isFavorite ? <Icon name="heart" /> : null}

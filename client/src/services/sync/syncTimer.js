@@ -13,19 +13,26 @@ export function createSyncTimer(replica, { isOnline, signal, onStuck }) {
   let timer;
   let watchers = 0;
   let failures = 0;
+  let last = {};
   signal.addEventListener('abort', () => clearTimeout(timer));
 
   const isShown = () => watchers > 0 && AppState.currentState !== 'background';
   const isWanted = () => replica.hasUnsent() || (isShown() && (replica.trip || replica.failure));
 
-  async function syncNow() {
-    await replica.sync();
+  function planNext() {
     failures = replica.failure && isOnline() ? failures + 1 : 0;
     if (failures === FAILURES_TO_TELL && replica.hasUnsent()) onStuck(replica.failure);
     clearTimeout(timer);
     if (signal.aborted || !isWanted()) return;
     const wait = failures ? Math.min(LONGEST_WAIT_MS, 500 * 2 ** failures) : POLL_MS;
     timer = setTimeout(wake, wait);
+  }
+
+  // Callers that share a turn count as one try.
+  function syncNow() {
+    const turn = replica.sync();
+    if (turn !== last.turn) last = { turn, done: turn.then(planNext) };
+    return last.done;
   }
 
   function wake() {
