@@ -62,6 +62,6 @@ export function ConfirmPickSheet({ assets, tripId, favoriteIds, onClose }) {
 ConfirmPickSheet.propTypes = {
   assets: PropTypes.array.isRequired,
   tripId: PropTypes.string,
-  favoriteIds: PropTypes.any,
+  favoriteIds: PropTypes.array,
   onClose: PropTypes.func.isRequired,
 };

@@ -1,15 +1,12 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
-import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { styles } from '../../styles/picker/LibraryPicker.styles';
-import { Button } from '../common/Button';
 import { Banner } from './Banner';
-import { ConfirmPickSheet } from './ConfirmPickSheet';
 import { EmptyLibrary } from './EmptyLibrary';
 import { PhotoGrid } from './PhotoGrid';
 import { PickerBar } from './PickerBar';
-import { checkCount, countAssets } from './pickWords';
+import { PickFooter } from './PickFooter';
+import { checkCount } from './pickWords';
 import { ReadingProgress } from './ReadingProgress';
 import { SkippedFiles } from './SkippedFiles';
 import { useFileChooser } from './useFileChooser';
@@ -20,7 +17,6 @@ export function LibraryPicker({ tripId }) {
   const library = useLibrary();
   const selection = useSelection(library);
   const chooser = useFileChooser({ checkCount, onChosen: selection.add });
-  const [isConfirming, setConfirming] = useState(false);
   const { selected } = selection;
 
   if (chooser.progress) return <ReadingProgress {...chooser.progress} />;
@@ -66,18 +62,7 @@ export function LibraryPicker({ tripId }) {
         onToggleDay={selection.toggleDay}
         onEndReached={library.loadMore}
       />
-      <View style={styles.footer}>
-        <Button
-          label={selected.length > 0 ? `Use ${countAssets(selected)}` : 'Select photos to go on'}
-          busy={selection.isLoading}
-          disabled={selected.length === 0}
-          onPress={() => setConfirming(true)}
-          testID="use-picked"
-        />
-      </View>
-      {isConfirming ? (
-        <ConfirmPickSheet assets={selected} tripId={tripId} onClose={() => setConfirming(false)} />
-      ) : null}
+      <PickFooter assets={selected} busy={selection.isLoading} tripId={tripId} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
-import { parseISO } from 'date-fns/parseISO';
 import { kindOfFile, readMedia, withoutLiveClips } from '#core/media';
 import { captureOf } from '#core/route';
+import { deviceTimeOf } from '../../../utils/deviceTime';
 import { readEach } from '../readEach';
 import { addChosen, chosenAsset } from './chosenAssets';
 
@@ -48,9 +48,7 @@ async function contentId(file, head) {
 /** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
 function shownTime(reading) {
   const { wallClock, utc } = captureOf(reading, Date.now());
-  return wallClock === null
-    ? utc
-    : parseISO(new Date(wallClock).toISOString().slice(0, -1)).getTime();
+  return wallClock === null ? utc : deviceTimeOf(wallClock);
 }
 
 async function assetOf({ name, file }) {
