@@ -73,7 +73,14 @@ test('a cluster comes apart into a map of the city, also offline', async ({ page
   await expect(page.getByTestId('pin-0')).toHaveAccessibleName(/and 1 more stop/);
   // The pack that holds Rome from close by, which the editor fetches although it is out of view.
   await expect
-    .poll(() => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name).join()))
+    .poll(() =>
+      page.evaluate(() =>
+        performance
+          .getEntriesByType('resource')
+          .map(({ name }) => name)
+          .join(),
+      ),
+    )
     .toContain('/8-8-5.');
   await page.context().setOffline(true);
 

@@ -54,8 +54,10 @@ export async function readLayers(read, z) {
   const isHighway = (it) => it.expressway === 1 || ['Major Highway', 'Beltway'].includes(it.type);
   const rails = await upTo('rail', read.cultural('railroads'));
   const borders = await upTo('border', read.cultural('admin_0_boundary_lines_land'));
+  // At full resolution the eastern half of Antarctica is cut off short of the pole.
+  const antarctica = await read.shore(contents.shore.replace('f', 'h'), ANTARCTIC_ICE);
   return {
-    land: (await shore(LAND, ANTARCTIC_ICE)).flat(),
+    land: [...(await shore(LAND)).flat(), ...antarctica],
     sea: contents.shore === 'f' ? readSea() : [],
     lake: (await shore(LAKE, ISLAND_IN_LAKE)).flat(),
     desert: where(terrain, (it) => it.featurecla === 'Desert'),

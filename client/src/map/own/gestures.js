@@ -23,7 +23,7 @@ export function createGestures(camera, onMapPress) {
   const view = () => camera.getState().view;
   let draggedAt = -Infinity;
   let movedAt = -Infinity;
-let hasPinched = false;
+  let hasPinched = false;
 
   const pan = Gesture.Pan()
     .withTestId('map-pan')
@@ -34,14 +34,14 @@ let hasPinched = false;
       hasPinched = false;
     })
     .onChange(({ changeX, changeY }) => {
-movedAt = Date.now();
-moveTo(shifted(view(), changeX, changeY));
-})
+      movedAt = Date.now();
+      moveTo(shifted(view(), changeX, changeY));
+    })
     .onEnd(({ velocityX, velocityY }) => {
       draggedAt = Date.now();
       // On the web a finger that rests before it lifts still reports its last speed.
-const hasRested = draggedAt - movedAt > REST_MS;
-if (hasPinched || hasRested || Math.hypot(velocityX, velocityY) < LEAST_GLIDE_SPEED) return;
+      const hasRested = draggedAt - movedAt > REST_MS;
+      if (hasPinched || hasRested || Math.hypot(velocityX, velocityY) < LEAST_GLIDE_SPEED) return;
       glideTo(shifted(view(), velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS));
     });
 

@@ -5,9 +5,14 @@ const CALLOUT_ROOM = 220;
 
 export const styles = StyleSheet.create({
   fill: StyleSheet.absoluteFillObject,
-  layer: { left: 0, pointerEvents: 'none', position: 'absolute', top: 0,
-// Or the browser paints every shape again on each frame of a move.
-...Platform.select({ web: { willChange: 'transform' } }) },
+  layer: {
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: 0,
+    // Or the browser paints every shape again on each frame of a move.
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
   markers: { pointerEvents: 'box-none' },
   marker: { left: -TOUCH_SIZE / 2, position: 'absolute', top: -TOUCH_SIZE / 2 },
   onTop: { zIndex: 1 },

@@ -1,0 +1,72 @@
+import { fitView, project, toScreen } from '#core/map';
+import { atlas } from '../../src/map/atlas';
+import { MAP_STYLES, mapStyleById } from '../../src/map/styles';
+
+function luminance(color) {
+  const [red, green, blue] = color
+    .match(/\w\w/g)
+    .map((hex) => parseInt(hex, 16) / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function contrast(...colors) {
+  const levels = colors.map((color) => luminance(color) + 0.05);
+  return Math.max(...levels) / Math.min(...levels);
+}
+
+describe('the styles', () => {
+  test('are ten, each with its own land, and all with the same layers', () => {
+    expect(MAP_STYLES.map(({ id }) => mapStyleById(id).id)).toEqual([
+      1, 2, 3, 4, 5, 6, 7, 8, 9, 10,
+    ]);
+    expect(new Set(MAP_STYLES.map(({ colors }) => colors.land)).size).toBe(10);
+    expect(new Set(MAP_STYLES.map(({ colors }) => Object.keys(colors).join())).size).toBe(1);
+  });
+
+  test.each(MAP_STYLES)('$name can be read', ({ colors }) => {
+    for (const text of ['label', 'minorLabel', 'waterLabel', 'route']) {
+      expect([text, contrast(colors[text], colors.halo) >= 4.5]).toEqual([text, true]);
+    }
+    expect(contrast(colors.pin, colors.pinText)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(colors.route, colors.land)).toBeGreaterThanOrEqual(3);
+  });
+});
+
+describe('the bundled tiles', () => {
+  async function isLand(position) {
+    const view = fitView([project(position)], { width: 1, height: 1, minKm: 0.02 });
+    await atlas.load(view);
+    const [{ paths, left, top, scale }] = atlas.tilesIn(view);
+    const pixel = toScreen(view, view);
+    const [x, y] = [(pixel.x - left) / scale, (pixel.y - top) / scale];
+    let crossings = 0;
+    for (const data of (paths.land ?? '').split('M').slice(1)) {
+      const ring = data.split('L').map((point) => point.split(' ').map(Number));
+      ring.forEach(([fromX, fromY], at) => {
+        const [toX, toY] = ring[(at + 1) % ring.length];
+        if (fromY > y !== toY > y && x < fromX + ((toX - fromX) * (y - fromY)) / (toY - fromY))
+          crossings++;
+      });
+    }
+    return crossings % 2 === 1;
+  }
+
+  test.each([
+    ['Venice', 45.438, 12.335, true],
+    ['its lagoon', 45.4, 12.3, false],
+    ['Wall Street', 40.706, -74.009, true],
+    ['the Hudson', 40.8, -73.98, false],
+    ['Oia', 36.463, 25.382, true],
+    ['Marina Bay, won from the sea', 1.282, 103.864, true],
+    ['Lake Geneva', 46.45, 6.55, false],
+    ['the Caspian', 42, 50.5, false],
+    ['Taveuni, west of 180°', -16.88, 179.97, true],
+    ['Taveuni, east of 180°', -16.8, -179.93, true],
+    ['the Sahara', 23, 12, true],
+    ['Antarctica', -80, 30, true],
+    ['the Pacific', -30, -120, false],
+  ])('know the ground at %s', async (_, lat, lon, expected) => {
+    expect(await isLand({ lat, lon })).toBe(expected);
+  });
+});
