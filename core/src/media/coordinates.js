@@ -25,6 +25,7 @@ function degreesOf(value, hemisphere) {
 
 /** The position in GPS tags, which EXIF and XMP name alike. */
 export function gpsFact(tags) {
+  if (!tags.GPSLatitude) return null;
   const altitude = /\/0$/.test(tags.GPSAltitude) ? NaN : numberOf(tags.GPSAltitude);
   return positionFact(
     degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef),

@@ -25,9 +25,10 @@ export const exifDigitizedTime = (tags) =>
   });
 
 function gpsTime({ GPSDateStamp, GPSTimeStamp }, captureTime) {
+  if (!GPSDateStamp) return null;
   const midnight = parseTimestamp(`${GPSDateStamp} 00:00`)?.wallClock;
   const instant = midnight + Math.round(sexagesimalOf(GPSTimeStamp) * HOUR_MS);
-  const lag = driftBetween(parseTimestamp(captureTime?.localTime)?.wallClock, instant);
+  const lag = driftBetween(Date.parse(`${captureTime?.localTime}Z`), instant);
   return instant === midnight || lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
 }
 

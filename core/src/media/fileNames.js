@@ -13,4 +13,5 @@ export function kindOfFile(path) {
 }
 
 /** Whether a file's name, its album's name or its comment marks it as a screen capture. */
-export const looksLikeScreenshot = (text) => SCREEN_CAPTURE.test(text?.normalize('NFC') ?? '');
+export const looksLikeScreenshot = (text) =>
+  Boolean(text) && SCREEN_CAPTURE.test(text.normalize('NFC'));

@@ -20,6 +20,7 @@ function couldBeOneMoment(still, clip) {
  * named like a photo of its folder, unless their readings show that they were taken apart.
  */
 export function withoutLiveClips(files) {
+  if (!files.some((file) => kindOf(file) === 'video')) return files;
   const photos = files.filter((file) => kindOf(file) === 'photo');
   const stills = new Map(photos.map((photo) => [stemOf(photo), photo]));
   return files.filter((file) => {
