@@ -1,6 +1,6 @@
 import { openOutlines } from './outlines.js';
 
-/** Countries by ISO 3166-1, each `{ code, name, aliases, lat, lon, radiusKm, timeZone }`. */
+/** Countries by ISO 3166-1, each `{ code, name, keys, weight, lat, lon, radiusKm }`. */
 export function openCountries(columns) {
   const { countries } = columns;
   const { regionAt } = openOutlines(columns);

@@ -1,23 +1,31 @@
-import zoneGuessAt from '@photostructure/tz-lookup';
 import { openColumns } from './columns.js';
 import { openCountries } from './countries.js';
 import { createDescriber } from './describe.js';
+import { landmarkAt } from './landmarkAt.js';
+import { openLandmasses } from './landmasses.js';
 import { createSearch } from './search.js';
 import { openTownNames } from './townNames.js';
 import { openTowns } from './towns.js';
+import { openZones } from './zones.js';
 
-/** Answers questions about places from the bytes of the packed tables. */
+/**
+ * Answers questions about places from the bytes of the packed `towns`, `countries` and
+ * `landmasses`. Without the last, every landmass is unknown.
+ */
 export function openGazetteer(tables) {
   const columns = openColumns(tables.towns);
   const towns = openTowns(columns);
-  const countries = openCountries(openColumns(tables.countries));
-  const describe = createDescriber(towns, countries);
-  const zoneAt = ({ lat, lon }) => zoneGuessAt(lat, lon);
   const visitKeys = openTownNames(columns);
+  const countryColumns = openColumns(tables.countries);
+  const { countries, countryOf, countryAt } = openCountries(countryColumns);
+  const zoneAt = openZones(countryColumns, countryAt);
+  const landmassAt = tables.landmasses
+    ? openLandmasses(openColumns(tables.landmasses))
+    : () => null;
   return {
-    describe: (position) => ({ ...describe(position), landmass: null }),
-    countryCodeAt: (position) => countries.countryAt(position)?.code ?? null,
+    describe: createDescriber({ towns, visitKeys, countryAt, landmarkAt, landmassAt }),
+    countryCodeAt: (position) => countryAt(position)?.code ?? null,
     zoneAt,
-    search: createSearch({ towns, visitKeys, countries, zoneAt, populations: columns.populations }),
+    search: createSearch({ columns, towns, visitKeys, countries, countryOf, zoneAt }),
   };
 }

@@ -42,7 +42,7 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
   }
 
   /** The region whose outline passes closest to a position, or null if none is within reach. */
-  function regionNear({ lat, lon }, withinKm) {
+  function regionNear({ lat, lon }, withinKm, isWanted = () => true) {
     const x = lon * UNITS_PER_DEGREE;
     const y = lat * UNITS_PER_DEGREE;
     const squeeze = Math.cos(lat * RADIANS);
@@ -55,7 +55,7 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
       const x2 = (xs[edge + 1] - x) * squeeze;
       if (Math.min(x1, x2) > reach || Math.max(x1, x2) < -reach) continue;
       const distance = distanceFromOrigin(x1, ys[edge] - y, x2, ys[edge + 1] - y);
-      if (distance < reach) [reach, nearest] = [distance, regions[edge]];
+      if (distance < reach && isWanted(regions[edge])) [reach, nearest] = [distance, regions[edge]];
     }
     return nearest;
   }

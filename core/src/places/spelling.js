@@ -12,9 +12,3 @@ export function plainWords(text) {
 
 /** What names are compared by. Spaces go too, so that "Ha Noi" is "Hanoi". */
 export const searchKey = (text) => plainWords(text).join('');
-
-/** The keys under which the later words of a name find it: "janeiro" for Rio de Janeiro. */
-export function tailKeys(name) {
-  const words = plainWords(name);
-  return words.flatMap((word, at) => (at > 0 && word.length > 3 ? words.slice(at).join('') : []));
-}

@@ -1,8 +1,29 @@
 import { textReader } from './columns.js';
+import { plainWords, searchKey } from './spelling.js';
 
 /** How a key stands for a town: as its name, as the last words of that, or as another name. */
 export const MATCH = { name: 0, tail: 1, alias: 2 };
 export const MATCH_BITS = 2;
+
+const OTHER_FORMS = new Map(
+  Object.entries({ saint: 'st', sankt: 'st', st: 'saint', mount: 'mt', fort: 'ft' }),
+);
+
+/** Each `[key, match]` that finds a place: "saintpetersburg", "stpetersburg", "petersburg". */
+export function keysOfNames(name, aliases = []) {
+  const words = plainWords(name);
+  const tails = words.map((word, at) =>
+    at > 0 && word.length > 2 ? words.slice(at).join('') : '',
+  );
+  const respelled = words.map((word) => OTHER_FORMS.get(word) ?? word);
+  const matches = new Map([
+    ...aliases.map((alias) => [searchKey(alias), MATCH.alias]),
+    ...tails.map((key) => [key, MATCH.tail]),
+    [respelled.join(''), MATCH.name],
+    [words.join(''), MATCH.name],
+  ]);
+  return [...matches].filter(([key]) => key);
+}
 
 /** The sorted list of every key that finds a town. */
 export function openTownNames({ keys, keyStarts, keyTargets }) {

@@ -2,41 +2,42 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { textReader } from './columns.js';
 
-export const TOWN_KINDS = ['city', 'district', 'airport'];
+export const TOWN_KINDS = ['city', 'district', 'airport', 'airfield', 'region'];
+const REGION = TOWN_KINDS.indexOf('region');
 
 const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /**
- * The table of cities, their districts and their airports. Rows are stored in the order of a
- * ready-made spatial index, and become objects only when asked for.
+ * The table of cities with their districts and airports, and of regions, which only a search finds.
+ * Rows lie in the order of a ready-made spatial index, and become objects only when asked for.
  */
 export function openTowns(columns) {
-  const { ids, kinds, populations, cityRows, areaRows, areas } = columns;
+  const { ids, kinds, populations, radii, cityRows, areaRows, areas } = columns;
   const index = KDBush.from(new Uint8Array(columns.spatialIndex).buffer);
-  const nameOf = textReader(columns.names, columns.nameStarts);
 
-  /** `cityRow` is the city that a district or airport belongs to, and a city's own row. */
+  /** `cityRow` is the city that a district or an airport belongs to, and a city's own row. */
   function townAt(row) {
-    const [countryCode, region, regionCode] = areas[areaRows[row]];
+    const [countryCode, region] = areas[areaRows[row]];
     return {
       row,
-      id: ids[row],
+      id: String(ids[row]),
       kind: TOWN_KINDS[kinds[row]],
       lon: toMetre(index.coords[2 * row]),
       lat: toMetre(index.coords[2 * row + 1]),
       population: populations[row],
+      radiusKm: radii[row],
       cityRow: cityRows[row],
+      cityPopulation: populations[cityRows[row]],
       countryCode,
       region,
-      regionCode,
     };
   }
 
   /** The towns around a position, nearest first, if need be only those of some size. */
   function townsNear({ lat, lon }, { most, withinKm, minPopulation = 0 }) {
-    const isLargeEnough = (row) => populations[row] >= minPopulation;
-    return around(index, lon, lat, most, withinKm, isLargeEnough).map(townAt);
+    const counts = (row) => populations[row] >= minPopulation && kinds[row] !== REGION;
+    return around(index, lon, lat, most, withinKm, counts).map(townAt);
   }
 
-  return { townAt, townsNear, nameOf };
+  return { townAt, townsNear, nameOf: textReader(columns.names, columns.nameStarts) };
 }

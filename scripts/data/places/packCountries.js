@@ -1,11 +1,15 @@
-import { pathToFileURL } from 'node:url';
+import { borders, feature } from '@rapideditor/country-coder';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import { distanceKm } from '../../../core/src/geo/index.js';
+import { searchKey } from '../../../core/src/places/spelling.js';
+import { keysOfNames, MATCH } from '../../../core/src/places/townNames.js';
+import { weightOf } from './names.js';
 import { outlineColumns } from './packOutlines.js';
-import { sourcePath } from './sources.js';
+import { zoneColumns } from './packZones.js';
 
 const BAND_COUNT = 720;
+const MIN_WEIGHT = 2e7;
 
 // Where the source departs from ISO 3166-1.
 const ISO_CODES = { Crimea: 'UA', 'Northern Cyprus': 'CY', Akrotiri: 'CY', Dhekelia: 'CY' };
@@ -28,7 +32,7 @@ const COMMON_NAMES = {
   CI: ['Ivory Coast'],
   CV: ['Cabo Verde'],
   CZ: ['Czech Republic'],
-  GB: ['UK', 'Great Britain', 'Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  GB: ['UK', 'Great Britain', 'Britain'],
   KR: ['Korea'],
   MK: ['Macedonia'],
   MM: ['Burma'],
@@ -46,8 +50,8 @@ function namesOf(code) {
   const name = SHORT_NAMES[code] ?? nameIn('en', code).replace(' & ', ' and ');
   const { language } = new Intl.Locale(`und-${code}`).maximize();
   const translated = [...LANGUAGES, language].map((each) => nameIn([each, 'en'], code));
-  const others = new Set([...(COMMON_NAMES[code] ?? []), ...translated]);
-  return { name, aliases: [...others].filter((other) => other !== name) };
+  const common = (COMMON_NAMES[code] ?? []).map((other) => [searchKey(other), MATCH.name]);
+  return { name, keys: [...keysOfNames(name, translated), ...common] };
 }
 
 /** A country is found at its capital, and reaches as far as its farthest town. */
@@ -55,14 +59,13 @@ function extentOf(towns, [[[lon, lat]]]) {
   const capital = maxBy(towns, (town) => (town.feature === 'PPLC' ? Infinity : town.population));
   const centre = capital ? { lat: capital.lat, lon: capital.lon } : { lat, lon };
   const farthest = towns.reduce((km, town) => Math.max(km, distanceKm(town, centre)), 10);
-  return { ...centre, radiusKm: Math.ceil(farthest) };
+  // In a search a country comes just before its best-known city.
+  const weight = towns.reduce((most, town) => Math.max(most, weightOf(town) + 1), MIN_WEIGHT);
+  return { ...centre, radiusKm: Math.ceil(farthest), weight };
 }
 
-/** The columns that `openCountries` reads. */
-export async function countryColumns(places) {
-  const coder = sourcePath('@rapideditor/country-coder/dist/country-coder.mjs');
-  const { borders, feature } = await import(pathToFileURL(coder));
-
+/** The columns that `openCountries` and `openZones` read. */
+export function countryColumns(places, visitedPlaces) {
   const isCountry = ({ isoStatus }) => ['official', 'usrAssn'].includes(isoStatus);
   function codeOf({ properties: part }) {
     const wholes = [part, ...part.groups.map((id) => feature(id).properties)];
@@ -81,6 +84,7 @@ export async function countryColumns(places) {
       ...namesOf(code),
       ...extentOf(townsByCountry[code] ?? [], rings),
     })),
+    ...zoneColumns(shapes, places, visitedPlaces),
     ...outlineColumns(
       shapes.map(({ rings }) => rings),
       BAND_COUNT,

@@ -1,9 +1,10 @@
 import KDBush from 'kdbush';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { searchKey, tailKeys } from '../../../core/src/places/spelling.js';
-import { MATCH, MATCH_BITS } from '../../../core/src/places/townNames.js';
+import { searchKey } from '../../../core/src/places/spelling.js';
+import { keysOfNames, MATCH_BITS } from '../../../core/src/places/townNames.js';
 import { TOWN_KINDS } from '../../../core/src/places/towns.js';
+import { aliasesOf, weightOf } from './names.js';
 import { textColumns } from './packColumns.js';
 
 const INDEX_NODE_SIZE = 32;
@@ -18,17 +19,16 @@ function indexed(towns) {
   return { rows, spatialIndex: new Uint8Array(index.data) };
 }
 
-function keysOf({ name, aliases }, row) {
-  const matches = new Map([
-    ...aliases.map((alias) => [searchKey(alias), MATCH.alias]),
-    ...tailKeys(name).map((key) => [key, MATCH.tail]),
-    [searchKey(name), MATCH.name],
-  ]);
-  return [...matches].map(([key, match]) => ({ key, target: (row << MATCH_BITS) + match }));
+function keysOf(town, row) {
+  const keys = keysOfNames(town.name, town.aliases ?? aliasesOf(town));
+  return keys.map(([key, match]) => ({ key, target: (row << MATCH_BITS) + match }));
 }
 
-const areaOf = ({ countryCode, region, admin: [regionCode] }) =>
-  JSON.stringify([countryCode, region, /^[A-Z]+$/.test(regionCode) ? regionCode : '']);
+/** A town's country, its region, and what a search may call that region: "texas", "tx". */
+function areaOf({ countryCode, region, admin: [code] }) {
+  const keys = [region, /^[A-Z]+$/.test(code) ? code : ''].filter(Boolean).map(searchKey);
+  return JSON.stringify([countryCode, region, keys]);
+}
 
 /** The columns that `openTowns` and `openTownNames` read. */
 export function townColumns(towns) {
@@ -45,6 +45,8 @@ export function townColumns(towns) {
     nameStarts,
     ids: Uint32Array.from(rows, ({ id }) => id),
     kinds: Uint8Array.from(rows, ({ kind }) => TOWN_KINDS.indexOf(kind)),
+    weights: Uint32Array.from(rows, weightOf),
+    radii: Uint16Array.from(rows, ({ radiusKm = 0 }) => radiusKm),
     populations: Uint32Array.from(rows, ({ population }) => population),
     cityRows: Uint32Array.from(rows, (town) => rowOf.get(town.city ?? town)),
     areas: areas.map((area) => JSON.parse(area)),

@@ -4,10 +4,10 @@ import { openGazetteer } from '#core/places';
 
 const read = (file) => readFile(new URL(`../../../${file}.bin`, import.meta.url));
 
-/** The worldwide gazetteer, loaded on first use. */
+/** The full gazetteer, with villages and landmasses, loaded on first use. */
 export const loadGazetteer = once(async () => {
-  const [towns, countries] = await Promise.all(
-    ['core/data/towns', 'core/data/countries'].map(read),
+  const [countries, towns, landmasses] = await Promise.all(
+    ['core/data/countries', 'server/data/towns', 'server/data/landmasses'].map(read),
   );
-  return openGazetteer({ towns, countries });
+  return openGazetteer({ countries, towns, landmasses });
 });

@@ -1,0 +1,50 @@
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { centroidOf, distanceKm } from '../../../core/src/geo/index.js';
+import { searchKey } from '../../../core/src/places/spelling.js';
+import { ownId } from './geonames.js';
+import { ownTable } from './tables.js';
+
+const MIN_TOWNS = 10;
+const MIN_PEOPLE = 100_000;
+// A circle round every last town would take in much of the neighbours too.
+const SHARE_OF_TOWNS = 0.98;
+const HOLIDAY_PEOPLE = 1e6;
+
+function regionOf({ country, name, ...rest }) {
+  const nowhere = { admin: [], region: '', otherNames: [], aliases: [] };
+  return {
+    ...nowhere,
+    ...rest,
+    id: ownId(country, name),
+    kind: 'region',
+    name,
+    countryCode: country,
+  };
+}
+
+function stateOf(towns) {
+  const [{ countryCode: country, region: name }] = towns;
+  const centre = centroidOf(towns);
+  const distances = towns.map((town) => distanceKm(town, centre)).sort((a, b) => a - b);
+  const radiusKm = Math.ceil(distances[Math.floor(distances.length * SHARE_OF_TOWNS)]);
+  return regionOf({ ...centre, country, name, radiusKm, population: sumBy(towns, 'population') });
+}
+
+/** States, provinces and holiday islands, each as a circle. One named after its city is left to that. */
+export function readRegions(places) {
+  const isWorthFinding = (towns) =>
+    towns[0].region &&
+    towns.length >= MIN_TOWNS &&
+    sumBy(towns, 'population') >= MIN_PEOPLE &&
+    !towns.some(
+      ({ name, region, feature }) =>
+        feature !== 'PPL' && searchKey(region).startsWith(searchKey(name)),
+    );
+  const byRegion = Object.values(groupBy(places, (place) => place.countryCode + place.region));
+  const holidays = ownTable('holidayRegions').map(({ alias, ...row }) =>
+    regionOf({ ...row, population: HOLIDAY_PEOPLE, aliases: alias ? [alias] : [] }),
+  );
+  return uniqBy([...holidays, ...byRegion.filter(isWorthFinding).map(stateOf)], 'id');
+}
