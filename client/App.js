@@ -4,6 +4,7 @@ import { Providers } from './src/components/common/Providers';
 import { useOfflinePacks } from './src/map/useOfflinePacks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
+import { preloadDevicePlaces } from './src/services/places';
 import { watchNetwork } from './src/stores/network';
 import { restoreSession, useSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
@@ -17,6 +18,7 @@ export function App() {
   useEffect(() => {
     restoreSession();
     prepareForOffline();
+    preloadDevicePlaces();
     return watchNetwork();
   }, []);
 

@@ -7,4 +7,5 @@ const read = (name) => readFileSync(`${__dirname}/../../../core/data/${name}.bin
 const gazetteer = openGazetteer({ towns: read('towns'), countries: read('countries') });
 
 export const loadDevicePlaces = async () => gazetteer;
+export const preloadDevicePlaces = loadDevicePlaces;
 export const searchPlaces = async (text) => gazetteer.search(text);

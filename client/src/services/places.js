@@ -1,5 +1,9 @@
-import { openGazetteer } from '#core/places';
+import { MAX_QUERY_LENGTH, openGazetteer } from '#core/places';
+import { api } from './api';
 import { readAsset } from './device/assets';
+
+// Someone is typing, so a slow backend counts as one that is away.
+const SEARCH_PATIENCE_MS = 1500;
 
 let loading = null;
 
@@ -18,4 +22,26 @@ export function loadDevicePlaces() {
     throw error;
   });
   return loading;
+}
+
+/** Loads it at launch, so that the Finder makes no request. A failure shows where it is needed. */
+export const preloadDevicePlaces = () => loadDevicePlaces().catch(() => {});
+
+async function searchBackend(text, signal) {
+  const patience = new AbortController();
+  const giveUp = () => patience.abort();
+  const timer = setTimeout(giveUp, SEARCH_PATIENCE_MS);
+  signal?.addEventListener('abort', giveUp);
+  try {
+    const query = new URLSearchParams({ q: text.slice(0, MAX_QUERY_LENGTH) });
+    return (await api(`/places?${query}`, { signal: patience.signal })).places;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Places from the backend's full table, or from the device's when that brings no answer. */
+export async function searchPlaces(text, { signal, isOnline = true } = {}) {
+  const found = isOnline ? await searchBackend(text, signal).catch(() => null) : null;
+  return found ?? (await loadDevicePlaces()).search(text);
 }

@@ -21,7 +21,7 @@ describe('names', () => {
       expect.any(String),
       'Los Angeles',
     ],
-    ['a town just outside a metropolis', 51.493, -0.606, 'Eton', 'Eton'],
+    ['a town just outside a metropolis', 51.486, -0.575, 'Datchet', 'Datchet'],
     ['an airport', 51.47, -0.4543, 'London Heathrow Airport', 'London'],
     ['a town by its English name', 50.93, 6.95, expect.any(String), 'Cologne'],
     ['a transliterated town, without marks', 17.385, 78.456, expect.any(String), 'Hyderabad'],

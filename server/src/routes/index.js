@@ -5,6 +5,7 @@ import { meRoutes } from './me.js';
 import { musicRoutes } from './music.js';
 import { mediaRoutes } from './media.js';
 import { peopleRoutes } from './people.js';
+import { placeRoutes } from './places.js';
 import { providerRoutes } from './provider.js';
 import { sharingRoutes } from './sharing.js';
 import { tripRoutes } from './trips.js';
@@ -20,5 +21,6 @@ export const API_ROUTES = [
   mediaRoutes,
   sharingRoutes,
   peopleRoutes,
+  placeRoutes,
   landmarkRoutes,
 ];
