@@ -17,7 +17,12 @@ import {
   VENICE,
 } from './support';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  // Few frames to a flight, since each one renders.
+  global.requestAnimationFrame = (step) => setTimeout(step, 350);
+  global.cancelAnimationFrame = clearTimeout;
+});
 
 const ITALY = routeThrough(ROME, { ...FLORENCE, leg: { mode: 'train' } }, VENICE);
 
@@ -194,6 +199,13 @@ test('a route over the date line runs from left to right', async () => {
   await showMap({ route: routeThrough({ lat: -17.8, lon: 177.4 }, { lat: -13.8, lon: -171.8 }) });
   expect(placeOf('pin-1').x).toBeGreaterThan(placeOf('pin-0').x);
   expect(screen.getByLabelText('Scale: 200 km')).toBeOnTheScreen();
+});
+
+test('a route that keeps circling the globe has one pin for each place, and a true scale', async () => {
+  const lap = [ROME, { lat: 35.7, lon: 139.7 }, { lat: 37.8, lon: -122.4 }];
+  await showMap({ route: routeThrough(...lap, ...lap, ...lap), insets: { top: 60, bottom: 500 } });
+  expect(pinIds()).toEqual(['pin-0', 'pin-1', 'pin-2']);
+  expect(screen.getByLabelText(/^Scale: (5|10),000 km/)).toBeOnTheScreen();
 });
 
 test('inside one city, landmarks carry the map', async () => {

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { MAP_CREDIT, traceRoute } from '#core/map';
-import { clusterView, paddingFor } from './framing';
+import { foldTrace, MAP_CREDIT, traceRoute } from '#core/map';
+import { clusterView, middleOf, paddingFor } from './framing';
 import { useGoogleMap } from './google/useGoogleMap';
 import { MapControls } from './MapControls';
 import { OwnMap } from './own/OwnMap';
@@ -15,7 +15,7 @@ export function FramedMap(props) {
   const { onStopPress, onLegPress, onMapPress } = props;
   const { top = 0, bottom = 0 } = props.insets;
   const { stops, legs } = route;
-  const trace = useMemo(() => traceRoute({ stops, legs }), [stops, legs]);
+  const trace = useMemo(() => foldTrace(traceRoute({ stops, legs })), [stops, legs]);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const padding = useMemo(() => paddingFor(insets), [insets]);
   const { camera, showRoute } = useCamera({ trace, size, padding, selectedStopId, draftPin });
@@ -35,7 +35,6 @@ export function FramedMap(props) {
   }
 
   const pressLeg = ({ id }) => onLegPress(legs.find((leg) => leg.id === id));
-  const middle = { x: size.width / 2, y: (size.height + top - bottom) / 2 };
 
   return (
     <>
@@ -55,7 +54,7 @@ export function FramedMap(props) {
         mapStyle={mapStyle}
         insets={insets}
         credit={GoogleMap ? null : MAP_CREDIT}
-        onZoom={(by) => camera.getState().flyCloser(by, middle)}
+        onZoom={(by) => camera.getState().flyCloser(by, middleOf(size, insets))}
         onShowRoute={showRoute}
       />
     </>

@@ -11,7 +11,7 @@ export function MapControls({ camera, mapStyle, insets, credit, onZoom, onShowRo
   return (
     <View style={[styles.area, insets]}>
       <View style={[styles.legend, !credit && styles.aboveLogo]}>
-        <ScaleBar camera={camera} mapStyle={mapStyle} />
+        <ScaleBar camera={camera} insets={insets} mapStyle={mapStyle} />
         {credit && (
           <Text style={[styles.credit, { color: minorLabel, backgroundColor: `${halo}b0` }]}>
             {credit}

@@ -2,18 +2,19 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { scaleBarOf } from '#core/map';
+import { scaleBarOf, toWorld } from '#core/map';
 import { styles } from '../styles/map/ScaleBar.styles';
 import { formatKm, formatNumber } from '../utils/format';
-import { mapStyleShape } from './shapes';
+import { middleOf } from './framing';
+import { insetsShape, mapStyleShape } from './shapes';
 
 const MOST_PIXELS = 90;
 
-export function ScaleBar({ camera, mapStyle }) {
+export function ScaleBar({ camera, insets, mapStyle }) {
   const [km, width] = useStore(
     camera,
     useShallow(({ view }) => {
-      const bar = scaleBarOf(view, MOST_PIXELS);
+      const bar = scaleBarOf({ ...view, ...toWorld(view, middleOf(view, insets)) }, MOST_PIXELS);
       return [bar.km, Math.round(bar.pixels)];
     }),
   );
@@ -33,4 +34,8 @@ export function ScaleBar({ camera, mapStyle }) {
   );
 }
 
-ScaleBar.propTypes = { camera: PropTypes.object.isRequired, mapStyle: mapStyleShape.isRequired };
+ScaleBar.propTypes = {
+  camera: PropTypes.object.isRequired,
+  insets: insetsShape.isRequired,
+  mapStyle: mapStyleShape.isRequired,
+};

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { createStore } from 'zustand';
-import { zoomView } from '#core/map';
+import { worldPixels, zoomView } from '#core/map';
 
 /**
  * Where the map looks. `view` is what is on screen now. Setting a `destination` asks whichever
@@ -10,7 +10,9 @@ export function createCamera(view) {
   return createStore((set, get) => {
     function withinLimits(next) {
       const { west, east } = get().limits;
-      return { ...next, x: clamp(next.x, west, east), y: clamp(next.y, 0, 1) };
+      // A small world may be lifted clear of a sheet that covers the middle of the view.
+      const slack = next.height / 3 / worldPixels(next.zoom);
+      return { ...next, x: clamp(next.x, west, east), y: clamp(next.y, -slack, 1 + slack) };
     }
     const zoomed = (from, by, pixel) =>
       withinLimits(zoomView(from, from.zoom + by, pixel, get().limits.minZoom));

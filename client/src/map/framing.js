@@ -15,6 +15,12 @@ const ROUTE_MIN_KM = 4;
 const LONE_PLACE_KM = 25;
 const SELECTION_MAX_ZOOM = 13;
 
+/** The pixel in the middle of what the insets leave free. */
+export const middleOf = ({ width, height }, { top, bottom }) => ({
+  x: width / 2,
+  y: (height + top - bottom) / 2,
+});
+
 /** What the route stays clear of: the insets, the buttons on the right and the scale bar. */
 export const paddingFor = ({ top, bottom }) => ({
   top: top + space.xl,

@@ -4,6 +4,7 @@ import { distanceKm } from '#core/geo';
 import {
   fitView,
   flightBetween,
+  foldTrace,
   kmPerPixel,
   linePath,
   MAX_ZOOM,
@@ -97,6 +98,20 @@ describe('a traced route', () => {
     const [out, back] = [traceOf(AUCKLAND, AVARUA), traceOf(AVARUA, AUCKLAND)];
     expect((out.stops[1].x - out.stops[0].x) * 360).toBeCloseTo(25.46);
     expect((back.stops[1].x - back.stops[0].x) * 360).toBeCloseTo(-25.46);
+  });
+
+  test('that circles the world twice folds into one, with every leg reaching both its stops', () => {
+    const lap = [ROME, BEIJING, AUCKLAND, AVARUA, { lat: 40.7, lon: -74 }];
+    const { stops, legs, points } = foldTrace(traceOf(...lap, ...lap, ROME));
+    const xs = points.map(({ x }) => x);
+    expect(Math.max(...xs) - Math.min(...xs)).toBeLessThanOrEqual(1);
+    expect(stops[5].x).toBeCloseTo(stops[0].x);
+    legs.forEach(({ points: line, echo }, order) => {
+      expect(line[0].x).toBe(stops[order].x);
+      expect([...line, ...echo].at(-1).x).toBe(stops[order + 1].x);
+    });
+    const once = traceOf(...lap, ROME);
+    expect(foldTrace(once)).toBe(once);
   });
 
   test('has its middle halfway, far north of both ends of a long flight', () => {

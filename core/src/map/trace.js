@@ -1,3 +1,6 @@
+import max from 'lodash/max.js';
+import maxBy from 'lodash/maxBy.js';
+import min from 'lodash/min.js';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
 import { nearestCopy, project } from './projection.js';
 
@@ -51,4 +54,35 @@ export function traceRoute(route) {
     legs.push({ ...leg, points, middle: points[(points.length - 1) / 2] });
   });
   return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
+}
+
+// A trip once round the world still reads best unrolled, with home at both ends.
+const MOST_WORLDS = 1.1;
+
+/** The x in the middle of the widest stretch of the world that has no stop. */
+function emptiestMeridian(stops) {
+  const xs = stops.map(({ x }) => x - Math.floor(x)).sort((a, b) => a - b);
+  const gaps = xs.map((x, at) => ({ x, width: (xs[at + 1] ?? xs[0] + 1) - x }));
+  const { x, width } = maxBy(gaps, 'width');
+  return x + width / 2;
+}
+
+/**
+ * A trace that circles the world again and again, folded into one world. A leg over the fold
+ * leaves by one side and, as its `echo`, comes in by the other.
+ */
+export function foldTrace(trace) {
+  const xs = trace.stops.map(({ x }) => x);
+  if (xs.length === 0 || max(xs) - min(xs) <= MOST_WORLDS) return trace;
+  const west = emptiestMeridian(trace.stops);
+  const turnsOf = ({ x }) => Math.floor(x - west);
+  const fold = (point, by = point) => ({ ...point, x: point.x - turnsOf(by) });
+  const stops = trace.stops.map((stop) => fold(stop));
+  const legs = trace.legs.map((leg, order) => {
+    const [from, to] = trace.stops.slice(order, order + 2);
+    const lineBy = (end) => leg.points.map((point) => fold(point, end));
+    const echo = turnsOf(from) === turnsOf(to) ? [] : lineBy(to);
+    return { ...leg, points: lineBy(from), echo, middle: fold(leg.middle) };
+  });
+  return { stops, legs, points: trace.points.map((point) => fold(point)) };
 }

@@ -8,6 +8,7 @@ import {
   unproject,
   zoomForWorldPixels,
 } from '#core/map';
+import { middleOf } from '../framing';
 
 // Google's camera and region both describe the part of the map inside its padding.
 
@@ -18,8 +19,8 @@ export function coordinateOf(point) {
   return { latitude: lat, longitude: lon };
 }
 
-export function googleCameraOf(view, { top, bottom }) {
-  const middle = toWorld(view, { x: view.width / 2, y: (view.height + top - bottom) / 2 });
+export function googleCameraOf(view, insets) {
+  const middle = toWorld(view, middleOf(view, insets));
   return { center: coordinateOf(middle), zoom: view.zoom, heading: 0, pitch: 0 };
 }
 

@@ -12,7 +12,9 @@ export function RouteLines({ view, legs, mapStyle }) {
     .map(([mode, own]) => ({
       ...lineOf(mode, view.zoom),
       mode,
-      data: own.map(({ points }) => linePath(view, points)).join(''),
+      data: own
+        .map(({ points, echo = [] }) => linePath(view, points) + linePath(view, echo))
+        .join(''),
     }))
     .filter(({ data }) => data);
   return (
