@@ -5,7 +5,12 @@ import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { TextField } from '../common/TextField';
 
-const ICONS = { country: 'flag-outline', city: 'business-outline', landmark: 'star-outline' };
+const ICONS = {
+  country: 'flag-outline',
+  region: 'map-outline',
+  city: 'business-outline',
+  landmark: 'star-outline',
+};
 
 export function PlaceField({ search }) {
   const { typed, place, suggestions, isUnknown, type, choose, settle } = search;
