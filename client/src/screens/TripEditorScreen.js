@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import { NotAvailable } from '../components/common/NotAvailable';
+import { Page } from '../components/common/Page';
+import { RemoteState } from '../components/common/RemoteState';
 import { Editor } from '../components/editor/Editor';
 import { useOfflineTypefaces } from '../components/poster/useOfflineTypefaces';
 import { useTrip } from '../stores/trips';
@@ -12,7 +13,13 @@ export function TripEditorScreen({ route: { params } }) {
   const isFocused = useIsFocused();
   useOfflineTypefaces();
   if (opened.state === 'loading') return <LoadingScreen />;
-  if (opened.state === 'unavailable') return <NotAvailable title="Trip" isAway={opened.isAway} />;
+  if (opened.state === 'unavailable') {
+    return (
+      <Page title="Trip">
+        <RemoteState query={{ error: { status: opened.isAway ? 0 : 404 } }} />
+      </Page>
+    );
+  }
   return (
     <>
       {isFocused ? <StatusBar style="dark" /> : null}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { FlatList, Text } from 'react-native';
-import { loadDevicePlaces } from '../../services/places';
+import { searchPlaces } from '../../services/places';
+import { useNetwork } from '../../stores/network';
 import { text } from '../../theme';
 import { editorShape, idList } from '../../utils/shapes';
 import { ListRow } from '../common/ListRow';
@@ -9,7 +10,7 @@ import { TextField } from '../common/TextField';
 import { photosWord, pinAt } from './placing';
 
 const TYPING_PAUSE_MS = 150;
-const ICONS = { city: 'business', landmark: 'camera' };
+const ICONS = { city: 'business', landmark: 'camera', region: 'map' };
 
 /** The places for the text, or null until there is an answer. A country is too wide for a pin. */
 function usePlaces(typed) {
@@ -18,7 +19,8 @@ function usePlaces(typed) {
     if (!typed.trim()) return setPlaces(null);
     const search = new AbortController();
     const timer = setTimeout(async () => {
-      const found = await loadDevicePlaces().then(({ search: find }) => find(typed)).catch(() => []);
+      const options = { signal: search.signal, isOnline: useNetwork.getState().isOnline };
+      const found = await searchPlaces(typed, options).catch(() => []);
       if (!search.signal.aborted) setPlaces(found.filter(({ type }) => type in ICONS));
     }, TYPING_PAUSE_MS);
     return () => {
