@@ -1,6 +1,8 @@
+import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import {
   plainPicture,
   TINY_SIGHTS,
@@ -35,6 +37,15 @@ it('prints a row for each file, by its pixels and whatever its name', async () =
     { file: at('broken.jpg'), name: null, confidence: 0, error: expect.stringMatching(/be read/) },
     { file: at('colosseum.png'), name: null, confidence: 0 },
   ]);
+});
+
+it("runs as a program, and leaves no telemetry of the runtime in the user's home", async () => {
+  await fs.mkdir(at('home'));
+  const env = { PATH: process.env.PATH, HOME: at('home'), LANDMARK_MODEL_DIR: at('model') };
+  const args = ['scripts/landmark.js', at('eiffel.jpg')];
+  const { stdout } = await promisify(execFile)(process.execPath, args, { env });
+  expect(JSON.parse(stdout)).toMatchObject([{ name: 'Colosseum' }]);
+  expect(await fs.readdir(at('home'))).toEqual([]);
 });
 
 it.each([

@@ -4,7 +4,6 @@ import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
 import { readConfig } from '../../src/config.js';
-import { loadClassifier } from '../../src/services/landmarks/classifier.js';
 import { PROMPTS } from '../../src/services/landmarks/prompts.js';
 import { readShippedVectors } from '../../src/services/landmarks/promptVectors.js';
 import {
@@ -72,7 +71,7 @@ describe('with a model in a folder', () => {
     ['model.safetensors', 'a pointer to the real file', /is not a safetensors file/],
   ])('names the fault in %s', async (name, content, message) => {
     await fs.writeFile(path.join(folder, name), content);
-    await expect(loadClassifier({ folder })).rejects.toThrow(message);
+    await expect(recognizer.recognize(await jpegOf('#808080'))).rejects.toThrow(message);
   });
 });
 

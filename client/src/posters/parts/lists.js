@@ -123,7 +123,7 @@ export const rubberStamps = (box, inks) => (trip) => {
     const row = (text, down, width, size, style) =>
       words(text, boxAround(x, middle + down * w, width * w, 1.2 * size * w), {
         size: size * w,
-        minSize: 0.055 * w,
+        minSize: 0.035 * w,
         color,
         isUpperCase: true,
         ...style,

@@ -63,6 +63,7 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
       .flatMap((points, index) => (isWanted(trace.legs[index]) ? line(...points) : []))
       .join('');
   const hasDashes = ({ mode }) => isDashed || (mode === 'plane' && !isSolid);
+  const dash = [1.8 * weight, 2.2 * weight];
   const course = footprintOf(courses);
   const pins = uniqBy(trace.stops.map(at), (spot) =>
     spot.map((it) => Math.round(it / weight)).join(),
@@ -84,7 +85,8 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
       look.line,
       weight,
     ),
-    stroke(pathOf(hasDashes), look.line, 0.85 * weight, { dash: [1.8 * weight, 2 * weight] }),
+    stroke(pathOf(hasDashes), look.casing, 1.4 * weight, { dash }),
+    stroke(pathOf(hasDashes), look.line, 0.85 * weight, { dash }),
     marksOf(trace, at, { ...look, weight }),
     labels,
   ];

@@ -1,7 +1,8 @@
 import { filmStrip, instants, journal, magazine, photoCollage } from './albums';
 import { bauhaus, blueprint, numbers, seventies, swiss } from './graphic';
 import { illustrated, pastel } from './painted';
-import { passport, postage, postcard, receipt } from './papers';
+import { passport, postage, receipt } from './papers';
+import { postcard } from './postcard';
 import { blackAndWhite, classic, midnight, oldAtlas, porthole } from './prints';
 import { hologramTable, livingRoom, record } from './scenes';
 import { boardingPass, departures, metro } from './transit';

@@ -102,7 +102,7 @@ export const illustrated = {
         roof: '#cf5b3b',
         sand: '#d2a862',
         foam: '#e6f5f2',
-        pools: ['#fff6c9', '#3f8f7d', '#ffffff', '#e9b45c'],
+        pools: ['#fff6c9', '#3f8f7d', '#ffffff', '#8fc47a'],
       }),
     }),
     fill('M100 86H38l24 36l-22 38h96ZM500 86h62l-24 36l22 38h-96Z', '#a3331f'),

@@ -7,6 +7,13 @@ const IDLE_MS = 10 * MINUTE_MS;
 /** There is no working model now. The picture is not at fault, so a later try may succeed. */
 export class RecognitionUnavailable extends Error {}
 
+const startProcess = () =>
+  fork(new URL('modelProcess.js', import.meta.url), {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+
 function ask(child, request) {
   return new Promise((resolve) => {
     const settle = (answer) => {
@@ -37,11 +44,7 @@ export function createRecognizer(source) {
 
   async function recognize(picture) {
     clearTimeout(idleTimer);
-    child ??= fork(new URL('modelProcess.js', import.meta.url), {
-      execArgv: [],
-      serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    });
+    if (!child?.connected) child = startProcess();
     const { result, isLoaded, reason } = await ask(child, { source, picture });
     if (!result && !isLoaded) {
       close();

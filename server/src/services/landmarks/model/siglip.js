@@ -10,10 +10,13 @@ import { imageTower, textTower } from './towers.js';
 const WEIGHTS_FILE = 'model.safetensors';
 const SETTINGS_FILES = ['config.json', 'tokenizer.json', 'tokenizer_config.json'];
 
-const loadRuntime = () =>
-  import('onnxruntime-node').catch((cause) => {
+function loadRuntime() {
+  // Otherwise the runtime keeps a device id and reports its use to Microsoft.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  return import('onnxruntime-node').catch((cause) => {
     throw new Error('The optional package onnxruntime-node is not installed.', { cause });
   });
+}
 
 async function openTower(runtime, weights, tower) {
   const session = await runtime.InferenceSession.create(tower.bytes, {
