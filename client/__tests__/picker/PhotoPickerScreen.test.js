@@ -7,6 +7,9 @@ import { dismissNotice } from '../../src/stores/notices';
 import { takeConfirmedPick } from '../../src/stores/picks';
 import { renderScreen } from '../support/render';
 
+// The list draws more rows on a timer, which would otherwise fire between the steps of a test.
+jest.useFakeTimers();
+
 const PATIENTLY = { timeout: 30_000 };
 const noonOn = (day) => new Date(2025, 4, day, 12).getTime();
 
