@@ -8,9 +8,9 @@ import { fileNameOf } from '../../utils/fileName';
 
 export const SAVE_WORDS = { action: 'Save to library', done: 'Saved to your photo library.' };
 
-/** Only the latest copy is kept, since a video is large. */
-async function namedCopy({ uri, title, extension }) {
-  const folder = new Directory(Paths.cache, 'outgoing');
+/** Each purpose keeps only its latest copy, since a video is large. */
+async function namedCopy({ uri, title, extension }, purpose) {
+  const folder = new Directory(Paths.cache, purpose);
   if (folder.exists) folder.delete();
   folder.create();
   const copy = new File(folder, fileNameOf(title, extension));
@@ -21,11 +21,11 @@ async function namedCopy({ uri, title, extension }) {
 /** Opens the share sheet. On iOS the promise may never settle, so wait on nothing behind it. */
 export async function shareFile(file) {
   const options = { ...FILE_KINDS[file.extension], dialogTitle: file.title };
-  await shareAsync(await namedCopy(file), options);
+  await shareAsync(await namedCopy(file, 'shared'), options);
 }
 
 export async function saveFile(file) {
   const { granted } = await requestPermissionsAsync(true, ['photo', 'video']);
   if (!granted) throw new Error('Allow Trip Route to add to your photos in Settings, then save.');
-  await saveToLibraryAsync(await namedCopy(file));
+  await saveToLibraryAsync(await namedCopy(file, 'saved'));
 }

@@ -2,6 +2,8 @@ import { labelColor, paintsOf, toScreen } from '#core/map';
 import { fonts } from '../../../theme';
 import { drawDot, drawText } from './ink';
 
+/** Round corners are slow to draw, and show only on lines wider than this. */
+const FINE_LINE = 4;
 const SOLID_ICE_Y = 0.985;
 
 const shapesByPaths = new WeakMap();
@@ -19,7 +21,11 @@ function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
     ctx.fillStyle = fill;
     ctx.fill(shapeOf(tile, layer));
   } else {
-    Object.assign(ctx, { strokeStyle: stroke, lineWidth: width / tile.scale });
+    Object.assign(ctx, {
+      strokeStyle: stroke,
+      lineWidth: width / tile.scale,
+      lineJoin: width > FINE_LINE ? 'round' : 'bevel',
+    });
     ctx.setLineDash(dash?.map((length) => length / tile.scale) ?? []);
     ctx.stroke(shapeOf(tile, layer));
   }
@@ -27,7 +33,7 @@ function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
 }
 
 export function drawBasemap(ctx, { view, tiles, style }) {
-  Object.assign(ctx, { fillStyle: style.colors.water, lineJoin: 'round', lineCap: 'round' });
+  Object.assign(ctx, { fillStyle: style.colors.water, lineCap: 'butt' });
   ctx.fillRect(0, 0, view.width, view.height);
   for (const paint of paintsOf(style, view.zoom)) {
     for (const tile of tiles) if (tile.paths[paint.layer]) paintTile(ctx, tile, paint);

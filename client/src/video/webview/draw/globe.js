@@ -8,6 +8,7 @@ export const WHOLE_WORLD = { x: 0.5, y: 0.5, zoom: 3, width: 2048, height: 2048 
 const PAINT_IDS = ['coast', 'land', 'desert', 'highland', 'glacier', 'border'];
 /** A longer edge would cut through the sphere, and not follow it. */
 const LONGEST_EDGE = 16;
+const SHORTEST_STEP = 1.2;
 const SPACE = '#060a1c';
 const STAR = '#ffffff';
 const air = (opacity) => `rgba(132, 190, 255, ${opacity})`;
@@ -54,10 +55,16 @@ function shapeOf(lines, tilt, radius) {
   const shape = new Path2D();
   for (const line of lines) {
     if (!line.some((_, at) => at % 3 === 0 && isNear(line, at))) continue;
+    let [lastX, lastY] = [Infinity, Infinity];
     for (let at = 0; at < line.length; at += 3) {
-      const [x, y] = [line[at], -(line[at + 1] * cos + line[at + 2] * sin)];
+      const x = line[at];
+      const y = -(line[at + 1] * cos + line[at + 2] * sin);
       const scale = isNear(line, at) ? radius : radius / Math.hypot(x, y);
-      shape[at === 0 ? 'moveTo' : 'lineTo'](x * scale, y * scale);
+      if (Math.abs(x * scale - lastX) + Math.abs(y * scale - lastY) < SHORTEST_STEP) continue;
+      lastX = x * scale;
+      lastY = y * scale;
+      if (at === 0) shape.moveTo(lastX, lastY);
+      else shape.lineTo(lastX, lastY);
     }
   }
   return shape;
@@ -96,14 +103,16 @@ export function createGlobe(tiles, target, style) {
 
   return (ctx, frame, globe) => {
     const { radius, pixel, tilt, roll } = globe;
+    // A line under a pixel wide is drawn ten times as fast as any wider one.
+    const hairline = 0.9 / ctx.getTransform().a;
     drawSpace(ctx, frame, globe);
     ctx.save();
     ctx.translate(pixel.x, pixel.y);
     ctx.rotate(roll);
     ctx.translate(0, radius * Math.sin(tilt));
     drawDot(ctx, { x: 0, y: 0 }, radius, style.colors.water);
-    for (const { lines, fill, stroke, width } of paints) {
-      Object.assign(ctx, { fillStyle: fill, strokeStyle: stroke, lineWidth: width / 2 });
+    for (const { lines, fill, stroke } of paints) {
+      Object.assign(ctx, { fillStyle: fill, strokeStyle: stroke, lineWidth: hairline });
       ctx[fill ? 'fill' : 'stroke'](shapeOf(lines, tilt, radius));
     }
     drawAir(ctx, radius);
