@@ -32,8 +32,10 @@ for (const level of DATA_LEVELS) {
 
 await rm(OUTPUT, { recursive: true, force: true });
 await mkdir(OUTPUT, { recursive: true });
-for (const [name, bytes] of packs) await writeFile(new URL(`${name}.bin`, OUTPUT), bytes);
-const entries = [...packs.keys()].map((name) => `  '${name}': () => require('./${name}.bin'),\n`);
+// Android drops the hyphens from an asset's name, which would make 8-1-13 and 8-11-3 one file.
+const fileOf = (name) => `./${name.replaceAll('-', '_')}.bin`;
+for (const [name, bytes] of packs) await writeFile(new URL(fileOf(name), OUTPUT), bytes);
+const entries = [...packs.keys()].map((name) => `  '${name}': () => require('${fileOf(name)}'),\n`);
 await writeFile(
   new URL('index.js', OUTPUT),
   `// Written by scripts/data/map.js.\nexport const MAP_PACKS = {\n${entries.join('')}};\n`,
