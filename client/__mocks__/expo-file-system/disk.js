@@ -23,6 +23,9 @@ globalThis.mockDisk ??= {
 export const disk = globalThis.mockDisk;
 if (disk.folders.size === 0) disk.reset();
 
+/** Where iOS keeps the files that ship in a release build. */
+export const BUNDLE = '/bundle/';
+
 export const pathOf = (uri) => decodeURIComponent(new URL(uri).pathname).replace(/\/$/, '');
 
 export function countChange() {

@@ -1,6 +1,7 @@
 // Follows FileSystemFile and FileSystemPath in expo-file-system's Swift and Kotlin source.
 import { posix } from 'node:path';
-import { countChange, disk, pathOf, readFile, writeFile } from './disk';
+import { Platform } from 'react-native';
+import { BUNDLE, countChange, disk, pathOf, readFile, writeFile } from './disk';
 
 function makeFolders(path) {
   if (path === '/') return;
@@ -85,18 +86,30 @@ export class File extends Entry {
     writeFile(this.path, Buffer.from(content, encoding));
   }
 
-  textSync = () => readFile(this.path).toString();
-  bytesSync = () => new Uint8Array(readFile(this.path));
+  /** iOS asks for the right to write even here, which it denies inside the app's bundle. */
+  contents() {
+    if (Platform.OS === 'ios' && this.path.startsWith(BUNDLE)) {
+      throw new Error(`Missing permission for uri ${this.uri}`);
+    }
+    return readFile(this.path);
+  }
+
+  textSync = () => this.contents().toString();
+  bytesSync = () => new Uint8Array(this.contents());
   text = async () => this.textSync();
   bytes = async () => this.bytesSync();
   base64 = async () => readFile(this.path).toString('base64');
 
   /** Neither system replaces a file that is in the way. */
-  move(target) {
+  copy(target) {
     if (target.exists) throw new Error(`${target.path} already exists`);
     requireFolderOf(target.path);
     countChange();
     disk.files.set(target.path, readFile(this.path));
+  }
+
+  move(target) {
+    this.copy(target);
     disk.files.delete(this.path);
     this.uri = target.uri;
   }

@@ -1,8 +1,18 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+/** `bytes()` on iOS asks for the right to write, which the app's bundle denies. A copy is a cheap clone. */
+function bytesOfCopy(file) {
+  const copy = new File(Paths.cache, randomUUID());
+  file.copy(copy);
+  return copy.bytes().finally(() => copy.delete());
+}
 
 /** The bytes of a file that ships in the app, given what `require` returned for it. */
 export async function readAsset(assetModule) {
   const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
-  return new File(localUri).bytes();
+  const file = new File(localUri);
+  return Platform.OS === 'ios' ? bytesOfCopy(file) : file.bytes();
 }
