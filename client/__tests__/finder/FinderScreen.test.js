@@ -54,7 +54,7 @@ test('lists the trips away from home, and narrows them to a typed place', async 
   expect(screen.getAllByTestId('candidate')[1]).toHaveTextContent('Rome3 – 4 May 2025 · 4 photos');
 
   fireEvent.changeText(screen.getByLabelText('Place'), 'FRANCE');
-  await press('France');
+  await press('Country');
   expect(screen.getByTestId('candidate')).toHaveTextContent(/^Paris/);
   pressLabel('Clear the place');
   await find('2 trips');
