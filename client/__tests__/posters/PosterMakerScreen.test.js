@@ -14,6 +14,12 @@ import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
+// Three designs keep the gallery quick to draw. The others have a test of their own.
+jest.mock('../../src/posters/templates', () => ({
+  DESIGNS: jest
+    .requireActual('../../src/posters/templates')
+    .DESIGNS.filter(({ id }) => ['template-1', 'bw-print', 'collage'].includes(id)),
+}));
 
 const PATIENT = { timeout: 30_000 };
 const find = (testId) => screen.findByTestId(testId, { includeHiddenElements: true }, PATIENT);
@@ -22,13 +28,21 @@ const snapshots = () => [...disk.files.keys()].filter((name) => name.includes('s
 
 let tripId;
 
-async function open() {
-  const view = renderScreen(PosterMakerScreen, { params: { tripId } });
+async function untilDrawn() {
   const layout = { width: 390, height: 440 };
   fireEvent(await find('poster-easel'), 'layout', { nativeEvent: { layout } });
   await find('poster-preview');
-  const thumbnails = () => within(screen.getByTestId('poster-gallery')).UNSAFE_getAllByType(Poster);
-  await waitFor(() => expect(thumbnails()).toHaveLength(5), PATIENT);
+  const gallery = within(screen.getByTestId('poster-gallery'));
+  const cellCount = gallery.getAllByRole('radio').length;
+  await waitFor(
+    () => expect(gallery.UNSAFE_queryAllByType(Poster).length).toBe(cellCount),
+    PATIENT,
+  );
+}
+
+async function open() {
+  const view = renderScreen(PosterMakerScreen, { params: { tripId } });
+  await untilDrawn();
   return view;
 }
 
@@ -79,6 +93,7 @@ test('captures at print size only once every photo is drawn, then shares the fil
   expect(snapshots()).toHaveLength(1);
   fireEvent.press(screen.getByLabelText('Edit poster'));
   expect(snapshots()).toHaveLength(0);
+  await untilDrawn();
 });
 
 test('keeps a failed export, its design and its title through a restart, and retries', async () => {
@@ -88,6 +103,7 @@ test('keeps a failed export, its design and its title through a restart, and ret
   fireEvent.changeText(screen.getByTestId('poster-title'), 'Our May');
   await press('Export');
   await find('export-failure');
+  await untilDrawn();
   view.unmount();
 
   await open();
@@ -106,6 +122,7 @@ test('counts an export that was left as failed, and a cancelled one as none', as
   expect(screen.getByText('The export was cut off.')).toBeVisible();
   fireEvent.press(screen.getByText('Retry'));
   fireEvent.press(screen.getByText('Cancel'));
+  await untilDrawn();
   expect(screen.getByText('Export')).toBeVisible();
   expect(captureRef).not.toHaveBeenCalled();
 });
@@ -125,5 +142,5 @@ test('says when the map is missing, and draws it on the next try', async () => {
   await screen.findByText(/map is not on this device/, {}, PATIENT);
   tilesIn.mockRestore();
   await press('Try again');
-  await find('poster-easel');
+  await untilDrawn();
 });
