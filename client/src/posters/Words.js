@@ -22,7 +22,8 @@ export function Words({ text, box, color, halo, opacity, align = 0.5, valign = 0
   const top = box[1] + valign * (box[3] - lines.length * size * LINE_HEIGHT);
   const outline = { fill: halo, stroke: halo, strokeWidth: 3.5, strokeLinejoin: 'round' };
   return (halo ? [outline, { fill: color }] : [{ fill: color }]).map((paint, layer) => (
-    <G key={layer} opacity={opacity} {...paint}>
+    // A group's own `opacity` would cost Android one more bitmap of the whole poster.
+    <G key={layer} fillOpacity={opacity} strokeOpacity={opacity} {...paint}>
       {lines.map((line, at) => (
         <Text
           key={at}
