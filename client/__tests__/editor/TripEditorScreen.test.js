@@ -90,6 +90,8 @@ test('the drawer comes to rest where it is dragged, and the map makes room', asy
 test('a name is checked, is not dropped without a question, and can be undone', async () => {
   await openEditor(twoCities());
   await actOnStop(0, 'Rename');
+  // A `value` would come through the sheet's Portal too late for a phone's keyboard.
+  expect(screen.getByTestId('name-field')).not.toHaveProp('value');
   fireEvent.changeText(screen.getByTestId('name-field'), ' ');
   await pressText('Save');
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();

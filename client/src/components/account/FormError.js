@@ -3,8 +3,10 @@ import { Text, View } from 'react-native';
 import { styles } from '../../styles/account/FormError.styles';
 import { colors, text } from '../../theme';
 import { Icon } from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export function FormError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" style={styles.box}>

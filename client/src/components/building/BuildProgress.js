@@ -33,6 +33,7 @@ export function BuildProgress({ onCancel }) {
         Building your route
       </Text>
       <View
+        accessible
         role="progressbar"
         aria-valuemin={0}
         aria-valuemax={100}

@@ -1,13 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import PropTypes from 'prop-types';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { paperTheme } from '../../theme/libraryThemes';
+import { Icon } from './Icon';
+import { Layer } from './Layer';
 import { NoticeBar } from './NoticeBar';
 
 const paperSettings = {
-  icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
+  icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
 };
 
 export function Providers({ children }) {
@@ -15,7 +16,7 @@ export function Providers({ children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme} settings={paperSettings}>
-          {children}
+          <Layer>{children}</Layer>
           <NoticeBar />
         </PaperProvider>
       </SafeAreaProvider>

@@ -1,11 +1,10 @@
 import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, Pressable, Text, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../styles/common/Sheet.styles';
 import { space, text } from '../../theme';
 import { IconButton } from './IconButton';
-import { useBackButton } from './useBackButton';
+import { Overlay } from './Overlay';
 
 /**
  * A white sheet that rises over the screen for as long as it is rendered. Its content lies outside
@@ -13,10 +12,8 @@ import { useBackButton } from './useBackButton';
  */
 export function Sheet({ title, onClose, children, testID }) {
   const insets = useSafeAreaInsets();
-  useBackButton(onClose);
-
   return (
-    <Portal>
+    <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <Pressable aria-hidden style={styles.scrim} onPress={onClose} />
         <View
@@ -38,7 +35,7 @@ export function Sheet({ title, onClose, children, testID }) {
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

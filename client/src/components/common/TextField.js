@@ -2,9 +2,11 @@ import PropTypes from 'prop-types';
 import { Text, TextInput, View } from 'react-native';
 import { styles } from '../../styles/common/TextField.styles';
 import { colors, text } from '../../theme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A labelled input with its error or hint beneath. `onPrimary` suits a burgundy page. */
 export function TextField({ label, error, hint, onPrimary, ...rest }) {
+  useAnnouncement(error);
   const light = onPrimary && styles.onPrimary;
   return (
     <View style={styles.field}>

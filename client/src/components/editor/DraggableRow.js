@@ -41,7 +41,8 @@ export function DraggableRow({ height, label, shift, isLifted, onDrag, onDrop, c
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          // VoiceOver does not take `role="slider"` for something to swipe up and down.
+          accessibilityRole="adjustable"
           aria-label={label}
           accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={(event) => onDrop(STEPS[event.nativeEvent.actionName])}

@@ -23,7 +23,7 @@ function NameSheet({ heading, label, initial, schema, onSave, onClose }) {
       <Sheet title={heading} onClose={typed === initial ? onClose : () => setIsLeaving(true)}>
         <TextField
           label={label}
-          value={typed}
+          defaultValue={initial}
           error={error}
           onChangeText={setTyped}
           onSubmitEditing={save}

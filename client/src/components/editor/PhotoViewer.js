@@ -1,15 +1,15 @@
+import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { styles } from '../../styles/editor/PhotoViewer.styles';
 import { colors } from '../../theme';
 import { placementWords, takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
 import { IconButton } from '../common/IconButton';
-import { useBackButton } from '../common/useBackButton';
+import { Overlay } from '../common/Overlay';
 import { TripPhoto } from '../photos/TripPhoto';
 import { ActionBar } from './ActionBar';
 import { photoActions } from './photoActions';
@@ -21,7 +21,6 @@ export function PhotoViewer({ editor, itemId }) {
   const { route, close } = editor;
   const [shownId, setShownId] = useState(itemId);
   const item = route.items[shownId];
-  useBackButton(close);
   useEffect(() => {
     if (!item) close();
   });
@@ -40,7 +39,8 @@ export function PhotoViewer({ editor, itemId }) {
   );
 
   return (
-    <Portal>
+    <Overlay onClose={close}>
+      <StatusBar style="light" />
       <SafeAreaView
         role="dialog"
         aria-modal
@@ -79,7 +79,7 @@ export function PhotoViewer({ editor, itemId }) {
           actions={photoActions(editor, item, () => step(at === ids.length - 1 ? -1 : 1))}
         />
       </SafeAreaView>
-    </Portal>
+    </Overlay>
   );
 }
 

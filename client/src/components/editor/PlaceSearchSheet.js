@@ -39,7 +39,6 @@ export function PlaceSearchSheet({ editor, itemIds }) {
       <TextField
         label="Place"
         placeholder="A town or a landmark"
-        value={typed}
         onChangeText={setTyped}
         maxLength={100}
         autoCorrect={false}
