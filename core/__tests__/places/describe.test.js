@@ -28,6 +28,7 @@ describe('names', () => {
     ['a village below the source’s threshold', 60.863, 7.114, 'Flåm', 'Flåm'],
     ['a lone monument near a town', 51.1789, -1.8262, 'Stonehenge', null],
     ['the wild', -23.7, 133.3, 'Near Alice Springs', null],
+    ['a desert far from any town', -26, 128, 'Near Warburton', null],
   ])('%s', (_kind, lat, lon, name, city) => {
     expect(at(lat, lon)).toMatchObject({ name, city });
   });

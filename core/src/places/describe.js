@@ -6,6 +6,8 @@ import { claimant, isAirport, MAX_REACH_KM, remoteness } from './reach.js';
 import { searchKey } from './spelling.js';
 
 const NEIGHBOURS = { most: 16, withinKm: 150 };
+// In a desert or on the ice, the nearest town is a day's journey away.
+const FAR_NEIGHBOURS = { most: 16, withinKm: 500 };
 const LARGE_CITIES = { most: Infinity, withinKm: MAX_REACH_KM, minPopulation: 50_000 };
 const DISTRICT_KM = 2;
 // Inside a park or at a lone monument, a town's name holds only in the town itself.
@@ -76,7 +78,7 @@ export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landm
         sight?.name ??
         (part ? nameOf(part.row) : city?.name) ??
         nearName(position, localTowns) ??
-        nearName(position, neighbours) ??
+        nearName(position, townsNear(position, FAR_NEIGHBOURS)) ??
         country?.name ??
         AT_SEA.name,
       city: city?.name ?? null,
