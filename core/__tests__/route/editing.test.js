@@ -8,6 +8,7 @@ import {
 } from '#core/route';
 import {
   BUDDY,
+  CAPRI,
   FLORENCE,
   NAPLES,
   northOf,
@@ -192,6 +193,37 @@ describe('undo', () => {
     expect(trip.modes()[0]).toBe('bus');
     expect(() => trip.edit({ type: 'undo', editId: theirs })).toThrow('can no longer be undone');
   });
+
+  test.each([
+    ['name', () => rename(0, 'Home')],
+    ['split', () => trip.edit({ type: 'splitStop', itemId: trip.item('b').id })],
+    ['order', () => trip.edit({ type: 'orderPhotos', stop: trip.ref(0), itemIds: trip.ids('b') })],
+  ])("of a buddy's mode leaves the owner's later %s at that stop", (_, decide) => {
+    const editId = setMode(0, 'train', BUDDY);
+    decide();
+    const decided = [trip.layout(), trip.stops('name')];
+    trip.edit({ type: 'undo', editId }, BUDDY);
+    expect([trip.layout(), trip.stops('name')]).toEqual(decided);
+    expect(trip.modes()[0]).not.toBe('train');
+  });
+
+  test('does not double a photo that its member has added again', () => {
+    trip.add([photo('m', '2 11:00', FLORENCE)], BUDDY);
+    const editId = remove('m', 'e');
+    trip.add([photo('m', '2 11:00', FLORENCE)], BUDDY);
+    trip.edit({ type: 'undo', editId });
+    expect(trip.layout()).toBe('abc dm e | xy');
+  });
+
+  test('does not take a trip over its limit', () => {
+    const editId = remove('e');
+    const items = Array.from({ length: MAX_TRIP_ITEMS - 6 }, (_, at) => ({
+      ...trip.trip.items[trip.item('y').id],
+      ...{ id: `${at}`, localAssetId: `${at}` },
+    }));
+    const full = applyEdit(trip.trip, { type: 'addItems', items }, BUDDY);
+    expect(() => applyEdit(full, { type: 'undo', editId }, OWNER)).toThrow('would make 20,001');
+  });
 });
 
 describe('a buddy', () => {
@@ -202,6 +234,14 @@ describe('a buddy', () => {
     expect(trip.layout()).toBe('abcm d e | xy');
     trip.edit({ type: 'removeItems', itemIds: trip.ids('m') }, BUDDY);
     expect(trip.layout()).toBe('abc d e | xy');
+  });
+
+  test.each([0, 1])('cannot take over stop %d by giving its id to a new one', (order) => {
+    rename(0, 'Home');
+    const pinning = { id: trip.stops('id')[order], itemIds: trip.ids('m'), pin: pinAt(CAPRI) };
+    expect(() => trip.edit({ type: 'pinItems', ...pinning, name: 'Mine' }, BUDDY)).toThrow(
+      'an id of its own',
+    );
   });
 
   test.each([

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { distanceKm } from '#core/geo';
 import { routeOf } from '#core/route';
 import { afterAnyEdits, play, readings, RUNS, step } from '../support/anyEdits.js';
-import { tripOf } from '../support/trips.js';
+import { BUDDY, tripOf } from '../support/trips.js';
 
 test('each item is in exactly one stop or in the tray', () => {
   afterAnyEdits(({ trip, route }) => {
@@ -54,6 +54,21 @@ test('Undo gives back the route as it was', () => {
     trip.edit({ type: 'undo', editId });
     expect(trip.route).toEqual(before);
   }, step);
+});
+
+test("a buddy's Undo of a mode takes back nothing that the owner has decided since", () => {
+  const decision = step.filter(({ type }) => !['add', 'undo', 'shiftClock'].includes(type));
+  afterAnyEdits(
+    (trip, first, later) => {
+      const editId = play(trip, { ...first, type: 'setMode' }, BUDDY);
+      fc.pre(Boolean(editId) && Boolean(play(trip, { ...later, dice: first.dice })));
+      const decided = [trip.layout(), trip.stops('name')];
+      trip.edit({ type: 'undo', editId }, BUDDY);
+      expect([trip.layout(), trip.stops('name')]).toEqual(decided);
+    },
+    step,
+    decision,
+  );
 });
 
 test('a name or a mode changes no stop', () => {

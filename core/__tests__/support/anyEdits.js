@@ -49,7 +49,7 @@ export const step = fc.record({
 const steps = fc.array(step, { maxLength: 14, size: 'max' });
 
 /** Plays one step. Returns the edit's id, or nothing if it was no edit that can be undone. */
-export function play(trip, { type, dice, pin, more }) {
+export function play(trip, { type, dice, pin, more }, by = OWNER) {
   const { stops, items } = trip.route;
   const pick = (list, die, further = 0) => list[(dice[die] + further) % list.length];
   if (type === 'add' || stops.length === 0) return trip.add(more, pick([OWNER, BUDDY], 0));
@@ -60,7 +60,7 @@ export function play(trip, { type, dice, pin, more }) {
   const item = (die) => pick(Object.keys(items), die);
   const stop = (die, further) => pick(stops, die, further);
   try {
-    return trip.edit({ type, ...MAKERS[type]({ item, stop, pick, pin }) });
+    return trip.edit({ type, ...MAKERS[type]({ item, stop, pick, pin }) }, by);
   } catch (error) {
     if (error instanceof Refusal) return undefined;
     throw error;

@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy.js';
+
 const SAMPLE_SIZE = 5;
 
 /**
@@ -10,14 +12,26 @@ export function refOf({ shots }) {
   return Array.from({ length: size }, pick);
 }
 
-/** The stop of the layout that holds most of the items in `ref`, if any does. */
-export function findStop({ stops }, ref) {
-  const named = new Set(ref);
-  let found;
-  let mostVotes = 0;
-  for (const stop of stops) {
-    const votes = stop.shots.filter((shot) => named.has(shot.item.id)).length;
-    if (votes > mostVotes) [found, mostVotes] = [stop, votes];
+const indexes = new WeakMap();
+
+/** Each item's stop, by its place in the layout. A merge asks for up to a thousand. */
+function ordersByItem(layout) {
+  if (!indexes.has(layout)) {
+    const orders = new Map();
+    layout.stops.forEach(({ shots }, order) =>
+      shots.forEach(({ item }) => orders.set(item.id, order)),
+    );
+    indexes.set(layout, orders);
   }
-  return found;
+  return indexes.get(layout);
+}
+
+/** The stop of the layout that holds most of the items in `ref`, if any does; the first on a tie. */
+export function findStop(layout, ref) {
+  const orders = ordersByItem(layout);
+  const votes = [...new Set(ref)]
+    .filter((id) => orders.has(id))
+    .map((id) => orders.get(id))
+    .sort((a, b) => a - b);
+  return layout.stops[maxBy(votes, (order) => votes.filter((vote) => vote === order).length)];
 }

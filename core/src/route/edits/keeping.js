@@ -5,7 +5,7 @@ import { isAnchor } from '../shots.js';
 import { findStop } from '../stopRefs.js';
 import { legEnds } from '../trip.js';
 import { Refusal } from './refusal.js';
-import { erase, put, write } from './tables.js';
+import { erase, write } from './tables.js';
 
 export function requireStop(trip, ref) {
   const stop = findStop(layoutOf(trip), ref);
@@ -13,13 +13,20 @@ export function requireStop(trip, ref) {
   return stop;
 }
 
-/** Holds shots in a stop. Each goes on showing how it was placed. */
-export function hold(trip, shots, stopId) {
-  const holds = shots
+/** A stop's id is that of an item or of the edit that made it, so the sender chooses it. */
+export function requireNewStopId(trip, id) {
+  if (trip.keptStops[id] || trip.items[id]) {
+    throw new Refusal('INVALID_EDIT', 'A new stop needs an id of its own.');
+  }
+}
+
+const holdsFor = (trip, shots, stopId) =>
+  shots
     .filter((shot) => trip.holds[shot.item.id]?.stopId !== stopId)
     .map((shot) => [shot.item.id, { ...shot.hold, placement: shot.placement, stopId }]);
-  return write(trip, 'holds', holds);
-}
+
+/** Holds shots in a stop. Each goes on showing how it was placed. */
+export const hold = (trip, shots, stopId) => write(trip, 'holds', holdsFor(trip, shots, stopId));
 
 /** Holds the anchors that have joined kept stops since, so that the next edit cannot stir them. */
 export function holdNewcomers(trip) {
@@ -29,21 +36,30 @@ export function holdNewcomers(trip) {
   return write(trip, 'holds', holds);
 }
 
-/** Keeps a stop, with any `decisions` (name, photoOrder) about it. */
-export function keep(trip, stop, decisions) {
-  const { id, lat, lon, timeZone, orderAt } = stop;
-  const kept = { ...trip.keptStops[id], lat, lon, timeZone, orderAt, ...decisions };
-  return hold(put(trip, 'keptStops', id, kept), stop.shots.filter(isAnchor), id);
+/** Keeps each `stop` with its anchors and `others`, copying a table once however many there are. */
+function keepAll(trip, keepings) {
+  const rows = keepings.map(({ stop: { id, lat, lon, timeZone, orderAt }, decisions }) => [
+    id,
+    { ...trip.keptStops[id], lat, lon, timeZone, orderAt, ...decisions },
+  ]);
+  const holds = keepings.flatMap(({ stop, others = [] }) =>
+    holdsFor(trip, [...stop.shots.filter(isAnchor), ...others], stop.id),
+  );
+  return write(write(trip, 'keptStops', rows), 'holds', holds);
 }
+
+/** Keeps a stop, with any `decisions` (name, photoOrder) about it. */
+export const keep = (trip, stop, decisions) => keepAll(trip, [{ stop, decisions }]);
 
 /** Readies stops for the loss of some of their items, so that what is left stays as it is. */
 export function keepRemains(trip, stops, itemIds) {
   const leaving = new Set(itemIds);
-  return stops.reduce((next, stop) => {
+  const keepings = stops.flatMap((stop) => {
     const staying = stop.shots.filter((shot) => !leaving.has(shot.item.id));
-    if (staying.length === stop.shots.length) return next;
-    return hold(keep(next, stop), staying.some(isAnchor) ? [] : staying, stop.id);
-  }, trip);
+    if (staying.length === stop.shots.length) return [];
+    return { stop, others: staying.some(isAnchor) ? [] : staying };
+  });
+  return keepAll(trip, keepings);
 }
 
 /** Forgets the kept stops that hold nothing any more, and the modes of their legs. */
@@ -62,9 +78,10 @@ export function mendKeptStops(trip) {
     ...Object.values(trip.holds).map(({ stopId }) => stopId),
     ...Object.keys(trip.legModes).flatMap(legEnds),
   ]);
-  const mended = layoutOf(trip)
+  const keepings = layoutOf(trip)
     .stops.filter((stop) => needed.has(stop.id) && !trip.keptStops[stop.id])
-    .reduce((next, stop) => keep(next, stop), trip);
+    .map((stop) => ({ stop }));
+  const mended = keepAll(trip, keepings);
   const adrift = Object.entries(mended.holds)
     .filter(([itemId, { stopId }]) => !mended.keptStops[stopId] || !mended.items[itemId])
     .map(([itemId]) => itemId);

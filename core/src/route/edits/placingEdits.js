@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../time/index.js';
 import { layoutOf } from '../layout.js';
 import { stopsNear } from '../queries.js';
 import { requireItem } from './itemEdits.js';
-import { dropEmptyStops, keep, keepRemains, requireStop } from './keeping.js';
+import { dropEmptyStops, keep, keepRemains, requireNewStopId, requireStop } from './keeping.js';
 import { put, write } from './tables.js';
 
 function shotsToPlace(trip, itemIds) {
@@ -44,6 +44,7 @@ export function pinItems(trip, { id, itemIds, pin, name, after }) {
   const [near] = stopsNear(stops, pin, shots[0].takenAt);
   if (near) return moveInto(trip, shots, near);
 
+  requireNewStopId(trip, id);
   const orderAt = orderAfter(stops, after ? requireStop(trip, after) : null);
   const pinned = put(trip, 'keptStops', id, { ...pin, orderAt, ...(name && { name }) });
   return placeByHand(pinned, stops, shots, { stopId: id, pin });

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { layoutOf } from '../layout.js';
 import { legEnds, legKey } from '../trip.js';
-import { dropEmptyStops, hold, keep, requireStop } from './keeping.js';
+import { dropEmptyStops, hold, keep, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { put } from './tables.js';
 
@@ -40,6 +40,7 @@ export function mergeStops(trip, edit) {
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
 export function splitStop(trip, { id, itemId }) {
+  requireNewStopId(trip, id);
   const stop = requireStop(trip, [itemId]);
   const at = stop.shots.findIndex((shot) => shot.item.id === itemId);
   if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That photo already starts its stop.');

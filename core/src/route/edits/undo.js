@@ -1,5 +1,6 @@
 // The undo log is part of the trip, so that the server undoes an edit just as the device does.
 import isEqual from 'lodash/isEqual.js';
+import { admit } from './admission.js';
 import { mendKeptStops } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { write } from './tables.js';
@@ -34,16 +35,40 @@ export function logForUndo(before, after, edit, by) {
   return { ...after, undoLog: [...after.undoLog, step].slice(-STEPS_KEPT) };
 }
 
+const isUntouched = (trip, table, [key, , after]) => isEqual(trip[table][key] ?? null, after);
+
+/** The stop that an entry did no more than keep, on the way to what its edit was about. */
+function stopKeptBy(table, [key, before, after]) {
+  if (before !== null) return undefined;
+  if (table === 'keptStops') return key;
+  return table === 'holds' && after.placement !== 'manual' ? after.stopId : undefined;
+}
+
+/** The stops that a step kept and a later edit has built on, by a name or a split, say. */
+function stopsBuiltOn(trip, { type, changes }) {
+  // In these two, the holds are the very decision that is to be taken back.
+  if (type === 'mergeStops' || type === 'splitStop') return new Set();
+  const stopIds = changes.flatMap(([table, entries]) =>
+    entries
+      .filter((entry) => !isUntouched(trip, table, entry))
+      .map((entry) => stopKeptBy(table, entry)),
+  );
+  return new Set(stopIds.filter(Boolean));
+}
+
 /** Takes back one of the sender's edits. What another member has changed since stays. */
 export function undo(trip, { editId }, by) {
   const step = trip.undoLog.find((each) => each.editId === editId && each.by === by);
   if (!step) throw new Refusal('UNDO_GONE', 'That change can no longer be undone.');
+  const builtOn = stopsBuiltOn(trip, step);
   const revert = (next, [table, entries]) => {
-    const untouched = entries.filter(([key, , after]) => isEqual(trip[table][key] ?? null, after));
-    return write(
+    const rows = entries
+      .filter((entry) => isUntouched(trip, table, entry) && !builtOn.has(stopKeptBy(table, entry)))
+      .map(([key, before]) => [key, before ?? undefined]);
+    if (table !== 'items') return write(next, table, rows);
+    return admit(
       next,
-      table,
-      untouched.map(([key, before]) => [key, before ?? undefined]),
+      rows.map(([, item]) => item),
     );
   };
   const undoLog = trip.undoLog.filter((each) => each !== step);
