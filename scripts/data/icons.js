@@ -6,7 +6,7 @@ import { ROOT } from '../setup/run.js';
 
 const FOLDER = path.join(ROOT, 'client/assets/icons');
 const { expo } = JSON.parse(await fs.readFile(path.join(ROOT, 'client/app.json'), 'utf8'));
-const BURGUNDY = expo.android.adaptiveIcon.backgroundColor;
+const GROUND_COLOR = expo.android.adaptiveIcon.backgroundColor;
 
 const circle = (x, y, r) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
@@ -19,7 +19,8 @@ const MARK = `
   <path d="M65 48c-7-7.5-13-13.5-13-21a13 13 0 0 1 26 0c0 7.5-6 13.5-13 21z${circle(65, 27, 5)}"
     fill="white" fill-rule="evenodd" />`;
 
-const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${BURGUNDY}" />`;
+const ground = (radius) =>
+  `<rect width="100" height="100" rx="${radius}" fill="${GROUND_COLOR}" />`;
 
 // Android masks the adaptive icon and the splash to a circle two thirds as wide as the picture.
 const ICONS = {

@@ -8,7 +8,7 @@ import _ from 'lodash';
 import { feature } from 'topojson-client';
 
 const SIDE = 100;
-const SAMPLES = 120;
+const POINTS_PER_RING = 120;
 // In radians. Both halves of Malaysia make one shape, while Norway goes without Svalbard.
 const STRAIT = { least: 0.012, most: 0.11, perWidth: 2 };
 // Of about 20 km²: a smaller speck far from the rest gets no shape of its own.
@@ -17,7 +17,7 @@ const LEAST_AREA = 5e-7;
 function partOf(ownCode, [ring]) {
   const polygon = { type: 'Polygon', coordinates: [ring] };
   const [area, centre] = [geoArea(polygon), geoCentroid(polygon)];
-  const samples = _.chunk(ring, Math.ceil(ring.length / SAMPLES)).map(_.first);
+  const samples = _.chunk(ring, Math.ceil(ring.length / POINTS_PER_RING)).map(_.first);
   const radius = _.max(samples.map((point) => geoDistance(point, centre)));
   return { ownCode, ring, area, centre, radius, samples };
 }

@@ -6,7 +6,7 @@ const READ_RETRIES = { retries: 2, minTimeout: 300 };
 // No answer at all, or a proxy's word that the backend gave none.
 const AWAY = [0, 502, 504];
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, code, message) {
     super(message);
     this.status = status;
@@ -28,9 +28,6 @@ export function setApiToken(next) {
 export const listenToApi = (added) => Object.assign(listeners, added);
 
 const bearer = (value) => (value ? { Authorization: `Bearer ${value}` } : {});
-
-/** For a request that another library sends, such as an image's. */
-export const authHeaders = () => bearer(token);
 
 async function errorOf(response) {
   const { error } = await response.json().catch(() => ({}));

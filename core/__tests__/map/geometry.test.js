@@ -148,8 +148,8 @@ describe('views', () => {
       fc.property(fc.array(position, { minLength: 1, maxLength: 5 }), (places) => {
         const { points } = traceOf(...places);
         const fitted = fitView(points, { ...PHONE, padding, minKm: 40 });
-        const isInside = ({ x, y }) => x > 39.9 && x < 330.1 && y > 79.9 && y < 444.1;
-        expect(points.map((point) => toScreen(fitted, point)).every(isInside)).toBe(true);
+        const liesWithin = ({ x, y }) => x > 39.9 && x < 330.1 && y > 79.9 && y < 444.1;
+        expect(points.map((point) => toScreen(fitted, point)).every(liesWithin)).toBe(true);
       }),
       RUNS,
     );

@@ -3,7 +3,7 @@ import { applyEdit, createItem, editSchema, routeOf, withPlaces } from '#core/ro
 export const uuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 export const OWNER = uuid(1);
 export const BUDDY = uuid(2);
-export const NOW = Date.parse('2027-01-01T00:00:00Z');
+const NOW = Date.parse('2027-01-01T00:00:00Z');
 
 const town = (city, countryCode, country, timeZone, lat, lon, landmass = 'Eurasia') => ({
   at: { lat, lon },
@@ -29,7 +29,7 @@ function nearestTown({ lat, lon }) {
   const gap = ({ at }) => Math.hypot(at.lat - lat, at.lon - lon);
   return TOWNS.reduce((best, each) => (gap(each) < gap(best) ? each : best));
 }
-export const zoneAt = (position) => nearestTown(position).timeZone;
+const zoneAt = (position) => nearestTown(position).timeZone;
 export const describePlace = (position) => nearestTown(position).place;
 
 export const northOf = ({ lat, lon }, km) => ({ lat: lat + (km / 6371) * (180 / Math.PI), lon });

@@ -14,7 +14,7 @@ function filmed(route, aspect = '9:16') {
   return { scenes, frame, camera, shot };
 }
 
-const isInside = ({ x, y }, { left = 0, top = 0, right, bottom }) =>
+const liesWithin = ({ x, y }, { left = 0, top = 0, right, bottom }) =>
   x > left - 0.01 && x < right + 0.01 && y > top - 0.01 && y < bottom + 0.01;
 
 describe('any route in any format', () => {
@@ -43,7 +43,7 @@ describe('any route in any format', () => {
     always(({ scenes, frame, shot }) => {
       const shots = scenes.flatMap((_, index) => [0, 0.2, 0.5, 0.8, 1].map((p) => shot(index, p)));
       const box = { right: frame.width, bottom: frame.height };
-      const isLost = ({ head, view }) => head && !isInside(toScreen(view, head.point), box);
+      const isLost = ({ head, view }) => head && !liesWithin(toScreen(view, head.point), box);
       expect(shots.filter(isLost)).toEqual([]);
       expect(shots.filter(({ done }, at) => done < shots[at - 1]?.done)).toEqual([]);
     }),
@@ -55,8 +55,8 @@ describe('any route in any format', () => {
       const { view, done } = shot(scenes.length - 1, 1);
       const pixels = camera.trace.points.map((point) => toScreen(view, point));
       expect(done).toBe(camera.trace.legs.length);
-      expect(frame.overviews.some((box) => pixels.every((it) => isInside(it, box)))).toBe(true);
-      expect(pixels.filter((pixel) => isInside(pixel, frame.figures))).toEqual([]);
+      expect(frame.overviews.some((box) => pixels.every((it) => liesWithin(it, box)))).toBe(true);
+      expect(pixels.filter((pixel) => liesWithin(pixel, frame.figures))).toEqual([]);
     }),
   );
 });

@@ -1,6 +1,6 @@
 import { distanceKm, indexNearby } from '../geo/index.js';
 
-export const HOME_RADIUS_KM = 50;
+const HOME_RADIUS_KM = 50;
 const AREA_CELL_DEGREES = 0.1;
 
 /** Located moments in lists by the cell of a grid that they lie in, in order of first visit. */

@@ -4,10 +4,10 @@ import { openOutlines } from './outlines.js';
 export function openCountries(columns) {
   const { countries } = columns;
   const { regionAt } = openOutlines(columns);
-  const byCode = new Map(countries.map((country) => [country.code, country]));
+  const countryByCode = new Map(countries.map((country) => [country.code, country]));
   return {
     countries,
-    countryOf: (code) => byCode.get(code),
+    countryOf: (code) => countryByCode.get(code),
     countryAt: (position) => countries[regionAt(position)] ?? null,
   };
 }

@@ -7,4 +7,4 @@ export { withLandmark, withPlaces } from './lookups.js';
 export { camerasOf, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
 export { routeOf } from './route.js';
 export * from './rules.js';
-export { createTrip, TRIP_FORMAT } from './trip.js';
+export { createTrip } from './trip.js';

@@ -25,7 +25,7 @@ function spansNight(from, to) {
  * The user's mode for each leg. A choice covers all the way between its two stops, so it survives
  * a photo from the train window making a stop in between. The narrowest choice wins.
  */
-export function chosenModes(stops, legModes) {
+function chosenModes(stops, legModes) {
   const orderOf = new Map(stops.map((stop, order) => [stop.id, order]));
   const modes = new Array(Math.max(0, stops.length - 1)).fill(null);
   Object.entries(legModes)

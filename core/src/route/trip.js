@@ -1,4 +1,4 @@
-export const TRIP_FORMAT = 1;
+const TRIP_FORMAT = 1;
 
 /**
  * A trip as it is stored: facts, the user's decisions and looked-up answers, each in a table of its

@@ -11,7 +11,7 @@ import { sourcePath } from './sources.js';
 const SAMPLED_DEGREES = 0.4;
 const FINEST_KM = { visited: 0.7, remote: 10 };
 const VISITED_KM = 12;
-const SAMPLES = [0.02, 0.5, 0.98];
+const PROBES = [0.02, 0.5, 0.98];
 
 // Phones in Xinjiang show Beijing time, although the region has a zone of its own.
 const ONE_CLOCK = new Set(['CN']);
@@ -63,7 +63,7 @@ export function zoneColumns(shapes, towns, visitedPlaces) {
           ([[w, e], [s, n]]) => west < e && west + size > w && south < n && south + size > s,
         ),
       zonesIn(square) {
-        const points = SAMPLES.flatMap((x) => SAMPLES.map((y) => pointIn(square, x, y)));
+        const points = PROBES.flatMap((x) => PROBES.map((y) => pointIn(square, x, y)));
         return uniq([points[4], ...points].map(zoneAt).filter(Boolean));
       },
       isFinest(square) {

@@ -42,7 +42,7 @@ export const photo =
   };
 
 /** The name of the stop at which photo number `index` was taken. */
-export const caption = (index, box, style) => (trip) =>
+const caption = (index, box, style) => (trip) =>
   words(stopFor(trip, index).name, box, { minSize: 0.6 * style.size, ...style });
 
 export function instant(index, box, degrees) {

@@ -105,7 +105,7 @@ export function cutTile(address, source, { shapes, labels }) {
   }
   for (const layer of LINE_LAYERS) add(layer, rounded(layer, false), false);
 
-  const isInside = ({ x, y }) =>
+  const liesWithin = ({ x, y }) =>
     Math.floor((x * source.extent - left) / side) === 0 &&
     Math.floor((y * source.extent - top) / side) === 0;
   const inWorld = (label) => ({
@@ -113,5 +113,5 @@ export function cutTile(address, source, { shapes, labels }) {
     x: (source.x + label.x) / 2 ** source.z,
     y: (source.y + label.y) / 2 ** source.z,
   });
-  return { paths, labels: labels.filter(isInside).map(inWorld) };
+  return { paths, labels: labels.filter(liesWithin).map(inWorld) };
 }
