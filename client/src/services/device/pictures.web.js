@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import QuickLRU from 'quick-lru';
 import { SIDES } from './pixels';
 import { chosenAsset } from './web/chosenAssets';
@@ -7,6 +8,9 @@ import { keepPart, readPart } from './web/keptPictures';
 const urlCache = (maxSize) =>
   new QuickLRU({ maxSize, onEviction: (_, url) => URL.revokeObjectURL(url) });
 const urls = { thumb: urlCache(400), full: urlCache(12) };
+
+// A photo decoded whole takes some 100 MB, and a worker stays free for thumbnails.
+const oneAtATime = pLimit(1);
 
 /** What is quickest to decode: the kept copy, else the kept original, else the chosen file. */
 async function sourceOf(id) {
@@ -19,7 +23,8 @@ async function pictureBlob(id, size, signal) {
   if (kept) return kept;
   const source = await sourceOf(id);
   if (!source) return null;
-  const blob = await decode(source, { maxSide: SIDES[size] }, signal);
+  const shrink = () => decode(source, { maxSide: SIDES[size] }, signal);
+  const blob = await (size === 'full' ? oneAtATime(shrink) : shrink());
   // With the disk full the picture still serves for now, and is decoded again next time.
   await keepPart(id, size, blob).catch(() => {});
   return blob;

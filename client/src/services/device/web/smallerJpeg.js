@@ -22,7 +22,10 @@ export async function smallerJpeg(blob, maxSide) {
     const pixels = new ImageData(frame.visibleRect.width, frame.visibleRect.height);
     await frame.copyTo(pixels.data, { format: 'RGBA' });
     const orientation = ORIENTATIONS[frame.flip ? 'flipped' : 'plain'][frame.rotation / 90];
-    return { bitmap: await createImageBitmap(pixels), orientation };
+    const bitmap = await createImageBitmap(pixels);
+    // Frees the pixels now, since a worker seldom collects its garbage.
+    pixels.data.buffer.transfer(0);
+    return { bitmap, orientation };
   } finally {
     frame.close();
   }
