@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -13,6 +14,9 @@ const visitorJson = express.json({ limit: '16kb' });
 const userJson = express.json({ limit: '8mb' });
 const readJson = (request, ...rest) => (request.user ? userJson : visitorJson)(request, ...rest);
 
+// Answers are compressed anew each time. A trip comes out 3% larger so, for a third of the work.
+const QUICKLY = { level: 1, brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 function keepOutOfCaches(_request, response, next) {
   response.set('Cache-Control', 'no-store');
   next();
@@ -27,15 +31,23 @@ export function createApp(context) {
   const app = express();
   app.set('trust proxy', config.trustProxy);
   // Any origin may call: a token travels in a header that the caller sets, never in a cookie.
-  app.use(logRequests(log), securityHeaders(), cors({ maxAge: 600 }), compression());
+  app.use(logRequests(log), securityHeaders(), cors({ maxAge: 600 }));
 
   app.get('/health', keepOutOfCaches, async (_request, response) => {
     await db.raw('select 1');
     response.json({ status: 'ok' });
   });
   const routers = API_ROUTES.map((routes) => routes(context));
-  app.use('/api', keepOutOfCaches, identify(db), readJson, routers, refuseUnknown);
-  app.use(webAppRoutes(context), refuseUnknown);
+  app.use(
+    '/api',
+    compression(QUICKLY),
+    keepOutOfCaches,
+    identify(db),
+    readJson,
+    routers,
+    refuseUnknown,
+  );
+  app.use(compression(), webAppRoutes(context), refuseUnknown);
 
   app.use(answerErrors(log));
   return app;

@@ -147,6 +147,19 @@ test('a long queue keeps its order, also when the clock is set back', async () =
   expect(stopNames()[0]).toBe('Name 60');
 });
 
+test('edits that the server postpones are sent again, and none is lost', async () => {
+  items = Array.from({ length: 2500 }, () => app.itemOf(ROME));
+  await syncedTrip();
+  network.fault = unreachable;
+  for (const { id } of items.slice(0, 45)) {
+    await app.editTrip(tripId, { type: 'setFavorite', itemId: id, isFavorite: true });
+  }
+  await app.syncTrip(tripId);
+  app.reconnect();
+  await expectAgreement();
+  expect(Object.keys(app.shown(tripId).trip.favorites)).toHaveLength(45);
+});
+
 test('two tabs that edit offline lose nothing of each other’s', async () => {
   await syncedTrip();
   const other = await launch(ana);

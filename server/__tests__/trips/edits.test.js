@@ -78,6 +78,25 @@ test('a buddy adds photos under their own name, and cannot make the owner’s ed
   expect(body.trip.items[item.id].addedBy).toBe(ben.id);
 });
 
+test('a call does a bounded amount of work, and names the edits to send again', async () => {
+  const { id } = await newTrip(ana, { items: itemsAt(ROME, 2500) });
+  const edits = Array.from({ length: 50 }, (_, at) => titled(`Title ${at}`));
+  const { body } = await sendEdits(ana, id, edits).expect(200);
+  expect(body.postponedIds).toEqual(edits.slice(40).map((each) => each.id));
+  expect(body.trip.details.title).toBe('Title 39');
+
+  const { body: rest } = await sendEdits(ana, id, edits).expect(200);
+  expect(rest).toMatchObject({ postponedIds: [], trip: { details: { title: 'Title 49' } } });
+});
+
+test('odd characters are stored and read back', async () => {
+  const camera = 'Ni\0kon \ud83d';
+  const { id, items } = await newTrip(ana, { items: [{ ...itemsAt(ROME, 1)[0], camera }] });
+  await sendEdits(ana, id, [titled(' Cafe\u0301\0 \u{1F1EE}\u{1F1F9} ')]).expect(200);
+  const trip = await stored(id);
+  expect([trip.details.title, trip.items[items[0].id].camera]).toEqual(['Café 🇮🇹', camera]);
+});
+
 test('nobody takes over a trip by creating it again', async () => {
   const [{ id }, ben] = [await newTrip(ana), await server.newUser()];
   await addBuddy(server, id, ben, 'pending');

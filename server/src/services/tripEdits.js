@@ -1,5 +1,8 @@
+import size from 'lodash/size.js';
+import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { applyEdit, editSchema, Refusal, undoableItemIds } from '#core/route';
+import { heldItemIds } from '#core/sync';
 import { countUploaded } from './mediaRows.js';
 import { changesSince } from './recentChanges.js';
 import { requireMember } from './tripAccess.js';
@@ -12,24 +15,32 @@ const KEPT_AS_DRAFT = {
   wasKept: true,
 };
 
+// An edit costs a pass over its trip, and the server does nothing else meanwhile. This is counted in
+// items: 50 edits of a trip with 2,000, or 5 of the largest.
+const WORK_PER_CALL = 100_000;
+const WORK_PER_LISTED_ENTRY = 5;
+
+const workOf = (trip, sent) =>
+  size(trip.items) + WORK_PER_LISTED_ENTRY * sumBy(Object.values(sent).filter(Array.isArray), size);
+
 function refuseInvalid({ issues: [{ path, message }] }) {
   throw new Refusal('INVALID_EDIT', `${path.join('.')}: ${message}`);
 }
 
-/** A new item under the id of a removed one would take over its picture. */
-function refuseReusedIds(trip, { items }) {
-  const removed = new Set(items && undoableItemIds(trip));
-  if (items?.some((item) => removed.has(item.id))) {
+/** A new item under the id of a removed one would take over its picture, or its stop. */
+function refuseReusedIds(stored, trip, items) {
+  const pictured = new Set([...heldItemIds(stored), ...undoableItemIds(trip)]);
+  if (items.some(({ id }) => !trip.items[id] && (pictured.has(id) || trip.keptStops[id]))) {
     throw new Refusal('INVALID_EDIT', 'A new photo needs an id of its own.');
   }
 }
 
 /** `{ trip }` after one edit as it was sent, with the `refusal` if it changed nothing. */
-function tryEdit(trip, sent, userId) {
+function tryEdit(stored, trip, sent, userId) {
   try {
     const { data: edit, error } = editSchema.safeParse(sent);
     if (error) refuseInvalid(error);
-    refuseReusedIds(trip, edit);
+    if (edit.items) refuseReusedIds(stored, trip, edit.items);
     return { trip: applyEdit(trip, edit, userId) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
@@ -45,9 +56,13 @@ async function applyOnce(trx, stored, edits, userId, notices) {
   const repeats = new Set(rows.map((row) => row.edit_id));
 
   let trip = stored;
+  let work = 0;
   const fresh = [];
-  for (const edit of edits.filter(({ id }) => !repeats.has(id))) {
-    const tried = tryEdit(trip, edit, userId);
+  const waiting = edits.filter(({ id }) => !repeats.has(id));
+  while (waiting.length > 0 && work < WORK_PER_CALL) {
+    const edit = waiting.shift();
+    work += workOf(trip, edit);
+    const tried = tryEdit(stored, trip, edit, userId);
     const refusal = tried.refusal ?? notices[edit.id];
     trip = tried.trip;
     fresh.push({ trip_id: trip.id, edit_id: edit.id, refusal: JSON.stringify(refusal) ?? null });
@@ -57,7 +72,7 @@ async function applyOnce(trx, stored, edits, userId, notices) {
   const refusals = [...rows, ...fresh]
     .filter((row) => row.refusal)
     .map((row) => ({ editId: row.edit_id, ...JSON.parse(row.refusal) }));
-  return { trip, refusals };
+  return { trip, outcome: { refusals, postponedIds: waiting.map((edit) => edit.id) } };
 }
 
 /**
@@ -66,7 +81,7 @@ async function applyOnce(trx, stored, edits, userId, notices) {
  */
 export async function applyEdits(context, tripId, user, { known, edits }) {
   const notices = {};
-  let refusals;
+  let outcome;
 
   async function prepare(trx) {
     const { data: first } = edits[0].type === 'createTrip' ? editSchema.safeParse(edits[0]) : {};
@@ -78,7 +93,7 @@ export async function applyEdits(context, tripId, user, { known, edits }) {
     // Asked while the trip is locked, so that nobody edits it after they have left.
     await requireMember(trx, tripId, user);
     const result = await applyOnce(trx, stored, uniqBy(edits, 'id'), user.id, notices);
-    refusals = result.refusals;
+    outcome = result.outcome;
     return result.trip;
   }
 
@@ -89,7 +104,7 @@ export async function applyEdits(context, tripId, user, { known, edits }) {
     version: after.version,
     updatedAt: after.updated_at,
     uploadedCount: await countUploaded(context.db, tripId),
-    refusals,
+    ...outcome,
     ...(missed ? { changes: changes ? [...missed, changes] : missed } : { trip }),
   };
 }

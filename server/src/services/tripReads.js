@@ -1,3 +1,4 @@
+import QuickLRU from 'quick-lru';
 import { routeOf } from '#core/route';
 import { outsiderRouteOf } from '#core/sharing';
 import { notAvailable } from '../errors.js';
@@ -25,12 +26,23 @@ async function memberAnswer(db, tripId, known) {
   return `${JSON.stringify(headOf(row)).slice(0, -1)},"trip":${row.document}}`;
 }
 
+// Working out a route costs far more than sending it, and one link can bring many visitors.
+const outsiderAnswers = new QuickLRU({ maxSize: 20 });
+
+async function outsiderAnswer(db, { id, version }) {
+  const known = outsiderAnswers.get(id);
+  if (known?.version === version) return known.text;
+  const row = await rowOf(db, id, 'document');
+  const route = outsiderRouteOf(routeOf(JSON.parse(row.document)));
+  const text = JSON.stringify({ access: 'outsider', route });
+  outsiderAnswers.set(id, { version: row.version, text });
+  return text;
+}
+
 /** As JSON text: for a member the trip or its changes since `known`, for others the route. */
 export async function readTrip(db, tripId, user, known) {
-  const { access } = await requireAccess(db, tripId, user);
-  if (access === 'member') return memberAnswer(db, tripId, known);
-  const { document } = await rowOf(db, tripId, 'document');
-  return JSON.stringify({ access, route: outsiderRouteOf(routeOf(JSON.parse(document))) });
+  const { access, row } = await requireAccess(db, tripId, user);
+  return access === 'member' ? memberAnswer(db, tripId, known) : outsiderAnswer(db, row);
 }
 
 /** The summaries of the trips that a user owns or has joined, latest first. */

@@ -47,12 +47,14 @@ export function createReplica({ userId, tripId, signal, on }) {
   }
 
   async function callServer() {
-    const edits = outbox.nextBatch();
-    const answer = await ask(edits).catch((error) => {
+    const sent = outbox.nextBatch();
+    const answer = await ask(sent).catch((error) => {
       if (error.code !== 'not_available') throw error;
     });
     if (answer?.access !== 'member') return drop();
 
+    // Of a large trip's edits the server takes a few at a time, and the rest go with the next call.
+    const edits = sent.filter((edit) => !answer.postponedIds?.includes(edit.id));
     const before = copy.current?.trip;
     copy.take(answer);
     outbox.markAnswered(edits);
