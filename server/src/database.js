@@ -23,7 +23,8 @@ const sqlite = (filename) => ({
       // A device forgets an edit once it is acknowledged, so a commit must outlast a power cut.
       connection.pragma('synchronous = FULL');
       connection.pragma('foreign_keys = ON');
-      connection.pragma('secure_delete = FAST');
+      // FAST would leave the text of a long trip on the pages that it frees.
+      connection.pragma('secure_delete = ON');
       done(null, connection);
     },
   },
@@ -49,6 +50,11 @@ export async function openDatabase({ databaseUrl, databaseFile }) {
     throw error;
   }
   return db;
+}
+
+/** SQLite's log holds pages as they were before a deletion, until it is emptied. */
+export async function emptyLog(db) {
+  if (db.client.dialect === 'sqlite3') await db.raw('pragma wal_checkpoint(truncate)');
 }
 
 export const isUniqueViolation = ({ code }) =>

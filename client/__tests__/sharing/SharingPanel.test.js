@@ -103,6 +103,10 @@ test('a buddy can only leave', async () => {
   expect(screen.queryByText(/Publish|Who can see it|Invite/)).not.toBeOnTheScreen();
 
   await press('Leave trip');
+  expect(screen.getByText(/The photos that you added stay/)).toBeOnTheScreen();
+  const uploads = { [path.split('/').pop()]: { a: 'uploaded', b: 'local', c: 'failed' } };
+  act(() => useWorkspace.setState({ uploads }));
+  expect(await screen.findByText(/2 photos of yours would never be uploaded/)).toBeOnTheScreen();
   await press('Leave');
   await waitFor(() => expect(navigation.popTo).toHaveBeenCalledWith('Tabs'));
 });

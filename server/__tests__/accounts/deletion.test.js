@@ -1,3 +1,5 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { serveForTests } from '../support/server.js';
 import { join, profileOf, publish, tripPath, uploadAll, uploadedTrip } from '../support/sharing.js';
 import {
@@ -10,7 +12,7 @@ import {
   sendEdits,
 } from '../support/trips.js';
 
-const server = serveForTests();
+const server = serveForTests({ isOnDisk: true });
 const TABLES = [
   'users',
   'avatars',
@@ -54,4 +56,33 @@ test("deleting an account takes all its data and files, and none of a buddy's ow
     followerCount: 0,
     trips: [{ id: bens.id, itemCount: 4 }],
   });
+});
+
+test('a buddy who added no photo leaves no trace in the trip either', async () => {
+  const [ana, ben] = [await server.newUser(), await server.newUser()];
+  const trip = await newTrip(ana);
+  await join(ana, trip, ben);
+  const shift = edit('shiftClock', { addedBy: ben.id, camera: 'Leica', minutes: 60 });
+  await sendEdits(ben, trip.id, [{ ...shift, undoable: true }]).expect(200);
+  await ben.delete('/api/me').expect(204);
+  expect(await tablesNaming(ben.id)).toEqual([]);
+});
+
+const onSqlite = process.env.TEST_DATABASE_URL ? test.skip : test;
+
+onSqlite('what is deleted cannot be read from the database’s files', async () => {
+  const ana = await server.newUser();
+  const items = itemsAt(ROME, 300).map((item) => ({ ...item, camera: 'Telltale' }));
+  await newTrip(ana, { items });
+  async function filesThatTell() {
+    const names = (await fs.readdir(server.dataDir)).filter((name) => name.includes('.sqlite'));
+    const files = await Promise.all(
+      names.map((name) => fs.readFile(path.join(server.dataDir, name))),
+    );
+    return names.filter((_, at) => files[at].includes('Telltale'));
+  }
+  await server.db.raw('pragma wal_checkpoint');
+  expect(await filesThatTell()).not.toEqual([]);
+  await ana.delete('/api/me').expect(204);
+  expect(await filesThatTell()).toEqual([]);
 });

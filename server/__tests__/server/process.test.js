@@ -9,7 +9,7 @@ import { fileURLToPath } from 'node:url';
 import { emptyDatabase } from '../support/database.js';
 import { callerOf } from '../support/server.js';
 import { fridgeOf, publish, show, tripPath, uploadedTrip } from '../support/sharing.js';
-import { edit, itemsAt, mediaPath, ROME, sendEdits } from '../support/trips.js';
+import { edit, itemAt, mediaPath, sendEdits } from '../support/trips.js';
 
 const ENTRY = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const account = { email: 'ana@example.com', password: 'correct horse' };
@@ -59,7 +59,7 @@ onPostgres('two servers on one database and one media folder act as one', async 
   await two.put('/api/me').send({ handle: 'ana', displayName: 'Ana' }).expect(200);
   const trip = await uploadedTrip(one);
 
-  const edits = itemsAt(ROME, 6).map((item) => edit('addItems', { items: [item] }));
+  const edits = Array.from({ length: 6 }, () => edit('addItems', { items: [itemAt()] }));
   const race = (ana) => [
     publish(ana, trip),
     ...edits.map((each) => sendEdits(ana, trip.id, [each])),

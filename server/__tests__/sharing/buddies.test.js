@@ -1,5 +1,14 @@
 import { serveForTests } from '../support/server.js';
-import { answer, invite, join, profileOf, publish, show, tripPath } from '../support/sharing.js';
+import {
+  answer,
+  invite,
+  join,
+  profileOf,
+  publish,
+  show,
+  tripPath,
+  uploadAll,
+} from '../support/sharing.js';
 import { newTrip } from '../support/trips.js';
 
 const server = serveForTests();
@@ -38,7 +47,8 @@ test('a declined invite cannot be accepted, but can be sent again', async () => 
 test('outsiders do not learn who was invited', async () => {
   await invite(ana, trip, ben.handle);
   await show(ana, trip, 'public');
-  await publish(ana, trip);
+  await uploadAll(ana, trip);
+  await publish(ana, trip).expect(200);
   expect(await statesIn(trip, server.visitor)).toEqual(['accepted']);
 });
 
@@ -69,7 +79,8 @@ test("a buddy's profile shows the trip to the owner's followers, not to their ow
   await ofBen.put(`/api/people/${ben.handle}/follow`).expect(204);
   await join(ana, trip, ben);
   await show(ana, trip, 'followers');
-  await publish(ana, trip);
+  await uploadAll(ana, trip);
+  await publish(ana, trip).expect(200);
   expect((await profileOf(ben, ofAna)).trips).toHaveLength(1);
   expect((await profileOf(ben, ofBen)).trips).toHaveLength(0);
 });

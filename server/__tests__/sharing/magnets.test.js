@@ -58,6 +58,33 @@ test('nine photos earn nothing, and the tenth earns when it arrives', async () =
   );
 });
 
+test('a photo of a published trip that is placed later earns, once Undo cannot take it back', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana);
+  const item = itemAt();
+  await addPhotos(ana, trip, [item]);
+  await publish(ana, trip).expect(200);
+
+  const pin = { ...PARIS, timeZone: 'Europe/Paris' };
+  await sendEdits(ana, trip.id, [edit('pinItems', { itemIds: [item.id], pin, undoable: true })]);
+  expect(names(await fridgeOf(ana))).toEqual(ITALY);
+  await sendEdits(ana, trip.id, [edit('closeUndo')]);
+  expect(names(await fridgeOf(ana))).toEqual([...ITALY, 'France', 'Paris'].sort());
+});
+
+test('Publish waits for the owner’s photos on the route, not for the tray or a buddy', async () => {
+  const [ana, ben] = [await server.newUser(), await server.newUser()];
+  const placed = itemsAt(ROME, 2);
+  const trip = await newTrip(ana, { items: [...placed, itemAt()] });
+  await join(ana, trip, ben);
+  await sendEdits(ben, trip.id, [edit('addItems', { items: itemsAt(ROME, 1) })]);
+  await uploadAll(ana, trip, [placed[0]]);
+  const { body } = await publish(ana, trip).expect(409);
+  expect(body.error.message).toMatch('1 of your photos');
+  await uploadAll(ana, trip, [placed[1]]);
+  await publish(ana, trip).expect(200);
+});
+
 test('a buddy earns only by adding a photo', async () => {
   const [ana, ben, cy] = [await server.newUser(), await server.newUser(), await server.newUser()];
   const trip = await uploadedTrip(ana);
@@ -86,7 +113,7 @@ test('a trip without a stop, and one that is still live, say why they are not pu
   const reason = async (trip) => (await publish(ana, trip).expect(409)).body.error.message;
   expect(await reason(await newTrip(ana, { items: [itemAt()] }))).toMatch('at least one stop');
 
-  const live = await newTrip(ana, { status: 'live' });
+  const live = await uploadedTrip(ana, { status: 'live' });
   expect(await reason(live)).toMatch('Finish');
   await ana.post(tripPath(live, '/finish')).expect(204);
   await publish(ana, live).expect(200);

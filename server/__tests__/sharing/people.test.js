@@ -1,11 +1,11 @@
 import { serveForTests } from '../support/server.js';
-import { profileOf, publish, show } from '../support/sharing.js';
-import { newTrip } from '../support/trips.js';
+import { profileOf, publish, show, uploadedTrip } from '../support/sharing.js';
+import { edit, itemsAt, ROME, sendEdits } from '../support/trips.js';
 
 const server = serveForTests();
 
 async function publicTrip(user) {
-  const trip = await newTrip(user);
+  const trip = await uploadedTrip(user, { items: itemsAt(ROME, 1) });
   await show(user, trip, 'public');
   await publish(user, trip).expect(200);
   return trip.id;
@@ -57,4 +57,19 @@ test('Explore pages through every public trip once, while new ones arrive', asyn
   const [top] = (await server.visitor.get('/api/explore')).body.trips;
   expect(top).toMatchObject({ id: newest, owner: { handle: ana.handle } });
   await server.visitor.get('/api/explore?after=yesterday').expect(400);
+});
+
+test('a published trip is out of Explore while it has no stop', async () => {
+  const ana = await server.newUser();
+  const id = await publicTrip(ana);
+  const isListed = async () => (await server.visitor.get('/api/explore')).text.includes(id);
+  const stopCount = async () => (await server.visitor.get(`/api/trips/${id}`)).body.route.stopCount;
+  expect([await isListed(), await stopCount()]).toEqual([true, 1]);
+
+  const itemIds = Object.keys((await ana.get(`/api/trips/${id}`)).body.trip.items);
+  const removal = edit('removeItems', { itemIds, undoable: true });
+  await sendEdits(ana, id, [removal]);
+  expect([await isListed(), await stopCount()]).toEqual([false, 0]);
+  await sendEdits(ana, id, [edit('undo', { editId: removal.id })]);
+  expect([await isListed(), await stopCount()]).toEqual([true, 1]);
 });

@@ -80,6 +80,19 @@ test('an undo log that nobody closes is closed after a day', async () => {
   expect(later).toMatchObject({ trip: { undoLog: [] }, updatedAt: body.updatedAt });
 });
 
+test('a photo that a buddy removed goes for good when they leave', async () => {
+  await sendEdits(ben, id, [removal]);
+  await ben.delete(`/api/trips/${id}/people/${ben.id}`).expect(204);
+  expect(await fileCount()).toBe(0);
+  expect(await rowText()).not.toMatch(photo.localAssetId);
+});
+
+test('a new photo cannot take the id of one that the same call removed', async () => {
+  const edits = [{ ...removal, undoable: false }, edit('addItems', { items: [photo] })];
+  expect((await sendEdits(ana, id, edits)).body.refusals).toHaveLength(1);
+  expect(await fileCount()).toBe(0);
+});
+
 test('only the owner deletes a trip, and it goes for everyone with its files', async () => {
   await ben.delete(`/api/trips/${id}`).expect(403);
   await ana.delete(`/api/trips/${id}`).expect(204);

@@ -49,7 +49,7 @@ export function sharingRoutes(context) {
   router.delete(`${TRIP}/people/:userId`, requireProfile, async ({ params, user }, response) => {
     const isLeaving = params.userId === user.id;
     await (isLeaving ? requireMember : requireOwner)(db, params.tripId, user);
-    await removeBuddy(db, params.tripId, params.userId);
+    await removeBuddy(context, params.tripId, params.userId);
     response.status(204).end();
   });
 

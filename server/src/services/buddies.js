@@ -1,6 +1,7 @@
+import { applyEdit, lastUndoable } from '#core/route';
 import { HttpError, notAvailable } from '../errors.js';
 import { PERSON_COLUMNS, personOf } from './people.js';
-import { lockTrip } from './tripChanges.js';
+import { changeTrip } from './tripChanges.js';
 
 const MAX_BUDDIES = 50;
 
@@ -60,12 +61,17 @@ export async function answerInvite(db, tripId, userId, answer) {
   if (changed === 0) throw notAvailable();
 }
 
-/** Takes the trip's lock, so that no edit of the buddy's lands after they have gone. */
-export const removeBuddy = (db, tripId, userId) =>
-  db.transaction(async (trx) => {
-    const trip = await lockTrip(trx, tripId);
-    if (trip.owner_id === userId) {
+/**
+ * Takes the trip's lock, so that no edit of the buddy's lands after they have gone. What they
+ * removed goes for good, since nobody is left to undo it.
+ */
+export function removeBuddy(context, tripId, userId) {
+  async function leave(trip, trx) {
+    if (trip.ownerId === userId) {
       throw refusal('owner_stays', 'The owner cannot leave a trip, only delete it.');
     }
     await trx('trip_members').where({ trip_id: tripId, user_id: userId }).delete();
-  });
+    return lastUndoable(trip, userId) ? applyEdit(trip, { type: 'closeUndo' }, userId) : trip;
+  }
+  return changeTrip(context, tripId, leave, { isQuiet: true });
+}

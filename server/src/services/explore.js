@@ -5,6 +5,7 @@ const PAGE_SIZE = 24;
 /**
  * A page of public, published trips, newest first. `after` is `[publishedAt, id]` of the last trip
  * of the page before, so that a deep page costs the same as the first, and none repeats a trip.
+ * A trip that has lost its last stop is passed over.
  */
 export async function publicTrips(db, after) {
   const query = db('trips')
@@ -18,7 +19,8 @@ export async function publicTrips(db, after) {
   return {
     trips: rows
       .slice(0, PAGE_SIZE)
-      .map((row) => ({ ...JSON.parse(row.outsider_summary), owner: personOf(row) })),
+      .map((row) => ({ ...JSON.parse(row.outsider_summary), owner: personOf(row) }))
+      .filter((trip) => trip.stopCount > 0),
     next: last ? `${last.published_at}_${last.trip_id}` : null,
   };
 }

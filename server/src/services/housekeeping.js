@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '#core/time';
+import { emptyLog } from '../database.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 
@@ -15,6 +16,7 @@ async function closeAbandonedUndo(context, now) {
 export async function tidyUp(context, now = Date.now()) {
   await removeDiscardedFolders(context);
   await closeAbandonedUndo(context, now);
+  await emptyLog(context.db);
 }
 
 /** Tidies up at the start and every hour. Several servers may do so at once. */

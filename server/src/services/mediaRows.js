@@ -63,3 +63,12 @@ export async function countUploaded(db, tripId) {
     .count({ count: '*' });
   return count;
 }
+
+/** How many of a member's pictures on the route have yet to arrive. */
+export async function countAwaited(db, tripId, userId) {
+  const [{ count }] = await db('media')
+    .where({ trip_id: tripId, added_by: userId, audience: 'outsiders' })
+    .whereNot({ state: 'uploaded' })
+    .count({ count: '*' });
+  return count;
+}

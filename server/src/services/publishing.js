@@ -2,13 +2,21 @@ import { routeOf } from '#core/route';
 import { publishObstacle } from '#core/sharing';
 import { HttpError } from '../errors.js';
 import { awardMagnets, magnetOf } from './magnets.js';
+import { countAwaited } from './mediaRows.js';
 import { changeTrip } from './tripChanges.js';
+
+/** The device knows only of its own uploads. A buddy's are not the owner's to finish. */
+async function uploadObstacle(trx, { id, ownerId }) {
+  const count = await countAwaited(trx, id, ownerId);
+  if (count === 0) return null;
+  return `${count} of your photos ${count === 1 ? 'is' : 'are'} not uploaded yet. Open this trip on the device that added them, or remove them.`;
+}
 
 /** Resolves to the owner's new `magnets`, and the `photoCount` that explains their absence. */
 export async function publishTrip(context, tripId) {
   let answer;
   await changeTrip(context, tripId, async (trip, trx) => {
-    const obstacle = publishObstacle(routeOf(trip));
+    const obstacle = publishObstacle(routeOf(trip)) ?? (await uploadObstacle(trx, trip));
     if (obstacle) throw new HttpError(409, 'cannot_publish', obstacle);
     // Publishing again does not lift a trip to the top of Explore.
     const unpublished = trx('trips').where({ id: tripId, published_at: null });

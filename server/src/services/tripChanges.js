@@ -4,6 +4,7 @@ import { routeOf, withPlaces } from '#core/route';
 import { outsiderRouteOf, summaryOf } from '#core/sharing';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
+import { awardMagnets } from './magnets.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { alignMedia } from './mediaRows.js';
 import { loadGazetteer } from './places.js';
@@ -31,26 +32,28 @@ export function columnsOf(trip) {
 }
 
 /** Holds the trip's row until the transaction ends, so that servers change it one at a time. */
-export async function lockTrip(trx, tripId) {
+async function lockTrip(trx, tripId) {
   const row = await trx('trips').where({ id: tripId }).forUpdate().first();
   if (!row) throw notAvailable();
   return row;
 }
 
-async function rewrite(trx, tripId, change, { describe }, { isQuiet }) {
+async function rewrite(trx, tripId, change, { describe }, { isQuiet, isErasure }) {
   const before = await lockTrip(trx, tripId);
   const stored = JSON.parse(before.document);
   const trip = withPlaces(await change(stored, trx), describe);
   const changes = changesBetween(stored, trip);
-  if (!changes) return { trip, changes, before, after: before };
+  if (!changes && !isErasure) return { trip, changes, before, after: before };
 
   const hasLostItems = await alignMedia(trx, stored, trip);
+  // A magnet is for ever, so a photo that is placed later earns only once Undo is over.
+  if (stored.status === 'published' && trip.undoLog.length === 0) await awardMagnets(trx, trip);
   // What is removed for good must not live on among the earlier changes.
   const earlier = hasLostItems ? NO_CHANGES : before.recent_changes;
   const after = {
     ...columnsOf(trip),
     ...(isQuiet && { updated_at: before.updated_at }),
-    recent_changes: withRecentChange(earlier, before.version, changes),
+    ...(!isErasure && { recent_changes: withRecentChange(earlier, before.version, changes) }),
   };
   await trx('trips').where({ id: tripId }).update(after);
   return { trip, changes, before, after, hasLostItems };
@@ -58,7 +61,8 @@ async function rewrite(trx, tripId, change, { describe }, { isQuiet }) {
 
 /**
  * As `changeTrip`, but resolves to `{ trip, changes }` and the row `before` and `after`.
- * `prepare(trx)` runs first, and `isQuiet` leaves the trip's place in lists alone.
+ * `prepare(trx)` runs first, `isQuiet` leaves the trip's place in lists alone, and `isErasure` keeps
+ * no record of this change or earlier ones.
  */
 export async function rewriteTrip(context, tripId, change, { prepare, ...options } = {}) {
   const gazetteer = await loadGazetteer();

@@ -1,4 +1,5 @@
 import omitBy from 'lodash/omitBy.js';
+import union from 'lodash/union.js';
 import { applyEdit } from '#core/route';
 import { discardFolders, folderOf, removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
@@ -18,19 +19,28 @@ function withoutTraveller(trip, userId) {
   return {
     ...applyEdit(trip, { type: 'removeItems', itemIds }, trip.ownerId),
     clockShifts: omitBy(trip.clockShifts, (_, camera) => camera.startsWith(userId)),
-    undoLog: [],
+    // The other members keep their Undo, unless it could bring something of the traveller's back.
+    undoLog:
+      itemIds.length > 0 || JSON.stringify(trip.undoLog).includes(userId) ? [] : trip.undoLog,
   };
 }
 
-/** Before an account goes: deletes its trips, and takes its photos out of everyone else's. */
+/** Before an account goes: deletes its trips, and takes all of its own out of everyone else's. */
 export async function removeTravellerFromTrips(context, userId) {
   const { db } = context;
   for (const tripId of await db('trips').where({ owner_id: userId }).pluck('id')) {
     await deleteTrip(context, tripId);
   }
-  // From here on, another of the user's devices can add nothing.
-  await db('trip_members').where({ user_id: userId }).delete();
-  for (const tripId of await db('media').where({ added_by: userId }).distinct().pluck('trip_id')) {
-    await changeTrip(context, tripId, (trip) => withoutTraveller(trip, userId));
+  const joined = await db('trip_members')
+    .where({ user_id: userId, invite_state: 'accepted' })
+    .pluck('trip_id');
+  const pictured = await db('media').where({ added_by: userId }).distinct().pluck('trip_id');
+  for (const tripId of union(joined, pictured)) {
+    async function leave(trip, trx) {
+      // From here on, another of the user's devices can add nothing.
+      await trx('trip_members').where({ trip_id: tripId, user_id: userId }).delete();
+      return withoutTraveller(trip, userId);
+    }
+    await changeTrip(context, tripId, leave, { isErasure: true });
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isUniqueViolation } from '../database.js';
+import { emptyLog, isUniqueViolation } from '../database.js';
 import { HttpError } from '../errors.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { accountOf } from './people.js';
@@ -47,4 +47,5 @@ export async function saveProfile(db, userId, { handle, displayName }) {
 export async function deleteUser(context, userId) {
   await removeTravellerFromTrips(context, userId);
   await context.db('users').where({ id: userId }).delete();
+  await emptyLog(context.db);
 }

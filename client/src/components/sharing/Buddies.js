@@ -4,8 +4,10 @@ import { Text, View } from 'react-native';
 import { useRemote } from '../../stores/remote';
 import { useSession } from '../../stores/session';
 import { leaveTrip, removeBuddy } from '../../stores/sharing';
+import { useUploads } from '../../stores/uploads';
 import { styles } from '../../styles/sharing/SharingPanel.styles';
 import { text } from '../../theme';
+import { countOf } from '../../utils/format';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
@@ -15,11 +17,14 @@ import { InviteForm } from './InviteForm';
 
 const NOTES = { pending: 'Invited', accepted: 'Buddy', declined: 'Declined' };
 
-const LEAVING = {
+const leaving = ({ total, done }) => ({
   title: 'Leave this trip?',
-  message: 'It goes from your trips. The photos that you added stay, unless you remove them first.',
+  message:
+    done < total
+      ? `${countOf(total - done, 'photo')} of yours would never be uploaded. Let the uploads finish, or remove those photos, before you leave.`
+      : 'It goes from your trips. The photos that you added stay, unless you remove them first.',
   confirmLabel: 'Leave',
-};
+});
 const removing = ({ displayName }) => ({
   title: `Remove ${displayName}?`,
   message: 'They can no longer open or change this trip. Any photos that they added stay.',
@@ -29,6 +34,7 @@ const removing = ({ displayName }) => ({
 export function Buddies({ tripId, isOwner, onLeft }) {
   const user = useSession((state) => state.user);
   const people = useRemote(`/trips/${tripId}/people`).data?.people ?? [];
+  const uploads = useUploads(tripId);
   const [going, setGoing] = useState(null);
   const [confirm, isBusy] = useAction(async () => {
     if (isOwner) await removeBuddy(tripId, going.id);
@@ -62,7 +68,7 @@ export function Buddies({ tripId, isOwner, onLeft }) {
       )}
       {going ? (
         <ConfirmSheet
-          {...(isOwner ? removing(going) : LEAVING)}
+          {...(isOwner ? removing(going) : leaving(uploads))}
           busy={isBusy}
           onConfirm={confirm}
           onClose={() => setGoing(null)}
