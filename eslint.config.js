@@ -26,10 +26,16 @@ const PHONE_GLOBALS = Object.fromEntries(
     .map((name) => [name, 'readonly']),
 );
 
-const NOT_ON_HERMES = ['toSorted', 'toReversed', 'toSpliced'].map((property) => ({
-  property,
-  message: 'Hermes lacks it.',
-}));
+const NOT_ON_PHONE = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'throwIfAborted'].map((property) => ({ property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'signal', property: 'reason' },
+].map((entry) => ({ ...entry, message: 'Hermes or React Native lacks it.' }));
+
+// A browser's globals exist on the web, and on the phone only inside the video's WebView.
+const IN_BROWSER = ['client/**/*.web.js', 'client/src/**/{web,webview}/**'];
 
 export default [
   {
@@ -67,7 +73,8 @@ export default [
   },
   {
     files: ['core/src/**', 'client/{App.js,index.js,src/**}'],
-    rules: { 'no-restricted-properties': ['error', ...NOT_ON_HERMES] },
+    ignores: IN_BROWSER,
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONE] },
   },
   {
     files: ['client/**'],
@@ -94,8 +101,7 @@ export default [
     },
   },
   {
-    // A browser's globals exist on the web, and on the phone only inside the video's WebView.
-    files: ['client/**/*.web.js', 'client/src/**/{web,webview}/**', 'e2e/**', 'scripts/bench/**'],
+    files: [...IN_BROWSER, 'e2e/**', 'scripts/bench/**'],
     languageOptions: { globals: globals.browser },
   },
   {
