@@ -65,6 +65,7 @@ const CHECKS = {
 
     const [{ $: attributes, 'meta-data': metadata }] = application;
     expect(attributes['android:allowBackup']).toBe('false');
+    expect(attributes['android:supportsRtl']).toBe('false');
     const keyEntry = metadata.find(({ $ }) => $['android:name'].endsWith('geo.API_KEY'));
     expect(keyEntry?.$['android:value'] ?? '').toBe(apiKey);
   },
