@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { Keyboard, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { styles } from '../../styles/finder/DatesField.styles';
 import { colors, text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
@@ -13,11 +13,6 @@ export function DatesField({ range, onChange }) {
   const [isOpen, setOpen] = useState(false);
   const shown = range ? formatDateRange(range.startDate, range.endDate) : 'Any time';
 
-  function open() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   return (
     <View style={styles.field}>
       <Text style={text.label}>Dates</Text>
@@ -25,7 +20,7 @@ export function DatesField({ range, onChange }) {
         <Touchable
           aria-label={`Dates: ${shown}`}
           style={styles.opener}
-          onPress={open}
+          onPress={() => setOpen(true)}
           testID="finder-dates"
         >
           <Text style={[styles.value, !range && styles.unset]}>{shown}</Text>

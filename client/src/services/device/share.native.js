@@ -3,8 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { FILE_KINDS } from '../../data/fileKinds';
 import { fileNameOf } from '../../utils/fileName';
+
+const ANDROID_13 = 33;
 
 export const SAVE_WORDS = { action: 'Save to library', done: 'Saved to your photo library.' };
 
@@ -24,8 +27,14 @@ export async function shareFile(file) {
   await shareAsync(await namedCopy(file, 'shared'), options);
 }
 
+/** From Android 13 saving needs no permission, and asking would be for the right to read. */
+async function maySave() {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_13) return true;
+  return (await requestPermissionsAsync(true, ['photo', 'video'])).granted;
+}
+
 export async function saveFile(file) {
-  const { granted } = await requestPermissionsAsync(true, ['photo', 'video']);
-  if (!granted) throw new Error('Allow Trip Route to add to your photos in Settings, then save.');
+  if (!(await maySave()))
+    throw new Error('Allow Trip Route to add to your photos in Settings, then save.');
   await saveToLibraryAsync(await namedCopy(file, 'saved'));
 }
