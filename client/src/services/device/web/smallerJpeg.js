@@ -2,7 +2,7 @@
 // Other browsers either lack the decoder or stretch the picture to the size asked for.
 const IS_ABLE = 'userAgentData' in navigator && 'rotation' in (self.VideoFrame?.prototype ?? {});
 const JPEG_START = 0xff;
-// Above this a photo is decoded nearly whole anyway, and copying its pixels would cost more.
+// Above this a photo is decoded nearly whole anyway.
 const LARGEST_SIDE = 512;
 const ORIENTATIONS = { plain: [1, 6, 3, 8], flipped: [2, 5, 4, 7] };
 
@@ -17,16 +17,15 @@ export async function smallerJpeg(blob, maxSide) {
   const size = { desiredWidth: 2 * maxSide, desiredHeight: 2 * maxSide };
   const decoder = new ImageDecoder({ data, transfer: [data], type: 'image/jpeg', ...size });
   const { image: frame } = await decoder.decode().finally(() => decoder.close());
+  // A frame that is drawn or converted stays in the image cache, and as a bitmap a turned one is
+  // squashed. So its turn is undone here, and made again when the bitmap is drawn.
+  const { rotation, flip } = frame;
+  const unturned = new VideoFrame(frame, { rotation: flip ? rotation : -rotation, flip });
   try {
-    // A frame that is drawn stays in the image cache, and as a bitmap a turned one is squashed.
-    const pixels = new ImageData(frame.visibleRect.width, frame.visibleRect.height);
-    await frame.copyTo(pixels.data, { format: 'RGBA' });
-    const orientation = ORIENTATIONS[frame.flip ? 'flipped' : 'plain'][frame.rotation / 90];
-    const bitmap = await createImageBitmap(pixels);
-    // Frees the pixels now, since a worker seldom collects its garbage.
-    pixels.data.buffer.transfer(0);
-    return { bitmap, orientation };
+    const orientation = ORIENTATIONS[flip ? 'flipped' : 'plain'][rotation / 90];
+    return { bitmap: await createImageBitmap(unturned), orientation };
   } finally {
+    unturned.close();
     frame.close();
   }
 }
