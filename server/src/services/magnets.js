@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { routeOf } from '#core/route';
@@ -7,6 +8,7 @@ import { artOf } from './landShapes.js';
 import { accessColumns, accessOf } from './tripAccess.js';
 
 const ROWS_AT_ONCE = 500;
+const GATHER_MS = 1000;
 
 export const magnetOf = (row) => ({
   id: row.id,
@@ -44,14 +46,20 @@ export async function awardMagnets(db, trip) {
   return { photoCount, added };
 }
 
-/** A published trip that gains a photo may earn more. */
-export const awardAfterUpload = ({ db }, { tripId }) =>
-  db.transaction(async (trx) => {
-    const trip = () => trx('trips').where({ id: tripId });
-    const row = await trip().forUpdate().first('status');
-    if (row?.status !== 'published') return;
-    await awardMagnets(trx, JSON.parse((await trip().first('document')).document));
+const gathering = new Set();
+
+/** A published trip that gains a photo may earn more. Uploads come in runs, which share an award. */
+export async function awardAfterUpload({ db }, { tripId }) {
+  const published = (from) => from('trips').where({ id: tripId, status: 'published' });
+  if (!(await published(db).first('id')) || gathering.has(tripId)) return;
+  gathering.add(tripId);
+  await setTimeout(GATHER_MS);
+  gathering.delete(tripId);
+  await db.transaction(async (trx) => {
+    const row = await published(trx).forUpdate().first('document');
+    if (row) await awardMagnets(trx, JSON.parse(row.document));
   });
+}
 
 /**
  * The rows of a user's magnets that a viewer may see, newest first, each with its `trip` where the
