@@ -150,6 +150,17 @@ test('a photo that is picked twice is uploaded once', async () => {
   expect([assetsRead().length, freed()]).toEqual([5, []]);
 });
 
+test('a photo that another device never uploaded goes from here once it is picked again', async () => {
+  const stranded = app.itemOf(ROME, 'lost-phone');
+  await editElsewhere(ana, tripId, { type: 'addItems', items: [stranded] });
+  await app.syncTrip(tripId);
+  items.push(app.itemOf({ ...ROME, localAssetId: stranded.localAssetId }));
+  await app.addConfirmedItems(tripId, items.slice(-1));
+  await uploadAll();
+  expect((await onServer(ana, tripId)).uploadedCount).toBe(6);
+  expect(app.shown(tripId).trip.items).toHaveProperty(stranded.id);
+});
+
 test('a kept asset is freed once no trip and no Undo holds it', async () => {
   const [shared, single] = items.map((item) => item.localAssetId);
   const otherId = await app.tripWith([app.itemOf({ ...ROME, localAssetId: shared })]);

@@ -9,6 +9,7 @@ const INVALID_EMAIL = 'Enter a valid email address.';
 const email = z
   .string('Enter your email address.')
   .trim()
+  .normalize('NFC')
   .toLowerCase()
   .max(254, 'That email address is too long.')
   .regex(ONE_LINE, INVALID_EMAIL)

@@ -1,3 +1,4 @@
+export { assetOf } from './edits/admission.js';
 export { applyEdit } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';

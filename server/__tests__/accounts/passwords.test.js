@@ -17,9 +17,9 @@ test("an address's case and stray spaces do not matter", async () => {
   expect((await signUp('ana@EXAMPLE.com').expect(409)).body.error.code).toBe('email_taken');
 });
 
-test('a password matches however a keyboard composes its accents', async () => {
-  await signUp('rene@example.com', 'caf\u00e9 au lait').expect(201);
-  expect((await signIn('rene@example.com', 'cafe\u0301 au lait')).status).toBe(200);
+test('an address and a password match however a keyboard composes their accents', async () => {
+  await signUp('ren\u00e9@example.com', 'caf\u00e9 au lait').expect(201);
+  expect((await signIn('rene\u0301@example.com', 'cafe\u0301 au lait')).status).toBe(200);
 });
 
 test('a wrong password and an unknown address get the same answer', async () => {

@@ -9,7 +9,7 @@ import { changeTrip } from './tripChanges.js';
 async function uploadObstacle(trx, { id, ownerId }) {
   const count = await countAwaited(trx, id, ownerId);
   if (count === 0) return null;
-  return `${count} of your photos ${count === 1 ? 'is' : 'are'} not uploaded yet. Open this trip on the device that added them, or remove them.`;
+  return `${count} of your photos ${count === 1 ? 'is' : 'are'} not uploaded yet. Open this trip on the device that added them, pick them again here, or remove them.`;
 }
 
 /** Resolves to the owner's new `magnets`, and the `photoCount` that explains their absence. */

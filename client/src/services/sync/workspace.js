@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import filter from 'lodash/filter';
 import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
-import { routeOf } from '#core/route';
+import { assetOf, routeOf } from '#core/route';
 import { summaryOf } from '#core/sharing';
 import { heldItemIds } from '#core/sync';
 import { api } from '../api';
@@ -16,8 +16,6 @@ import { createReplica } from './replica';
 import { createSyncTimer } from './syncTimer';
 import { createTripList, removeSummaries } from './tripList';
 import { createUploader } from './uploader';
-
-const assetOf = (item) => `${item.deviceId}/${item.localAssetId}`;
 
 /** The items that an answer took out of a trip for good, or never let in. */
 function itemsLost({ before, after, edits }) {
@@ -141,7 +139,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       const { replica, loaded, syncNow } = open(tripId);
       await Promise.all([picksLoaded, loaded]);
       if (!replica.trip) await syncNow();
-      // A photo that is picked again keeps the item that it has.
+      // A photo that is picked again keeps the item that it has, whichever device added it.
       const own = filter(replica.tripAfter(edits).items, { addedBy: userId });
       picks.confirm(tripId, intersectionBy(own, items, assetOf));
       await picks.save().catch(warnOfFailedSave);
