@@ -222,6 +222,7 @@ describe('names', () => {
     [[ROME, FLORENCE, NAPLES], 'Italy'],
     [[ROME, LISBON, BEIJING], 'Italy, Portugal and China'],
     [[ROME, LISBON, BEIJING, AUCKLAND], 'Italy, Portugal and 2 more countries'],
+    [[LISBON, BEIJING, AUCKLAND, ROME, NAPLES], 'Italy, Portugal and 2 more countries'],
   ])('the title of trip %# is found from its places', (places, title) => {
     expect(through(...places).route.title).toBe(title);
   });

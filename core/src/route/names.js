@@ -1,3 +1,5 @@
+import countBy from 'lodash/countBy.js';
+import sortBy from 'lodash/sortBy.js';
 import truncate from 'lodash/truncate.js';
 import uniq from 'lodash/uniq.js';
 import { distanceKm } from '../geo/index.js';
@@ -35,15 +37,23 @@ export function placesOf(stops, trip) {
 }
 
 function inWords(names) {
-  if (names.length > 3) return `${names[0]}, ${names[1]} and ${names.length - 2} more countries`;
   const last = names[names.length - 1];
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${last}` : last;
+}
+
+/** Up to three countries in travel order. Of more, the two with most stops stand for the rest. */
+function countriesOf(stops) {
+  const stopCounts = countBy(stops, 'country');
+  const all = Object.keys(stopCounts);
+  if (all.length <= 3) return all;
+  const main = sortBy(all, (country) => -stopCounts[country]).slice(0, 2);
+  return [...main, `${all.length - 2} more countries`];
 }
 
 /** "Kyoto", "Rome and Florence", "Japan", "Spain, France and Italy". */
 export function defaultTitle(stops) {
   const known = stops.filter((stop) => stop.country);
   const places = uniq(known.map((stop) => stop.city ?? stop.name));
-  const names = places.length <= 2 ? places : uniq(known.map((stop) => stop.country));
+  const names = places.length <= 2 ? places : countriesOf(known);
   return truncate(inWords(names) ?? 'New trip', { length: MAX_NAME_LENGTH, omission: '…' });
 }
