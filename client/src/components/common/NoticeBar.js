@@ -17,7 +17,7 @@ export function NoticeBar() {
         key={notice.message}
         visible
         duration={SHOWN_MS}
-        action={notice.action}
+        action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={dismissNotice}
         wrapperStyle={styles.aboveButtons}
         testID="notice"

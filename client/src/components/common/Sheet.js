@@ -1,27 +1,32 @@
 import PropTypes from 'prop-types';
-import { KeyboardAvoidingView, Pressable, Text, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../styles/common/Sheet.styles';
 import { space, text } from '../../theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useRise } from './useRise';
 
 /**
  * A white sheet that rises over the screen for as long as it is rendered. Its content lies outside
- * the navigator, so it gets `navigation` through props.
+ * the navigator, so it gets `navigation` through props. `isTall` keeps it still while its content
+ * changes.
  */
-export function Sheet({ title, onClose, children, testID }) {
+export function Sheet({ title, isTall, onClose, children, testID }) {
   const insets = useSafeAreaInsets();
+  const rise = useRise();
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <Pressable aria-hidden style={styles.scrim} onPress={onClose} />
-        <View
+        <Animated.View
           role="dialog"
           aria-modal
           aria-label={title}
           style={[
             styles.sheet,
+            isTall && styles.tall,
+            rise.style,
             { marginTop: insets.top + 48, paddingBottom: insets.bottom + space.lg },
           ]}
           testID={testID}
@@ -33,7 +38,9 @@ export function Sheet({ title, onClose, children, testID }) {
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {children}
-        </View>
+        </Animated.View>
+        {/* The second tap of a double tap must not choose what has just come under the finger. */}
+        {rise.isRising ? <View collapsable={false} style={styles.shield} /> : null}
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -41,6 +48,7 @@ export function Sheet({ title, onClose, children, testID }) {
 
 Sheet.propTypes = {
   title: PropTypes.string.isRequired,
+  isTall: PropTypes.bool,
   onClose: PropTypes.func.isRequired,
   children: PropTypes.node,
   testID: PropTypes.string,

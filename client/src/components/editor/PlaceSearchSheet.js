@@ -35,7 +35,12 @@ export function PlaceSearchSheet({ editor, itemIds }) {
   const [typed, setTyped] = useState('');
   const places = usePlaces(typed);
   return (
-    <Sheet title={`Place ${photosWord(itemIds)}`} onClose={editor.close} testID="place-search">
+    <Sheet
+      title={`Place ${photosWord(itemIds)}`}
+      isTall
+      onClose={editor.close}
+      testID="place-search"
+    >
       <TextField
         label="Place"
         placeholder="A town or a landmark"

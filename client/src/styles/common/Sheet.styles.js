@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { card, colors, space } from '../../theme';
 
 export const styles = StyleSheet.create({
-  layer: { flex: 1, justifyContent: 'flex-end' },
+  layer: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
   sheet: {
     ...card,
@@ -13,6 +13,8 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
+  tall: { flex: 1 },
+  shield: StyleSheet.absoluteFillObject,
   head: { alignItems: 'center', flexDirection: 'row', marginRight: -space.sm },
   title: { flex: 1 },
 });
