@@ -11,6 +11,7 @@ import {
   ROME,
   saveName,
   setMode,
+  twoCities,
 } from './support/trips.js';
 
 const VATICAN_WALLS = { lat: 41.9105, lon: 12.4445 };
@@ -30,6 +31,7 @@ async function romanHoliday() {
 }
 
 async function dragBy(page, handle, down) {
+  await handle.hover();
   const { x, y } = await handle.boundingBox();
   await page.mouse.move(x + 20, y + 30);
   await page.mouse.down();
@@ -113,6 +115,7 @@ test('every edit works offline, outlasts new photos and reaches a second device'
     await close();
     await expect(page.getByTestId('stop-2')).toContainText('3 photos');
     await button(page, 'Undo').click();
+    await expect(page.getByTestId('notice')).toContainText('Undone: removing photos.');
     await expect(page.getByTestId('stop-2')).toContainText('4 photos');
   });
 
@@ -172,4 +175,26 @@ test('every edit works offline, outlasts new photos and reaches a second device'
   await button(page, 'Delete trip').click();
   await expect(page.getByTestId('no-trips')).toBeVisible();
   await expect(laptop.getByText(/not available/i).first()).toBeVisible({ timeout: 60_000 });
+});
+
+test('a selected stop stays in sight, a double tap chooses nothing, and Escape closes', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signUp(page);
+  await buildTrip(page, await twoCities());
+  await button(page, 'Show more itinerary').click();
+  await page.getByTestId('stop-head-0').click();
+  await expect(page.getByTestId('stop-0')).toBeInViewport({ ratio: 0.95 });
+
+  // The clock stands still, so that the second tap is a quick one on a busy machine too.
+  await page.clock.setFixedTime(Date.now());
+  const { x, y } = await button(page, 'Split').boundingBox();
+  await button(page, 'Split').click();
+  await expect(page.getByTestId('split-sheet')).toBeVisible();
+  await page.mouse.click(x + 10, y + 20);
+  await expect(page.getByTestId('split-sheet')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('split-sheet')).toBeHidden();
+  await expect(page.getByTestId('figure-stops')).toHaveText('2stops');
 });

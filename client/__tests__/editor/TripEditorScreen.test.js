@@ -102,6 +102,7 @@ test('a name is checked, is not dropped without a question, and can be undone', 
   await pressText('Save');
   expect(stopNames()).toEqual(['Our flat', 'Florence']);
   await pressLabel('Undo');
+  expect(screen.getByText('Undone: renaming a stop.')).toBeOnTheScreen();
   expect(stopNames()).toEqual(['Rome', 'Florence']);
 });
 
@@ -152,7 +153,34 @@ test('the viewer says how a photo was placed, and favorites, moves and removes i
   expect(stopNames()).toEqual(['Rome']);
 });
 
+test('a removal offers Undo on the spot, until the next edit', async () => {
+  await openEditor(twoCities());
+  await pressLabel('Photo 1, Rome');
+  await pressLabel('Remove');
+  await pressText('Undo');
+  expect(map().route.stops[0].itemIds).toHaveLength(3);
+  await pressLabel('Remove');
+  await pressLabel('Favorite');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 describe('the tray', () => {
+  test('keeps its selection through a cancelled pin, and says where photos went', async () => {
+    await openEditor([...twoCities(), taken('2 20:00'), taken('2 21:00'), itemOf({})]);
+    const florence = map().route.stops[1];
+    await pressId('tray');
+    await pressLabel('Photo, 2 May, 20:00');
+    await pressLabel('Drop pin');
+    expect(map().selectedStopId).toBe(florence.id);
+    await pressText('Cancel');
+    await pressLabel('Drop pin');
+    await act(async () => map().onMapPress({ lat: 43.318, lon: 11.331 }));
+    expect(screen.getByText('This makes a new stop: Siena.')).toBeOnTheScreen();
+    await pressText('Place here');
+    expect(screen.getByText('2 photos placed at Siena.')).toBeOnTheScreen();
+    expect(map().selectedStopId).toBe(map().route.stops[2].id);
+  });
+
   test('offers the stop nearest in time first, and closes when it is empty', async () => {
     await openEditor([...twoCities(), taken('2 20:00'), taken('2 21:00')]);
     await pressId('tray');

@@ -28,7 +28,7 @@ export function ChooseStopSheet({ editor, itemIds }) {
       <StopChoices
         stops={stopsByTime(stops, firstInstant(route, itemIds))}
         header={otherWays}
-        onChoose={(stop) => editor.editAndClose({ type: 'moveItems', itemIds, stop: stop.ref })}
+        onChoose={(stop) => editor.place({ type: 'moveItems', itemIds, stop: stop.ref })}
       />
     </Sheet>
   );

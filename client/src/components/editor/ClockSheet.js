@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { camerasOf, MAX_SHIFT_MINUTES } from '#core/route';
@@ -35,8 +36,8 @@ function CameraClock({ editor, clock }) {
         <Text style={text.label}>{shiftWords(shiftMinutes)}</Text>
       </View>
       <Text aria-live="polite" style={text.secondary}>
-        {placed} of {countOf(items.length, 'photo')} placed · one is at{' '}
-        {takenWords(editor.route, items[0])}
+        {placed} of {countOf(items.length, 'photo')} placed · first at{' '}
+        {takenWords(editor.route, minBy(items, 'takenAt'))}
       </Text>
       <View style={styles.line}>
         {STEPS.map(({ minutes, label }) => (

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '../../map/RouteMap';
@@ -8,13 +8,16 @@ import { Dialogs } from './Dialogs';
 import { Drawer } from './Drawer';
 import { EditorControls } from './EditorControls';
 import { PinPrompt } from './PinPrompt';
+import { likelyStop } from './placing';
 import { RouteList } from './RouteList';
 import { TripHeading } from './TripHeading';
 import { useEditor } from './useEditor';
 
 const CONTROLS_HEIGHT = 68;
 const LOW_DRAWER_HEIGHT = 130;
-const PIN_PROMPT_HEIGHT = 170;
+const PIN_PROMPT_HEIGHT = 190;
+// Time for the drawer to come back and for the tray's banner to go, which move the rows.
+const SETTLE_MS = 250;
 
 /** The drawer's resting heights, and the edges of the map that it and the controls cover. */
 function useFrame(level, isPinning) {
@@ -63,12 +66,20 @@ export function Editor({ opened }) {
     itinerary.current.showStop(stopId);
   }
 
+  const placedStopId = editor.placed?.stop.id;
+  useEffect(() => {
+    if (!placedStopId) return undefined;
+    select(placedStopId);
+    const timer = setTimeout(() => itinerary.current.showStop(placedStopId), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [placedStopId]);
+
   return (
     <View style={styles.editor} testID="trip-editor">
       <RouteMap
         route={route}
         insets={insets}
-        selectedStopId={pinning ? null : selectedStop?.id}
+        selectedStopId={(pinning ? likelyStop(route, pinning.itemIds) : selectedStop)?.id}
         draftPin={draftPin}
         onStopPress={pinning ? (stopId) => dropPin(editor.stopById(stopId)) : findRow}
         onLegPress={pinning ? undefined : (leg) => editor.open('mode', { legId: leg.id })}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -19,8 +19,7 @@ const SWIPE_PX = 40;
 /** One photo, large, among the others of its stop or of the tray. */
 export function PhotoViewer({ editor, itemId }) {
   const { route, close } = editor;
-  const [shownId, setShownId] = useState(itemId);
-  const item = route.items[shownId];
+  const item = route.items[itemId];
   useEffect(() => {
     if (!item) close();
   });
@@ -28,8 +27,8 @@ export function PhotoViewer({ editor, itemId }) {
 
   const stop = editor.stopById(item.stopId);
   const ids = stop?.itemIds ?? route.trayItemIds;
-  const at = ids.indexOf(shownId);
-  const step = (by) => setShownId(ids[at + by] ?? shownId);
+  const at = ids.indexOf(itemId);
+  const step = (by) => editor.replace('photo', { itemId: ids[at + by] ?? itemId });
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])

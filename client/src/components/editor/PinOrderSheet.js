@@ -5,7 +5,7 @@ import { Sheet } from '../common/Sheet';
 import { StopChoices } from './StopChoices';
 
 export function PinOrderSheet({ editor, edit }) {
-  const placeAfter = (stop) => editor.editAndClose({ ...edit, after: stop?.ref ?? null });
+  const placeAfter = (stop) => editor.place({ ...edit, after: stop?.ref ?? null });
   return (
     <Sheet title="When were you there?" onClose={editor.close} testID="pin-order-sheet">
       <StopChoices

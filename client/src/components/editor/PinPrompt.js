@@ -9,17 +9,24 @@ import { space, text } from '../../theme';
 import { editorShape, idList } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { useBackButton } from '../common/useBackButton';
+import { useDevicePlaces } from '../finder/useDevicePlaces';
+import { TripPhoto } from '../photos/TripPhoto';
 import { firstInstant, photosWord, pinAt } from './placing';
 
-function outcomeWords(route, itemIds, pin) {
+function outcomeWords(route, itemIds, pin, gazetteer) {
   if (!pin) return `Tap the map where you took ${photosWord(itemIds)}.`;
   const [near] = stopsNear(route.stops, pin, firstInstant(route, itemIds));
-  return near ? `This joins ${near.name}, day ${near.dayIndex}.` : 'This makes a new stop.';
+  if (near) return `This joins ${near.name}, day ${near.dayIndex}.`;
+  const place = gazetteer?.describe(pin);
+  return place ? `This makes a new stop: ${place.city ?? place.name}.` : 'This makes a new stop.';
 }
 
 /** Stands in for the drawer while the user drops a pin. */
 export function PinPrompt({ editor, itemIds, pin }) {
   const insets = useSafeAreaInsets();
+  const { gazetteer } = useDevicePlaces();
+  const { route } = editor;
+  const item = route.items[itemIds[0]];
   useBackButton(editor.close);
 
   const place = () =>
@@ -30,13 +37,26 @@ export function PinPrompt({ editor, itemIds, pin }) {
 
   return (
     <View style={[styles.prompt, { bottom: insets.bottom + space.lg }]} testID="pin-prompt">
-      <Text style={text.title}>Drop a pin</Text>
-      <Text aria-live="polite" style={text.body}>
-        {outcomeWords(editor.route, itemIds, pin)}
-      </Text>
+      <View style={styles.head}>
+        {item ? (
+          <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+        ) : null}
+        <View style={styles.words}>
+          <Text style={text.title}>Drop a pin</Text>
+          <Text aria-live="polite" style={text.body}>
+            {outcomeWords(route, itemIds, pin, gazetteer)}
+          </Text>
+        </View>
+      </View>
       <View style={styles.buttons}>
-        <Button kind="outlined" label="Cancel" style={styles.button} onPress={editor.close} />
-        <Button label="Place here" style={styles.button} disabled={!pin} onPress={place} />
+        <Button
+          kind="outlined"
+          compact
+          label="Cancel"
+          style={styles.button}
+          onPress={editor.close}
+        />
+        <Button compact label="Place here" style={styles.button} disabled={!pin} onPress={place} />
       </View>
     </View>
   );

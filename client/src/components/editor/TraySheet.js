@@ -1,21 +1,29 @@
 import xor from 'lodash/xor';
-import { useState } from 'react';
 import { FlatList, Text, View } from 'react-native';
 import { camerasOf } from '#core/route';
 import { styles } from '../../styles/editor/TraySheet.styles';
 import { text } from '../../theme';
-import { editorShape } from '../../utils/shapes';
+import { countOf } from '../../utils/format';
+import { editorShape, idList } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { ActionBar } from './ActionBar';
 import { TrayTile } from './TrayTile';
 
-export function TraySheet({ editor }) {
+function hintFor({ placed }, mineCount, selectedCount) {
+  if (mineCount === 0) return 'Only the owner, or whoever added them, can place these.';
+  if (selectedCount > 0) return `${selectedCount} selected`;
+  if (placed) return `${countOf(placed.count, 'photo')} placed at ${placed.stop.name}.`;
+  return 'Select photos, then say where they were. Hold one to see it large.';
+}
+
+/** `chosen` is kept with the open dialogs, so that it outlasts a cancelled pin. */
+export function TraySheet({ editor, chosen }) {
   const { route } = editor;
   const mine = route.trayItemIds.filter((id) => editor.isMineToEdit(route.items[id]));
-  const [chosen, setChosen] = useState(mine.length === 1 ? mine : []);
-  const selected = new Set(chosen);
+  const selected = new Set(chosen ?? (mine.length === 1 ? mine : []));
+  const setChosen = (ids) => editor.replace('tray', { chosen: ids });
   const itemIds = mine.filter((id) => selected.has(id));
   const hasAll = itemIds.length === mine.length;
   const hasClock =
@@ -34,17 +42,17 @@ export function TraySheet({ editor }) {
   return (
     <Sheet title="Needs placing" onClose={editor.close} testID="tray-sheet">
       <View style={styles.head}>
-        <Text style={[text.secondary, styles.hint]}>
-          {itemIds.length
-            ? `${itemIds.length} selected`
-            : 'Select photos, then say where they were.'}
+        <Text aria-live="polite" style={[text.secondary, styles.hint]}>
+          {hintFor(editor, mine.length, itemIds.length)}
         </Text>
-        <Button
-          kind="text"
-          compact
-          label={hasAll ? 'Select none' : 'Select all'}
-          onPress={() => setChosen(hasAll ? [] : mine)}
-        />
+        {mine.length > 0 ? (
+          <Button
+            kind="text"
+            compact
+            label={hasAll ? 'Select none' : 'Select all'}
+            onPress={() => setChosen(hasAll ? [] : mine)}
+          />
+        ) : null}
       </View>
       <FlatList
         data={route.trayItemIds}
@@ -65,16 +73,18 @@ export function TraySheet({ editor }) {
           />
         )}
       />
-      <ActionBar
-        actions={[
-          action('list', 'Choose stop', () => editor.open('chooseStop', { itemIds })),
-          action('search', 'Search', () => editor.open('search', { itemIds })),
-          action('location', 'Drop pin', () => editor.open('pin', { itemIds })),
-          action('trash-outline', 'Remove', () => editor.remove(itemIds)),
-        ]}
-      />
+      {mine.length > 0 ? (
+        <ActionBar
+          actions={[
+            action('list', 'Choose stop', () => editor.open('chooseStop', { itemIds })),
+            action('search', 'Search', () => editor.open('search', { itemIds })),
+            action('location', 'Drop pin', () => editor.open('pin', { itemIds })),
+            action('trash-outline', 'Remove', () => editor.remove(itemIds)),
+          ]}
+        />
+      ) : null}
     </Sheet>
   );
 }
 
-TraySheet.propTypes = { editor: editorShape.isRequired };
+TraySheet.propTypes = { editor: editorShape.isRequired, chosen: idList };

@@ -7,7 +7,7 @@ import { Touchable } from '../common/Touchable';
 import { TripPhoto } from '../photos/TripPhoto';
 import { CheckMark } from '../picker/CheckMark';
 
-export function TrayTile({ route, item, isSelected, ...rest }) {
+export function TrayTile({ route, item, isSelected, disabled, ...rest }) {
   const taken = takenWords(route, item);
   return (
     <Touchable
@@ -16,12 +16,15 @@ export function TrayTile({ route, item, isSelected, ...rest }) {
       aria-label={`Photo, ${taken}`}
       style={styles.tile}
       testID="tray-photo"
+      disabled={disabled}
       {...rest}
     >
       <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
-      <View style={styles.check}>
-        <CheckMark isChecked={isSelected} onPhoto />
-      </View>
+      {disabled ? null : (
+        <View style={styles.check}>
+          <CheckMark isChecked={isSelected} onPhoto />
+        </View>
+      )}
       <Text style={styles.caption} numberOfLines={1}>
         {taken}
       </Text>
@@ -33,4 +36,5 @@ TrayTile.propTypes = {
   route: routeShape.isRequired,
   item: PropTypes.object.isRequired,
   isSelected: PropTypes.bool.isRequired,
+  disabled: PropTypes.bool.isRequired,
 };

@@ -1,17 +1,17 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { lastUndoable, Refusal } from '#core/route';
-import { notify } from '../../stores/notices';
+import { useCallback, useState } from 'react';
 import { useSession } from '../../stores/session';
-import { closeUndo, editTrip } from '../../stores/trips';
 import { startUploads } from '../../stores/uploads';
-import { countOf } from '../../utils/format';
+import { outcomeOf } from './placing';
+import { useUndoableEdits } from './useUndoableEdits';
 
 /** What every part of the editor shares: the trip, the way to edit it, and the open dialogs. */
 export function useEditor({ trip, route, isOwner }) {
   const navigation = useNavigation();
   const userId = useSession((session) => session.user?.id);
   const [dialogs, setDialogs] = useState([]);
+  const [placing, setPlacing] = useState(null);
+  const { edit, undo, remove } = useUndoableEdits(trip, userId);
   const tripId = trip.id;
 
   useFocusEffect(
@@ -21,20 +21,13 @@ export function useEditor({ trip, route, isOwner }) {
       return () => setDialogs([]);
     }, [tripId]),
   );
-  useEffect(() => () => void closeUndo(tripId), [tripId]);
 
-  /** Makes an edit, or says why it no longer fits: another member may have been quicker. */
-  function edit(fields) {
-    try {
-      editTrip(tripId, { ...fields, undoable: true });
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      notify(error.message);
-    }
+  const close = () => setDialogs((open) => open.slice(0, -1));
+  function editAndClose(fields) {
+    edit(fields);
+    close();
   }
 
-  const undoable = lastUndoable(trip, userId);
-  const close = () => setDialogs((open) => open.slice(0, -1));
   return {
     trip,
     route,
@@ -44,15 +37,14 @@ export function useEditor({ trip, route, isOwner }) {
     stopById: (id) => route.stops.find((stop) => stop.id === id),
 
     edit,
-    editAndClose(fields) {
-      edit(fields);
-      close();
+    editAndClose,
+    remove,
+    undo,
+    place(fields) {
+      setPlacing({ itemId: fields.itemIds[0], trayItemIds: route.trayItemIds });
+      editAndClose(fields);
     },
-    remove(itemIds) {
-      edit({ type: 'removeItems', itemIds });
-      notify(`${countOf(itemIds.length, 'photo')} removed from the trip.`);
-    },
-    undo: undoable && (() => edit({ type: 'undo', editId: undoable.editId })),
+    placed: placing && outcomeOf(placing, route),
 
     dialogs,
     open: (type, props) => setDialogs((open) => [...open, { type, ...props }]),

@@ -35,12 +35,32 @@ export function Itinerary({ ref, route, header, footer, selectedStopId, ...handl
   const [headerHeight, setHeaderHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
   const rows = useMemo(() => measure(itineraryRows(route), fontScale), [route, fontScale]);
+  const sight = useRef({ offset: 0, height: 0 });
+
+  function rowOf(stopId) {
+    const row = rows.find(({ type, stop }) => type === 'stop' && stop.id === stopId);
+    return row && { top: headerHeight + row.offset, length: row.length };
+  }
+
+  function scrollTo(offset) {
+    sight.current.offset = offset;
+    list.current.scrollToOffset({ offset, animated: false });
+  }
+
+  /** Selecting a stop shortens the list, which must not push that stop out of sight. */
+  function keepSelectionInSight({ nativeEvent: { layout } }) {
+    const { offset, height } = sight.current;
+    const row = rowOf(selectedStopId);
+    sight.current.height = layout.height;
+    if (!row || row.top > offset + height || layout.height === 0) return;
+    const wanted = row.top - Math.max(0, layout.height - row.length);
+    if (wanted > offset) scrollTo(wanted);
+  }
 
   useImperativeHandle(ref, () => ({
     showStop(stopId) {
-      const row = rows.find(({ type, stop }) => type === 'stop' && stop.id === stopId);
-      const offset = Math.max(0, headerHeight + row.offset - LEAD_IN);
-      list.current.scrollToOffset({ offset, animated: false });
+      const row = rowOf(stopId);
+      if (row) scrollTo(Math.max(0, row.top - LEAD_IN));
     },
   }));
 
@@ -67,6 +87,9 @@ export function Itinerary({ ref, route, header, footer, selectedStopId, ...handl
       ListHeaderComponent={
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }
+      onLayout={keepSelectionInSight}
+      onScroll={({ nativeEvent }) => (sight.current.offset = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={50}
       ListFooterComponent={footer}
       initialNumToRender={10}
       maxToRenderPerBatch={6}

@@ -3,7 +3,14 @@ import { text } from '../../theme';
 
 export const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  action: { alignItems: 'center', flex: 1, gap: 2, justifyContent: 'center', minHeight: 56 },
+  action: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: 56,
+    flexShrink: 1,
+  },
   label: { ...text.label, fontSize: 12 },
   disabled: { opacity: 0.4 },
 });

@@ -1,0 +1,49 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { lastUndoable, Refusal } from '#core/route';
+import { dismissNotice, notify, useNotices } from '../../stores/notices';
+import { closeUndo, editTrip } from '../../stores/trips';
+import { countOf } from '../../utils/format';
+import { undoneWords } from './editWords';
+
+const UNDO = 'Undo';
+
+/** An offer to undo is about one edit, so it ends with the next one, and with the editor. */
+function withdrawOffer() {
+  if (useNotices.getState().notice?.action?.label === UNDO) dismissNotice();
+}
+
+/** The ways to change a trip and to take a change back. `undo` is absent with nothing to undo. */
+export function useUndoableEdits(trip, userId) {
+  const tripId = trip.id;
+  useEffect(() => () => void closeUndo(tripId), [tripId]);
+  useFocusEffect(useCallback(() => withdrawOffer, []));
+
+  /** Makes an edit, or says why it no longer fits: another member may have been quicker. */
+  function edit(fields, notice, action) {
+    withdrawOffer();
+    try {
+      editTrip(tripId, { ...fields, undoable: true });
+      if (notice) notify(notice, action);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      notify(error.message);
+    }
+  }
+
+  const step = lastUndoable(trip, userId);
+  const undo = step && (() => edit({ type: 'undo', editId: step.editId }, undoneWords(step)));
+  const latestUndo = useRef();
+  useEffect(() => {
+    latestUndo.current = undo;
+  });
+
+  // Photos are removed in a sheet or the viewer, which cover the editor's own Undo.
+  const remove = (itemIds) =>
+    edit({ type: 'removeItems', itemIds }, `${countOf(itemIds.length, 'photo')} removed.`, {
+      label: UNDO,
+      onPress: () => latestUndo.current?.(),
+    });
+
+  return { edit, undo, remove };
+}
