@@ -1,3 +1,4 @@
+import '../support/wholeApp';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
@@ -11,9 +12,6 @@ import { press, pressElement, pressLabel, type } from '../support/acting';
 import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
 import { itemOf, tripWith } from '../support/trips';
 
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true] }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `triproute:/${path}` }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession() {},

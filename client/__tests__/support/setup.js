@@ -17,3 +17,8 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('../../src/components/common/useRise', () => ({ useRise: () => ({ isRising: false }) }));
 // jest-expo brings a mock of the old file API, which would win over the one in __mocks__.
 jest.mock('expo-file-system', () => jest.requireActual('../../__mocks__/expo-file-system'));
+// In development the WebView's page comes from Metro, whose address Jest does not have.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost:8081/' }),
+}));

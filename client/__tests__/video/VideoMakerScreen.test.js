@@ -16,12 +16,6 @@ import { callApp, stageFilm, stageProps } from './stage';
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 
-// In development the WebView's page comes from Metro, whose address Jest does not have.
-jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
-  __esModule: true,
-  default: () => ({ url: 'http://localhost:8081/' }),
-}));
-
 const PATIENT = { timeout: 30_000 };
 const base64 = (text) => Buffer.from(text).toString('base64');
 
