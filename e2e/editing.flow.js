@@ -197,3 +197,13 @@ test('a selected stop stays in sight, a double tap chooses nothing, and Escape c
   await expect(page.getByTestId('split-sheet')).toBeHidden();
   await expect(page.getByTestId('figure-stops')).toHaveText('2stops');
 });
+
+test("after photos are added, the browser's Back leads to the list of trips", async ({ page }) => {
+  const photos = await twoCities();
+  await signUp(page);
+  await buildTrip(page, photos.slice(0, 1));
+  await addPhotos(page, photos.slice(-1));
+  await expect(page).toHaveURL(/\/edit$/);
+  await page.goBack();
+  await expect(page.getByTestId('trip-card')).toBeVisible();
+});

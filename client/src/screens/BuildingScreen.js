@@ -18,8 +18,11 @@ export function BuildingScreen({ navigation }) {
   const leaveFor = useCallback(
     (tripId) => {
       if (!tripId) return goBack(navigation);
-      const [tabs] = navigation.getState().routes;
+      // A state that keeps its key lets a browser's history shrink with it.
+      const state = navigation.getState();
+      const [tabs] = state.routes;
       return navigation.reset({
+        ...state,
         index: 1,
         routes: [tabs, { name: 'TripEditor', params: { tripId } }],
       });
