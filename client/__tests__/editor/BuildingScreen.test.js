@@ -5,6 +5,7 @@ import { TripsScreen } from '../../src/screens/TripsScreen';
 import { listAssets } from '../../src/services/device/library';
 import * as places from '../../src/services/places';
 import { useNetwork } from '../../src/stores/network';
+import { dismissNotice } from '../../src/stores/notices';
 import { confirmPick } from '../../src/stores/picks';
 import { renderScreen } from '../support/render';
 import { actAsNewUser } from '../support/trips';
@@ -28,14 +29,15 @@ function shoot({ lat, lon }, day, fields) {
   });
 }
 
-async function confirmAll() {
-  confirmPick({ assets: (await listAssets({ limit: 10 })).assets });
+async function confirmAll(tripId) {
+  confirmPick({ assets: (await listAssets({ limit: 10 })).assets, tripId });
 }
 
 const build = () => renderScreen(BuildingScreen, { leadsTo: ['TripEditor'] });
 
 beforeEach(() => {
   library.reset();
+  dismissNotice();
   useNetwork.setState({ isOnline: false });
   actAsNewUser();
   shoot(ROME, 1);
@@ -53,6 +55,19 @@ test("the phone's photos become a trip, which opens in the editor and is listed"
   expect(screen.getByTestId('trip-card')).toHaveTextContent(
     /Draft.*1 – 2 May 2026 · 2 stops · 231 km/,
   );
+});
+
+test('a photo that is picked again is not added twice, and a notice says so', async () => {
+  await confirmAll();
+  build();
+  const [, { tripId }] = JSON.parse((await shows(/TripEditor/)).props.children);
+  expect(screen.queryByTestId('notice')).toBeNull();
+
+  shoot(FLORENCE, 2);
+  await confirmAll(tripId);
+  build();
+  await shows(/TripEditor/);
+  expect(screen.getByText('Already in this trip: 1 photo.')).toBeOnTheScreen();
 });
 
 test('a photo deleted since it was picked is named, and the rest still build', async () => {

@@ -5,6 +5,8 @@ import { createItem } from '#core/route';
 import { loadDeviceId } from '../services/device/deviceId';
 import { keepAssets, readAssets } from '../services/device/library';
 import { loadDevicePlaces } from '../services/places';
+import { countOf } from '../utils/format';
+import { notify } from './notices';
 import { addConfirmedItems, startTrip, syncTrip } from './trips';
 
 // A slow backend must not hold up the route: the names then follow in the editor.
@@ -54,7 +56,8 @@ export async function buildRoute({ assets, tripId, favoriteIds }, signal) {
   const readable = assets.filter((asset) => read.has(asset.localAssetId));
   await keepAssets(readable, { onProgress: progressOf('saving'), signal });
   const id = tripId ?? startTrip({ status: 'draft' });
-  await addConfirmedItems(id, items);
+  const repeats = items.length - (await addConfirmedItems(id, items));
+  if (repeats > 0) notify(`Already in this trip: ${countOf(repeats, 'photo')}.`);
 
   progressOf('naming')(0, 0);
   await Promise.race([syncTrip(id), pause(NAMING_PATIENCE_MS)]);

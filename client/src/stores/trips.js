@@ -43,10 +43,10 @@ export function startTrip({ status = 'draft' } = {}) {
   return tripId;
 }
 
-/** Adds the items of a confirmed pick. No other item is ever uploaded. */
+/** Adds the items of a confirmed pick. No other is ever uploaded. Resolves how many were new. */
 export async function addConfirmedItems(tripId, items) {
-  if (items.length === 0) return;
-  await currentWorkspace().addConfirmed(tripId, items, editsAdding(items).map(validated));
+  if (items.length === 0) return 0;
+  return currentWorkspace().addConfirmed(tripId, items, editsAdding(items).map(validated));
 }
 
 /** Resolves once the server has answered or is found away. */

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../styles/editor/RouteList.styles';
 import { sameVisit } from '../../utils/itineraryRows';
 import { editorShape } from '../../utils/shapes';
+import { Button } from '../common/Button';
 import { Figures } from '../trip/Figures';
 import { Itinerary } from '../trip/Itinerary';
 import { UploadStatus } from '../uploads/UploadStatus';
@@ -29,7 +30,7 @@ function stopActions({ route, isOwner, open }, stop) {
 const noStopsYet = ({ trayItemIds }) =>
   trayItemIds.length
     ? 'These photos do not say where they were taken. Place one, and those taken near that time follow.'
-    : 'No photos yet. Add some with +, and their route appears here.';
+    : 'No photos yet. Add some, and their route appears here.';
 
 /** The drawer's content: figures, tray and itinerary, and what can be done to the selected stop. */
 export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
@@ -42,6 +43,9 @@ export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
       <UploadStatus tripId={route.id} />
       <TrayBanner editor={editor} />
       {route.stops.length === 0 ? <Text style={styles.empty}>{noStopsYet(route)}</Text> : null}
+      {route.stops.length + route.trayItemIds.length === 0 ? (
+        <Button icon="images" label="Add your first photos" onPress={editor.addPhotos} />
+      ) : null}
     </View>
   );
   return (

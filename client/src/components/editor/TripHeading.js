@@ -25,15 +25,12 @@ export function TripHeading({ editor, isExpanded, onToggle }) {
           {isOwner ? <Icon name="pencil" size={14} color={colors.secondary} /> : null}
         </View>
         <Text style={text.secondary} numberOfLines={1}>
+          {route.status === 'live' ? <Text style={styles.mark}>Live · </Text> : null}
+          {isOwner ? null : <Text style={styles.mark}>Buddy · </Text>}
           {formatDateRange(route.startDate, route.endDate)}
-          {isOwner ? '' : ' · You are a buddy'}
         </Text>
       </Words>
-      <IconButton
-        icon="add"
-        label="Add photos"
-        onPress={() => editor.navigation.navigate('PhotoPicker', { tripId: route.id })}
-      />
+      <IconButton icon="add" label="Add photos" onPress={editor.addPhotos} />
       <IconButton
         icon={isExpanded ? 'chevron-down' : 'chevron-up'}
         label={isExpanded ? 'Show more map' : 'Show more itinerary'}

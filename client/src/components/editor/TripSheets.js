@@ -11,7 +11,7 @@ export function TripMenuSheet({ editor }) {
   const { route, isOwner, navigation, replace } = editor;
   const leaveFor = (screen) => () => navigation.navigate(screen, { tripId: route.id });
   const choices = [
-    { icon: 'images', title: 'Add photos', onPress: leaveFor('PhotoPicker') },
+    { icon: 'images', title: 'Add photos', onPress: editor.addPhotos },
     isOwner && { icon: 'pencil', title: 'Rename trip', onPress: () => replace('title') },
     { icon: 'time', title: "Shift a camera's clock", onPress: () => replace('clock') },
     { icon: 'reader', title: 'Trip page', onPress: leaveFor('TripPage') },

@@ -36,6 +36,7 @@ export function useEditor({ trip, route, isOwner }) {
     isMineToEdit: ({ addedBy }) => isOwner || addedBy === userId,
     stopById: (id) => route.stops.find((stop) => stop.id === id),
 
+    addPhotos: () => navigation.navigate('PhotoPicker', { tripId }),
     edit,
     editAndClose,
     remove,

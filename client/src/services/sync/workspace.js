@@ -144,6 +144,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       picks.confirm(tripId, intersectionBy(own, items, assetOf));
       await picks.save().catch(warnOfFailedSave);
       await edit(tripId, edits);
+      return intersectionBy(own, items, 'id').length;
     },
 
     async startUploads(tripId) {
