@@ -16,6 +16,8 @@ import { TripPageControls } from './TripPageControls';
 import { TripPageHeading } from './TripPageHeading';
 
 const CONTROLS_HEIGHT = 56;
+// Room for the map's own buttons under the page's.
+const MIN_MAP_HEIGHT = 236;
 
 export function TripPage({ route, isMember, isOwner }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -48,7 +50,7 @@ export function TripPage({ route, isMember, isOwner }) {
   return (
     <View style={styles.page} testID="trip-page">
       {isFocused ? <StatusBar style="dark" /> : null}
-      <View style={styles.map}>
+      <View style={[styles.map, { minHeight: top + MIN_MAP_HEIGHT }]}>
         <RouteMap
           route={route}
           insets={insets}
