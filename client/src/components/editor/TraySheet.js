@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 import { FlatList, Text, View } from 'react-native';
 import { camerasOf } from '#core/route';
@@ -21,7 +22,7 @@ function hintFor({ placed }, mineCount, selectedCount) {
 /** `chosen` is kept with the open dialogs, so that it outlasts a cancelled pin. */
 export function TraySheet({ editor, chosen }) {
   const { route } = editor;
-  const mine = route.trayItemIds.filter((id) => editor.isMineToEdit(route.items[id]));
+  const [mine, others] = partition(route.trayItemIds, (id) => editor.isMineToEdit(route.items[id]));
   const selected = new Set(chosen ?? (mine.length === 1 ? mine : []));
   const setChosen = (ids) => editor.replace('tray', { chosen: ids });
   const itemIds = mine.filter((id) => selected.has(id));
@@ -55,7 +56,7 @@ export function TraySheet({ editor, chosen }) {
         ) : null}
       </View>
       <FlatList
-        data={route.trayItemIds}
+        data={[...mine, ...others]}
         numColumns={3}
         keyExtractor={(id) => id}
         initialNumToRender={5}
