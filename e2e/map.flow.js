@@ -81,7 +81,7 @@ test('a cluster comes apart into a map of the city, also offline', async ({ page
           .join(),
       ),
     )
-    .toContain('/8-8-5.');
+    .toContain('/8_8_5.');
   await page.context().setOffline(true);
 
   await page.getByTestId('pin-0').click();
