@@ -23,7 +23,12 @@ export function TripEditorScreen({ route: { params } }) {
   return (
     <>
       {isFocused ? <StatusBar style="dark" /> : null}
-      <Editor key={params.tripId} opened={opened} />
+      <Editor
+        key={params.tripId}
+        trip={opened.trip}
+        route={opened.route}
+        isOwner={opened.isOwner}
+      />
     </>
   );
 }

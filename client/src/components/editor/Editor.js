@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '../../map/RouteMap';
 import { styles } from '../../styles/editor/Editor.styles';
+import { routeShape } from '../../utils/shapes';
 import { Dialogs } from './Dialogs';
 import { Drawer } from './Drawer';
 import { EditorControls } from './EditorControls';
@@ -43,9 +44,10 @@ function draftPinOf({ pin, itemIds }, route) {
   return pin ?? (located && { lat: located.lat, lon: located.lon });
 }
 
-export function Editor({ opened }) {
-  const editor = useEditor(opened);
-  const { route, dialogs } = editor;
+// Memoized, because the screen above renders again with every photo that is uploaded.
+export const Editor = memo(function Editor({ trip, route, isOwner }) {
+  const editor = useEditor({ trip, route, isOwner });
+  const { dialogs } = editor;
   const [level, setLevel] = useState('middle');
   const [selectedStopId, setSelectedStopId] = useState(null);
   const itinerary = useRef(null);
@@ -114,6 +116,10 @@ export function Editor({ opened }) {
       )}
     </View>
   );
-}
+});
 
-Editor.propTypes = { opened: PropTypes.object.isRequired };
+Editor.propTypes = {
+  trip: PropTypes.object.isRequired,
+  route: routeShape.isRequired,
+  isOwner: PropTypes.bool.isRequired,
+};

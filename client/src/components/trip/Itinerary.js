@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { itineraryRows } from '../../utils/itineraryRows';
 import { routeShape } from '../../utils/shapes';
@@ -9,11 +9,11 @@ import { StopRow } from './StopRow';
 
 // Known heights let the list jump to any stop without laying out the ones before it.
 const ROWS = {
-  day: { Row: DayRow, height: () => 46 },
-  city: { Row: CityRow, height: () => 46 },
-  leg: { Row: LegRow, height: () => 44 },
-  night: { Row: LegRow, height: () => 44 },
-  stop: { Row: StopRow, height: (fontScale) => 80 + 38 * fontScale },
+  day: { Row: memo(DayRow), height: () => 46 },
+  city: { Row: memo(CityRow), height: () => 46 },
+  leg: { Row: memo(LegRow), height: () => 44 },
+  night: { Row: memo(LegRow), height: () => 44 },
+  stop: { Row: memo(StopRow), height: (fontScale) => 80 + 38 * fontScale },
 };
 const LEAD_IN = 44;
 

@@ -40,7 +40,7 @@ async function decode(request) {
   const { source, maxSide, wasmUri, orientation } = request;
   if (wasmUri) return { bitmap: await heifBitmap(request) };
   if (!(source instanceof Blob)) return { bitmap: source };
-  if (await decodesSmaller(source, maxSide)) return smallerJpeg(source, maxSide);
+  if (await decodesSmaller(source)) return smallerJpeg(source, maxSide);
   return { bitmap: await createImageBitmap(source), orientation };
 }
 
