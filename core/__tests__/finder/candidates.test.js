@@ -97,6 +97,18 @@ describe('a trip', () => {
     });
   });
 
+  test('is named after every country, also one with few photos', () => {
+    const italy = Array.from({ length: 14 }, (_, day) => ({
+      ...ROME,
+      lat: ROME.lat + day / 5,
+    })).flatMap((spot, day) => [entry(day, spot), entry(day, spot)]);
+    const [trip] = findCandidates([...italy, entry(14, MUNICH)]);
+    const describeSpot = ({ lat }) => ({ city: `${lat}`, country: lat < 46 ? 'Italy' : 'Germany' });
+    expect(placesVisited(trip, { ...gazetteer, describe: describeSpot }).title).toBe(
+      'Italy and Germany',
+    );
+  });
+
   test('is held back during a scan until the months before it are read', () => {
     const parts = [atHome(), stay(ROME, 30), stay(ROME, 110)];
     expect(spans(parts, { readBackTo: Date.parse(date(0)) })).toEqual([[110, 110]]);

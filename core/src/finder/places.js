@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { distanceKm } from '../geo/index.js';
 import { defaultTitle } from '../route/names.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
@@ -25,12 +26,16 @@ export function passesThrough(moments, place, { countryCodeAt }) {
 }
 
 /** A candidate's `title` and the `names` of its most photographed places, in travel order. */
-export function placesVisited({ moments }, { describe }) {
+export function placesVisited({ moments }, { describe, countryCodeAt }) {
   const cells = cellsOf(onTheGround(moments), TOWN_CELL_DEGREES);
-  const busiest = new Set(sortBy(cells, (cell) => -cell.length).slice(0, MAX_NAMED_SPOTS));
-  const places = cells
-    .filter((cell) => busiest.has(cell))
-    .map((cell) => describe(cell[cell.length >> 1].spot));
+  const spotOf = (cell) => cell[cell.length >> 1].spot;
+  const busiestFirst = sortBy(cells, (cell) => -cell.length);
+  // Every country gets a spot, or the title would leave some out.
+  const named = new Set([
+    ...busiestFirst.slice(0, MAX_NAMED_SPOTS),
+    ...uniqBy(busiestFirst, (cell) => countryCodeAt(spotOf(cell))),
+  ]);
+  const places = cells.filter((cell) => named.has(cell)).map((cell) => describe(spotOf(cell)));
   const cities = uniq(places.map(({ city }) => city).filter(Boolean));
   return {
     title: places.some((place) => place.country) ? defaultTitle(places) : null,
