@@ -27,6 +27,7 @@ describe('names', () => {
     ['a transliterated town, without marks', 17.385, 78.456, expect.any(String), 'Hyderabad'],
     ['a village below the source’s threshold', 60.863, 7.114, 'Flåm', 'Flåm'],
     ['a lone monument near a town', 51.1789, -1.8262, 'Stonehenge', null],
+    ['a part of a city that lists no district there', 41.8586, 12.5108, 'Rome, south', 'Rome'],
     ['the wild', -23.7, 133.3, 'Near Alice Springs', null],
     ['a desert far from any town', -26, 128, 'Near Warburton', null],
   ])('%s', (_kind, lat, lon, name, city) => {

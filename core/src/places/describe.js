@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
-import { distanceKm } from '../geo/index.js';
+import { distanceKm, RADIANS } from '../geo/index.js';
 import { OPEN_SEA } from '../route/rules.js';
 import { claimant, isAirport, MAX_REACH_KM, remoteness } from './reach.js';
 import { searchKey } from './spelling.js';
@@ -18,6 +18,16 @@ const LANDMARK_CITY_KM = 50;
 const ABOUT_AS_NEAR = 1.3;
 
 const AT_SEA = { name: 'At sea', city: null, cityId: null, country: null, countryCode: null };
+
+const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
+
+/** Where a city lists no districts, the compass tells its stops apart: "Rome, south-east". */
+function sideOf(city, position) {
+  if (distanceKm(city, position) <= DISTRICT_KM) return city.name;
+  const east = (position.lon - city.lon) * Math.cos(city.lat * RADIANS);
+  const eighths = Math.round(Math.atan2(east, position.lat - city.lat) / (45 * RADIANS));
+  return `${city.name}, ${COMPASS[(eighths + 8) % 8]}`;
+}
 
 /** Names a position: `{ name, city, cityId, country, countryCode, landmass }`. */
 export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landmassAt }) {
@@ -76,7 +86,7 @@ export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landm
     return {
       name:
         sight?.name ??
-        (part ? nameOf(part.row) : city?.name) ??
+        (part ? nameOf(part.row) : city && sideOf(city, position)) ??
         nearName(position, localTowns) ??
         nearName(position, townsNear(position, FAR_NEIGHBOURS)) ??
         country?.name ??
