@@ -40,6 +40,13 @@ test('a second scan reads only what is new or changed, and forgets what is delet
   expect([...disk.files.values()].join()).not.toContain(`"${deleted}"`);
 });
 
+test('positions are cached where no backup reaches them', async () => {
+  takePhoto('2025-05-01T10:00:00', ROME);
+  await scan();
+  const written = [...disk.files.keys()].filter((path) => path.startsWith('/app/'));
+  expect(written).toEqual(['/app/cache/cache/finder.json']);
+});
+
 test('a date range reads only that range, and takes home from earlier scans', async () => {
   takePhotos('2025-01-01', MUNICH, { days: 240, everyDays: 7, perDay: 1 });
   takePhotos('2025-05-03', ROME, { days: 2 });
@@ -65,8 +72,8 @@ test('results come page by page, and what a cancelled scan has read is kept', as
 });
 
 test.each([
-  ['of another format', () => writeText('finder/entries.json', '{"format":0,"rows":[1]}')],
-  ['that is damaged', () => writeText('finder/entries.json', '{"form')],
+  ['of another format', () => writeText('cache/finder.json', '{"format":0,"rows":[1]}')],
+  ['that is damaged', () => writeText('cache/finder.json', '{"form')],
   ['that cannot be saved', () => Object.assign(disk, { capacity: 1 })],
 ])('a cache %s only costs time', async (_, spoil) => {
   takePhotos('2025-05-03', ROME);

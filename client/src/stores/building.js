@@ -60,6 +60,9 @@ export async function buildRoute({ assets, tripId, favoriteIds }, signal) {
   if (repeats > 0) notify(`Already in this trip: ${countOf(repeats, 'photo')}.`);
 
   progressOf('naming')(0, 0);
-  await Promise.race([syncTrip(id), pause(NAMING_PATIENCE_MS)]);
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, NAMING_PATIENCE_MS);
+    syncTrip(id).finally(() => resolve(clearTimeout(timer)));
+  });
   return { tripId: id, skipped };
 }

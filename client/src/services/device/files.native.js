@@ -5,7 +5,9 @@ import { DiskFull } from './diskFull';
 
 const NEARLY_FULL_BYTES = 1_000_000;
 
-const fileAt = (key) => new File(Paths.document, key);
+// What is under "cache/" stays out of iOS's backups, and the system may clear it.
+const rootOf = (key) => (/^cache(\/|$)/.test(key) ? Paths.cache : Paths.document);
+const fileAt = (key) => new File(rootOf(key), key);
 const partialAt = (key) => fileAt(`${key}.partial`);
 const wholeAt = (key) => fileAt(`${key}.whole`);
 
@@ -54,7 +56,7 @@ export const readText = readWith('textSync');
 export const readBytes = readWith('bytesSync');
 
 export const removeFile = async (key) => [settled(key), partialAt(key)].forEach(remove);
-export const removeFolder = async (key) => remove(new Directory(Paths.document, key));
+export const removeFolder = async (key) => remove(new Directory(rootOf(key), key));
 
 /** The keys of all the files in a folder, at any depth. */
 export async function listFiles(key) {
@@ -64,6 +66,6 @@ export async function listFiles(key) {
       if (entry instanceof Directory) return keysIn(entry, entryKey);
       return entryKey.endsWith('.partial') ? [] : [entryKey.replace(/\.whole$/, '')];
     });
-  const folder = new Directory(Paths.document, key);
+  const folder = new Directory(rootOf(key), key);
   return folder.exists ? [...new Set(keysIn(folder, key))] : [];
 }

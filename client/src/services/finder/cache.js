@@ -2,7 +2,7 @@
 import { readText, writeText } from '../device/files';
 import { CHOOSES_FILES } from '../device/library';
 
-const KEY = 'finder/entries.json';
+const KEY = 'cache/finder.json';
 const FORMAT = 1;
 
 const stampOf = ({ createdAt, modifiedAt }) => `${createdAt} ${modifiedAt}`;
