@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { orientationOf } from '#core/media';
+import { orientationOf, readMedia } from '#core/media';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
@@ -14,9 +14,18 @@ const WEBP_HAS_EXIF = 0x08;
 
 const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
 
+async function sizeOf(file, reading) {
+  const read = async (at, length) =>
+    new Uint8Array(await file.slice(at, at + length).arrayBuffer());
+  const { width, height } =
+    reading ?? (await readMedia({ name: '', size: file.size, read }).catch(() => ({})));
+  return width ? [width, height] : null;
+}
+
 /** Chromium ignores a WebP's orientation, so every browser gets it without, and the worker turns it. */
-async function sourceOf(file) {
-  if (!(await saysAt(file, 8, 'WEBPVP8X'))) return { source: file };
+async function sourceOf(file, reading) {
+  if (!(await saysAt(file, 8, 'WEBPVP8X')))
+    return { source: file, size: await sizeOf(file, reading) };
   const bytes = new Uint8Array(await file.arrayBuffer());
   const orientation = await orientationOf(bytes);
   bytes[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
@@ -27,7 +36,7 @@ async function sourceOf(file) {
  * Decodes a photo, or one frame of a video, off the main thread and upright. The answer is a JPEG
  * blob that fits `maxSide`, or with `asGrey` its pixels' brightness.
  */
-export async function decode({ kind, file }, request, signal) {
+export async function decode({ kind, file, reading }, request, signal) {
   if (kind === 'video') {
     return inBrowserDecoder(async (send) => {
       const source = await videoStill(file);
@@ -36,7 +45,7 @@ export async function decode({ kind, file }, request, signal) {
   }
   try {
     return await inBrowserDecoder(
-      async (send) => send({ ...request, ...(await sourceOf(file)) }),
+      async (send) => send({ ...request, ...(await sourceOf(file, reading)) }),
       signal,
     );
   } catch (error) {

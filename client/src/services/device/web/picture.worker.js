@@ -1,7 +1,7 @@
 // The one worker script: Metro would move what two of them share into a bundle that neither loads.
 import { fitWithin, greyOf, JPEG_QUALITY } from '../pixels';
 import { heifBitmap } from './heif';
-import { decodesSmaller, smallerJpeg } from './smallerJpeg';
+import { smallerJpeg, smallerSize } from './smallerJpeg';
 
 // For each EXIF orientation, the turn and mirroring about the centre that make a picture upright.
 const TURNS = {
@@ -37,10 +37,11 @@ function draw({ bitmap, orientation }, { maxSide, asGrey }) {
 
 /** A bitmap, with the EXIF orientation that is still to be applied to it. */
 async function decode(request) {
-  const { source, maxSide, wasmUri, orientation } = request;
+  const { source, wasmUri, orientation } = request;
   if (wasmUri) return { bitmap: await heifBitmap(request) };
   if (!(source instanceof Blob)) return { bitmap: source };
-  if (await decodesSmaller(source)) return smallerJpeg(source, maxSide);
+  const size = await smallerSize(request);
+  if (size) return smallerJpeg(source, size);
   return { bitmap: await createImageBitmap(source), orientation };
 }
 

@@ -2,17 +2,22 @@
 // Other browsers either lack the decoder or stretch the picture to the size asked for.
 const IS_ABLE = 'userAgentData' in navigator && 'rotation' in (self.VideoFrame?.prototype ?? {});
 const JPEG_START = 0xff;
-// The decoder takes the largest fraction within a size, and fractions can be a factor of 2 apart.
-// A large copy may come out up to a quarter smaller than asked, or it would be decoded whole.
-const largestDecoded = (maxSide) => maxSide * (maxSide <= 512 ? 2 : 1.5);
+const FRACTIONS = [1 / 8, 1 / 4, 1 / 2];
+// Half of 12 megapixels is 2016 px across, which is as good as 2048.
+const NEARLY = 0.95;
 const ORIENTATIONS = { plain: [1, 6, 3, 8], flipped: [2, 5, 4, 7] };
 
-export const decodesSmaller = async (blob) =>
-  IS_ABLE && new Uint8Array(await blob.slice(0, 1).arrayBuffer())[0] === JPEG_START;
+/** The size to decode at, if there is a smaller one. A frame decoded whole stays in the cache. */
+export async function smallerSize({ source, size, maxSide }) {
+  const isJpeg = new Uint8Array(await source.slice(0, 1).arrayBuffer())[0] === JPEG_START;
+  if (!IS_ABLE || !isJpeg || !size) return null;
+  const fraction = FRACTIONS.find((each) => each * Math.max(...size) >= NEARLY * maxSide);
+  const [desiredWidth, desiredHeight] = size.map((side) => Math.ceil(side * fraction) + 1);
+  return fraction && { desiredWidth, desiredHeight };
+}
 
-export async function smallerJpeg(blob, maxSide) {
+export async function smallerJpeg(blob, size) {
   const data = await blob.arrayBuffer();
-  const size = { desiredWidth: largestDecoded(maxSide), desiredHeight: largestDecoded(maxSide) };
   const decoder = new ImageDecoder({ data, transfer: [data], type: 'image/jpeg', ...size });
   const { image: frame } = await decoder.decode().finally(() => decoder.close());
   // A frame that is drawn or converted stays in the image cache, and as a bitmap a turned one is
