@@ -8,6 +8,7 @@ import { disk, pathOf } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { VideoMakerScreen } from '../../src/screens/VideoMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
+import { removeRecords } from '../../src/services/sync/records';
 import { loadProject } from '../../src/services/videoProjects';
 import { useSession } from '../../src/stores/session';
 import { renderScreen } from '../support/render';
@@ -78,7 +79,7 @@ test('previews the trip offline, with its photos, map and music', async () => {
     aspect: '9:16',
     dates: '1 – 2 May 2026',
     legs: [{ mode: 'car' }],
-    figures: [{ label: 'km' }, { value: 2, label: 'stops' }, {}, { value: 2, label: 'days' }],
+    figures: [{ unit: 'km' }, { amount: 2, unit: 'stops' }, {}, { amount: 2, unit: 'days' }],
   });
   expect(await callApp('readPhoto', items[0].id)).toEqual(expect.any(String));
   expect(await callApp('readPack', '0-0-0')).toEqual(expect.any(String));
@@ -141,6 +142,19 @@ test('exports a file that plays, shares and saves, also after a restart', async 
   library.access = 'none';
   await press('Save to library');
   await screen.findByText(/Could not save it\. Allow/);
+});
+
+test('a deleted trip takes its video and options along, and leaves those of another', async () => {
+  const otherId = await tripWith([itemOf({})]);
+  const view = await open();
+  await exportFile();
+  view.unmount();
+  const filesOfTrip = () => [...disk.files.keys()].filter((name) => name.includes(tripId));
+
+  await removeRecords(user.id, otherId);
+  expect(await loadProject(user.id, tripId)).toMatchObject({ exportState: 'done' });
+  await removeRecords(user.id, tripId);
+  expect(filesOfTrip()).toEqual([]);
 });
 
 test('goes back to the options when the system has cleared the file', async () => {

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { MAX_PHOTOS_PER_STOP, PACES, VIDEO_FORMATS } from '#core/video';
-import { readText, removeFolder, writeText } from './device/files';
-import { removeVideos, videoUri } from './device/studioFiles';
+import { videoUri } from './device/studioFiles';
+import { keyOf, readRecord, writeRecord } from './sync/records';
 
-const FORMAT = 1;
-const folderOf = (userId) => `video-projects/${userId}`;
-const keyOf = (userId, tripId) => `${folderOf(userId)}/${tripId}.json`;
+const projectKey = (userId, tripId) => keyOf('video-projects', userId, tripId, 'project.json');
 
 export const CUT_OFF = 'The export was cut off. Keep this screen open until it is done.';
 
@@ -23,10 +21,8 @@ const projectSchema = z.object({
 
 /** A trip's video options, and how its last export ended. */
 export async function loadProject(userId, tripId) {
-  const saved = await readText(keyOf(userId, tripId))
-    .then(JSON.parse)
-    .catch(() => null);
-  const project = projectSchema.parse(saved?.format === FORMAT ? saved : {});
+  const saved = await readRecord(projectKey(userId, tripId)).catch(() => null);
+  const project = projectSchema.parse(saved ?? {});
   if (project.exportState === 'rendering') {
     return { ...project, exportState: 'failed', failure: CUT_OFF };
   }
@@ -37,10 +33,4 @@ export async function loadProject(userId, tripId) {
 
 /** The file's address is not kept: it differs from one start of the app to the next. */
 export const saveProject = (userId, tripId, project) =>
-  writeText(
-    keyOf(userId, tripId),
-    JSON.stringify({ format: FORMAT, ...projectSchema.parse(project) }),
-  );
-
-export const forgetVideos = (userId) =>
-  Promise.all([removeFolder(folderOf(userId)), removeVideos(userId)]);
+  writeRecord(projectKey(userId, tripId), projectSchema.parse(project));

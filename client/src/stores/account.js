@@ -1,7 +1,6 @@
 // What the user can do to their own account.
 import { api } from '../services/api';
 import { sessionFromProvider } from '../services/providerSignIn';
-import { forgetVideos } from '../services/videoProjects';
 import { beginSession, endSession, updateUser, useSession } from './session';
 import { forgetAccount } from './trips';
 
@@ -39,5 +38,5 @@ export async function deleteAccount() {
   const { user } = useSession.getState();
   await api('/me', { method: 'DELETE', timeoutMs: DELETION_MS });
   await endSession();
-  await Promise.all([forgetAccount(user.id), forgetVideos(user.id)]);
+  await forgetAccount(user.id);
 }

@@ -7,10 +7,11 @@ const FIGURES = [
   { field: 'dayCount', one: 'day', many: 'days' },
 ];
 
-/** A route's four figures, such as `{ id: 'stops', value: '1', unit: 'stop' }`. */
+/** A route's four figures, such as `{ id: 'stops', amount: 1, value: '1', unit: 'stop' }`. */
 export const figuresOf = (route) =>
   FIGURES.map(({ field, one, many }) => ({
     id: many,
+    amount: route[field],
     value: formatNumber(route[field]),
     unit: route[field] === 1 ? one : many,
   }));

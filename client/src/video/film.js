@@ -2,17 +2,8 @@ import compact from 'lodash/compact';
 import pick from 'lodash/pick';
 import { timelineOf } from '#core/video';
 import { mapStyleById } from '../map/styles';
+import { figuresOf } from '../utils/figures';
 import { formatDateRange } from '../utils/format';
-
-function figuresOf({ distanceKm, stopCount, countryCount, dayCount }) {
-  const counted = (value, one, many) => ({ value, label: value === 1 ? one : many });
-  return [
-    { value: distanceKm, label: 'km' },
-    counted(stopCount, 'stop', 'stops'),
-    counted(countryCount, 'country', 'countries'),
-    counted(dayCount, 'day', 'days'),
-  ];
-}
 
 function detailOf({ name, dayIndex, city, country }) {
   const region = [city, country].find((place) => place && place !== name);

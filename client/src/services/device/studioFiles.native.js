@@ -5,9 +5,10 @@ import { DiskFull } from './diskFull';
 const folderOf = (userId) => new Directory(Paths.cache, 'videos', userId);
 const videoAt = (userId, tripId) => new File(folderOf(userId), `${tripId}.mp4`);
 
-export async function removeVideos(userId) {
-  const folder = folderOf(userId);
-  if (folder.exists) folder.delete();
+/** Removes one trip's video, or without a `tripId` any of the account's. */
+export async function removeVideos(userId, tripId) {
+  const stored = tripId ? videoAt(userId, tripId) : folderOf(userId);
+  if (stored.exists) stored.delete();
 }
 
 export async function createVideoFile(userId, tripId) {

@@ -17,10 +17,15 @@ async function videoAt(userId, tripId, options) {
   return folder.getFileHandle(`${tripId}.mp4`, options);
 }
 
-/** There is nothing to remove before the first export, nor over plain http, which has no storage. */
-export async function removeVideos(userId) {
-  const root = await navigator.storage?.getDirectory();
-  await root?.removeEntry(folderName(userId), { recursive: true }).catch(() => {});
+/** Removes one trip's video, or without a `tripId` any of the account's. */
+export async function removeVideos(userId, tripId) {
+  try {
+    if (tripId) await videoAt(userId, tripId);
+    const root = await navigator.storage.getDirectory();
+    await root.removeEntry(folderName(userId), { recursive: true });
+  } catch {
+    // There is no such video, or over plain http no storage.
+  }
 }
 
 function explain(error) {

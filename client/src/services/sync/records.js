@@ -2,10 +2,11 @@
 // another's, and a trip or an account can be removed whole.
 import attempt from 'lodash/attempt';
 import { readText, removeFolder, writeText } from '../device/files';
+import { removeVideos } from '../device/studioFiles';
 
 const FORMAT = 1;
 // The outbox goes last: should the app die halfway, a queued deletion is still there to finish.
-const KINDS = ['posters', 'pictures', 'picks', 'copies', 'outbox'];
+const KINDS = ['posters', 'video-projects', 'pictures', 'picks', 'copies', 'outbox'];
 
 export const keyOf = (...parts) => parts.join('/');
 export const tripIdOf = (key) => key.split('/')[2];
@@ -23,5 +24,6 @@ export const writeRecord = (key, record) => writeText(key, encodeRecord(record))
 
 /** Removes all that is kept of one trip, or without a `tripId` of all the user's trips. */
 export async function removeRecords(userId, ...tripId) {
+  await removeVideos(userId, ...tripId);
   for (const kind of KINDS) await removeFolder(keyOf(kind, userId, ...tripId));
 }

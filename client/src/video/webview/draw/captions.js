@@ -74,11 +74,11 @@ export function drawFigures(ctx, { title, dates, figures }, box, elapsedSec) {
   drawCard(ctx, box, 18);
   drawText(ctx, fitText(ctx, title, bold(21, room)), { x, y: y - 37, color: colors.title });
   drawText(ctx, fitText(ctx, dates, plain(11, room)), { x, y: y - 16, color: colors.secondary });
-  figures.forEach(({ value, label }, at) => {
+  figures.forEach(({ amount, unit }, at) => {
     const column = room / figures.length;
     const place = { x: box.left + PADDING + column * (at + 0.5), y: y + 17, color: colors.primary };
-    drawText(ctx, fitText(ctx, formatNumber(value * counted), bold(24, column - 4)), place);
-    drawText(ctx, { text: label, ...plain(11) }, { ...place, y: y + 40, color: colors.secondary });
+    drawText(ctx, fitText(ctx, formatNumber(amount * counted), bold(24, column - 4)), place);
+    drawText(ctx, { text: unit, ...plain(11) }, { ...place, y: y + 40, color: colors.secondary });
   });
 }
 
