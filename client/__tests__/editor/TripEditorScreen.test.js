@@ -224,6 +224,19 @@ describe('the tray', () => {
       /1 h 15 min earlier1 of 1 photo placed/,
     );
   });
+
+  test('offers the shift that fits, and makes it only when asked', async () => {
+    const leica = Array.from({ length: 20 }, (_, at) =>
+      taken(`${1 + (at % 2)} 03:${10 + at}`, { camera: 'Leica' }),
+    );
+    await openEditor([...twoCities(), ...leica]);
+    await pressId('tray');
+    await pressText("Shift a camera's clock");
+    expect(screen.getByTestId('clock-Leica')).toHaveTextContent(/Not shifted0 of 20/);
+    await pressText('Best fit: 7 h later');
+    expect(screen.getByTestId('clock-Leica')).toHaveTextContent(/7 h later20 of 20/);
+    expect(screen.queryByText(/Best fit/)).toBeNull();
+  });
 });
 
 test('the menu renames the trip and leads on to add photos', async () => {

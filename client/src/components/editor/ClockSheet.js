@@ -1,12 +1,14 @@
 import minBy from 'lodash/minBy';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
+import { likelyShift } from '#core/clocks';
 import { camerasOf, MAX_SHIFT_MINUTES } from '#core/route';
 import { styles } from '../../styles/editor/ClockSheet.styles';
 import { text } from '../../theme';
 import { countOf } from '../../utils/format';
 import { takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
+import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Sheet } from '../common/Sheet';
 
@@ -29,6 +31,8 @@ function CameraClock({ editor, clock }) {
   const name = camera ?? 'Unknown camera';
   const items = itemIds.map((id) => editor.route.items[id]);
   const placed = items.filter((item) => item.stopId).length;
+  const likely = likelyShift(editor.route, clock);
+  const shiftTo = (minutes) => editor.edit({ type: 'shiftClock', addedBy, camera, minutes });
   return (
     <View style={styles.camera} testID={`clock-${name}`}>
       <View style={styles.line}>
@@ -46,12 +50,16 @@ function CameraClock({ editor, clock }) {
             label={label}
             aria-label={`${name}: ${shiftWords(minutes)}`}
             disabled={Math.abs(shiftMinutes + minutes) > MAX_SHIFT_MINUTES}
-            onPress={() =>
-              editor.edit({ type: 'shiftClock', addedBy, camera, minutes: shiftMinutes + minutes })
-            }
+            onPress={() => shiftTo(shiftMinutes + minutes)}
           />
         ))}
       </View>
+      {likely === null ? null : (
+        <Button
+          label={`Best fit: ${shiftWords(likely).toLowerCase()}`}
+          onPress={() => shiftTo(likely)}
+        />
+      )}
     </View>
   );
 }
