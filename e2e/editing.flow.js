@@ -198,11 +198,24 @@ test('a selected stop stays in sight, a double tap chooses nothing, and Escape c
   await expect(page.getByTestId('figure-stops')).toHaveText('2stops');
 });
 
-test("after photos are added, the browser's Back leads to the list of trips", async ({ page }) => {
+/** Playwright's own `goBack` waits for a navigation, which a sheet prevents. */
+async function pressBrowserBack(page) {
+  const devtools = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await devtools.send('Page.getNavigationHistory');
+  await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+test("the browser's Back closes a sheet, and after added photos leads to the trips", async ({
+  page,
+}) => {
   const photos = await twoCities();
   await signUp(page);
   await buildTrip(page, photos.slice(0, 1));
   await addPhotos(page, photos.slice(-1));
+  await expect(page).toHaveURL(/\/edit$/);
+  await button(page, 'More').click();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL(/\/edit$/);
   await page.goBack();
   await expect(page.getByTestId('trip-card')).toBeVisible();

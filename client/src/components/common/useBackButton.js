@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { listenForBack } from '../../services/device/back';
 
-/** Takes over Android's back button or Escape while the caller is mounted. The last one wins. */
+/** Takes over Back and Escape while the caller is mounted. The last one wins. */
 export function useBackButton(onBack) {
   const latest = useRef(onBack);
   useEffect(() => {

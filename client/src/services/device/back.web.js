@@ -11,7 +11,15 @@ document.addEventListener(
   { capture: true },
 );
 
-/** Calls `goBack` for the Escape key, until the returned function is called. */
+window.navigation?.addEventListener('navigate', (event) => {
+  const { index } = event.destination;
+  const isBack = event.userInitiated && index >= 0 && index < window.navigation.currentEntry.index;
+  if (!isBack || !event.cancelable || listeners.length === 0) return;
+  event.preventDefault();
+  listeners.at(-1)();
+});
+
+/** Calls `goBack` for the Escape key and the browser's Back, until the returned function is called. */
 export function listenForBack(goBack) {
   listeners.push(goBack);
   return () => void pull(listeners, goBack);
