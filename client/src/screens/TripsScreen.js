@@ -66,21 +66,17 @@ export function TripsScreen({ navigation }) {
         />
       ) : null}
       {!hasTrips && hasListed ? (
-        <>
-          <View style={styles.invites}>
-            <InviteList />
-          </View>
-          <MessageCard
-            icon="map-outline"
-            title="No trips yet"
-            message="Pick the photos of a trip, and they become its route. Nothing is uploaded until you confirm."
-            testID="no-trips"
-          >
-            {pick}
-            {find}
-            <StartLiveTripButton />
-          </MessageCard>
-        </>
+        <MessageCard
+          above={<InviteList />}
+          icon="map-outline"
+          title="No trips yet"
+          message="Pick the photos of a trip, and they become its route. Nothing is uploaded until you confirm."
+          testID="no-trips"
+        >
+          {pick}
+          {find}
+          <StartLiveTripButton />
+        </MessageCard>
       ) : null}
       {!hasTrips && !hasListed ? (
         <ActivityIndicator aria-label="Loading" style={styles.loading} />

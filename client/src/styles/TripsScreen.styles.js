@@ -6,7 +6,6 @@ export const styles = StyleSheet.create({
   starts: { gap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   half: { flexGrow: 1 },
-  invites: { paddingHorizontal: space.lg },
   offline: { alignSelf: 'center', marginRight: space.sm },
   loading: { flex: 1 },
 });

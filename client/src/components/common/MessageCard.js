@@ -4,10 +4,14 @@ import { styles } from '../../styles/common/MessageCard.styles';
 import { text } from '../../theme';
 import { IconBadge } from './IconBadge';
 
-/** An empty or failed state: an icon, a title, one sentence, and buttons as its children. */
-export function MessageCard({ icon, title, message, children, testID }) {
+/**
+ * An empty or failed state: an icon, a title, one sentence, and buttons as its children. What is
+ * `above` scrolls with it.
+ */
+export function MessageCard({ icon, title, message, above, children, testID }) {
   return (
     <ScrollView contentContainerStyle={styles.centre}>
+      {above ? <View style={styles.above}>{above}</View> : null}
       <View style={styles.card} testID={testID}>
         <IconBadge icon={icon} size={64} />
         <Text role="heading" style={[text.title, styles.centred]}>
@@ -24,6 +28,7 @@ MessageCard.propTypes = {
   icon: PropTypes.string.isRequired,
   title: PropTypes.string.isRequired,
   message: PropTypes.string.isRequired,
+  above: PropTypes.node,
   children: PropTypes.node,
   testID: PropTypes.string,
 };

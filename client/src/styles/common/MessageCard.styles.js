@@ -3,6 +3,7 @@ import { card, colors, space } from '../../theme';
 
 export const styles = StyleSheet.create({
   centre: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  above: { marginBottom: space.sm, maxWidth: 400, width: '100%' },
   card: {
     ...card,
     alignItems: 'center',
