@@ -14,6 +14,7 @@ const UNTRANSLATED = [
   'lineclip',
   'quick-lru',
   'd3-',
+  '@noble',
 ];
 
 const runAs = (platform) => ({

@@ -11,6 +11,7 @@ import { loadDeviceId } from '../../src/services/device/deviceId';
 import { removeRecords } from '../../src/services/sync/records';
 import { loadProject } from '../../src/services/videoProjects';
 import { useSession } from '../../src/stores/session';
+import { editTrip } from '../../src/stores/trips';
 import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
 import { callApp, stageFilm, stageProps } from './stage';
@@ -155,6 +156,16 @@ test('a deleted trip takes its video and options along, and leaves those of anot
   expect(await loadProject(user.id, tripId)).toMatchObject({ exportState: 'done' });
   await removeRecords(user.id, tripId);
   expect(filesOfTrip()).toEqual([]);
+});
+
+test('an export that the trip has outgrown is not offered for sharing', async () => {
+  const view = await open();
+  await exportFile();
+  view.unmount();
+  await act(() => editTrip(tripId, { type: 'removeItems', itemIds: [items[0].id] }));
+  await open();
+  expect(screen.getByText('Export')).toBeOnTheScreen();
+  expect(screen.queryByText('Share')).toBeNull();
 });
 
 test('goes back to the options when the system has cleared the file', async () => {

@@ -16,6 +16,7 @@ const projectSchema = z.object({
   photosPerStop: z.int().min(1).max(MAX_PHOTOS_PER_STOP).catch(3),
   exportState: z.enum(['idle', 'rendering', 'done', 'failed']).catch('idle'),
   failure: z.string().nullable().catch(null),
+  edition: z.string().nullable().catch(null),
   leftOutCount: z.int().catch(0),
 });
 

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { photoIdsOf } from '#core/video';
 import { createVideoFile, videoUri } from '../services/device/studioFiles';
 import { CUT_OFF } from '../services/videoProjects';
+import { editionOf } from './edition';
 import { filmOf } from './film';
 import { asText, PHOTO_SIDES, photoOrNull, readPack, readSound } from './sources';
 
@@ -31,10 +32,10 @@ async function filmOfUsablePhotos({ route, project, track, signal, onProgress })
 
 /**
  * Exports a trip's video. `onStage(props)` must put a `VideoStage` with those props on screen,
- * which draws and encodes. Resolves to `{ outputUri, leftOutCount }`, or to null when aborted.
+ * which draws and encodes. Resolves to `{ outputUri, edition, leftOutCount }`, or null if aborted.
  */
 export async function runExport(job) {
-  const { userId, route, track, signal, onStage, onProgress } = job;
+  const { userId, route, project, track, signal, onStage, onProgress } = job;
   const { film, leftOutCount } = await filmOfUsablePhotos(job);
   if (signal.aborted) return null;
 
@@ -81,5 +82,6 @@ export async function runExport(job) {
     return null;
   }
   await (await file).finish();
-  return { outputUri: await videoUri(userId, route.id), leftOutCount };
+  const outputUri = await videoUri(userId, route.id);
+  return { outputUri, edition: editionOf(route, project), leftOutCount };
 }

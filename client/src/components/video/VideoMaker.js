@@ -1,4 +1,6 @@
 import PropTypes from 'prop-types';
+import { useLayoutEffect, useState } from 'react';
+import { editionOf } from '../../video/edition';
 import { VideoStage } from '../../video/VideoStage';
 import { Page } from '../common/Page';
 import { ExportControls } from './ExportControls';
@@ -20,6 +22,14 @@ export function VideoMaker({ userId, route, project, change, tracks }) {
     track,
     change,
   });
+  // Only on opening: a buddy's edit must not take away the video that is playing.
+  const [isOutdated] = useState(
+    () => exportState === 'done' && project.edition !== editionOf(route, project),
+  );
+  useLayoutEffect(() => {
+    if (isOutdated) change({ exportState: 'idle' });
+  }, [isOutdated, change]);
+
   const controls = (
     <ExportControls
       project={project}

@@ -1,4 +1,5 @@
 // Opened over plain http from another machine, a browser withholds two functions that the app uses.
+import { sha256 } from '@noble/hashes/sha2.js';
 import { v4 } from 'uuid';
 
 if (!isSecureContext) {
@@ -6,7 +7,6 @@ if (!isSecureContext) {
   crypto.subtle = {
     async digest(algorithm, bytes) {
       if (algorithm !== 'SHA-256') throw new Error(`${algorithm} needs https.`);
-      const { sha256 } = await import('@noble/hashes/sha2.js');
       return sha256(new Uint8Array(bytes)).buffer;
     },
   };
