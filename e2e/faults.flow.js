@@ -160,6 +160,7 @@ test('fault: the server’s disk is full, and uploads end in Retry and Remove', 
   await page.route(PICTURES, (route) => route.fulfill({ status: 507, json }));
   await buildTrip(page, await makePhotos(2, NAPLES));
   await expect(status).toContainText('2 photos could not be uploaded', { timeout: 60_000 });
+  await expect(status).toContainText(json.error.message);
   await shoot(page, 'uploads-failed');
   expect(mediaFiles(backend)).toEqual([]);
 
@@ -171,6 +172,8 @@ test('fault: the server’s disk is full, and uploads end in Retry and Remove', 
   await expect(page.getByTestId('photo-row').getByText('Could not be uploaded')).toHaveCount(1);
   await button(page, 'Close').click();
   await button(page, 'Remove').click();
+  await expect(page.getByRole('dialog').getByTestId('photo-row')).toHaveCount(1);
+  await shoot(page, 'uploads-remove');
   await button(page, 'Remove from trip').click();
   await expectAgreement(page, backend, { stops: ['Naples'], photos: 1 });
 });

@@ -22,7 +22,7 @@ export const JPEG = new Uint8Array(
   encode({ width: 8, height: 8, data: Buffer.alloc(256, 99) }).data,
 );
 
-export const library = { pictureJpeg: jest.fn(), forgetAssets: jest.fn() };
+export const library = { pictureJpeg: jest.fn(), forgetAssets: jest.fn(), keptAssetIds: jest.fn() };
 
 /** `requests` are like "POST /trips/…/edits". `fault(request, send, init)` may answer for one. */
 export const network = { requests: [], fault: null };
@@ -118,6 +118,7 @@ export function withBackend({ data } = {}) {
     Object.assign(network, { requests: [], fault: null });
     library.pictureJpeg.mockReset().mockResolvedValue(JPEG);
     library.forgetAssets.mockReset();
+    library.keptAssetIds.mockResolvedValue([]);
   });
 
   afterEach(() => {

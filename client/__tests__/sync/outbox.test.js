@@ -273,3 +273,16 @@ test('a second live trip becomes a draft, and says so', async () => {
   expect(app.titles()).toEqual(['Rome', 'Rome and Florence']);
   await call(ana, 'DELETE', `/trips/${live}`);
 });
+
+test('a live trip that replaces a deleted one stays live, however slow the deletion', async () => {
+  const old = await app.tripWith([app.itemOf(ROME)], { status: 'live' });
+  await app.syncTrip(old);
+  network.fault = (request) => (request.startsWith('DELETE') ? failing() : null);
+  await app.deleteTrip(old);
+  tripId = await app.tripWith(items, { status: 'live' });
+  await app.syncTrip(tripId);
+  app.reconnect();
+  await expectAgreement();
+  expect(app.shown(tripId).route.status).toBe('live');
+  await call(ana, 'DELETE', `/trips/${tripId}`);
+});

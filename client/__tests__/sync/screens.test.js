@@ -48,7 +48,7 @@ test('the hooks show an edit at once, and nothing of a trip after signing out', 
 });
 
 test('upload status shows progress, then that it waits offline, then nothing', async () => {
-  renderInApp(<UploadStatus tripId={tripId} />);
+  renderInApp(<UploadStatus route={useWorkspace.getState().trips[tripId].route} />);
   showUploads('uploaded', 'uploading', 'local');
   expect(screen.getByText('Uploading photos: 1 of 3')).toBeTruthy();
   act(() => useNetwork.setState({ isOnline: false }));
@@ -59,7 +59,7 @@ test('upload status shows progress, then that it waits offline, then nothing', a
 
 test('failed uploads can be retried, or removed after a question', async () => {
   const retry = jest.spyOn(currentWorkspace(), 'retryUploads').mockImplementation(() => {});
-  renderInApp(<UploadStatus tripId={tripId} />);
+  renderInApp(<UploadStatus route={useWorkspace.getState().trips[tripId].route} />);
   showUploads('failed', 'uploaded', 'failed');
   expect(screen.getByText('2 photos could not be uploaded')).toBeTruthy();
   fireEvent.press(screen.getByText('Retry'));

@@ -193,11 +193,18 @@ test('an uploaded picture is kept for use offline, for this account alone', asyn
   expect(await app.remotePictureUri(tripId, id, 'thumb')).toBeNull();
 });
 
+test('photos that a trip refuses are let go, unless another trip holds them', async () => {
+  const refused = [items[0], app.itemOf({ ...ROME, localAssetId: 'only here' })];
+  await expect(app.addConfirmedItems(ana.user.id, refused)).rejects.toThrow('not available');
+  expect(freed()).toEqual(['only here']);
+});
+
 test('a forgotten account leaves nothing on the device', async () => {
+  library.keptAssetIds.mockResolvedValue(['left by a build that was cut off']);
   await uploadAll();
   await app.remotePictureJpeg(tripId, items[0].id, 'full');
   await app.forgetAccount(ana.user.id);
   expect([...disk.files.keys()].filter((file) => file.includes(ana.user.id))).toEqual([]);
   expect(await require('@react-native-async-storage/async-storage').getAllKeys()).toEqual([]);
-  expect(freed()).toHaveLength(5);
+  expect(freed()).toHaveLength(6);
 });

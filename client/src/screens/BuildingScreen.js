@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useState } from 'react';
+import { Refusal } from '#core/route';
 import { BuildProgress } from '../components/building/BuildProgress';
 import { LeftOut } from '../components/building/LeftOut';
 import { Button } from '../components/common/Button';
@@ -61,7 +62,11 @@ export function BuildingScreen({ navigation }) {
         title="The route was not built"
         message={error.message}
       >
-        <Button label="Try again" onPress={retry} />
+        {error instanceof Refusal ? (
+          <Button label="Go back" onPress={() => leaveFor(null)} />
+        ) : (
+          <Button label="Try again" onPress={retry} />
+        )}
       </MessageCard>
     </Page>
   );

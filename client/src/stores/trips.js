@@ -46,7 +46,13 @@ export function startTrip({ status = 'draft' } = {}) {
 /** Adds the items of a confirmed pick. No other is ever uploaded. Resolves how many were new. */
 export async function addConfirmedItems(tripId, items) {
   if (items.length === 0) return 0;
-  return currentWorkspace().addConfirmed(tripId, items, editsAdding(items).map(validated));
+  const workspace = currentWorkspace();
+  try {
+    return await workspace.addConfirmed(tripId, items, editsAdding(items).map(validated));
+  } catch (error) {
+    await workspace.freeAssets(items.map((item) => item.localAssetId));
+    throw error;
+  }
 }
 
 /** Resolves once the server has answered or is found away. */

@@ -6,13 +6,15 @@ export const startUploads = async (tripId) => currentWorkspace()?.startUploads(t
 
 export const retryUploads = (tripId) => currentWorkspace().retryUploads(tripId);
 
-function progressOf(states = {}) {
+function progressOf(tripId, states = {}) {
   const itemIds = Object.keys(states);
   const done = itemIds.filter((id) => states[id] === 'uploaded').length;
+  const failedItemIds = itemIds.filter((id) => states[id] === 'failed');
   return {
     total: itemIds.length,
     done,
-    failedItemIds: itemIds.filter((id) => states[id] === 'failed'),
+    failedItemIds,
+    failure: currentWorkspace()?.uploadFailureOf(tripId, failedItemIds.at(-1)),
     isFinished: done === itemIds.length,
   };
 }
@@ -20,7 +22,7 @@ function progressOf(states = {}) {
 /** Progress with the photos that this device added to an open trip. It changes with each of them. */
 export function useUploads(tripId) {
   const states = useWorkspace((state) => state.uploads[tripId]);
-  return useMemo(() => progressOf(states), [states]);
+  return useMemo(() => progressOf(tripId, states), [tripId, states]);
 }
 
 /** 'local', 'uploading', 'uploaded' or 'failed'; null for an item that another device added. */

@@ -40,7 +40,7 @@ export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
   const header = (
     <View style={styles.header}>
       <Figures route={route} />
-      <UploadStatus tripId={route.id} />
+      <UploadStatus route={route} />
       <TrayBanner editor={editor} />
       {route.stops.length === 0 ? <Text style={styles.empty}>{noStopsYet(route)}</Text> : null}
       {route.stops.length + route.trayItemIds.length === 0 ? (

@@ -1,6 +1,5 @@
-import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { FlatList, Text, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useNetwork } from '../../stores/network';
 import { editTrip } from '../../stores/trips';
@@ -8,12 +7,15 @@ import { retryUploads, useUploads } from '../../stores/uploads';
 import { styles } from '../../styles/uploads/UploadStatus.styles';
 import { text } from '../../theme';
 import { countOf, formatNumber } from '../../utils/format';
+import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { PHOTO_LIST, PhotoRow } from '../editor/PhotoRow';
 
 /** How far this device's uploads are, and what to do about those that failed. */
-export function UploadStatus({ tripId }) {
-  const { total, done, failedItemIds, isFinished } = useUploads(tripId);
+export function UploadStatus({ route }) {
+  const tripId = route.id;
+  const { total, done, failedItemIds, failure, isFinished } = useUploads(tripId);
   const isOnline = useNetwork((state) => state.isOnline);
   const [isAsking, setAsking] = useState(false);
   if (isFinished) return null;
@@ -48,6 +50,7 @@ export function UploadStatus({ tripId }) {
           <Button kind="text" label="Remove" onPress={() => setAsking(true)} />
         </View>
       )}
+      {failure ? <Text style={text.secondary}>{failure}</Text> : null}
       {isAsking && failedItemIds.length > 0 && (
         <ConfirmSheet
           title={`Remove ${failed}?`}
@@ -55,10 +58,16 @@ export function UploadStatus({ tripId }) {
           confirmLabel="Remove from trip"
           onConfirm={removeFailed}
           onClose={() => setAsking(false)}
-        />
+        >
+          <FlatList
+            {...PHOTO_LIST}
+            data={failedItemIds.filter((id) => route.items[id])}
+            renderItem={({ item }) => <PhotoRow route={route} itemId={item} />}
+          />
+        </ConfirmSheet>
       )}
     </View>
   );
 }
 
-UploadStatus.propTypes = { tripId: PropTypes.string.isRequired };
+UploadStatus.propTypes = { route: routeShape.isRequired };

@@ -89,5 +89,6 @@ export async function readAssets(assets, { onProgress, signal } = {}) {
 
 // The system's library holds the assets, so the app has nothing of its own to keep or let go.
 export async function keepAssets() {}
+export const keptAssetIds = async () => [];
 export async function forgetAssets() {}
 export function releaseFiles() {}

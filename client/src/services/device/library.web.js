@@ -4,11 +4,11 @@ import { readEach } from './readEach';
 import { bytesOf, READS_AT_ONCE } from './web/chooseFiles';
 import { chosenAssets } from './web/chosenAssets';
 import { decode } from './web/decoding';
-import { forgetAssets, keepFirstParts, keptIds } from './web/keptPictures';
+import { forgetAssets, keepFirstParts, keptAssetIds } from './web/keptPictures';
 
 export { chooseFiles } from './web/chooseFiles';
 export { releaseFiles, watchLibrary } from './web/chosenAssets';
-export { forgetAssets };
+export { forgetAssets, keptAssetIds };
 
 const KEPT_AT_ONCE = 40;
 
@@ -54,7 +54,7 @@ async function firstPart(asset) {
 
 /** Stores confirmed assets, all or none, since a page loses its files when it closes. */
 export async function keepAssets(assets, { onProgress, signal } = {}) {
-  const kept = await keptIds();
+  const kept = new Set(await keptAssetIds());
   const fresh = assets.filter((asset) => !kept.has(asset.localAssetId));
   let done = assets.length - fresh.length;
   try {

@@ -20,8 +20,8 @@ const isFinished = ({ assets, outcomes }) =>
   Object.keys(assets).every((id) => outcomes[id] === 'uploaded');
 
 /**
- * A pick is `{ assets, isOpened, outcomes }`: local asset ids by item id, whether the editor has
- * opened on it, and 'uploaded' or 'failed' by item id.
+ * A pick is `{ assets, isOpened, outcomes, lastFailure }`: local asset ids by item id, whether the
+ * editor has opened on it, 'uploaded' or 'failed' by item id, and the cause of its latest failure.
  */
 export function createConfirmedPicks(userId) {
   const trips = new Map();
@@ -46,11 +46,11 @@ export function createConfirmedPicks(userId) {
 
   async function save() {
     for (const pick of [...unsaved.values()]) {
-      const { key, assets, isOpened, outcomes } = pick;
+      const { key, assets, isOpened, outcomes, lastFailure } = pick;
       unsaved.delete(key);
       try {
         if (Object.keys(assets).length === 0) await removeFile(key);
-        else await writeRecord(key, { assets, isOpened, outcomes });
+        else await writeRecord(key, { assets, isOpened, outcomes, lastFailure });
       } catch (error) {
         update(pick);
         throw error;
@@ -58,8 +58,11 @@ export function createConfirmedPicks(userId) {
     }
   }
 
+  const free = (localAssetIds) => freeAssets(localAssetIds, [...trips.values()].flat());
+
   return {
     picksOf,
+    free,
     tripIds: () => [...trips.keys()],
     unfinishedTripIds: () => [...trips.keys()].filter((id) => !picksOf(id).every(isFinished)),
     /** Takes in the picks of earlier runs and other tabs, for one trip or for all. */
@@ -85,12 +88,14 @@ export function createConfirmedPicks(userId) {
       return pick?.isOpened ? pick.assets[itemId] : null;
     },
 
-    setOutcome(tripId, itemId, outcome) {
+    setOutcome(tripId, itemId, outcome, cause) {
       const pick = pickWith(tripId, itemId);
       if (!pick) return;
       pick.outcomes[itemId] = outcome;
-      update(pick);
+      update(pick, cause && { lastFailure: cause });
     },
+
+    lastFailureOf: (tripId, itemId) => pickWith(tripId, itemId)?.lastFailure,
 
     /** Forgets items that have left a trip for good: those named, or else all of them. */
     async release(tripId, itemIds) {
@@ -103,7 +108,7 @@ export function createConfirmedPicks(userId) {
       });
       // This is how a full disk gets room again, so it goes on whatever could not be saved.
       await inTurn(save).catch(() => {});
-      await freeAssets(assetIds, [...trips.values()].flat());
+      await free(assetIds);
     },
   };
 }

@@ -12,7 +12,7 @@ const DELETION = 'deleteTrip';
  * One trip on this device: the server's copy, the outbox, and `trip`, which is the one laid over the
  * other. It tells `on` of each `change`, `answer` and failure, and when the trip is `gone`.
  */
-export function createReplica({ userId, tripId, signal, on }) {
+export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   const outbox = createOutbox(userId, tripId);
   const copy = createServerCopy(userId, tripId);
   const inTurn = pLimit(1);
@@ -43,6 +43,8 @@ export function createReplica({ userId, tripId, signal, on }) {
     const known = copy.current?.version;
     if (replica.isRemoved()) return api(path, { method: 'DELETE', signal });
     if (edits.length === 0) return api(known ? `${path}?known=${known}` : path, { signal });
+    // A new live trip would be made a draft by an old one that the user has already deleted.
+    if (edits[0].type === 'createTrip' && edits[0].status === 'live') await sendDeletions();
     return api(`${path}/edits`, { method: 'POST', body: { known, edits }, signal });
   }
 

@@ -38,23 +38,25 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
   /** Resolves to no outcome where the item has to wait, which does not count as a try. */
   function send(tripId, itemId) {
     const attempt = async () => {
-      if (!canSend(tripId, itemId)) return undefined;
+      if (!canSend(tripId, itemId)) return {};
       await uploadPicture(picks, tripId, itemId, signal);
-      return 'uploaded';
+      return { outcome: 'uploaded' };
     };
     const options = { ...BACKOFF, shouldRetry: (error) => !signal.aborted && mayPass(error) };
-    return pRetry(attempt, options).catch(() => (canSend(tripId, itemId) ? 'failed' : undefined));
+    return pRetry(attempt, options).catch((error) =>
+      canSend(tripId, itemId) ? { outcome: 'failed', cause: error.message } : {},
+    );
   }
 
   async function run(tripId, itemId) {
     if (!canSend(tripId, itemId)) return queued.delete(itemId);
     sending.add(itemId);
     onChange(tripId);
-    const outcome = await send(tripId, itemId);
+    const { outcome, cause } = await send(tripId, itemId);
     sending.delete(itemId);
     queued.delete(itemId);
     if (signal.aborted) return;
-    picks.setOutcome(tripId, itemId, outcome);
+    picks.setOutcome(tripId, itemId, outcome, cause);
     saveSoon();
     onChange(tripId);
   }

@@ -6,6 +6,7 @@ import { assetOf, routeOf } from '#core/route';
 import { summaryOf } from '#core/sharing';
 import { heldItemIds } from '#core/sync';
 import { api } from '../api';
+import { keptAssetIds } from '../device/library';
 import { forgetPictures, keepPicturesOf } from '../remotePictures';
 import { createConfirmedPicks } from './confirmedPicks';
 import { createNamer } from './deviceNames';
@@ -79,6 +80,15 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     await removeRecords(userId, tripId);
   }
 
+  /** Throws unless the server has heard of every trip that was deleted here. */
+  async function sendDeletions() {
+    await started;
+    for (const { replica, syncNow } of trips.values()) {
+      if (replica.isRemoved()) await syncNow();
+      if (replica.isRemoved()) throw replica.failure;
+    }
+  }
+
   function open(tripId) {
     if (trips.has(tripId)) return trips.get(tripId);
     const on = {
@@ -87,7 +97,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       gone: (how) => dropTrip(tripId, how),
       saveFailure: warnOfFailedSave,
     };
-    const replica = createReplica({ userId, tripId, signal, on });
+    const replica = createReplica({ userId, tripId, signal, on, sendDeletions });
     const loaded = replica.loaded.then(async () => {
       if (replica.trip) namer.withNames(replica.trip);
       await namer.settled();
@@ -133,6 +143,8 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     edit,
     refresh,
     retryUploads: uploader.retry,
+    uploadFailureOf: picks.lastFailureOf,
+    freeAssets: picks.free,
 
     /** The record of the pick is saved first, so that no queued item is ever without it. */
     async addConfirmed(tripId, items, edits) {
@@ -175,4 +187,6 @@ export async function eraseWorkspace(userId) {
   await picks.load();
   for (const tripId of picks.tripIds()) await picks.release(tripId);
   await Promise.all([removeRecords(userId), removeSummaries(userId)]);
+  // A build that was cut off leaves copies that no pick names.
+  await picks.free(await keptAssetIds());
 }

@@ -16,9 +16,9 @@ const change = (work) =>
 
 export const readPart = (id, part) => get([id, part], store);
 
-export async function keptIds() {
+export async function keptAssetIds() {
   const keys = await store('readonly', (pictures) => promisifyRequest(pictures.getAllKeys()));
-  return new Set(keys.map(([id]) => id));
+  return [...new Set(keys.map(([id]) => id))];
 }
 
 /** Starts keeping assets, each given as `{ id, part, blob }`. */

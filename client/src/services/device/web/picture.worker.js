@@ -48,7 +48,9 @@ async function decode(request) {
 self.onmessage = async ({ data: request }) => {
   try {
     self.postMessage({ result: await draw(await decode(request), request) });
-  } catch (error) {
-    self.postMessage({ error: `The picture could not be decoded: ${error.message}` });
+  } catch {
+    self.postMessage({
+      error: 'The picture is damaged, or this browser cannot read its kind.',
+    });
   }
 };
