@@ -10,18 +10,25 @@ import { restoreSession, useSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
 import { prepareForOffline } from './src/video/VideoStage';
 
+/** Fetches what offline use needs, which any earlier would compete with the first screen's fonts. */
+function ReadyApp() {
+  useOfflinePacks();
+  useEffect(() => {
+    prepareForOffline();
+    preloadDevicePlaces();
+  }, []);
+  return <RootNavigator />;
+}
+
 export function App() {
   const [hasFonts, fontError] = useFonts(fontFiles);
   const isRestored = useSession((state) => state.isRestored);
 
-  useOfflinePacks();
   useEffect(() => {
     restoreSession();
-    prepareForOffline();
-    preloadDevicePlaces();
     return watchNetwork();
   }, []);
 
   const isReady = isRestored && (hasFonts || fontError);
-  return <Providers>{isReady ? <RootNavigator /> : <LoadingScreen />}</Providers>;
+  return <Providers>{isReady ? <ReadyApp /> : <LoadingScreen />}</Providers>;
 }
