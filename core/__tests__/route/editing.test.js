@@ -5,6 +5,7 @@ import {
   MAX_TRIP_ITEMS,
   stopsByTime,
   undoableItemIds,
+  withLandmark,
 } from '#core/route';
 import {
   BUDDY,
@@ -84,6 +85,27 @@ describe('what the user decided outlasts new and removed photos', () => {
     expect(trip.modes()).toEqual(['bus', 'train', 'plane']);
   });
 
+  test.each([
+    ['removed', () => remove('d')],
+    ['moved', () => trip.edit({ type: 'moveItems', itemIds: trip.ids('d'), stop: trip.ref(0) })],
+  ])('a mode on both sides of a stop whose only photo is %s', (_, empty) => {
+    setMode(0, 'train');
+    setMode(1, 'train');
+    empty();
+    expect(trip.modes()).toEqual(['train']);
+  });
+
+  test('a stop, while a buddy takes photos elsewhere at the same hours', () => {
+    trip.add([photo('n', '1 12:30', ROME)]);
+    rename(0, 'Our flat');
+    const hours = ['1 10:30', '1 11:30', '1 13:30'];
+    trip.add(
+      hours.map((when, at) => photo(`${at}`, when, NAPLES)),
+      BUDDY,
+    );
+    expect(trip.stops('name')).toEqual(['Our flat', 'Naples', 'Florence', 'Naples']);
+  });
+
   test('the order of photos, with new ones last', () => {
     trip.edit({ type: 'orderPhotos', stop: trip.ref(0), itemIds: trip.ids('c', 'a', 'b') });
     trip.add([photo('n', '1 09:00', ROME)]);
@@ -98,7 +120,62 @@ describe('what the user decided outlasts new and removed photos', () => {
   });
 });
 
+describe('a merged stop', () => {
+  const mergeFirstTwo = () => trip.edit({ type: 'mergeStops', stops: [trip.ref(0), trip.ref(1)] });
+
+  test('lies at its most photographed part, until it is split again', () => {
+    trip.add([photo('n', '1 08:00', northOf(ROME, 90))]);
+    const passing = trip.route.stops[0];
+    mergeFirstTwo();
+    expect(trip.layout()).toBe('nabc d e | xy');
+    expect(trip.route.stops[0].lat).toBeCloseTo(ROME.lat);
+    trip.edit({ type: 'splitStop', itemId: trip.item('a').id });
+    expect(trip.route.stops[0].lat).toBeCloseTo(passing.lat);
+  });
+
+  test('lets a photo that was placed by time follow a nearer one', () => {
+    trip.add([photo('n', '1 08:00', northOf(ROME, 5))]);
+    mergeFirstTwo();
+    trip.add([photo('m', '1 12:01', CAPRI)]);
+    expect(trip.layout()).toBe('nab cm d e | xy');
+  });
+});
+
+describe.each([
+  ['merged', () => ({ type: 'mergeStops', stops: [trip.ref(0), trip.ref(1)] }), 'abd'],
+  ['split', () => ({ type: 'splitStop', itemId: trip.item('b').id }), 'a b d'],
+])('a photo placed by time in a stop that was %s', (_, decision, others) => {
+  test("follows its camera's clock", () => {
+    trip.add([photo('z', '1 11:30', null, { camera: 'Canon' })]);
+    trip.edit(decision());
+    trip.edit({ type: 'shiftClock', addedBy: OWNER, camera: 'Canon', minutes: 47 * 60 });
+    expect(trip.item('z').stopId).toBe(trip.item('e').stopId);
+  });
+
+  test('moves to a landmark that is recognized later', () => {
+    trip.edit(decision());
+    const landmark = { name: 'Blue Grotto', ...pinAt(CAPRI), confidence: 0.9 };
+    trip.trip = withLandmark(trip.trip, trip.item('c').id, landmark);
+    expect(trip.item('c')).toMatchObject({ placement: 'landmark', ...CAPRI });
+    expect(trip.layout().replace('c ', '')).toBe(`${others} e | xy`);
+  });
+});
+
+test('a stop made only of photos placed by time outlasts a shift of their clock', () => {
+  trip.edit({ type: 'splitStop', itemId: trip.item('c').id });
+  rename(1, 'Lunch');
+  trip.edit({ type: 'shiftClock', addedBy: OWNER, camera: null, minutes: 60 });
+  expect([trip.layout(), trip.stops('name')[1]]).toEqual(['ab c d e | xy', 'Lunch']);
+});
+
 describe('placing by hand', () => {
+  test('a pin can ignore a clock that was reset, and the days stay as they are', () => {
+    trip.add(['z', 'w'].map((name) => ({ localAssetId: name, localTime: '2014-01-01T12:00:00' })));
+    pin('z', CAPRI, { after: trip.ref(1), ignoresTime: true });
+    pin('w', CAPRI);
+    expect([trip.layout(), trip.route.dayCount]).toEqual(['abc d wz e | xy', 3]);
+  });
+
   test('a photo moved to a stop moves neither its place nor its times', () => {
     const before = trip.route.stops[2];
     trip.edit({ type: 'moveItems', itemIds: trip.ids('d', 'y'), stop: trip.ref(2) });
@@ -271,6 +348,7 @@ test.each([
     'That leg is no longer',
   ],
   [() => ({ type: 'setTitle', title: ' \n ' }), 'Enter a title.'],
+  [() => ({ type: 'setTitle', title: '\u200b' }), 'Enter a title.'],
   [() => ({ type: 'setTitle', title: 'x'.repeat(81) }), 'up to 80 characters'],
 ])('an edit that does not fit is refused with its cause (%#)', (fields, message) => {
   expect(() => trip.edit(fields())).toThrow(message);

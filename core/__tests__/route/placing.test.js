@@ -227,6 +227,16 @@ describe('names', () => {
     expect(through(...places).route.title).toBe(title);
   });
 
+  test('a title names a stop in the wild by the town that it is near', () => {
+    const wild = (at) => ({
+      ...describePlace(at),
+      city: null,
+      name: `Near ${describePlace(at).city}`,
+    });
+    const trip = withPlaces(through(ROME, FLORENCE).trip, wild);
+    expect(routeOf(trip).title).toBe('Rome and Florence');
+  });
+
   test('an answer is asked for once, and dropped when its stop has gone', () => {
     const trip = through(ROME, FLORENCE);
     trip.trip = withPlaces(trip.trip, describePlace);

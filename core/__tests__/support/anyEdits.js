@@ -30,7 +30,12 @@ export const readings = fc.uniqueArray(reading, {
 const MAKERS = {
   removeItems: ({ item }) => ({ itemIds: [item(0), item(1)] }),
   moveItems: ({ item, stop }) => ({ itemIds: [item(0)], stop: stop(1).ref }),
-  pinItems: ({ item, stop, pin }) => ({ itemIds: [item(0), item(1)], pin, after: stop(2).ref }),
+  pinItems: ({ item, stop, pin, pick }) => ({
+    itemIds: [item(0), item(1)],
+    pin,
+    after: stop(2).ref,
+    ignoresTime: pick([false, false, true], 1),
+  }),
   renameStop: ({ stop }) => ({ stop: stop(0).ref, name: 'Mine' }),
   orderPhotos: ({ stop }) => ({ stop: stop(0).ref, itemIds: [...stop(0).itemIds].reverse() }),
   mergeStops: ({ stop }) => ({ stops: [stop(0).ref, stop(1).ref] }),

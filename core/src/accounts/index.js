@@ -1,5 +1,6 @@
 // The rules of the account forms, which the app and the server both apply.
 import * as z from 'zod';
+import { SHOWS_SOMETHING } from '../route/rules.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -37,7 +38,7 @@ export const profileSchema = z.object({
   displayName: z
     .string('Enter your name.')
     .trim()
-    .min(1, 'Enter your name.')
+    .regex(SHOWS_SOMETHING, 'Enter your name.')
     .max(50, 'Use at most 50 characters.')
     .regex(ONE_LINE, 'A name is one line of text.'),
 });

@@ -3,7 +3,7 @@ import { STOP_GAP_MS, STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
 import { nearestBy } from './sorted.js';
 
 /** Cuts anchors, in time order, wherever one is too far from the running centroid or too late. */
-function cluster(anchors) {
+export function cluster(anchors) {
   const clusters = [];
   let centroid;
   anchors.forEach((shot, at) => {
@@ -26,11 +26,21 @@ function cluster(anchors) {
  * anchors of its cluster along: that is how new photos join a stop that the user has edited.
  */
 export function clusterAnchors(anchors) {
+  const begun = new Set();
+  const stretches = [[]];
   for (const shots of cluster(anchors)) {
     const held = shots.filter((shot) => shot.hold);
-    for (const shot of shots) {
-      const hold = shot.hold ?? nearestBy(held, 'takenAt', shot.takenAt)?.hold;
-      shot.stopId = hold?.stopId ?? shots[0].item.id;
+    if (held.length === 0) {
+      stretches[stretches.length - 1].push(shots);
+      continue;
     }
+    for (const shot of shots) {
+      shot.stopId = (shot.hold ?? nearestBy(held, 'takenAt', shot.takenAt).hold).stopId;
+    }
+    if (held.some(({ stopId }) => !begun.has(stopId))) stretches.push([]);
+    for (const { stopId } of held) begun.add(stopId);
   }
+  // Only the start of a kept stop parts the others: its later photos may be a buddy's, elsewhere.
+  const free = begun.size ? stretches.flatMap((each) => cluster(each.flat())) : stretches[0];
+  for (const shots of free) for (const shot of shots) shot.stopId = shots[0].item.id;
 }

@@ -1,5 +1,6 @@
+import maxBy from 'lodash/maxBy.js';
 import { centroidOf } from '../geo/index.js';
-import { clusterAnchors } from './clusters.js';
+import { cluster, clusterAnchors } from './clusters.js';
 import { joinNearestStops } from './joining.js';
 import { FLIGHT_ALTITUDE_M } from './rules.js';
 import { isAnchor, shotsOf } from './shots.js';
@@ -16,16 +17,22 @@ function shotsByStop(shots) {
 
 const wasAloft = ({ spot }) => spot.altitudeM >= FLIGHT_ALTITUDE_M;
 
+/** A merged stop lies at its most photographed part, for nobody may have been at its middle. */
+const mainPartOf = (anchors) =>
+  maxBy(cluster(anchors), (part) => (part.every(wasAloft) ? 0 : part.length)) ?? [];
+
 /** Where and when a stop is. A kept stop that has no anchors stays where the user left it. */
 function stopOf(id, shots, kept) {
   const anchors = shots.filter(isAnchor);
-  const dated = anchors.length ? anchors : shots.filter((shot) => shot.takenAt !== null);
-  const { lat, lon } = anchors.length ? centroidOf(anchors.map(({ spot }) => spot)) : kept;
+  const isDated = (shot) => shot.takenAt !== null && !kept.ignoresTime;
+  const dated = anchors.length ? anchors : shots.filter(isDated);
+  const spots = (kept ? mainPartOf(anchors) : anchors).map(({ spot }) => spot);
+  const { lat, lon } = spots.length ? centroidOf(spots) : kept;
   return {
     id,
     lat,
     lon,
-    timeZone: (anchors[0]?.spot ?? kept).timeZone,
+    timeZone: (spots[0] ?? kept).timeZone,
     isDated: dated.length > 0,
     isInFlight: anchors.length > 0 && anchors.every(wasAloft),
     arriveAt: dated[0]?.takenAt ?? null,

@@ -1,3 +1,5 @@
+import { releaseGuesses } from './edits/keeping.js';
+import { put } from './edits/tables.js';
 import { layoutOf } from './layout.js';
 import { LANDMARK_CONFIDENCE } from './rules.js';
 import { placeKey } from './trip.js';
@@ -20,5 +22,5 @@ export function withLandmark(trip, itemId, landmark) {
   const item = trip.items[itemId];
   const hasTime = item && (item.wallClock !== null || item.utc !== null);
   if (!hasTime || landmark.confidence < LANDMARK_CONFIDENCE) return trip;
-  return { ...trip, landmarks: { ...trip.landmarks, [itemId]: landmark } };
+  return put(releaseGuesses(trip, [itemId]), 'landmarks', itemId, landmark);
 }

@@ -53,7 +53,7 @@ function countriesOf(stops) {
 /** "Kyoto", "Rome and Florence", "Japan", "Spain, France and Italy". */
 export function defaultTitle(stops) {
   const known = stops.filter((stop) => stop.country);
-  const places = uniq(known.map((stop) => stop.city ?? stop.name));
+  const places = uniq(known.map((stop) => stop.city ?? stop.name.replace(/^Near /, '')));
   const names = places.length <= 2 ? places : countriesOf(known);
   return truncate(inWords(names) ?? 'New trip', { length: MAX_NAME_LENGTH, omission: '…' });
 }

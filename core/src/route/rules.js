@@ -15,6 +15,8 @@ export const SAME_SPOT_KM = 0.5;
 
 export const MAX_TRIP_ITEMS = 20_000;
 export const MAX_NAME_LENGTH = 80;
+/** A name of only zero-width characters would look blank. */
+export const SHOWS_SOMETHING = /[\p{L}\p{N}\p{P}\p{S}]/u;
 export const MAX_SHIFT_MINUTES = 48 * 60;
 
 export const MODES = ['plane', 'train', 'car', 'bus', 'boat', 'bike', 'walking'];

@@ -17,7 +17,7 @@ export function createTrip({ id, ownerId, status = 'draft' }) {
     details: {}, // title, coverItemId
     favorites: {}, // item id → boolean
     holds: {}, // item id → { stopId, placement, pin }: the kept stop that the item stays in
-    keptStops: {}, // stop id → { lat, lon, timeZone, orderAt, name, photoOrder }
+    keptStops: {}, // stop id → { lat, lon, timeZone, orderAt, name, photoOrder, ignoresTime }
     legModes: {}, // `${stop id}>${stop id}` → mode
     clockShifts: {}, // camera key → minutes
     undoLog: [],

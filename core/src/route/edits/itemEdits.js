@@ -1,7 +1,7 @@
 import { layoutOf } from '../layout.js';
 import { cameraKey } from '../trip.js';
 import { admit } from './admission.js';
-import { dropEmptyStops, keepRemains } from './keeping.js';
+import { dropEmptyStops, keepRemains, releaseGuesses } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { erase, put } from './tables.js';
 import { closeUndo } from './undo.js';
@@ -36,5 +36,8 @@ export function setCover(trip, { itemId }) {
   return put(trip, 'details', 'coverItemId', itemId);
 }
 
-export const shiftClock = (trip, edit) =>
-  put(trip, 'clockShifts', cameraKey(edit), edit.minutes || undefined);
+export function shiftClock(trip, edit) {
+  const key = cameraKey(edit);
+  const itemIds = Object.keys(trip.holds).filter((id) => cameraKey(trip.items[id]) === key);
+  return put(releaseGuesses(trip, itemIds), 'clockShifts', key, edit.minutes || undefined);
+}

@@ -3,7 +3,7 @@
 import { layoutOf } from '../layout.js';
 import { isAnchor } from '../shots.js';
 import { findStop } from '../stopRefs.js';
-import { legEnds } from '../trip.js';
+import { legEnds, legKey } from '../trip.js';
 import { Refusal } from './refusal.js';
 import { erase, write } from './tables.js';
 
@@ -62,14 +62,38 @@ export function keepRemains(trip, stops, itemIds) {
   return keepAll(trip, keepings);
 }
 
-/** Forgets the kept stops that hold nothing any more, and the modes of their legs. */
+/**
+ * Frees items that a stop holds although only their time put them there, for when more is known of
+ * them. A stop that has nothing else keeps them, or it would go with its name.
+ */
+export function releaseGuesses(trip, itemIds) {
+  const guessed = itemIds.filter((id) => trip.holds[id]?.placement === 'timeNearest');
+  if (guessed.length === 0) return trip;
+  const anchors = layoutOf(trip).shots.filter((shot) => shot.hold && isAnchor(shot));
+  const anchored = new Set(anchors.map((shot) => shot.stopId));
+  const freed = guessed.filter((id) => anchored.has(trip.holds[id].stopId));
+  return erase(trip, 'holds', freed);
+}
+
+/** Forgets the modes to and from a stop. One that goes on through it now spans the gap. */
+function bypass(trip, stopId) {
+  const modes = Object.entries(trip.legModes).map(([key, mode]) => [...legEnds(key), mode]);
+  const inbound = modes.filter(([, to]) => to === stopId);
+  const outbound = modes.filter(([from]) => from === stopId);
+  const through = inbound.flatMap(([from, , mode]) =>
+    outbound.filter((leg) => leg[2] === mode).map(([, to]) => [legKey(from, to), mode]),
+  );
+  const cutOff = [...inbound, ...outbound].map(([from, to]) => legKey(from, to));
+  return write(erase(trip, 'legModes', cutOff), 'legModes', through);
+}
+
+/** Forgets the kept stops that hold nothing any more. */
 export function dropEmptyStops(trip) {
   const inUse = new Set(Object.values(trip.holds).map((each) => each.stopId));
-  const empty = Object.keys(trip.keptStops).filter((id) => !inUse.has(id));
-  const cutOff = Object.keys(trip.legModes).filter((key) =>
-    legEnds(key).some((id) => !inUse.has(id)),
-  );
-  return erase(erase(trip, 'keptStops', empty), 'legModes', cutOff);
+  const isEmpty = (id) => !inUse.has(id);
+  const cutOff = new Set(Object.keys(trip.legModes).flatMap(legEnds).filter(isEmpty));
+  const rest = erase(trip, 'keptStops', Object.keys(trip.keptStops).filter(isEmpty));
+  return [...cutOff].reduce(bypass, rest);
 }
 
 /** After an Undo: keeps again the stops that other members' decisions rest on, and drops the rest. */

@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy.js';
 import { HOUR_MS } from '../../time/index.js';
 import { layoutOf } from '../layout.js';
 import { stopsNear } from '../queries.js';
@@ -37,8 +38,11 @@ function orderAfter(stops, previous) {
 export const moveItems = (trip, { itemIds, stop }) =>
   moveInto(trip, shotsToPlace(trip, itemIds), requireStop(trip, stop));
 
-/** Joins a stop within reach of the pin, or else makes one there, which takes the edit's id. */
-export function pinItems(trip, { id, itemIds, pin, name, after }) {
+/**
+ * Joins a stop within reach of the pin, or else makes one there, which takes the edit's id. One
+ * that `ignoresTime` goes `after` another stop, whatever its photos' clock says.
+ */
+export function pinItems(trip, { id, itemIds, pin, name, after, ignoresTime }) {
   const { stops } = layoutOf(trip);
   const shots = shotsToPlace(trip, itemIds);
   const [near] = stopsNear(stops, pin, shots[0].takenAt);
@@ -46,6 +50,6 @@ export function pinItems(trip, { id, itemIds, pin, name, after }) {
 
   requireNewStopId(trip, id);
   const orderAt = orderAfter(stops, after ? requireStop(trip, after) : null);
-  const pinned = put(trip, 'keptStops', id, { ...pin, orderAt, ...(name && { name }) });
-  return placeByHand(pinned, stops, shots, { stopId: id, pin });
+  const pinned = put(trip, 'keptStops', id, { ...pin, orderAt, ...pickBy({ name, ignoresTime }) });
+  return placeByHand(pinned, stops, shots, ignoresTime ? { stopId: id } : { stopId: id, pin });
 }

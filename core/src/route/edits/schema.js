@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import { isTimeZone } from '../../time/index.js';
-import { MAX_NAME_LENGTH, MAX_SHIFT_MINUTES, MAX_TRIP_ITEMS, MODES } from '../rules.js';
+import {
+  MAX_NAME_LENGTH,
+  MAX_SHIFT_MINUTES,
+  MAX_TRIP_ITEMS,
+  MODES,
+  SHOWS_SOMETHING,
+} from '../rules.js';
 
 /** One line of the user's text, however it was typed or pasted. */
 const line = (what) =>
@@ -8,7 +14,7 @@ const line = (what) =>
     .string()
     .overwrite((text) => text.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' '))
     .trim()
-    .min(1, `Enter a ${what}.`)
+    .regex(SHOWS_SOMETHING, `Enter a ${what}.`)
     .max(MAX_NAME_LENGTH, `A ${what} can have up to ${MAX_NAME_LENGTH} characters.`);
 
 export const titleSchema = line('title');
@@ -70,6 +76,7 @@ const FIELDS = {
     pin: z.object({ lat, lon, timeZone }),
     name: stopNameSchema.optional(),
     after: stopRef.nullish(),
+    ignoresTime: z.boolean().optional(),
   },
   renameStop: { stop: stopRef, name: stopNameSchema },
   orderPhotos: { stop: stopRef, itemIds },

@@ -1,6 +1,8 @@
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { layoutOf } from '../layout.js';
+import { isAnchor } from '../shots.js';
 import { legEnds, legKey } from '../trip.js';
 import { dropEmptyStops, hold, keep, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
@@ -20,6 +22,10 @@ export const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip,
 export const orderPhotos = (trip, { stop, itemIds }) =>
   keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
 
+/** What was placed by time follows a stop's anchors, and so needs no hold. */
+const shotsToHold = ({ shots }) =>
+  shots.some(isAnchor) ? shots.filter((s) => s.hold || s.placement !== 'timeNearest') : shots;
+
 /** The earliest stop takes in the others, with the first name that the user gave to any. */
 export function mergeStops(trip, edit) {
   const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
@@ -35,7 +41,7 @@ export function mergeStops(trip, edit) {
   const { id } = stops[0];
   const gone = new Set(stops.map((stop) => stop.id));
   const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
-  return dropEmptyStops(repointModes(hold(merged, shots, id), repoint));
+  return dropEmptyStops(repointModes(hold(merged, stops.flatMap(shotsToHold), id), repoint));
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
@@ -46,8 +52,8 @@ export function splitStop(trip, { id, itemId }) {
   if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That photo already starts its stop.');
 
   const { lat, lon, timeZone, orderAt } = stop;
-  const photoOrder = trip.keptStops[stop.id]?.photoOrder;
-  const second = { lat, lon, timeZone, orderAt: orderAt + 1, ...(photoOrder && { photoOrder }) };
+  const inherited = pick(trip.keptStops[stop.id], 'photoOrder', 'ignoresTime');
+  const second = { lat, lon, timeZone, orderAt: orderAt + 1, ...inherited };
   const both = put(keep(trip, stop), 'keptStops', id, second);
   const split = hold(hold(both, stop.shots.slice(0, at), stop.id), stop.shots.slice(at), id);
 
