@@ -171,7 +171,7 @@ test('fault: the server’s disk is full, and uploads end in Retry and Remove', 
   await actOnStop(page, 0, 'Photos');
   await expect(page.getByTestId('photo-row').getByText('Could not be uploaded')).toHaveCount(1);
   await button(page, 'Close').click();
-  await button(page, 'Remove').click();
+  await button(status, 'Remove').click();
   await expect(page.getByRole('dialog').getByTestId('photo-row')).toHaveCount(1);
   await shoot(page, 'uploads-remove');
   await button(page, 'Remove from trip').click();

@@ -205,6 +205,21 @@ describe('the tray', () => {
     expect(stopNames()).toEqual(['Rome', 'Siena', 'Florence']);
   });
 
+  test.each([
+    ['After Rome', ['Rome', 'Siena', 'Florence'], '2days'],
+    ['When the camera says', ['Siena', 'Rome', 'Florence'], '4,384days'],
+  ])('shows a date years off, and asks when it was: %s', async (answer, names, days) => {
+    await openEditor([...twoCities(), itemOf({ localTime: '2014-05-02T12:00:00' })]);
+    await pressId('tray');
+    expect(screen.getByText('2 May 2014')).toBeOnTheScreen();
+    await pressLabel('Drop pin');
+    await act(async () => map().onMapPress({ lat: 43.318, lon: 11.331 }));
+    await pressText('Place here');
+    await pressText(answer);
+    expect(stopNames()).toEqual(names);
+    expect(screen.getByTestId('figure-days')).toHaveTextContent(days);
+  });
+
   test('finds a place by its name', async () => {
     await openEditor([...twoCities(), taken('3 10:00')]);
     await pressId('tray');
@@ -237,6 +252,15 @@ describe('the tray', () => {
     expect(screen.getByTestId('clock-Leica')).toHaveTextContent(/7 h later20 of 20/);
     expect(screen.queryByText(/Best fit/)).toBeNull();
   });
+});
+
+test('a stop is removed with its photos, and Undo brings it back', async () => {
+  await openEditor(twoCities());
+  await pressId('stop-head-0');
+  await pressLabel('Remove');
+  expect(stopNames()).toEqual(['Florence']);
+  await pressText('Undo');
+  expect(stopNames()).toEqual(['Rome', 'Florence']);
 });
 
 test('the menu renames the trip and leads on to add photos', async () => {

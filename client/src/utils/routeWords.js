@@ -1,5 +1,8 @@
 import { nearestStopInTime } from '#core/route';
+import { DAY_MS } from '#core/time';
 import { countOf, formatDate, localClock } from './format';
+
+const HALF_A_YEAR_MS = 183 * DAY_MS;
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -17,11 +20,23 @@ export const stopDetail = (stop) =>
 export const stopWithDay = (stop) =>
   joined(`Day ${stop.dayIndex}`, stop.date && formatDate(stop.date), stayOf(stop));
 
+/** Whether an instant is so far from the trip that its camera's clock may have been reset. */
+export const isFarFromTrip = ({ startDate, dayCount }, instant) => {
+  const sinceStart = instant - Date.parse(startDate);
+  return sinceStart < -HALF_A_YEAR_MS || sinceStart > dayCount * DAY_MS + HALF_A_YEAR_MS;
+};
+
+/** A day's heading needs its year only on a trip long enough to leave doubt. */
+export const dayWords = ({ dayCount }, date) =>
+  formatDate(date, dayCount * DAY_MS > HALF_A_YEAR_MS ? 'EEE d MMM yyyy' : 'EEEE d MMMM');
+
 /** When an item was taken, by the clocks at its stop, or at the nearest one while it has none. */
-export function takenWords({ stops }, { takenAt, stopId }) {
+export function takenWords(route, { takenAt, stopId }) {
   if (takenAt === null) return 'No time';
+  const { stops } = route;
   const stop = stops.find(({ id }) => id === stopId) ?? nearestStopInTime(stops, takenAt);
   const { date, time } = localClock(takenAt, stop?.timeZone ?? 'UTC');
+  if (isFarFromTrip(route, takenAt)) return formatDate(date, 'd MMM yyyy');
   return `${formatDate(date, 'd MMM')}, ${time}`;
 }
 

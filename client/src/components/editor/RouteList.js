@@ -12,7 +12,7 @@ import { ActionBar } from './ActionBar';
 import { mergeEdit } from './MergeSheet';
 import { TrayBanner } from './TrayBanner';
 
-function stopActions({ route, isOwner, open }, stop) {
+function stopActions({ route, isOwner, open, remove }, stop) {
   const action = (icon, label, dialog, disabled) => ({
     icon,
     label,
@@ -24,6 +24,7 @@ function stopActions({ route, isOwner, open }, stop) {
     action('images-outline', 'Photos', 'photos'),
     isOwner && action('git-merge-outline', 'Merge', 'merge', route.stops.length < 2),
     isOwner && action('cut-outline', 'Split', 'split', stop.itemIds.length < 2),
+    isOwner && { icon: 'trash-outline', label: 'Remove', onPress: () => remove(stop.itemIds) },
   ];
 }
 

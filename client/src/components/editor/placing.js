@@ -1,5 +1,6 @@
 import { nearestStopInTime, stopsNear } from '#core/route';
 import { countOf } from '../../utils/format';
+import { isFarFromTrip } from '../../utils/routeWords';
 
 export const photosWord = (itemIds) =>
   itemIds.length === 1 ? 'this photo' : `these ${countOf(itemIds.length, 'photo')}`;
@@ -21,12 +22,13 @@ export function likelyStop(route, itemIds) {
   return instant === null ? undefined : nearestStopInTime(route.stops, instant);
 }
 
-/** Pins items at a place. A new stop that has no time to order it by asks the user first. */
+/** Pins items at a place. A new stop without a likely time to order it by asks the user first. */
 export function pinAt(editor, itemIds, { lat, lon, timeZone, name }) {
   const { route } = editor;
   const edit = { type: 'pinItems', itemIds, pin: { lat, lon, timeZone }, name };
+  const instant = firstInstant(route, itemIds);
   const needsOrder =
-    firstInstant(route, itemIds) === null &&
+    (instant === null || isFarFromTrip(route, instant)) &&
     route.stops.length > 0 &&
     stopsNear(route.stops, edit.pin, null).length === 0;
   if (needsOrder) editor.replace('pinOrder', { itemIds, edit });

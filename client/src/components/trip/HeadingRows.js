@@ -2,23 +2,22 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { styles } from '../../styles/trip/HeadingRows.styles';
 import { text } from '../../theme';
-import { formatDate } from '../../utils/format';
+import { dayWords } from '../../utils/routeWords';
+import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 
-export function DayRow({ stop }) {
+export function DayRow({ route, stop }) {
   return (
     <View style={[styles.row, styles.day]} testID={`day-${stop.dayIndex}`}>
       <Text role="heading" style={styles.dayName}>
         Day {stop.dayIndex}
       </Text>
-      {stop.date ? (
-        <Text style={text.secondary}>{formatDate(stop.date, 'EEEE d MMMM')}</Text>
-      ) : null}
+      {stop.date ? <Text style={text.secondary}>{dayWords(route, stop.date)}</Text> : null}
     </View>
   );
 }
 
-DayRow.propTypes = { stop: PropTypes.object.isRequired };
+DayRow.propTypes = { route: routeShape.isRequired, stop: PropTypes.object.isRequired };
 
 export function CityRow({ stop, stopCount, onMergeCity }) {
   return (
