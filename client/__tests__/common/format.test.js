@@ -1,3 +1,4 @@
+import { inOwnDirection } from '../../src/utils/direction';
 import { countOf, formatDateRange, formatKm, localClock } from '../../src/utils/format';
 
 test.each([
@@ -19,4 +20,8 @@ test('figures are rounded and grouped', () => {
 test('a time is shown in the zone where it was taken', () => {
   const instant = Date.parse('2026-04-13T20:35:00Z');
   expect(localClock(instant, 'Asia/Kathmandu')).toEqual({ date: '2026-04-14', time: '02:20' });
+});
+
+test('only a line with right-to-left letters is given its own direction', () => {
+  expect(['Rome!', 'هاواي!'].map(inOwnDirection)).toEqual(['Rome!', '\u2068هاواي!\u2069']);
 });

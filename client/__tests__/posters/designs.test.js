@@ -67,7 +67,9 @@ test('Arabic is laid out whole on Android, and never spaced', async () => {
     ROUTES['one stop'],
     'رحلة',
   );
-  const { props } = screen.UNSAFE_getAllByType(Text).find((it) => it.props.children === 'رحلة');
+  const { props } = screen
+    .UNSAFE_getAllByType(Text)
+    .find((it) => it.props.children === '\u2068رحلة\u2069');
   expect(props.letterSpacing).toBe(0);
   expect(props.inlineSize > 0).toBe(Platform.OS === 'android');
 });

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { Platform } from 'react-native';
 import { G, Text } from 'react-native-svg';
+import { inOwnDirection } from '../utils/direction';
 import { fitText, isShaped, LINE_HEIGHT } from './lettering';
 import { TYPEFACES } from './typefaces';
 
@@ -33,7 +34,7 @@ export function Words({ text, box, color, halo, opacity, align = 0.5, valign = 0
           fontSize={size}
           letterSpacing={spacing * size}
         >
-          {line}
+          {inOwnDirection(line)}
         </Text>
       ))}
     </G>

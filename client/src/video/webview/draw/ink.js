@@ -1,6 +1,7 @@
 // The few ways in which the video sets type and shapes. All sizes are in points.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { colors, fonts } from '../../../theme';
+import { inOwnDirection } from '../../../utils/direction';
 
 const ICON_FONT = Object.keys(Ionicons.font)[0];
 const LEAST_SHRINK = 0.62;
@@ -46,10 +47,10 @@ export function drawText(ctx, { text, font, size }, { x, y, color, halo, align =
   Object.assign(ctx, { font: fontOf(font, size), textAlign: align, textBaseline: 'middle' });
   if (halo) {
     Object.assign(ctx, { strokeStyle: halo, lineWidth: 3, lineJoin: 'round' });
-    ctx.strokeText(text, x, y);
+    ctx.strokeText(inOwnDirection(text), x, y);
   }
   ctx.fillStyle = color;
-  ctx.fillText(text, x, y);
+  ctx.fillText(inOwnDirection(text), x, y);
 }
 
 export function drawIcon(ctx, name, size, place) {
