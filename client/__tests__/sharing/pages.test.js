@@ -30,6 +30,12 @@ describe('the trip page', () => {
   function openAsVisitor() {
     backend.routes[path] = { access: 'outsider', route: bensRoute };
     backend.routes[`${path}/people`] = { people: [{ ...BEN, inviteState: 'accepted' }] };
+    // Pictures that were tried again would bring the connection back at any moment.
+    for (const id of Object.keys(bensRoute.items)) {
+      for (const size of ['thumb', 'full']) {
+        backend.routes[`${path}/media/${id}?size=${size}`] = refusal(404);
+      }
+    }
     renderScreen(TripPageScreen, {
       params: { tripId: bensRoute.id },
       leadsTo: ['UserProfile', 'SignIn'],

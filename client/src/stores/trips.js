@@ -27,6 +27,9 @@ export function useTrip(tripId) {
   return useWorkspace((state) => state.trips[tripId]) ?? (workspace ? LOADING : UNAVAILABLE);
 }
 
+/** The route of a trip that another screen has open. */
+export const useOpenRoute = (tripId) => useWorkspace((state) => state.trips[tripId]?.route);
+
 /** How many of an open trip's pictures the server has, whoever sent them. */
 export const useUploadedCount = (tripId) =>
   useWorkspace((state) => state.trips[tripId]?.uploadedCount ?? 0);

@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { confirmPick } from '../../stores/picks';
+import { useOpenRoute } from '../../stores/trips';
 import { styles } from '../../styles/picker/ConfirmPickSheet.styles';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { audienceWords } from '../sharing/audienceWords';
 import { countAssets, overLimit } from './pickWords';
 
 /** The one step at which the user lets photos leave the device. */
 export function ConfirmPickSheet({ assets, tripId, favoriteIds, onClose }) {
   const navigation = useNavigation();
+  const route = useOpenRoute(tripId);
   const refusal = overLimit(assets.length);
   const hasVideos = assets.some((asset) => asset.kind === 'video');
 
@@ -45,9 +48,7 @@ export function ConfirmPickSheet({ assets, tripId, favoriteIds, onClose }) {
           icon="lock-closed-outline"
           title="Nothing has left this device yet"
           detail={
-            tripId
-              ? 'Once they are added, whoever can see this trip can see them.'
-              : 'The trip is private until you share it.'
+            tripId ? route && audienceWords(route) : 'The trip is private until you share it.'
           }
         />
       </ScrollView>

@@ -1,12 +1,14 @@
+import difference from 'lodash/difference';
 import { MAGNET_MIN_PHOTOS, publishObstacle } from '#core/sharing';
 import { countOf } from '../../utils/format';
 
-/** Why Publish is disabled, or null. */
+/** Why Publish is disabled, or null. A photo in the tray is not published, so its failure is none. */
 export function whyNotPublish(route, uploads, isOnline) {
   if (!isOnline) return 'You are offline. Publish when you are back online.';
-  const failed = uploads.failedItemIds.length;
+  const { total, done, failedItemIds } = uploads;
+  const failed = difference(failedItemIds, route.trayItemIds).length;
   if (failed > 0) return `${countOf(failed, 'photo')} did not upload. Retry or remove to publish.`;
-  if (!uploads.isFinished) return `Waiting for uploads: ${uploads.done} of ${uploads.total} done.`;
+  if (done + failedItemIds.length < total) return `Waiting for uploads: ${done} of ${total} done.`;
   return publishObstacle(route);
 }
 
