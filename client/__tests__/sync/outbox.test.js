@@ -286,3 +286,11 @@ test('a live trip that replaces a deleted one stays live, however slow the delet
   expect(app.shown(tripId).route.status).toBe('live');
   await call(ana, 'DELETE', `/trips/${tripId}`);
 });
+
+test("a tab whose session ends leaves another tab's newer one saved", async () => {
+  const ben = await newAccount();
+  await launch(ben);
+  await app.endSession();
+  const restarted = await launch();
+  expect(restarted.useSession.getState().user.id).toBe(ben.user.id);
+});

@@ -1,3 +1,4 @@
+import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '#core/accounts';
 import { FormError } from '../components/account/FormError';
@@ -26,7 +27,7 @@ const NEW = {
   hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
 };
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const [mode, setMode] = useState(RETURNING);
   const passwordInput = useRef(null);
   const form = useForm({
@@ -81,6 +82,9 @@ export function SignInScreen() {
       />
       <ProviderButton />
       <WelcomeLink label={mode.other} onPress={switchMode} testID="switch-mode" />
+      {navigation.canGoBack() ? <WelcomeLink label="Not now" onPress={navigation.goBack} /> : null}
     </WelcomePage>
   );
 }
+
+SignInScreen.propTypes = { navigation: PropTypes.object.isRequired };

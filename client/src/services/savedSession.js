@@ -12,4 +12,8 @@ export async function loadSavedSession() {
 export const saveSession = ({ token, user }) =>
   writeSecret(KEY, JSON.stringify({ format: FORMAT, token, user }));
 
-export const forgetSession = () => removeSecret(KEY);
+/** Leaves a session that another browser tab has saved since. */
+export async function forgetSession(token) {
+  const saved = await loadSavedSession().catch(() => null);
+  if (!saved || saved.token === token) await removeSecret(KEY);
+}

@@ -25,9 +25,10 @@ export async function beginSession(session) {
 }
 
 export async function endSession() {
+  const { token } = useSession.getState();
   show({ token: null, user: null });
   useSession.setState(({ endedCount }) => ({ endedCount: endedCount + 1 }));
-  await forgetSession();
+  await forgetSession(token);
 }
 
 /** Takes the server's newer word on the user, unless they have signed out meanwhile. */
