@@ -121,7 +121,7 @@ test('a long title stays whole and on the sheet, in every design and any script'
         );
         return { text: preview.textContent, strays: off.map((it) => it.textContent) };
       });
-      const letters = (words) => words.toUpperCase().replaceAll(' ', '');
+      const letters = (words) => words.toUpperCase().replace(/[ \u2068\u2069]/g, '');
       expect(letters(text), id).toContain(letters(title));
       expect(strays, id).toEqual([]);
     }

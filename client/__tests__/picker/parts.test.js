@@ -7,7 +7,7 @@ import { SkippedFiles } from '../../src/components/picker/SkippedFiles';
 import { useNetwork } from '../../src/stores/network';
 import { renderInApp } from '../support/render';
 
-test('a picture that fails to load shows a placeholder until the connection changes', async () => {
+test('a picture that fails to load shows a placeholder until the connection returns', async () => {
   renderInApp(<AssetPhoto localAssetId="7" />);
   const picture = await screen.findByTestId('photo-picture');
   expect(picture.props.source.uri).toBe(
@@ -16,7 +16,9 @@ test('a picture that fails to load shows a placeholder until the connection chan
 
   await act(async () => fireEvent(picture, 'error'));
   expect(screen.getByTestId('photo-placeholder')).toBeOnTheScreen();
-  await act(async () => useNetwork.setState(({ isOnline }) => ({ isOnline: !isOnline })));
+  await act(async () => useNetwork.setState({ isOnline: false }));
+  expect(screen.getByTestId('photo-placeholder')).toBeOnTheScreen();
+  await act(async () => useNetwork.setState({ isOnline: true }));
   expect(screen.getByTestId('photo-picture')).toBeOnTheScreen();
 });
 

@@ -30,10 +30,10 @@ describe('the trip page', () => {
   function openAsVisitor() {
     backend.routes[path] = { access: 'outsider', route: bensRoute };
     backend.routes[`${path}/people`] = { people: [{ ...BEN, inviteState: 'accepted' }] };
-    // Pictures that were tried again would bring the connection back at any moment.
+    // A missing picture would be asked for again, and its answer would count as a reconnection.
     for (const id of Object.keys(bensRoute.items)) {
       for (const size of ['thumb', 'full']) {
-        backend.routes[`${path}/media/${id}?size=${size}`] = refusal(404);
+        backend.routes[`${path}/media/${id}?size=${size}`] = () => new Response('jpeg');
       }
     }
     renderScreen(TripPageScreen, {

@@ -7,6 +7,12 @@ const PROBE_MS = 3000;
 /** `isOnline` is false while the device is offline or the backend is away. */
 export const useNetwork = create(() => ({ isOnline: true }));
 
+/** How often the connection has come back. */
+export const useReconnections = create(() => 0);
+useNetwork.subscribe(({ isOnline }, before) => {
+  if (isOnline && !before.isOnline) useReconnections.setState((count) => count + 1);
+});
+
 function setOnline(isOnline) {
   if (useNetwork.getState().isOnline !== isOnline) useNetwork.setState({ isOnline });
 }

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useNetwork } from '../../stores/network';
+import { useReconnections } from '../../stores/network';
 import { styles } from '../../styles/photos/Photo.styles';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
@@ -9,13 +9,13 @@ import { Picture } from './Picture';
 
 /**
  * The picture that `findUri(signal)` resolves to, or a placeholder where there is none. A missing
- * one is looked for again when the connection or `retryKey` changes.
+ * one is looked for again when the connection returns or `retryKey` changes.
  */
 export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, testID }) {
   const [found, setFound] = useState(null);
-  const isOnline = useNetwork((state) => state.isOnline);
+  const reconnections = useReconnections();
   const uri = found?.by === findUri ? found.uri : undefined;
-  const occasion = `${isOnline} ${retryKey}`;
+  const occasion = `${reconnections} ${retryKey}`;
   const isWanted = uri === undefined || (uri === null && found.occasion !== occasion);
 
   // The occasion is that of the request, so that a change while it is under way brings another.
