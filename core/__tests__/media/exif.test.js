@@ -36,6 +36,7 @@ test('the digitizing time stands in for a missing original, with its fraction', 
 test.each([
   ['0/1,30/1,0/1', 'S', -0.5],
   ['48/1,4500/100,0/0', 'N', 48.75],
+  ['10/1,0/1,2147483647/59652324', 'N', expect.closeTo(10.01, 6)],
   ['-33/1,30/1,0/1', 'S', -33.5],
   [33.5, 'south', -33.5],
   [-33.5, undefined, -33.5],

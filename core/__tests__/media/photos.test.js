@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+import sharp from 'sharp';
 import { concat, photoBytes, readBytes, SYDNEY_EXIF, words } from './fixtures.js';
 
 const SYDNEY = {
@@ -108,6 +110,15 @@ test("a PNG whose EXIF carries a JPEG's label is read", async () => {
   const labelled = insert(bytes, at + 4, 'Exif\0\0');
   labelled.set(words(bytes.readUInt32BE(at - 4) + 6), at - 4);
   expect(await readBytes(labelled)).toMatchObject(SYDNEY);
+});
+
+test.each(['exif', 'APP1'])("a PNG's EXIF is read from the text profile %s", async (type) => {
+  const { exif } = await sharp(await photoBytes({ exif: SYDNEY_EXIF })).metadata();
+  const hex = exif.toString('hex').replace(/.{72}/g, '$&\n');
+  const text = `Raw profile type ${type}\0\n${type}\n${exif.length}\n${hex}\n`;
+  const chunk = concat(words(text.length), 'tEXt', text, words(crc32(`tEXt${text}`)));
+  const bytes = await photoBytes({ format: 'png' });
+  expect(await readBytes(insert(bytes, bytes.indexOf('IDAT') - 4, chunk))).toMatchObject(SYDNEY);
 });
 
 test('a JPEG that has lost only pixels keeps its place', async () => {

@@ -2,13 +2,16 @@ import { positionFact } from './facts.js';
 
 const ISO_6709 = /^\s*([+-][\d.]+)\s*([+-][\d.]+)\s*([+-][\d.]+)?/;
 
-// All bits set, like 0/0, is how cameras write what they do not know.
-const UNKNOWN = [0, 2 ** 31 - 1, 2 ** 32 - 1];
+// All bits set, over 1 or over itself, is like 0/0 how cameras write what they do not know. Over
+// another number it is the finest fraction that fits.
+const ALL_BITS = [2 ** 31 - 1, 2 ** 32 - 1];
+const isUnknown = (top, bottom) =>
+  top === 0 || bottom === 0 || (ALL_BITS.includes(top) && [1, -1, top].includes(bottom));
 
 /** A number, or a rational such as "5834/100". An unknown part counts as 0. */
 function numberOf(value) {
   const [top, bottom = 1] = String(value).split('/').map(parseFloat);
-  return UNKNOWN.includes(top) || bottom === 0 ? 0 : top / bottom;
+  return isUnknown(top, bottom) ? 0 : top / bottom;
 }
 
 /** The parts of "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number in the first's unit. */

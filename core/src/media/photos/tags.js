@@ -29,20 +29,29 @@ function exifText(value, name) {
   return latin1(Uint8Array.from(value.filter(Boolean))).trim();
 }
 
-function exifOf({ exif, metadataRange }, bytes) {
-  const flat = {};
-  for (const name in exif) flat[name] = exifText(exif[name].value, name) || undefined;
-  // exifreader finds, but cannot read, a block that has JPEG's "Exif" label in another format.
-  const block = !exif && metadataRange?.blocks.find(({ type }) => type === 'exif');
-  return block ? addExifTags(flat, bytes.subarray(block.start, block.end)) : flat;
+// ImageMagick puts a PNG's metadata in text chunks, as hex after a heading of three lines.
+function rawProfile(texts, type) {
+  const hex = texts?.[`Raw profile type ${type}`]?.description.split('\n').slice(3).join('');
+  return hex && Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
 }
 
-// libvips and ImageMagick put a PNG's XMP in plain text chunks, the latter as hex after a heading.
-function packetInText(texts = {}) {
-  const hex = texts['Raw profile type xmp']?.description.split('\n').slice(3).join('');
-  const unhex = (pair) => String.fromCharCode(parseInt(pair, 16));
-  return texts['XML:com.adobe.xmp']?.description ?? hex?.replace(/../g, unhex) ?? '';
+function exifOf({ exif, png: texts, metadataRange }, bytes) {
+  const flat = {};
+  for (const name in exif) flat[name] = exifText(exif[name].value, name) || undefined;
+  if (exif) return flat;
+  // exifreader finds, but cannot read, a block that has JPEG's "Exif" label in another format.
+  const range = metadataRange?.blocks.find(({ type }) => type === 'exif');
+  const blocks = [
+    range && bytes.subarray(range.start, range.end),
+    rawProfile(texts, 'exif'),
+    rawProfile(texts, 'APP1'),
+  ];
+  return blocks.filter(Boolean).reduce(addExifTags, flat);
 }
+
+// libvips puts a PNG's XMP in a plain text chunk.
+const packetInText = (texts) =>
+  texts?.['XML:com.adobe.xmp']?.description ?? latin1(rawProfile(texts, 'xmp') || []);
 
 // A WebP of the simple kind has no room for metadata, and exifreader says nothing about it.
 const isWholeSimpleWebp = (bytes) =>
