@@ -121,6 +121,16 @@ describe('impossible fixes', () => {
     },
   );
 
+  test('leaps to the same wrong zone do not vouch for each other', () => {
+    const trip = tripOf(
+      ...between(BEIJING),
+      photo('c', '1 12:01', LISBON),
+      photo('d', '1 12:02', BEIJING),
+      photo('e', '1 12:03', LISBON),
+    );
+    expect(trip.layout()).toBe('abcde');
+  });
+
   test('a quick but possible side trip stays', () => {
     const trip = tripOf(...between(northOf(LISBON, 23), '1 12:30'), photo('c', '1 13:00', LISBON));
     expect(trip.layout()).toBe('a b c');

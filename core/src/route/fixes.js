@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import { distanceKm } from '../geo/index.js';
 import { HOUR_MS } from '../time/index.js';
 import { STOP_RADIUS_KM, TOP_SPEED_KMH } from './rules.js';
-import { byInstant } from './sorted.js';
+import { byInstant, countUpTo } from './sorted.js';
 
 function withinReach(a, b, clock) {
   const km = distanceKm(a.spot, b.spot);
@@ -35,15 +35,17 @@ function leapsAcrossZones(track) {
     .filter((shot) => shot.wallClock !== null)
     .sort((a, b) => a.wallClock - b.wallClock);
   const suspects = loneLeaps(byWallClock, 'wallClock');
-  const isStranded = (shot, at) =>
-    [track[at - 1], track[at + 1]].some((next) => next && !withinReach(shot, next, 'takenAt'));
-  return track.filter(
-    (shot, at) =>
-      suspects.has(shot) &&
+  // A fault that repeats carries its shots away together, and they cannot vouch for each other.
+  const trusted = track.filter((shot) => !suspects.has(shot));
+  return [...suspects].filter((shot) => {
+    const at = countUpTo(trusted, 'takenAt', shot.takenAt);
+    const neighbours = [trusted[at - 1], trusted[at]].filter(Boolean);
+    return (
       shot.item.offsetMinutes === null &&
-      shot.spot.timeZone !== (track[at - 1] ?? track[at + 1]).spot.timeZone &&
-      isStranded(shot, at),
-  );
+      shot.spot.timeZone !== neighbours[0].spot.timeZone &&
+      neighbours.some((next) => !withinReach(shot, next, 'takenAt'))
+    );
+  });
 }
 
 /** The GPS shots whose position the member who took them could not have reached and left again. */
