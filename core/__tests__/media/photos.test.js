@@ -112,10 +112,14 @@ test("a PNG whose EXIF carries a JPEG's label is read", async () => {
   expect(await readBytes(labelled)).toMatchObject(SYDNEY);
 });
 
-test.each(['exif', 'APP1'])("a PNG's EXIF is read from the text profile %s", async (type) => {
+test.each([
+  ['exif', 'with', 0],
+  ['exif', 'without', 6],
+  ['APP1', 'with', 0],
+])("a PNG's text profile %s is read, %s JPEG's label", async (type, _label, start) => {
   const { exif } = await sharp(await photoBytes({ exif: SYDNEY_EXIF })).metadata();
-  const hex = exif.toString('hex').replace(/.{72}/g, '$&\n');
-  const text = `Raw profile type ${type}\0\n${type}\n${exif.length}\n${hex}\n`;
+  const hex = exif.toString('hex', start).replace(/.{72}/g, '$&\n');
+  const text = `Raw profile type ${type}\0\n${type}\n${exif.length - start}\n${hex}\n`;
   const chunk = concat(words(text.length), 'tEXt', text, words(crc32(`tEXt${text}`)));
   const bytes = await photoBytes({ format: 'png' });
   expect(await readBytes(insert(bytes, bytes.indexOf('IDAT') - 4, chunk))).toMatchObject(SYDNEY);

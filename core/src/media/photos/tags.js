@@ -9,6 +9,7 @@ import { isJpeg, jpegTags } from './jpeg.js';
 import { addExifTags, EXIF_TAG_NAMES } from './tiff.js';
 
 const RATIONAL_TAGS = /^GPS(Latitude|Longitude|Altitude|TimeStamp)$/;
+const EXIF_PROFILE = /tEXtRaw profile type exif\0(.*)/s;
 const EMPTY_DOCUMENT = { childNodes: [], getElementsByTagName: () => [] };
 
 const reader = createReader({
@@ -30,28 +31,35 @@ function exifText(value, name) {
 }
 
 // ImageMagick puts a PNG's metadata in text chunks, as hex after a heading of three lines.
-function rawProfile(texts, type) {
-  const hex = texts?.[`Raw profile type ${type}`]?.description.split('\n').slice(3).join('');
-  return hex && Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
+function rawProfile(text = '') {
+  const hex = text.split('\n').slice(3).join('');
+  return Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
 }
 
-function exifOf({ exif, png: texts, metadataRange }, bytes) {
-  const flat = {};
-  for (const name in exif) flat[name] = exifText(exif[name].value, name) || undefined;
-  if (exif) return flat;
-  // exifreader finds, but cannot read, a block that has JPEG's "Exif" label in another format.
-  const range = metadataRange?.blocks.find(({ type }) => type === 'exif');
-  const blocks = [
-    range && bytes.subarray(range.start, range.end),
-    rawProfile(texts, 'exif'),
-    rawProfile(texts, 'APP1'),
+/** EXIF that exifreader finds but cannot read, as it has or lacks JPEG's label against the rule. */
+function unreadExifBlocks({ png: texts, metadataRange }, bytes) {
+  const blocksOf = (wanted) =>
+    (metadataRange?.blocks ?? [])
+      .filter(({ type }) => type === wanted)
+      .map(({ start, end }) => bytes.subarray(start, end));
+  const profiles = [
+    ...blocksOf('png').map((chunk) => EXIF_PROFILE.exec(latin1(chunk))?.[1]),
+    texts?.['Raw profile type APP1']?.description,
   ];
-  return blocks.filter(Boolean).reduce(addExifTags, flat);
+  return [...blocksOf('exif'), ...profiles.map((text) => rawProfile(text))];
+}
+
+function exifOf(tags, bytes) {
+  if (!tags.exif) return unreadExifBlocks(tags, bytes).reduce(addExifTags, {});
+  const flat = {};
+  for (const name in tags.exif) flat[name] = exifText(tags.exif[name].value, name) || undefined;
+  return flat;
 }
 
 // libvips puts a PNG's XMP in a plain text chunk.
-const packetInText = (texts) =>
-  texts?.['XML:com.adobe.xmp']?.description ?? latin1(rawProfile(texts, 'xmp') || []);
+const packetInText = (texts = {}) =>
+  texts['XML:com.adobe.xmp']?.description ??
+  latin1(rawProfile(texts['Raw profile type xmp']?.description));
 
 // A WebP of the simple kind has no room for metadata, and exifreader says nothing about it.
 const isWholeSimpleWebp = (bytes) =>
