@@ -8,6 +8,10 @@ export function openCountries(columns) {
   return {
     countries,
     countryOf: (code) => countryByCode.get(code),
-    countryAt: (position) => countries[regionAt(position)] ?? null,
+    // Each country has two regions: first its patches to the border, and later its whole outline.
+    countryAt(position) {
+      const region = regionAt(position);
+      return region === null ? null : countries[region % countries.length];
+    },
   };
 }

@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import { distanceKm } from '../../../core/src/geo/index.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
 import { keysOfNames, MATCH } from '../../../core/src/places/townNames.js';
+import { borderPatches } from './borderPatches.js';
 import { weightOf } from './names.js';
 import { outlineColumns } from './packOutlines.js';
 import { zoneColumns } from './packZones.js';
@@ -86,7 +87,7 @@ export function countryColumns(places, visitedPlaces) {
     })),
     ...zoneColumns(shapes, places, visitedPlaces),
     ...outlineColumns(
-      shapes.map(({ rings }) => rings),
+      [...borderPatches(shapes, places, BAND_COUNT), ...shapes.map(({ rings }) => rings)],
       BAND_COUNT,
     ),
   };
