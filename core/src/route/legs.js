@@ -1,5 +1,6 @@
 import { distanceKm } from '../geo/index.js';
 import { HOUR_MS, localDay } from '../time/index.js';
+import { areJoinedByLand } from './landRoutes.js';
 import { FLY_ABOVE_KM, OPEN_SEA, SAME_SPOT_KM, TOLERANCE_KM, WALK_BELOW_KM } from './rules.js';
 import { legEnds, legKey } from './trip.js';
 
@@ -8,7 +9,8 @@ const DEAD_OF_NIGHT_MS = 4 * HOUR_MS;
 
 function crossesSea(from, to, km) {
   if (from.landmass === null || to.landmass === null) return false;
-  return from.landmass !== to.landmass || (from.landmass === OPEN_SEA && km > SAME_SPOT_KM);
+  const isAtAnchor = from.landmass === OPEN_SEA && to.landmass === OPEN_SEA && km <= SAME_SPOT_KM;
+  return !isAtAnchor && !areJoinedByLand(from.landmass, to.landmass);
 }
 
 function defaultMode(km, hasLandRoute) {

@@ -23,3 +23,5 @@ export const MODES = ['plane', 'train', 'car', 'bus', 'boat', 'bike', 'walking']
 
 /** The landmass of a position that has no coast within reach. */
 export const OPEN_SEA = 'sea';
+/** Land that belongs to two landmasses, as Egypt does, has both names with this between them. */
+export const LANDMASS_JOINER = '+';

@@ -1,10 +1,13 @@
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
 import simplify from 'simplify-js';
 import { indexNearby } from '../../../core/src/geo/index.js';
 import { openOutlines } from '../../../core/src/places/outlines.js';
+import { LANDMASS_JOINER } from '../../../core/src/route/rules.js';
 import { joinShores } from './bridges.js';
+import { readLakeIslands } from './lakeIslands.js';
 import { textColumns } from './packColumns.js';
 import { outlineColumns } from './packOutlines.js';
 import { isletShore, KM_PER_DEGREE, readShores } from './shores.js';
@@ -32,8 +35,8 @@ function simplified(ring, townsNear) {
 }
 
 /**
- * Egypt goes with Asia, to which its tunnels lead. Joining all of Africa would make the ferry from
- * Spain to Morocco a drive.
+ * Egypt is on Africa and also on Asia, to which its tunnels lead. Joining all of Africa would make
+ * the ferry from Spain to Morocco a drive.
  */
 function partInEgypt(rings) {
   const { south, north, west, east } = EGYPT;
@@ -46,29 +49,42 @@ function partInEgypt(rings) {
 /** Trips store these names, so they come from where the land lies and outlast a new packing. */
 const nameOf = ([[[lon, lat]]]) => `${lat.toFixed(3)},${lon.toFixed(3)}`;
 
+/** Islands that the coastline lacks. A listed islet adds to the lake island that it lies on. */
+function missingIslands(towns, townsNear, { regionAt, regionNear }) {
+  const isUncharted = (town) => (regionAt(town) ?? regionNear(town, UNCHARTED.offshoreKm)) === null;
+  const uncharted = towns.filter(isUncharted).map((town) => ({ ...town, ...UNCHARTED }));
+  const inLakes = readLakeIslands(townsNear);
+  const lakeIslandAt = openOutlines(outlineColumns(inLakes, BAND_COUNT)).regionAt;
+  const islets = [...ownTable('islets'), ...uncharted].map((islet) => {
+    const rings = isletShore(islet);
+    return { name: nameOf(inLakes[lakeIslandAt(islet)] ?? rings), rings };
+  });
+  return [...islets, ...inLakes.map((rings) => ({ name: nameOf(rings), rings }))];
+}
+
 /** The columns that `openLandmasses` reads. */
 export function landmassColumns(towns) {
   const shores = readShores();
   const outlines = openOutlines(outlineColumns(shores, BAND_COUNT));
   const leaders = joinShores(shores, outlines);
-
-  const isUncharted = (town) =>
-    (outlines.regionAt(town) ?? outlines.regionNear(town, UNCHARTED.offshoreKm)) === null;
-  const uncharted = towns.filter(isUncharted).map((town) => ({ ...town, ...UNCHARTED }));
-  // Islets come first, since those in lakes and lagoons lie inside the mainland's outline.
-  const islets = [...ownTable('islets'), ...uncharted].map(isletShore);
-  const landmasses = new Map(islets.map((rings) => [nameOf(rings), rings]));
-
   const townsNear = indexNearby(towns);
+
+  const charted = new Map();
   shores.forEach((rings, shore) => {
     const name = nameOf(shores[leaders[shore]]);
-    if (!landmasses.has(name)) landmasses.set(name, []);
-    landmasses.get(name).push(...rings.map((ring) => simplified(ring, townsNear)));
+    if (!charted.has(name)) charted.set(name, { name, rings: [] });
+    charted.get(name).rings.push(...rings.map((ring) => simplified(ring, townsNear)));
   });
-  const ringsAt = (position) =>
-    landmasses.get(nameOf(shores[leaders[outlines.regionAt(position)]]));
-  ringsAt(AMMAN).push(...partInEgypt(ringsAt(CAIRO)));
+  const [asia, africa] = [AMMAN, CAIRO].map((town) =>
+    charted.get(nameOf(shores[leaders[outlines.regionAt(town)]])),
+  );
+  const egypt = {
+    name: asia.name + LANDMASS_JOINER + africa.name,
+    rings: partInEgypt(africa.rings),
+  };
 
-  const [names, nameStarts] = textColumns([...landmasses.keys()]);
-  return { names, nameStarts, ...outlineColumns([...landmasses.values()], BAND_COUNT) };
+  // Of outlines that overlap the first counts, so what lies inside a continent goes before it.
+  const lands = [...missingIslands(towns, townsNear, outlines), egypt, ...charted.values()];
+  const [names, nameStarts] = textColumns(map(lands, 'name'));
+  return { names, nameStarts, ...outlineColumns(map(lands, 'rings'), BAND_COUNT) };
 }
