@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { LANDMARKS } from '../../src/places/index.js';
 import { OPEN_SEA } from '../../src/route/index.js';
+import { areJoinedByLand } from '../../src/route/landRoutes.js';
 import { isTimeZone } from '../../src/time/index.js';
 import { onDevice, onServer } from './gazetteers.js';
 
@@ -26,6 +27,20 @@ describe('names', () => {
     ['a town by its English name', 50.93, 6.95, expect.any(String), 'Cologne'],
     ['a transliterated town, without marks', 17.385, 78.456, expect.any(String), 'Hyderabad'],
     ['a village below the source’s threshold', 60.863, 7.114, 'Flåm', 'Flåm'],
+    ['a shore that faces a larger city', -22.9078, -43.1259, expect.any(String), 'Niterói'],
+    ['a beach far from its town’s centre', 18.305, -78.339, 'Seven Mile Beach', 'Negril'],
+    ['the outskirts of a town', 14.041, 99.5037, 'Kanchanaburi, north-west', 'Kanchanaburi'],
+    [
+      'a town listed twice, by its better known name',
+      55.837,
+      -5.055,
+      expect.any(String),
+      'Rothesay',
+    ],
+    ['a suburb with more people than its town’s centre', -17.95, 122.21, 'Cable Beach', 'Broome'],
+    ['the airport of a city with a short name', 36.7933, 27.0917, 'Kos Airport', 'Kos'],
+    ['an airport named after no city', 9.0714, -79.3835, 'Tocumen Airport', 'Panama City'],
+    ['the hills above a hamlet', 54.555, -3.276, 'Near Buttermere', null],
     ['a lone monument near a town', 51.1789, -1.8262, 'Stonehenge', null],
     ['a part of a city that lists no district there', 41.8586, 12.5108, 'Rome, south', 'Rome'],
     ['the wild', -23.7, 133.3, 'Near Alice Springs', null],
@@ -59,6 +74,8 @@ test.each([
   ['the Canaries', 28.13, -15.43, 'ES'],
   ['Crimea', 44.5, 34.16, 'UA'],
   ['the north of Cyprus', 35.34, 33.32, 'CY'],
+  ['Tornio, where a simplified border runs through the town', 65.85, 24.143, 'FI'],
+  ['the South Pole', -90, 0, 'AQ'],
   ['Lesotho, inside South Africa', -29.31, 27.48, 'LS'],
   ['Fiji, east of the 180th meridian', -16.8, -179.95, 'FJ'],
 ])('the country of %s is by ISO 3166-1', (_place, lat, lon, code) => {
@@ -82,13 +99,16 @@ test.each([
   ['a bridge', [55.676, 12.568], [55.605, 13.003], true],
   ['a chain of causeways', [25.76, -80.19], [24.555, -81.78], true],
   ['the tunnel at Suez', [30.04, 31.24], [28.51, 34.51], true],
+  ['the Nile, from Egypt to Sudan', [24.09, 32.9], [21.8, 31.35], true],
+  ['a causeway far out into a lake', [44.48, -73.21], [44.69, -73.3], true],
   ['a pier', [34.0075, -118.5], [34.05, -118.24], true],
   ['the Strait of Gibraltar', [36.013, -5.604], [35.78, -5.81], false],
   ['a narrow strait with a ferry', [38.194, 15.554], [38.111, 15.647], false],
   ['an island in a lake', [45.784, -84.728], [45.849, -84.618], false],
+  ['a lake island that no table lists', [44.22, -76.7], [44.14, -76.7], false],
   ['an island in a lagoon', [45.434, 12.339], [45.485, 12.417], false],
 ])('land route by %s', (_way, from, to, isJoined) => {
-  expect(at(...from).landmass === at(...to).landmass).toBe(isJoined);
+  expect(areJoinedByLand(at(...from).landmass, at(...to).landmass)).toBe(isJoined);
 });
 
 test('the device leaves landmasses unknown', () => {

@@ -30,7 +30,7 @@ function sideOf(city, position) {
 }
 
 /** Names a position: `{ name, city, cityId, country, countryCode, landmass }`. */
-export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landmassAt }) {
+export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, coast }) {
   const { townAt, townsNear, nameOf } = towns;
   const cityOf = ({ cityRow }) => ({ ...townAt(cityRow), name: nameOf(cityRow) });
 
@@ -47,7 +47,7 @@ export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landm
 
   /** The city of a position, and the district or airport that it lies in. */
   function settlementAt(position, localTowns, landmark) {
-    const town = claimant(localTowns, position);
+    const town = claimant(localTowns, position, coast.waterKmBetween);
     if (town && isAirport(town)) return { city: cityOf(town), part: town };
 
     const isWild = landmark?.city === null && !(town && distanceKm(town, position) <= IN_TOWN_KM);
@@ -69,7 +69,7 @@ export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, landm
   }
 
   return function describe(position) {
-    const landmass = landmassAt(position);
+    const landmass = coast.landmassAt(position);
     const country = countryAt(position);
     const neighbours = townsNear(position, NEIGHBOURS);
     const landmark = landmarkAt(position);

@@ -8,6 +8,8 @@ import { openTownNames } from './townNames.js';
 import { openTowns } from './towns.js';
 import { openZones } from './zones.js';
 
+const UNKNOWN_COAST = { landmassAt: () => null, waterKmBetween: () => 0 };
+
 /**
  * Answers questions about places from the bytes of the packed `towns`, `countries` and
  * `landmasses`. Without the last, every landmass is unknown.
@@ -19,11 +21,9 @@ export function openGazetteer(tables) {
   const countryColumns = openColumns(tables.countries);
   const { countries, countryOf, countryAt } = openCountries(countryColumns);
   const zoneAt = openZones(countryColumns, countryAt);
-  const landmassAt = tables.landmasses
-    ? openLandmasses(openColumns(tables.landmasses))
-    : () => null;
+  const coast = tables.landmasses ? openLandmasses(openColumns(tables.landmasses)) : UNKNOWN_COAST;
   return {
-    describe: createDescriber({ towns, visitKeys, countryAt, landmarkAt, landmassAt }),
+    describe: createDescriber({ towns, visitKeys, countryAt, landmarkAt, coast }),
     countryCodeAt: (position) => countryAt(position)?.code ?? null,
     zoneAt,
     search: createSearch({ columns, towns, visitKeys, countries, countryOf, zoneAt }),

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import { distanceKm, indexNearby } from '../../../core/src/geo/index.js';
 import { MAX_REACH_KM, reachKm } from '../../../core/src/places/reach.js';
-import { isObscure } from './names.js';
+import { isObscure, outshines } from './names.js';
 import { ownTable } from './tables.js';
 
 const LARGE_CITY = 50_000;
@@ -27,6 +27,10 @@ const municipalLevels = new Map(
 // Where a suburb is often a town of its own, like Cambridge beside Boston.
 const SEPARATE_SUBURBS = new Set(['CA', 'GB', 'IL', 'US']);
 
+// Australia lists each suburb as a town, and gives a town only the people of its central one.
+const isSection = (place) =>
+  place.feature === 'PPLX' || (place.countryCode === 'AU' && isObscure(place));
+
 /** The radius that a city's own streets fill for certain. */
 const builtUpKm = ({ population, countryCode }) =>
   (SEPARATE_SUBURBS.has(countryCode) ? 0.15 : 0.22) * Math.sqrt(population / 1000);
@@ -41,7 +45,7 @@ function partOfWithinKm(place, city) {
   if (distanceKm(city, place) < SAME_TOWN_KM) return SAME_TOWN_KM;
 
   const isSameMunicipality = known.length === level;
-  if (place.feature === 'PPLX') return reachKm(city) * (isSameMunicipality ? 2 : 1.2);
+  if (isSection(place)) return reachKm(city) * (isSameMunicipality ? 2 : 1.2);
   if (city.population < LARGE_CITY) return 0;
   if (isSameMunicipality) return reachKm(city) * (isObscure(place) ? 1.5 : 1);
   if (city.population <= 2 * place.population) return 0;
@@ -54,7 +58,9 @@ function cityByRule(place, cities) {
     (city) =>
       city.countryCode === place.countryCode &&
       distanceKm(city, place) <= partOfWithinKm(place, city) &&
-      (city.population >= place.population || city.isKnown),
+      (city.population >= place.population ||
+        city.isKnown ||
+        (isSection(place) && outshines(city, place))),
   );
   return minBy(holders, (city) => distanceKm(city, place) / Math.sqrt(city.population + 1));
 }
@@ -82,6 +88,24 @@ function covers({ city, km, areas }, place) {
   return place.countryCode === city.countryCode && isInArea && distanceKm(city, place) <= km;
 }
 
+/** Of a town that is listed twice, the far better known entry gets the people, and so the name. */
+function favourKnownNames(places, placesNear) {
+  for (const place of places.filter((each) => each.feature !== 'PPLX' && !isObscure(each))) {
+    const isTwin = (other) =>
+      other.countryCode === place.countryCode && !other.isKnown && outshines(place, other);
+    const twin = maxBy(placesNear(place, SAME_TOWN_KM).filter(isTwin), 'population');
+    if (twin?.population >= place.population) {
+      [place.population, twin.population] = [twin.population + 1, place.population];
+    }
+  }
+}
+
+function statedCity(place, placesNear) {
+  const whole = placesNear(place, MAX_REACH_KM).find(({ name }) => name === place.partOf);
+  if (!whole) throw new Error(`There is no ${place.partOf} near ${place.name}.`);
+  return whole.city ?? whole;
+}
+
 /** Tells cities from their districts, and gives each district its `city`. */
 export function markDistricts(places) {
   const listed = listedCities(places);
@@ -92,6 +116,7 @@ export function markDistricts(places) {
     city.radiusKm = Math.ceil(isBounded ? Math.min(reach, km) : reach);
   }
   const placesNear = indexNearby(places);
+  favourKnownNames(places, placesNear);
 
   function cityOf(place) {
     if (ownCities.has(place)) return undefined;
@@ -103,11 +128,11 @@ export function markDistricts(places) {
     return cityByRule(place, placesNear(place, MAX_REACH_KM).filter(mayTakeIt));
   }
 
-  const rank = (place) =>
-    ownCities.has(place) || place.isKnown ? 2 : Number(place.feature !== 'PPLX');
+  const rank = (place) => (ownCities.has(place) || place.isKnown ? 2 : Number(!isSection(place)));
   const largestFirst = (a, b) => rank(b) - rank(a) || b.population - a.population;
   for (const place of [...places].sort(largestFirst)) {
     place.city = cityOf(place);
-    place.kind = place.city ? 'district' : 'city';
+    place.kind = place.city || place.partOf ? 'district' : 'city';
   }
+  for (const place of filter(places, 'partOf')) place.city = statedCity(place, placesNear);
 }

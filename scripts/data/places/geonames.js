@@ -12,6 +12,8 @@ import { ownTable } from './tables.js';
 const GONE = new Set(['PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
 // For a well-known town whose population the source leaves at 0.
 const UNCOUNTED_PEOPLE = 10_000;
+// The hills around a few houses are still the wild.
+const HAMLET = { below: 500, radiusKm: 1 };
 const NEWER = { population: 1000, apartKm: 3, largestNeighbour: 50_000 };
 
 /** For a place without a GeoNames id: a number above those, which outlasts a new packing. */
@@ -35,7 +37,8 @@ function readDump() {
       timeZone,
     };
   });
-  return places.filter(({ feature }) => feature && !GONE.has(feature));
+  const wrong = new Set(ownTable('notTowns').map(({ id }) => id));
+  return places.filter(({ id, feature }) => feature && !GONE.has(feature) && !wrong.has(id));
 }
 
 function placeOf({ name, country: countryCode, lat, lon, population }, admin) {
@@ -43,13 +46,14 @@ function placeOf({ name, country: countryCode, lat, lon, population }, admin) {
   return { id, name, otherNames: [], lat, lon, feature: 'PPL', countryCode, admin, population };
 }
 
-/** Villages and resorts that travellers know and the dump lacks. */
+/** Villages, resorts and quarters that travellers know and the dump lacks. */
 function addedPlaces(places) {
   const placesNear = indexNearby(places);
   return ownTable('addedTowns').map((row) => {
-    const neighbours = placesNear(row, Infinity, 20);
+    const neighbours = placesNear(row, Infinity, 200);
     const { admin } = neighbours.find(({ countryCode }) => countryCode === row.country);
-    return { ...placeOf(row, admin.slice(0, 1)), isKnown: true };
+    const radiusKm = row.population < HAMLET.below ? HAMLET.radiusKm : undefined;
+    return { ...placeOf(row, admin.slice(0, 1)), isKnown: true, partOf: row.partOf, radiusKm };
   });
 }
 

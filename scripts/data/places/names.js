@@ -7,10 +7,11 @@ const UNMARKED = new Set(
 );
 
 // The kind of municipality, which nobody says: Nara-shi, Gyeongsan-si, Hualien City.
-const SUFFIXES = {
+const AFFIXES = {
   JP: /-(shi|machi|mura|cho|ku)$| (Town|City)$/,
   KR: /-(si|gun|gu)$/,
   TW: / City$/,
+  VN: /^Thi Tran /,
   GU: / Village$/,
   KI: / Village$/,
   MP: / Village$/,
@@ -27,7 +28,7 @@ const withoutMarks = (name) => deburr(name.normalize('NFD').replace(/\p{M}|[‘�
 export function everydayName(name, countryCode) {
   const first = name.replace(/ \(.*\)$| \/ .*/, '');
   const plain = UNMARKED.has(countryCode) ? withoutMarks(first).replaceAll('’', "'") : first;
-  return countryCode in SUFFIXES ? plain.replace(SUFFIXES[countryCode], '') : plain;
+  return countryCode in AFFIXES ? plain.replace(AFFIXES[countryCode], '') : plain;
 }
 
 /** Places that the world talks about have names in many languages. */
@@ -35,6 +36,10 @@ export const isFamous = (place) => place.isKnown || place.otherNames.length >= F
 
 /** A name that hardly anyone elsewhere uses, as is typical of a city's outer quarters. */
 export const isObscure = (place) => place.otherNames.length <= OBSCURE_NAME_COUNT;
+
+/** Whether the world knows a place far better than another. */
+export const outshines = (place, other) =>
+  place.otherNames.length > 2 * Math.max(other.otherNames.length, OBSCURE_NAME_COUNT);
 
 /** The other names that should find a place. Lower-case ones are machine transliterations. */
 export function aliasesOf(place) {
