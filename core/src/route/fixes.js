@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import { distanceKm } from '../geo/index.js';
 import { HOUR_MS } from '../time/index.js';
 import { STOP_RADIUS_KM, TOP_SPEED_KMH } from './rules.js';
-import { byInstant, countUpTo } from './sorted.js';
+import { byInstant, byWallClock, countUpTo, putInOrder } from './sorted.js';
 
 function withinReach(a, b, clock) {
   const km = distanceKm(a.spot, b.spot);
@@ -31,10 +31,8 @@ function loneLeaps(track, clock) {
  * neighbours. The wall clock still shows it between them.
  */
 function leapsAcrossZones(track) {
-  const byWallClock = track
-    .filter((shot) => shot.wallClock !== null)
-    .sort((a, b) => a.wallClock - b.wallClock);
-  const suspects = loneLeaps(byWallClock, 'wallClock');
+  const clocked = track.filter((shot) => shot.wallClock !== null);
+  const suspects = loneLeaps(putInOrder(clocked, byWallClock), 'wallClock');
   // A fault that repeats carries its shots away together, and they cannot vouch for each other.
   const trusted = track.filter((shot) => !suspects.has(shot));
   return [...suspects].filter((shot) => {
@@ -52,7 +50,7 @@ function leapsAcrossZones(track) {
 export function impossibleFixes(shots) {
   const fixes = shots.filter((shot) => shot.placement === 'gps' && shot.takenAt !== null);
   return Object.values(groupBy(fixes, (shot) => shot.item.addedBy)).flatMap((track) => {
-    track.sort(byInstant);
+    putInOrder(track, byInstant);
     return [...loneLeaps(track, 'takenAt'), ...leapsAcrossZones(track)];
   });
 }

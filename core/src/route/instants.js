@@ -1,5 +1,5 @@
 import { instantAt, MINUTE_MS, wallClockAt } from '../time/index.js';
-import { byInstant, nearestBy } from './sorted.js';
+import { byInstant, byWallClock, nearestBy, putInOrder } from './sorted.js';
 
 /** The instant that a shot's own facts give, or null where it needs a neighbour's zone. */
 export function ownInstant({ wallClock, utc, item, spot }) {
@@ -13,13 +13,11 @@ function zoneWitnesses(shots) {
   const dated = shots.filter((shot) => shot.takenAt !== null);
   const located = dated.filter((shot) => shot.spot);
   const witnesses = located.length ? located : dated.filter((s) => s.item.offsetMinutes !== null);
-  return witnesses
-    .sort(byInstant)
-    .map((shot) => ({
-      shot,
-      wallClock: shot.wallClock ?? wallClockAt(shot.takenAt, shot.spot.timeZone),
-    }))
-    .sort((a, b) => a.wallClock - b.wallClock);
+  const clocks = putInOrder(witnesses, byInstant).map((shot) => ({
+    shot,
+    wallClock: shot.wallClock ?? wallClockAt(shot.takenAt, shot.spot.timeZone),
+  }));
+  return putInOrder(clocks, byWallClock);
 }
 
 /** Dates each shot that has only a wall clock, in the zone of the shot nearest by wall clock. */

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { calendarOf } from './days.js';
 import { layoutOf } from './layout.js';
@@ -59,7 +60,7 @@ function deriveRoute(trip) {
   const stops = layout.stops.map((stop, at) => placedStop(stop, at, places[at], days[at]));
   const legs = legsOf(stops, trip.legModes);
   const ordered = layout.shots.map((shot) => placedItem(shot, trip));
-  const items = Object.fromEntries(ordered.map((item) => [item.id, item]));
+  const items = keyBy(ordered, 'id');
   return {
     id: trip.id,
     ownerId: trip.ownerId,

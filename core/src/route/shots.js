@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../time/index.js';
 import { impossibleFixes } from './fixes.js';
 import { borrowZones, ownInstant } from './instants.js';
-import { byInstant } from './sorted.js';
+import { byInstant, putInOrder } from './sorted.js';
 import { cameraKey } from './trip.js';
 
 /** Sets where a shot was taken (`spot`), on what evidence (`placement`), and from that when. */
@@ -37,12 +37,29 @@ function shotOf(item, trip) {
   return shot;
 }
 
+const roughOrders = new WeakMap();
+
+/** Items by the clocks that they state, which in one zone is their final order too. */
+function inRoughOrder(items) {
+  if (!roughOrders.has(items)) {
+    const rough = Object.values(items).map((item) => ({
+      item,
+      takenAt: item.wallClock ?? item.utc,
+    }));
+    roughOrders.set(
+      items,
+      rough.sort(byInstant).map(({ item }) => item),
+    );
+  }
+  return roughOrders.get(items);
+}
+
 /** The trip's items in time order, each as a "shot": a working record of its instant and spot. */
 export function shotsOf(trip) {
-  const shots = Object.values(trip.items).map((item) => shotOf(item, trip));
+  const shots = inRoughOrder(trip.items).map((item) => shotOf(item, trip));
   for (const shot of impossibleFixes(shots)) if (!shot.hold) locate(shot, trip, false);
   borrowZones(shots);
-  return shots.sort(byInstant);
+  return putInOrder(shots, byInstant);
 }
 
 /** Anchors have both a spot and an instant. They alone give a stop its position and its times. */

@@ -12,6 +12,14 @@ export function nearestBy(list, field, value) {
   return value - before[field] <= after[field] - value ? before : after;
 }
 
+/** Sorts in place. Hermes takes as long over a list that is in order already, as most here are. */
+export function putInOrder(list, compare) {
+  const isInOrder = list.every((entry, at) => at === 0 || compare(list[at - 1], entry) <= 0);
+  return isInOrder ? list : list.sort(compare);
+}
+
+export const byWallClock = (a, b) => a.wallClock - b.wallClock;
+
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 /** Orders shots by instant, undated ones last. Ties go by asset, which counts up in a burst. */

@@ -1,12 +1,15 @@
 // Hermes has no dependable Intl, so offsets come from a library with its own zone data.
+import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from './units.js';
+
+const zoneNamed = memoize((name) => moment.tz.zone(name));
 
 export const isTimeZone = (name) => moment.tz.zone(name) !== null;
 
 /** What clocks in the zone show at an instant. A wall clock is in ms, as if it were UTC. */
 export function wallClockAt(instant, timeZone) {
-  return instant - moment.tz.zone(timeZone).utcOffset(instant) * MINUTE_MS;
+  return instant - zoneNamed(timeZone).utcOffset(instant) * MINUTE_MS;
 }
 
 /**
@@ -14,7 +17,7 @@ export function wallClockAt(instant, timeZone) {
  * `roughInstant` (a GPS time, say) tells which of the two is meant.
  */
 export function instantAt(wallClock, timeZone, roughInstant = null) {
-  const zone = moment.tz.zone(timeZone);
+  const zone = zoneNamed(timeZone);
   if (roughInstant !== null) {
     const hinted = wallClock + zone.utcOffset(roughInstant) * MINUTE_MS;
     if (wallClockAt(hinted, timeZone) === wallClock) return hinted;
