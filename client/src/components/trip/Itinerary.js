@@ -1,19 +1,26 @@
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import PropTypes from 'prop-types';
 import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { itineraryRows } from '../../utils/itineraryRows';
 import { routeShape } from '../../utils/shapes';
 import { CityRow, DayRow } from './HeadingRows';
 import { LegRow } from './LegRow';
 import { StopRow } from './StopRow';
 
+// Each edit gives a whole new route. Of that a row shows its own stop, and the trip's length.
+const shownBy = ({ route, ...own }) => [own, route.dayCount];
+const steady = (Row) => memo(Row, (before, now) => isEqual(shownBy(before), shownBy(now)));
+
 // Known heights let the list jump to any stop without laying out the ones before it.
 const ROWS = {
-  day: { Row: memo(DayRow), height: () => 46 },
-  city: { Row: memo(CityRow), height: () => 46 },
-  leg: { Row: memo(LegRow), height: () => 44 },
-  night: { Row: memo(LegRow), height: () => 44 },
-  stop: { Row: memo(StopRow), height: (fontScale) => 80 + 38 * fontScale },
+  day: { Row: steady(DayRow), height: () => 46 },
+  city: { Row: steady(CityRow), height: () => 46 },
+  leg: { Row: steady(LegRow), height: () => 44 },
+  night: { Row: steady(LegRow), height: () => 44 },
+  stop: { Row: steady(StopRow), height: (fontScale) => 80 + 38 * fontScale },
 };
 const LEAD_IN = 44;
 
@@ -26,11 +33,21 @@ function measure(rows, fontScale) {
   });
 }
 
+/** The same handlers, as functions that last from one render to the next. */
+function useSteadyHandlers(handlers) {
+  const call = useLatestCallback((name, subject) => handlers[name](subject));
+  const [steadyOnes] = useState(() =>
+    mapValues(handlers, (handler, name) => handler && ((subject) => call(name, subject))),
+  );
+  return steadyOnes;
+}
+
 /**
  * The route day by day. Read-only, but for the `handlers` given: onStopPress, onLegPress,
  * onPhotoPress, onPhotosPress and onMergeCity. Its ref has `showStop(stopId)`.
  */
-export function Itinerary({ ref, route, header, footer, selectedStopId, ...handlers }) {
+export function Itinerary({ ref, route, header, footer, selectedStopId, ...given }) {
+  const handlers = useSteadyHandlers(given);
   const list = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const { fontScale } = useWindowDimensions();

@@ -48,6 +48,17 @@ const captionsOf = ({ pins }) => ({
     })),
 });
 
+// An edit or a selection changes the route and the labels, but not the land.
+const Land = memo(function Land({ tiles, mapStyle, zoom }) {
+  return <Terrain tiles={tiles} paints={paintsOf(mapStyle, zoom)} />;
+});
+
+Land.propTypes = {
+  tiles: PropTypes.array.isRequired,
+  mapStyle: mapStyleShape.isRequired,
+  zoom: PropTypes.number.isRequired,
+};
+
 /** Terrain, route and labels for one view. Labels keep clear of the markers. */
 export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapStyle, insets }) {
   const { width, height, zoom } = view;
@@ -59,7 +70,7 @@ export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapS
   return (
     <Svg width={width} height={height} testID="map-drawing">
       <Rect width={width} height={height} fill={mapStyle.colors.water} />
-      <Terrain tiles={tiles} paints={paintsOf(mapStyle, zoom)} />
+      <Land tiles={tiles} mapStyle={mapStyle} zoom={zoom} />
       <RouteLines view={view} legs={trace.legs} mapStyle={mapStyle} />
       <Labels labels={labels} mapStyle={mapStyle} />
     </Svg>

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
@@ -34,7 +35,7 @@ const PinButton = memo(function PinButton({ pin, mapStyle, onPress }) {
       )}
     </>
   );
-});
+}, isEqual);
 
 PinButton.propTypes = {
   pin: PropTypes.object.isRequired,
@@ -51,7 +52,7 @@ const LegButton = memo(function LegButton({ legIcon, mapStyle, onPress }) {
       <LegIcon icon={icon} mapStyle={mapStyle} />
     </Frame>
   );
-});
+}, isEqual);
 
 LegButton.propTypes = {
   legIcon: PropTypes.object.isRequired,
