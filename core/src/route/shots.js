@@ -4,10 +4,13 @@ import { borrowZones, ownInstant } from './instants.js';
 import { byInstant, putInOrder } from './sorted.js';
 import { cameraKey } from './trip.js';
 
+// A copy, because the items of a large trip lie all over memory and a spot is read many times.
+const fixOf = ({ lat, lon, timeZone, altitudeM }) => ({ lat, lon, timeZone, altitudeM });
+
 /** Sets where a shot was taken (`spot`), on what evidence (`placement`), and from that when. */
 function locate(shot, trip, trustGps) {
   const { item, hold } = shot;
-  const gps = trustGps && item.lat !== null ? item : null;
+  const gps = trustGps && item.lat !== null ? fixOf(item) : null;
   const landmark = trip.landmarks[item.id] ?? null;
   if (hold) {
     shot.placement = hold.placement;
