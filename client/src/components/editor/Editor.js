@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '../../map/RouteMap';
@@ -58,6 +58,10 @@ export const Editor = memo(function Editor({ trip, route, isOwner }) {
   const { heights, insets } = useFrame(level, Boolean(pinning));
   const selectedStop = editor.stopById(selectedStopId);
 
+  const markedId = (pinning ? likelyStop(route, pinning.itemIds) : selectedStop)?.id;
+  // The list answers a tap at once, and the map follows in a task of its own.
+  const onMap = useDeferredValue(useMemo(() => ({ route, markedId }), [route, markedId]));
+
   function select(stopId) {
     setSelectedStopId(stopId);
     if (stopId) setLevel('middle');
@@ -79,9 +83,9 @@ export const Editor = memo(function Editor({ trip, route, isOwner }) {
   return (
     <View style={styles.editor} testID="trip-editor">
       <RouteMap
-        route={route}
+        route={onMap.route}
         insets={insets}
-        selectedStopId={(pinning ? likelyStop(route, pinning.itemIds) : selectedStop)?.id}
+        selectedStopId={onMap.markedId}
         draftPin={draftPin}
         onStopPress={pinning ? (stopId) => dropPin(editor.stopById(stopId)) : findRow}
         onLegPress={pinning ? undefined : (leg) => editor.open('mode', { legId: leg.id })}
