@@ -59,7 +59,7 @@ export const Editor = memo(function Editor({ trip, route, isOwner }) {
   const selectedStop = editor.stopById(selectedStopId);
 
   const markedId = (pinning ? likelyStop(route, pinning.itemIds) : selectedStop)?.id;
-  // The list answers a tap at once, and the map follows in a task of its own.
+  // The controls answer a tap at once, and the map follows in tasks of its own.
   const onMap = useDeferredValue(useMemo(() => ({ route, markedId }), [route, markedId]));
 
   function select(stopId) {

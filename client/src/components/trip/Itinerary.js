@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import PropTypes from 'prop-types';
-import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { itineraryRows } from '../../utils/itineraryRows';
@@ -46,7 +46,9 @@ function useSteadyHandlers(handlers) {
  * The route day by day. Read-only, but for the `handlers` given: onStopPress, onLegPress,
  * onPhotoPress, onPhotosPress and onMergeCity. Its ref has `showStop(stopId)`.
  */
-export function Itinerary({ ref, route, header, footer, selectedStopId, ...given }) {
+export function Itinerary({ ref, route: latest, header, footer, selectedStopId, ...given }) {
+  // Rows are drawn in slices, apart from the task that worked out an edit.
+  const route = useDeferredValue(latest);
   const handlers = useSteadyHandlers(given);
   const list = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(0);
