@@ -1,9 +1,13 @@
 import maxBy from 'lodash/maxBy.js';
-import { centroidOf } from '../geo/index.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { centroidOf, indexNearby } from '../geo/index.js';
 import { cluster, clusterAnchors } from './clusters.js';
 import { joinNearestStops } from './joining.js';
 import { FLIGHT_ALTITUDE_M } from './rules.js';
 import { isAnchor, shotsOf } from './shots.js';
+
+const CITY_KM = 20;
 
 function shotsByStop(shots) {
   const groups = new Map();
@@ -17,9 +21,22 @@ function shotsByStop(shots) {
 
 const wasAloft = ({ spot }) => spot.altitudeM >= FLIGHT_ALTITUDE_M;
 
-/** A merged stop lies at its most photographed part, for nobody may have been at its middle. */
-const mainPartOf = (anchors) =>
-  maxBy(cluster(anchors), (part) => (part.every(wasAloft) ? 0 : part.length)) ?? [];
+/**
+ * A merged stop lies at the largest part in its most photographed city, for nobody may have been at
+ * its middle.
+ */
+function mainPartOf(anchors) {
+  const clusters = cluster(anchors);
+  if (clusters.length < 2) return anchors;
+  const parts = clusters.map((shots) => ({
+    ...shots[0].spot,
+    shots,
+    weight: shots.every(wasAloft) ? 0 : shots.length,
+  }));
+  const nearby = indexNearby(parts);
+  const largestFirst = sortBy(parts, (part) => -part.weight);
+  return maxBy(largestFirst, (part) => sumBy(nearby(part, CITY_KM), 'weight')).shots;
+}
 
 /** Where and when a stop is. A kept stop that has no anchors stays where the user left it. */
 function stopOf(id, shots, kept) {
@@ -32,7 +49,7 @@ function stopOf(id, shots, kept) {
     id,
     lat,
     lon,
-    timeZone: (spots[0] ?? kept).timeZone,
+    timeZone: (anchors[0]?.spot ?? kept).timeZone,
     isDated: dated.length > 0,
     isInFlight: anchors.length > 0 && anchors.every(wasAloft),
     arriveAt: dated[0]?.takenAt ?? null,

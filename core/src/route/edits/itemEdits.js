@@ -1,4 +1,7 @@
+import { distanceKm } from '../../geo/index.js';
 import { layoutOf } from '../layout.js';
+import { STOP_RADIUS_KM } from '../rules.js';
+import { findStop } from '../stopRefs.js';
 import { cameraKey } from '../trip.js';
 import { admit } from './admission.js';
 import { dropEmptyStops, keepRemains, releaseGuesses } from './keeping.js';
@@ -36,8 +39,16 @@ export function setCover(trip, { itemId }) {
   return put(trip, 'details', 'coverItemId', itemId);
 }
 
+/** Photos placed by time follow the clock to another place, but not across a split within one. */
 export function shiftClock(trip, edit) {
   const key = cameraKey(edit);
   const itemIds = Object.keys(trip.holds).filter((id) => cameraKey(trip.items[id]) === key);
-  return put(releaseGuesses(trip, itemIds), 'clockShifts', key, edit.minutes || undefined);
+  const shifted = put(trip, 'clockShifts', key, edit.minutes || undefined);
+  const held = layoutOf(shifted);
+  const free = layoutOf(releaseGuesses(shifted, itemIds));
+  const leaving = itemIds.filter((id) => {
+    const [from, to] = [held, free].map((layout) => findStop(layout, [id]));
+    return !to || distanceKm(from, to) > STOP_RADIUS_KM;
+  });
+  return releaseGuesses(shifted, leaving);
 }

@@ -2,7 +2,6 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { layoutOf } from '../layout.js';
-import { isAnchor } from '../shots.js';
 import { legEnds, legKey } from '../trip.js';
 import { dropEmptyStops, hold, keep, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
@@ -22,10 +21,6 @@ export const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip,
 export const orderPhotos = (trip, { stop, itemIds }) =>
   keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
 
-/** What was placed by time follows a stop's anchors, and so needs no hold. */
-const shotsToHold = ({ shots }) =>
-  shots.some(isAnchor) ? shots.filter((s) => s.hold || s.placement !== 'timeNearest') : shots;
-
 /** The earliest stop takes in the others, with the first name that the user gave to any. */
 export function mergeStops(trip, edit) {
   const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
@@ -41,7 +36,7 @@ export function mergeStops(trip, edit) {
   const { id } = stops[0];
   const gone = new Set(stops.map((stop) => stop.id));
   const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
-  return dropEmptyStops(repointModes(hold(merged, stops.flatMap(shotsToHold), id), repoint));
+  return dropEmptyStops(repointModes(hold(merged, shots, id), repoint));
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */

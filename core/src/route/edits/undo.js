@@ -1,5 +1,6 @@
 // The undo log is part of the trip, so that the server undoes an edit just as the device does.
 import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
 import { admit } from './admission.js';
 import { mendKeptStops } from './keeping.js';
 import { Refusal } from './refusal.js';
@@ -37,6 +38,12 @@ export function logForUndo(before, after, edit, by) {
 
 const isUntouched = (trip, table, [key, , after]) => isEqual(trip[table][key] ?? null, after);
 
+const decisionsIn = (kept) => kept && omit(kept, 'lat', 'lon', 'timeZone', 'orderAt');
+
+/** Keeping a stop again notes where it is now. Undoing that would put it where it once was. */
+const isRefresh = (table, [, before, after]) =>
+  table === 'keptStops' && isEqual(decisionsIn(before), decisionsIn(after));
+
 /** The stop that an entry did no more than keep, on the way to what its edit was about. */
 function stopKeptBy(table, [key, before, after]) {
   if (before !== null) return undefined;
@@ -64,6 +71,7 @@ export function undo(trip, { editId }, by) {
   const revert = (next, [table, entries]) => {
     const rows = entries
       .filter((entry) => isUntouched(trip, table, entry) && !builtOn.has(stopKeptBy(table, entry)))
+      .filter((entry) => !isRefresh(table, entry))
       .map(([key, before]) => [key, before ?? undefined]);
     if (table !== 'items') return write(next, table, rows);
     return admit(
