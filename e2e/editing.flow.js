@@ -5,6 +5,7 @@ import {
   buildTrip,
   button,
   FLORENCE,
+  itineraryRow,
   openFromMenu,
   openPhoto,
   renameStop,
@@ -82,7 +83,7 @@ test('every edit works offline, outlasts new photos and reaches a second device'
     await page.getByTestId('photo-row').filter({ hasText: '15:00' }).click();
     await expect(stops).toHaveText('3stops');
     await renameStop(page, 0, 'Our morning');
-    await page.getByTestId('leg-1').click();
+    await (await itineraryRow(page, 'leg-1')).click();
     await expect(page.getByTestId('mode-sheet').getByRole('radio')).toHaveCount(7);
     await shoot(page, 'modes');
     await close();

@@ -33,9 +33,16 @@ export async function addPhotos(page, photos) {
   await confirmAndBuild(page, photos);
 }
 
+/** A row of the editor's itinerary, once that has caught up with the last edit. */
+export async function itineraryRow(page, testID) {
+  const itinerary = page.getByTestId('trip-editor').getByTestId('itinerary');
+  await expect(itinerary).toHaveAttribute('aria-busy', 'false');
+  return itinerary.getByTestId(testID);
+}
+
 /** Selects a stop in the itinerary, and presses one of its actions. */
 export async function actOnStop(page, order, action) {
-  const head = page.getByTestId('trip-editor').getByTestId(`stop-head-${order}`);
+  const head = await itineraryRow(page, `stop-head-${order}`);
   if ((await head.getAttribute('aria-expanded')) !== 'true') await head.click();
   await page.getByTestId('stop-actions').getByLabel(action).click();
 }
@@ -51,7 +58,7 @@ export async function renameStop(page, order, name) {
 }
 
 export async function setMode(page, order, mode) {
-  await page.getByTestId('trip-editor').getByTestId(`leg-${order}`).click();
+  await (await itineraryRow(page, `leg-${order}`)).click();
   await page.getByTestId(`mode-${mode}`).click();
 }
 

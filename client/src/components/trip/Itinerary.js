@@ -113,6 +113,7 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
       initialNumToRender={10}
       maxToRenderPerBatch={6}
       windowSize={7}
+      aria-busy={route !== latest}
       testID="itinerary"
     />
   );
