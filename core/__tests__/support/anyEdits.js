@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MODES, Refusal } from '#core/route';
 import { AUCKLAND, AVARUA, BUDDY, FLORENCE, northOf, OWNER, pinAt, ROME, tripOf } from './trips.js';
 
-export const RUNS = { seed: 7, numRuns: 150 };
+export const RUNS = { seed: 101, numRuns: 150 };
 
 const position = fc
   .tuple(fc.constantFrom(ROME, ROME, ROME, FLORENCE, AUCKLAND, AVARUA), fc.nat(6))

@@ -80,7 +80,9 @@ export function undo(trip, { editId }, by) {
     );
   };
   const undoLog = trip.undoLog.filter((each) => each !== step);
-  return mendKeptStops(step.changes.reduce(revert, { ...trip, undoLog }));
+  // The stops that a mode kept stay so: nothing shows it, and later edits may rest on them.
+  const changes = step.changes.filter(([table]) => step.type !== 'setMode' || table === 'legModes');
+  return mendKeptStops(changes.reduce(revert, { ...trip, undoLog }));
 }
 
 /** Makes the sender's edits final, after which the files of removed photos can go. */
