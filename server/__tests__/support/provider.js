@@ -1,4 +1,4 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { createPrivateKey, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import Provider from 'oidc-provider';
@@ -9,7 +9,10 @@ const LIFETIMES = { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600
 const LOGIN_PAGE = '<form><input name="as" aria-label="Username"><button>Log in</button></form>';
 
 function configuration(redirectUris) {
-  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  // By way of PEM: Node can deadlock while it exports a key that it has just generated.
+  const privateKeyEncoding = { type: 'pkcs8', format: 'pem' };
+  const pair = generateKeyPairSync('rsa', { modulusLength: 2048, privateKeyEncoding });
+  const privateKey = createPrivateKey(pair.privateKey);
   return {
     // Chosen outright, so that the provider does not warn of falling back to it.
     adapter: class extends MemoryAdapter {},
