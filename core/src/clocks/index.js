@@ -18,11 +18,12 @@ export function likelyShift(route, { itemIds, shiftMinutes }) {
   const own = new Set(itemIds);
   const dated = Object.values(route.items).filter((item) => item.takenAt !== null);
   const unlocated = dated.filter((item) => own.has(item.id) && item.placement !== 'gps');
+  if (unlocated.length < MIN_PHOTOS) return null;
   const located = sortBy(
     dated.filter((item) => !own.has(item.id) && item.placement === 'gps'),
     'takenAt',
   );
-  if (unlocated.length < MIN_PHOTOS || located.length === 0) return null;
+  if (located.length === 0) return null;
 
   // Capped, since an outing with only one of the cameras says nothing about their clocks.
   const gapAt = (instant) =>

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { orientationOf, readMedia } from '#core/media';
+import { bytesOf } from './chooseFiles';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
@@ -15,8 +16,7 @@ const WEBP_HAS_EXIF = 0x08;
 const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
 
 async function sizeOf(file, reading) {
-  const read = async (at, length) =>
-    new Uint8Array(await file.slice(at, at + length).arrayBuffer());
+  const read = (at, length) => bytesOf(file.slice(at, at + length));
   const { width, height } =
     reading ?? (await readMedia({ name: '', size: file.size, read }).catch(() => ({})));
   return width ? [width, height] : null;
