@@ -5,18 +5,41 @@ import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 const client = (...folders) => folders.map((folder) => `client/src/${folder}`);
-const VIEWS = client('screens', 'components', 'navigation');
+const server = (...folders) => folders.map((folder) => `server/src/${folder}`);
+const VIEWS = client('navigation', 'screens', 'components');
 
-// Imports run one way: screens → stores → services → core, and routes → services → core.
+/** Bars each layer of a list from importing those before it. */
+const oneWay = (layers) =>
+  layers.slice(1).map((target, at) => ({ target, from: layers.slice(0, at + 1) }));
+
 const LAYERS = [
-  { target: 'core', from: ['client', 'server', 'scripts'] },
-  { target: 'client', from: ['server', 'scripts'] },
-  { target: 'server', from: ['client', 'scripts'] },
-  { target: 'server/src/services', from: 'server/src/routes' },
-  { target: client('services', 'utils'), from: [...VIEWS, ...client('stores')] },
-  { target: client('stores'), from: VIEWS },
-  { target: client('components'), from: client('screens') },
+  { target: 'core/src', from: ['client', 'server', 'scripts', 'e2e', 'test-support'] },
+  { target: 'client/src', from: ['server', 'scripts', 'e2e', 'test-support'] },
+  { target: 'server/src', from: ['client', 'scripts', 'e2e', 'test-support'] },
+  { target: ['e2e', 'test-support'], from: 'scripts' },
+  {
+    target: ['e2e', 'test-support', 'scripts'],
+    from: ['core/__tests__', 'server/__tests__', 'client/__tests__'],
+  },
+  ...oneWay(server('app.js', 'routes', 'middleware', 'services', 'migrations')),
+  ...oneWay([
+    ...VIEWS,
+    ...client('stores', 'services', 'drawing', 'styles', 'utils', 'data', 'theme'),
+  ]),
+  {
+    target: VIEWS,
+    from: client('services/api', 'services/sync'),
+    message: 'Components reach the backend through a store.',
+  },
 ];
+
+const SWALLOWED = [
+  'CatchClause[param=null]',
+  "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression[params.length=0]",
+].map((selector) => ({
+  selector,
+  message: 'Handle the error that you expect; log or pass on others.',
+}));
 
 const PHONE_GLOBALS = Object.fromEntries(
   `AbortController Blob FormData TextDecoder TextEncoder URL URLSearchParams __DEV__ atob btoa
@@ -35,7 +58,7 @@ const NOT_ON_PHONE = [
 ].map((entry) => ({ ...entry, message: 'Hermes or React Native lacks it.' }));
 
 // A browser's globals exist on the web, and on the phone only inside the video's WebView.
-const IN_BROWSER = ['client/**/*.web.js', 'client/src/**/{web,webview}/**'];
+const IN_BROWSER = ['client/**/*.web.js', 'client/src/**/{web,webview,canvas}/**'];
 
 export default [
   {
@@ -68,7 +91,7 @@ export default [
     },
   },
   {
-    files: ['*.js', '{bin,server,scripts,e2e}/**', 'client/*.config.js'],
+    files: ['*.js', '{bin,server,scripts,e2e,test-support}/**', 'client/*.config.js'],
     languageOptions: { globals: globals.node },
   },
   {
@@ -89,10 +112,15 @@ export default [
     },
   },
   {
+    files: ['{client,server}/src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...SWALLOWED] },
+  },
+  {
     files: [...VIEWS, ...client('styles')].map((folder) => `${folder}/**`),
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...SWALLOWED,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|white$|black$)/i]',
           message: 'Only theme/ names a colour.',
@@ -101,11 +129,11 @@ export default [
     },
   },
   {
-    files: [...IN_BROWSER, 'e2e/**', 'scripts/bench/**'],
+    files: [...IN_BROWSER, '{e2e,test-support/flows}/**', 'scripts/bench/**'],
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['**/{__tests__,__mocks__}/**'],
+    files: ['**/{__tests__,__mocks__}/**', 'test-support/server/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'react/prop-types': 'off' },
   },

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { browserOptions } from './scripts/setup/browser.js';
+import { browserOptions } from './test-support/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',

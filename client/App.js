@@ -1,14 +1,14 @@
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { Providers } from './src/components/common/Providers';
-import { useOfflinePacks } from './src/map/useOfflinePacks';
+import { useOfflinePacks } from './src/components/map/useOfflinePacks';
+import { prepareForOffline } from './src/components/video/VideoStage';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
 import { preloadDevicePlaces } from './src/services/places';
 import { watchNetwork } from './src/stores/network';
 import { restoreSession, useSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
-import { prepareForOffline } from './src/video/VideoStage';
 
 /** Fetches what offline use needs, which any earlier would compete with the first screen's fonts. */
 function ReadyApp() {

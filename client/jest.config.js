@@ -15,6 +15,7 @@ const UNTRANSLATED = [
   'quick-lru',
   'd3-',
   '@noble',
+  'react-error-boundary',
 ];
 
 const runAs = (platform) => ({
@@ -40,7 +41,7 @@ module.exports = {
   projects: [runAs('ios'), runAs('android')],
   testTimeout: 60_000,
   // The browser flows cover what runs only in a browser.
-  collectCoverageFrom: ['src/**/*.js', '!**/*.web.js', '!**/{web,webview}/**'],
+  collectCoverageFrom: ['src/**/*.js', '!**/*.web.js', '!**/{web,webview,canvas}/**'],
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { lines: 80 } },
 };

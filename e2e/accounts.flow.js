@@ -1,6 +1,14 @@
-import { startProvider } from '../server/__tests__/support/provider.js';
-import { expect, makePhoto, setUpProfile, shoot, signIn, signUp, test } from './support/index.js';
-import { button } from './support/trips.js';
+import { startProvider } from '../test-support/server/provider.js';
+import {
+  expect,
+  makePhoto,
+  setUpProfile,
+  shoot,
+  signIn,
+  signUp,
+  test,
+} from '../test-support/flows/index.js';
+import { button } from '../test-support/flows/trips.js';
 
 test('check 1: a new account opens on an empty Trips list', async ({ page }) => {
   await page.goto('/');

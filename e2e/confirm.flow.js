@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { expect, makePhotos, signUp, test } from './support/index.js';
-import { confirmPick, pickPhotos } from './support/picking.js';
+import { expect, makePhotos, signUp, test } from '../test-support/flows/index.js';
+import { confirmPick, pickPhotos } from '../test-support/flows/picking.js';
 import {
   EDITS,
   expectAgreement,
@@ -8,8 +8,8 @@ import {
   queuedEdits,
   storedKeys,
   tripsOnServer,
-} from './support/syncing.js';
-import { button } from './support/trips.js';
+} from '../test-support/flows/syncing.js';
+import { button } from '../test-support/flows/trips.js';
 
 const HOME = { lat: 41.903217, lon: 12.478654 };
 const photosAtHome = () =>

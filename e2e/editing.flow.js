@@ -1,4 +1,12 @@
-import { expect, makePhoto, makePhotos, shoot, signIn, signUp, test } from './support/index.js';
+import {
+  expect,
+  makePhoto,
+  makePhotos,
+  shoot,
+  signIn,
+  signUp,
+  test,
+} from '../test-support/flows/index.js';
 import {
   actOnStop,
   addPhotos,
@@ -13,7 +21,7 @@ import {
   saveName,
   setMode,
   twoCities,
-} from './support/trips.js';
+} from '../test-support/flows/trips.js';
 
 const VATICAN_WALLS = { lat: 41.9105, lon: 12.4445 };
 const APPIAN_WAY = { lat: 41.8586, lon: 12.5108 };

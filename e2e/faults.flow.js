@@ -1,4 +1,12 @@
-import { expect, makePhotos, shoot, signIn, signUp, test, tokenOf } from './support/index.js';
+import {
+  expect,
+  makePhotos,
+  shoot,
+  signIn,
+  signUp,
+  test,
+  readToken,
+} from '../test-support/flows/index.js';
 import {
   EDITS,
   expectAgreement,
@@ -7,8 +15,15 @@ import {
   queuedEdits,
   stopNamesOn,
   tripsOnServer,
-} from './support/syncing.js';
-import { actOnStop, addPhotos, buildTrip, button, renameStop, twoCities } from './support/trips.js';
+} from '../test-support/flows/syncing.js';
+import {
+  actOnStop,
+  addPhotos,
+  buildTrip,
+  button,
+  renameStop,
+  twoCities,
+} from '../test-support/flows/trips.js';
 
 const NAPLES = { name: 'naples', localTime: '2026-05-03T10:00:00', lat: 40.8478, lon: 14.2565 };
 const BUILT = { stops: ['Rome', 'Florence'], photos: 12 };
@@ -118,7 +133,7 @@ test('fault: a 401 arrives with edits waiting', async ({ page, backend }) => {
   await syncedTrip(page, backend);
   await page.context().setOffline(true);
   await renameStop(page, 0, 'Pantheon');
-  const headers = { Authorization: `Bearer ${await tokenOf(page)}` };
+  const headers = { Authorization: `Bearer ${await readToken(page)}` };
   await fetch(`${backend.url}/api/auth/sign-out`, { method: 'POST', headers });
   await page.context().setOffline(false);
   await expect(page.getByTestId('sign-in')).toBeVisible();

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { expect, makePhoto, makePhotos, shoot, signUp, test } from './support/index.js';
-import { chooseFiles, confirmPick } from './support/picking.js';
+import { expect, makePhoto, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
+import { chooseFiles, confirmPick } from '../test-support/flows/picking.js';
 
 const MUNICH = { lat: 48.137, lon: 11.575 };
 const LISBON = { lat: 38.7139, lon: -9.1394 };

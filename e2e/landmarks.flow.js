@@ -1,8 +1,16 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { TINY_SIGHTS, writeTinyModel } from '../server/__tests__/support/tinyModel.js';
-import { expect, makePhoto, makePhotos, shoot, signUp, test, tokenOf } from './support/index.js';
-import { buildTrip, FLORENCE, openPhoto } from './support/trips.js';
+import { TINY_SIGHTS, writeTinyModel } from '../test-support/server/tinyModel.js';
+import {
+  expect,
+  makePhoto,
+  makePhotos,
+  shoot,
+  signUp,
+  test,
+  readToken,
+} from '../test-support/flows/index.js';
+import { buildTrip, FLORENCE, openPhoto } from '../test-support/flows/trips.js';
 
 /** A photo with a time and no GPS, in which the tiny model sees a sight. */
 async function photoOf(sight, localTime) {
@@ -28,7 +36,7 @@ test('a photo without GPS waits for a model, then moves to its landmark unless t
     await photoOf('colosseum', '2026-05-01T16:00:00'),
   ]);
   const lookups = page.url().replace(/\/trips\/(.+)\/edit/, '/api/trips/$1/landmarks');
-  const headers = { Authorization: `Bearer ${await tokenOf(page)}` };
+  const headers = { Authorization: `Bearer ${await readToken(page)}` };
   await expect
     .poll(async () => (await page.request.get(lookups, { headers })).json())
     .toMatchObject({ status: 'unavailable', waiting: 2 });

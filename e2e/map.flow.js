@@ -1,6 +1,6 @@
-import { expect, makePhoto, shoot, signUp, test } from './support/index.js';
-import { dragMap } from './support/map.js';
-import { buildTrip, button, FLORENCE, ROME } from './support/trips.js';
+import { expect, makePhoto, shoot, signUp, test } from '../test-support/flows/index.js';
+import { dragMap } from '../test-support/flows/map.js';
+import { buildTrip, button, FLORENCE, ROME } from '../test-support/flows/trips.js';
 
 const VATICAN = { lat: 41.9022, lon: 12.4439 };
 

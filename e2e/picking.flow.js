@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { videoBytes } from '../core/__tests__/media/fixtures.js';
-import { lookOf, writeEveryFormat } from './support/formats.js';
-import { expect, makePhoto, makePhotos, shoot, signUp, test } from './support/index.js';
-import { chooseFiles, confirmPick, pickPhotos } from './support/picking.js';
+import { videoBytes } from '../test-support/mediaFiles.js';
+import { inspectPicture, writeEveryFormat } from '../test-support/flows/formats.js';
+import { expect, makePhoto, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
+import { chooseFiles, confirmPick, pickPhotos } from '../test-support/flows/picking.js';
 
 const UPRIGHT = 'tall, red above blue';
 const ROME = { name: 'rome', localTime: '2025-05-03T10:00:00', lat: 41.8902, lon: 12.4922 };
@@ -58,12 +58,13 @@ test('every format is upright in the grid and in its upload', async ({ page, bac
   await expect(page.getByTestId('video-badge')).toHaveCount(2);
   await expect(page.getByTestId('skipped-files')).toBeHidden();
   for (const name of names) {
-    expect.soft(await lookOf(await tilePicture(page, name)), name).toBe(UPRIGHT);
+    expect.soft(await inspectPicture(await tilePicture(page, name)), name).toBe(UPRIGHT);
   }
 
   await confirmPick(page);
   await expect.poll(() => storedPictures(backend).length).toBe(2 * names.length);
-  for (const picture of storedPictures(backend)) expect(await lookOf(picture)).toBe(UPRIGHT);
+  for (const picture of storedPictures(backend))
+    expect(await inspectPicture(picture)).toBe(UPRIGHT);
 });
 
 test('a video that the browser cannot play gets a tile, which is uploaded', async ({

@@ -1,7 +1,7 @@
-import { browserOptions } from '../scripts/setup/browser.js';
-import { expect, signUp, test } from './support/index.js';
-import { publish } from './support/sharing.js';
-import { buildTrip, twoCities } from './support/trips.js';
+import { browserOptions } from '../test-support/chromium.js';
+import { expect, signUp, test } from '../test-support/flows/index.js';
+import { publish } from '../test-support/flows/sharing.js';
+import { buildTrip, twoCities } from '../test-support/flows/trips.js';
 
 // Under any name but localhost, the browser treats the backend as another machine on the network.
 const { args, ...options } = browserOptions();

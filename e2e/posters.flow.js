@@ -1,10 +1,16 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import sharp from 'sharp';
-import { ROOT } from '../scripts/setup/run.js';
-import { expect, makePhotos, shoot, signUp, test } from './support/index.js';
-import { chooseDesign, DESIGN_IDS, exportPoster } from './support/posters.js';
-import { buildTrip, button, openFromMenu, renameStop, twoCities } from './support/trips.js';
+import { expect, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
+import { chooseDesign, DESIGN_IDS, exportPoster } from '../test-support/flows/posters.js';
+import {
+  buildTrip,
+  button,
+  openFromMenu,
+  renameStop,
+  twoCities,
+} from '../test-support/flows/trips.js';
+import { ROOT } from '../test-support/paths.js';
 
 const ITALY = [
   [45.4375, 12.335],

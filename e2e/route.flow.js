@@ -1,6 +1,6 @@
-import { expect, makePhoto, shoot, signUp, test } from './support/index.js';
-import { confirmPick, pickPhotos } from './support/picking.js';
-import { actOnStop, buildTrip, button, twoCities } from './support/trips.js';
+import { expect, makePhoto, shoot, signUp, test } from '../test-support/flows/index.js';
+import { confirmPick, pickPhotos } from '../test-support/flows/picking.js';
+import { actOnStop, buildTrip, button, twoCities } from '../test-support/flows/trips.js';
 
 test.beforeEach(({ page }) => signUp(page));
 

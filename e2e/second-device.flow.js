@@ -1,6 +1,17 @@
-import { expect, shoot, signIn, signUp, test } from './support/index.js';
-import { expectAgreement, mediaFiles, stopNamesOn, storedKeys } from './support/syncing.js';
-import { buildTrip, button, openFromMenu, renameStop, twoCities } from './support/trips.js';
+import { expect, shoot, signIn, signUp, test } from '../test-support/flows/index.js';
+import {
+  expectAgreement,
+  mediaFiles,
+  stopNamesOn,
+  storedKeys,
+} from '../test-support/flows/syncing.js';
+import {
+  buildTrip,
+  button,
+  openFromMenu,
+  renameStop,
+  twoCities,
+} from '../test-support/flows/trips.js';
 
 test('a second device shows the trip with its photos, and follows it to its deletion', async ({
   page,

@@ -1,6 +1,12 @@
-import { expect, makePhotos, shoot, signIn, signUp, test } from './support/index.js';
-import { bringBuddy, chooseVisibility, openSharing, publish, tripIdOf } from './support/sharing.js';
-import { addPhotos, buildTrip, button, FLORENCE, ROME } from './support/trips.js';
+import { expect, makePhotos, shoot, signIn, signUp, test } from '../test-support/flows/index.js';
+import {
+  bringBuddy,
+  chooseVisibility,
+  openSharing,
+  publish,
+  tripIdOf,
+} from '../test-support/flows/sharing.js';
+import { addPhotos, buildTrip, button, FLORENCE, ROME } from '../test-support/flows/trips.js';
 
 const ANA = { handle: 'ana', displayName: 'Ana Sousa' };
 const BEN = { handle: 'ben', displayName: 'Ben Okafor' };

@@ -2,10 +2,8 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import sharp from 'sharp';
-import { installFfmpeg } from '../scripts/setup/ffmpeg.js';
-import { ROOT } from '../scripts/setup/run.js';
-import { expect, makePhotos, shoot, signUp, test } from './support/index.js';
-import { beatFinder, cutsIn, streamsOf } from './support/mp4.js';
+import { expect, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
+import { beatFinder, cutsIn, probeStreams } from '../test-support/flows/mp4.js';
 import {
   buildTrip,
   button,
@@ -14,14 +12,15 @@ import {
   ROME,
   setMode,
   twoCities,
-} from './support/trips.js';
+} from '../test-support/flows/trips.js';
 import {
   chooseOptions,
   downloadVideo,
   exportVideo,
   openVideoMaker,
   seekPreview,
-} from './support/video.js';
+} from '../test-support/flows/video.js';
+import { ROOT } from '../test-support/paths.js';
 
 const GLYPHS = createRequire(import.meta.url)(
   '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json',
@@ -101,7 +100,6 @@ test('check 7: a 4:5 export, made offline, has a 4:5 frame, cuts on the beat and
   context,
 }) => {
   test.setTimeout(600_000);
-  installFfmpeg();
   // A desktop browser on Linux has no share sheet.
   await page.addInitScript(() => {
     navigator.canShare = () => true;
@@ -145,7 +143,7 @@ test('check 7: a 4:5 export, made offline, has a 4:5 frame, cuts on the beat and
       size: fs.statSync(file).size,
     });
 
-  const [video, audio] = streamsOf(file);
+  const [video, audio] = probeStreams(file);
   expect(video).toMatchObject({ codec_name: 'h264', width: 1080, height: 1350 });
   expect(audio).toMatchObject({ codec_name: 'aac', channels: 2 });
   expect(Math.abs(video.duration - audio.duration)).toBeLessThan(0.1);

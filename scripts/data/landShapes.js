@@ -14,7 +14,7 @@ const STRAIT = { least: 0.012, most: 0.11, perWidth: 2 };
 // Of about 20 km²: a smaller speck far from the rest gets no shape of its own.
 const LEAST_AREA = 5e-7;
 
-function partOf(ownCode, [ring]) {
+function makePart(ownCode, [ring]) {
   const polygon = { type: 'Polygon', coordinates: [ring] };
   const [area, centre] = [geoArea(polygon), geoCentroid(polygon)];
   const samples = _.chunk(ring, Math.ceil(ring.length / POINTS_PER_RING)).map(_.first);
@@ -26,7 +26,7 @@ function readParts() {
   const world = createRequire(import.meta.url)('world-atlas/countries-10m.json');
   const parts = feature(world, world.objects.countries).features.flatMap(({ id, geometry }) =>
     (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).map((polygon) =>
-      partOf(id && iso1A2Code(id), polygon),
+      makePart(id && iso1A2Code(id), polygon),
     ),
   );
   // The data files some territories, such as Réunion, under their country, and gives Kosovo no code.
@@ -49,7 +49,7 @@ function areClose(a, b) {
   return a.samples.some((one) => b.samples.some((other) => geoDistance(one, other) < strait));
 }
 
-function groupsOf(parts) {
+function groupParts(parts) {
   const left = _.sortBy(parts, 'area');
   const groups = [];
   while (left.length > 0) {
@@ -61,7 +61,7 @@ function groupsOf(parts) {
 }
 
 /** A corner at most every unit or two, which is all that a magnet can show. */
-function pathOf(ring, projection) {
+function tracePath(ring, projection) {
   const corners = [];
   for (const [x, y] of ring.map(projection)) {
     const last = corners.at(-1);
@@ -70,7 +70,7 @@ function pathOf(ring, projection) {
   return corners.length > 2 ? `M${corners.join(' ')}z` : `M${corners[0]}h1v1h-1z`;
 }
 
-function shapeOf(parts) {
+function drawShape(parts) {
   const land = { type: 'MultiPolygon', coordinates: parts.map(({ ring }) => [ring]) };
   const rotate = geoCentroid(land).map((degrees) => _.round(-degrees, 2));
   const projection = geoAzimuthalEqualArea().rotate(rotate).fitSize([SIDE, SIDE], land);
@@ -79,11 +79,11 @@ function shapeOf(parts) {
     rotate,
     scale: _.round(projection.scale(), 1),
     translate: projection.translate().map((units) => _.round(units, 1)),
-    outline: _.uniq(shown.map(({ ring }) => pathOf(ring, projection))).join(''),
+    outline: _.uniq(shown.map(({ ring }) => tracePath(ring, projection))).join(''),
   };
 }
 
-const shapes = _.mapValues(readParts(), (parts) => groupsOf(parts).map(shapeOf));
+const shapes = _.mapValues(readParts(), (parts) => groupParts(parts).map(drawShape));
 fs.writeFileSync(
   new URL('../../server/data/landShapes.json', import.meta.url),
   JSON.stringify(shapes),

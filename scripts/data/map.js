@@ -1,11 +1,11 @@
 // Packs the own map into client/assets/map. See docs/map.md for where the shapefiles come from.
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import groupBy from 'lodash/groupBy.js';
-import { DATA_LEVELS, encodePack, packOf, tileKey } from '#core/map';
+import { DATA_LEVELS, encodePack, findPack, tileKey } from '#core/map';
 import { readLabels } from './map/labels.js';
 import { readLayers } from './map/layers.js';
 import { shapefilesIn } from './map/shapefiles.js';
-import { tilesOf } from './map/tiles.js';
+import { cutTiles } from './map/tiles.js';
 import { fetchSources } from './places/sources.js';
 
 const OUTPUT = new URL('../../client/assets/map/', import.meta.url);
@@ -21,9 +21,9 @@ const read = shapefilesIn(folder);
 const labels = await readLabels(read);
 const packs = new Map();
 for (const level of DATA_LEVELS) {
-  const tiles = tilesOf(level, await readLayers(read, level.z), labels);
+  const tiles = cutTiles(level, await readLayers(read, level.z), labels);
   let total = 0;
-  for (const [name, own] of Object.entries(groupBy(tiles, ({ address }) => packOf(address)))) {
+  for (const [name, own] of Object.entries(groupBy(tiles, ({ address }) => findPack(address)))) {
     packs.set(name, encodePack(own.map((tile) => [tileKey(tile.address), tile])));
     total += packs.get(name).length;
   }

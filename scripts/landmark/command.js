@@ -5,20 +5,20 @@ import {
   createRecognizer,
   RecognitionUnavailable,
 } from '../../server/src/services/landmarks/recognizer.js';
-import { causeOf } from '../route/inputError.js';
+import { describeCause } from '../route/inputError.js';
 
 const USAGE = `Usage: landmark FILE...
 
 Prints as JSON the landmark in each JPEG, PNG, WebP or AVIF picture. The first run downloads the model.`;
 
-async function rowOf(file, recognizer) {
+async function recognizeFile(file, recognizer) {
   try {
     const { landmark, confidence } = await recognizer.recognize(await readFile(file));
     // Rounded down, so that a row without a name never shows a confidence that would earn one.
     return { file, name: landmark?.name ?? null, confidence: floor(confidence, 3) };
   } catch (error) {
     if (error instanceof RecognitionUnavailable) throw error;
-    return { file, name: null, confidence: 0, error: causeOf(error) };
+    return { file, name: null, confidence: 0, error: describeCause(error) };
   }
 }
 
@@ -39,7 +39,7 @@ export async function landmarkCommand(files, source, output = console) {
   const recognizer = createRecognizer(source);
   try {
     const rows = [];
-    for (const file of files) rows.push(await rowOf(file, recognizer));
+    for (const file of files) rows.push(await recognizeFile(file, recognizer));
     output.log(JSON.stringify(rows, null, 2));
     return 0;
   } catch (error) {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { readMedia, withoutLiveClips } from '#core/media';
-import { causeOf } from './inputError.js';
+import { describeCause } from './inputError.js';
 
 const SAMPLE_BYTES = 16 * 1024;
 
@@ -29,7 +29,7 @@ export async function readFiles(files) {
   for (const file of files) {
     await readFile(file).then(
       (result) => read.push(result),
-      (error) => unread.push({ file: file.name, reason: causeOf(error) }),
+      (error) => unread.push({ file: file.name, reason: describeCause(error) }),
     );
   }
   return { read: withoutLiveClips(read), unread };

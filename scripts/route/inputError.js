@@ -9,4 +9,4 @@ const SYSTEM_CAUSES = {
   EPERM: 'Permission to read it is denied.',
 };
 
-export const causeOf = (error) => SYSTEM_CAUSES[error.code] ?? error.message;
+export const describeCause = (error) => SYSTEM_CAUSES[error.code] ?? error.message;

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import * as z from 'zod';
 import { parseOffset, parseTimestamp } from '#core/time';
-import { causeOf, InputError } from './inputError.js';
+import { describeCause, InputError } from './inputError.js';
 
 // A time such as "0000:00:00 00:00:00" is well formed: it is a camera's way of saying "unknown".
 const TIME_SHAPE = /^\d{4}\D\d\d\D\d\d\D\d\d:\d\d(:\d\d)?Z?$/;
@@ -86,7 +86,7 @@ function parseJson(file) {
     return JSON.parse(legacyHookDecode(fs.readFileSync(file)));
   } catch (error) {
     const cause =
-      error instanceof SyntaxError ? `It is not JSON: ${error.message}` : causeOf(error);
+      error instanceof SyntaxError ? `It is not JSON: ${error.message}` : describeCause(error);
     throw new InputError(`${file}: ${cause}`);
   }
 }

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { kindOfFile } from '#core/media';
-import { causeOf, InputError } from './inputError.js';
+import { describeCause, InputError } from './inputError.js';
 
 // Hidden folders, and those where archivers, NAS boxes and Windows keep thumbnails and deleted files.
 const NOT_THE_USERS = /^(\.|__MACOSX$|@eaDir$|\$RECYCLE\.BIN$)/i;
@@ -32,7 +32,7 @@ function searchFolder(found, given, folder, below) {
       }
     } catch (error) {
       if (entry.isDirectory() || kindOfFile(name)) {
-        found.skipped.push({ file: name, reason: causeOf(error) });
+        found.skipped.push({ file: name, reason: describeCause(error) });
       }
     }
   }
@@ -69,7 +69,7 @@ export function findInputs(paths) {
     try {
       addPath(found, given);
     } catch (error) {
-      throw new InputError(`${given}: ${causeOf(error)}`);
+      throw new InputError(`${given}: ${describeCause(error)}`);
     }
   }
   return { files: withUniqueNames(found.files), lists: found.lists, skipped: found.skipped };

@@ -1,4 +1,4 @@
-import { applyEdit, createItem, MAX_TRIP_ITEMS, routeOf, withPlaces } from '#core/route';
+import { applyEdit, createItem, MAX_TRIP_ITEMS, buildRoute, withPlaces } from '#core/route';
 import { loadGazetteer } from '../../server/src/services/places.js';
 import { InputError } from './inputError.js';
 
@@ -16,7 +16,7 @@ function numbered(items) {
     .map((item, at) => ({ ...item, tripItemId: `i${String(at).padStart(5, '0')}` }));
 }
 
-function tripOf(items, { zoneAt, describe }) {
+function assembleTrip(items, { zoneAt, describe }) {
   const now = Date.now();
   const byMember = new Map();
   for (const { id, tripItemId, addedBy, ...reading } of items) {
@@ -54,7 +54,7 @@ function printer(part) {
 /** The route of `--read` items as the command prints it, and the `repeats` that it left out. */
 export async function routeItems(items) {
   const given = numbered(items);
-  const route = routeOf(tripOf(given, await loadGazetteer()));
+  const route = buildRoute(assembleTrip(given, await loadGazetteer()));
   return {
     trip: printer('trip')(route),
     stops: route.stops.map(printer('stop')),

@@ -1,10 +1,8 @@
 import which from 'which';
+import { findBrowser } from '../../test-support/chromium.js';
 import { run } from './run.js';
 
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
-
 export const onPath = (program) => which.sync(program, { nothrow: true });
-const findBrowser = () => BROWSERS.map(onPath).find(Boolean);
 
 /** Installs Debian packages where that is possible, and says whether it was. */
 export function installFromDebian(...packages) {
@@ -20,5 +18,3 @@ export function installBrowser() {
   if (findBrowser() || installFromDebian('chromium')) return;
   run('npx', ['playwright', 'install', 'chromium']);
 }
-
-export const browserOptions = () => ({ executablePath: findBrowser(), args: ['--disable-quic'] });

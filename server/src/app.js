@@ -5,7 +5,6 @@ import express from 'express';
 import { notAvailable } from './errors.js';
 import { answerErrors } from './middleware/answerErrors.js';
 import { identify } from './middleware/auth.js';
-import { logRequests } from './middleware/logRequests.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { API_ROUTES } from './routes/index.js';
 import { webAppRoutes } from './routes/webApp.js';
@@ -16,6 +15,16 @@ const readJson = (request, ...rest) => (request.user ? userJson : visitorJson)(r
 
 // Answers are compressed anew each time. A trip comes out 3% larger so, for a third of the work.
 const QUICKLY = { level: 1, brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
+/** Logs the path alone: headers hold tokens, queries hold search text, bodies hold positions. */
+const logRequests = (log) => (request, response, next) => {
+  const { method, path } = request;
+  const started = Date.now();
+  response.on('finish', () => {
+    log.info({ method, path, status: response.statusCode, ms: Date.now() - started }, 'request');
+  });
+  next();
+};
 
 function keepOutOfCaches(_request, response, next) {
   response.set('Cache-Control', 'no-store');

@@ -30,7 +30,7 @@ const settingsSchema = z
     error: 'and OIDC_CLIENT_ID must be set together',
   });
 
-const providerOf = (env) => ({
+const readProvider = (env) => ({
   issuer: env.OIDC_ISSUER,
   clientId: env.OIDC_CLIENT_ID,
   clientSecret: env.OIDC_CLIENT_SECRET,
@@ -38,7 +38,7 @@ const providerOf = (env) => ({
 });
 
 /** A folder that the user chose is read as it is. Otherwise the model is downloaded, once. */
-function landmarkModelOf(env, dataDir) {
+function readLandmarkModel(env, dataDir) {
   if (env.LANDMARK_MODEL_DIR) return { folder: path.resolve(env.LANDMARK_MODEL_DIR), url: null };
   return {
     folder: path.join(dataDir, 'models', env.LANDMARK_MODEL),
@@ -61,7 +61,7 @@ export function readConfig(variables) {
     logLevel: env.LOG_LEVEL,
     trustProxy: env.TRUST_PROXY,
     signUpsPerHour: env.SIGN_UPS_PER_HOUR,
-    landmarkModel: landmarkModelOf(env, dataDir),
-    provider: env.OIDC_ISSUER ? providerOf(env) : null,
+    landmarkModel: readLandmarkModel(env, dataDir),
+    provider: env.OIDC_ISSUER ? readProvider(env) : null,
   };
 }

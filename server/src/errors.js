@@ -1,7 +1,7 @@
 /** A refusal that reaches the user as `{ error: { code, message } }`. */
 export class HttpError extends Error {
-  constructor(status, code, message) {
-    super(message);
+  constructor(status, code, message, options) {
+    super(message, options);
     this.status = status;
     this.code = code;
   }

@@ -6,7 +6,7 @@ import { listen } from './listen.js';
 
 dotenv.config({ quiet: true });
 
-function reasonOf(error) {
+function describeFailure(error) {
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT to another.`;
   return error.message || error.code;
 }
@@ -17,6 +17,6 @@ try {
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
   console.log(`Trip Route is running at ${url}`);
 } catch (error) {
-  console.error(`Trip Route could not start. ${reasonOf(error)}`);
+  console.error(`Trip Route could not start. ${describeFailure(error)}`);
   process.exit(1);
 }

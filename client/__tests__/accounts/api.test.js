@@ -1,5 +1,5 @@
 import { addNetworkStateListener } from 'expo-network';
-import { api } from '../../src/services/api';
+import { api } from '../../src/services/api/request';
 import { loadDeviceId } from '../../src/services/device/deviceId';
 import { useNetwork, watchNetwork } from '../../src/stores/network';
 import { beginSession, useSession } from '../../src/stores/session';

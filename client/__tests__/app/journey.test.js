@@ -8,8 +8,8 @@ import { press, pressElement, pressLabel } from '../support/acting';
 import { backend, unreachable, withStandInBackend } from '../support/backend';
 
 // Only the first design, since the others have a test of their own.
-jest.mock('../../src/posters/templates', () => ({
-  DESIGNS: jest.requireActual('../../src/posters/templates').DESIGNS.slice(0, 1),
+jest.mock('../../src/drawing/posters/templates', () => ({
+  DESIGNS: jest.requireActual('../../src/drawing/posters/templates').DESIGNS.slice(0, 1),
 }));
 
 const ANA = { id: '00000000-0000-4000-8000-000000000001', handle: 'ana', displayName: 'Ana' };
@@ -53,7 +53,7 @@ test('from its root and offline, the app turns library photos into a route, a pa
   );
   await visit('Route video', () => screen.findByTestId('web-view'));
   await visit('Poster', async () => {
-    await layOut('poster-easel');
+    await layOut('poster-room');
     await screen.findByTestId('poster-preview');
   });
 

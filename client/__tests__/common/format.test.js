@@ -1,5 +1,5 @@
 import { inOwnDirection } from '../../src/utils/direction';
-import { countOf, formatDateRange, formatKm, localClock } from '../../src/utils/format';
+import { formatCount, formatDateRange, formatKm, localClock } from '../../src/utils/format';
 
 test.each([
   ['2026-04-03', '2026-04-03', '3 Apr 2026'],
@@ -14,7 +14,10 @@ test.each([
 
 test('figures are rounded and grouped', () => {
   expect([formatKm(0), formatKm(2.34), formatKm(3009.6)]).toEqual(['0 km', '2.3 km', '3,010 km']);
-  expect([countOf(1, 'photo'), countOf(2000, 'photo')]).toEqual(['1 photo', '2,000 photos']);
+  expect([formatCount(1, 'photo'), formatCount(2000, 'photo')]).toEqual([
+    '1 photo',
+    '2,000 photos',
+  ]);
 });
 
 test('a time is shown in the zone where it was taken', () => {

@@ -6,7 +6,7 @@ import {
   readBytes,
   SYDNEY_EXIF,
   videoBytes,
-} from '../../../core/__tests__/media/fixtures';
+} from '../../../test-support/mediaFiles';
 import { disk } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { listAssets, readAssets, requestAccess } from '../../src/services/device/library';

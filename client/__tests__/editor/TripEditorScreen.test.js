@@ -22,7 +22,7 @@ import {
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 // The map has tests of its own. Here it only reports taps and shows what it was given.
-jest.mock('../../src/map/RouteMap', () => ({ RouteMap: 'RouteMap' }));
+jest.mock('../../src/components/map/RouteMap', () => ({ RouteMap: 'RouteMap' }));
 
 const map = () => screen.UNSAFE_getByType('RouteMap').props;
 const twoCities = () => [

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { PixelRatio, Platform } from 'react-native';
 import MapView from 'react-native-maps';
-import { MAP_STYLES } from '../../src/map/styles';
+import { MAP_STYLES } from '../../src/drawing/map/styles';
 import { useNetwork } from '../../src/stores/network';
 import {
   FLORENCE,

@@ -1,6 +1,6 @@
 import { fitView, project, toScreen } from '#core/map';
-import { atlas } from '../../src/map/atlas';
-import { MAP_STYLES, mapStyleById } from '../../src/map/styles';
+import { MAP_STYLES, mapStyleById } from '../../src/drawing/map/styles';
+import { atlas } from '../../src/services/mapPacks';
 
 function luminance(color) {
   const [red, green, blue] = color

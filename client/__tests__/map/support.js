@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { distanceKm } from '#core/geo';
-import { RouteMap } from '../../src/map/RouteMap';
+import { RouteMap } from '../../src/components/map/RouteMap';
 import { renderInApp } from '../support/render';
 
 export const SIZE = { width: 390, height: 800 };

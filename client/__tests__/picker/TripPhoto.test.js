@@ -2,16 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { decode } from 'jpeg-js';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { TripPhoto } from '../../src/components/photos/TripPhoto';
-import { apiFetch } from '../../src/services/api';
+import { apiBytes } from '../../src/services/api/request';
 import { loadDeviceId } from '../../src/services/device/deviceId';
-import { keepPicturesOf } from '../../src/services/remotePictures';
+import { keepPicturesFor } from '../../src/services/remotePictures';
 import { tripPictureJpeg } from '../../src/services/tripPictures';
 import { useWorkspace } from '../../src/stores/workspace';
 import { renderInApp } from '../support/render';
 
-jest.mock('../../src/services/api', () => ({
-  ...jest.requireActual('../../src/services/api'),
-  apiFetch: jest.fn(),
+jest.mock('../../src/services/api/request', () => ({
+  ...jest.requireActual('../../src/services/api/request'),
+  apiBytes: jest.fn(),
 }));
 
 const UPLOADED = Uint8Array.of(1, 2, 3);
@@ -20,8 +20,8 @@ let mine;
 
 beforeEach(async () => {
   library.reset();
-  keepPicturesOf('ana', () => false);
-  apiFetch.mockReset().mockResolvedValue({ arrayBuffer: async () => UPLOADED.buffer });
+  keepPicturesFor('ana', () => false);
+  apiBytes.mockReset().mockResolvedValue(UPLOADED);
   mine = {
     id: 'item',
     addedBy: 'ana',
@@ -34,7 +34,7 @@ test("the user's own photo comes from the library, without a request", async () 
   renderInApp(<TripPhoto tripId="trip" item={mine} />);
   expect(await shownUri()).toContain(mine.localAssetId);
   expect(decode(await tripPictureJpeg('trip', mine, 40)).width).toBe(40);
-  expect(apiFetch).not.toHaveBeenCalled();
+  expect(apiBytes).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -43,7 +43,7 @@ test.each([
   ["a stranger's trip", { addedBy: undefined, deviceId: undefined }],
 ])('a photo of %s comes from its upload', async (_, fields) => {
   expect(await tripPictureJpeg('trip', { ...mine, ...fields }, 1080)).toEqual(UPLOADED);
-  expect(apiFetch).toHaveBeenCalledWith('/trips/trip/media/item?size=full');
+  expect(apiBytes).toHaveBeenCalledWith('/trips/trip/media/item?size=full');
 });
 
 test('a deleted asset is left out, but one out of reach comes from its upload', async () => {
@@ -55,10 +55,10 @@ test('a deleted asset is left out, but one out of reach comes from its upload', 
 });
 
 test('a placeholder gives way to the picture once it is uploaded', async () => {
-  apiFetch.mockRejectedValueOnce({ status: 404 });
+  apiBytes.mockRejectedValueOnce({ status: 404 });
   renderInApp(<TripPhoto tripId="trip" item={{ id: 'item' }} />);
   await screen.findByTestId('photo-placeholder');
-  expect(apiFetch).toHaveBeenCalledTimes(1);
+  expect(apiBytes).toHaveBeenCalledTimes(1);
 
   await act(async () => useWorkspace.setState({ trips: { trip: { uploadedCount: 1 } } }));
   expect(await shownUri()).toBe('data:image/jpeg;base64,AQID');

@@ -5,19 +5,19 @@ import { Image } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
 import { disk } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
-import { atlas } from '../../src/map/atlas';
-import { Poster } from '../../src/posters/Poster';
+import { Poster } from '../../src/drawing/posters/Poster';
 import { PosterMakerScreen } from '../../src/screens/PosterMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
+import { atlas } from '../../src/services/mapPacks';
 import { useSession } from '../../src/stores/session';
 import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 // Three designs keep the gallery quick to draw. The others have a test of their own.
-jest.mock('../../src/posters/templates', () => ({
+jest.mock('../../src/drawing/posters/templates', () => ({
   DESIGNS: jest
-    .requireActual('../../src/posters/templates')
+    .requireActual('../../src/drawing/posters/templates')
     .DESIGNS.filter(({ id }) => ['template-1', 'bw-print', 'collage'].includes(id)),
 }));
 
@@ -30,7 +30,7 @@ let tripId;
 
 async function untilDrawn() {
   const layout = { width: 390, height: 440 };
-  fireEvent(await find('poster-easel'), 'layout', { nativeEvent: { layout } });
+  fireEvent(await find('poster-room'), 'layout', { nativeEvent: { layout } });
   await find('poster-preview');
   const gallery = within(screen.getByTestId('poster-gallery'));
   const cellCount = gallery.getAllByRole('radio').length;

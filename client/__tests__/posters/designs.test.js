@@ -1,11 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Text } from 'react-native-svg';
-import { applyEdit, routeOf } from '#core/route';
-import { Poster } from '../../src/posters/Poster';
-import { loadPhotos } from '../../src/posters/photos';
-import { preparePoster, QUALITIES } from '../../src/posters/prepare';
-import { DESIGNS } from '../../src/posters/templates';
+import { applyEdit, buildRoute } from '#core/route';
+import { Poster } from '../../src/drawing/posters/Poster';
+import { loadPhotos, preparePoster } from '../../src/services/posters';
+import { QUALITIES } from '../../src/drawing/posters/prepare';
+import { DESIGNS } from '../../src/drawing/posters/templates';
 import { tripPictureJpeg } from '../../src/services/tripPictures';
 import { itemOf } from '../support/trips';
 
@@ -16,7 +16,7 @@ function routeThrough(readings) {
     itemOf({ utcTime: new Date(Date.UTC(2025, 0, 1 + day)).toISOString(), ...reading }),
   );
   const trip = applyEdit(null, { type: 'createTrip', tripId: 'trip', status: 'draft' }, 'ana');
-  return routeOf(applyEdit(trip, { type: 'addItems', items }, 'ana'));
+  return buildRoute(applyEdit(trip, { type: 'addItems', items }, 'ana'));
 }
 
 const ROME = { lat: 41.9, lon: 12.5 };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { emsOf, fitText, LINE_HEIGHT } from '../../src/posters/lettering';
+import { measureEms, fitText, LINE_HEIGHT } from '../../src/drawing/posters/lettering';
 
 const BOX = [0, 0, 300, 100];
 const STYLE = { font: 'serif', size: 40, maxLines: 3 };
@@ -28,7 +28,7 @@ test('any title fits whole, without what XML forbids', () => {
       const { lines, size } = fitText(title, BOX, STYLE);
       expect(lines.join('').replaceAll(' ', '')).toBe(visible(title));
       expect(lines.length * size * LINE_HEIGHT).toBeLessThan(100.01);
-      for (const line of lines) expect(emsOf(line, STYLE) * size).toBeLessThan(300.01);
+      for (const line of lines) expect(measureEms(line, STYLE) * size).toBeLessThan(300.01);
     }),
     { seed: 1, examples: [['\u0301'], ['']] },
   );

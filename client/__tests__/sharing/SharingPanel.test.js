@@ -9,13 +9,13 @@ import { destination, press, pressElement, pressLabel } from '../support/acting'
 import { backend, callsTo, refusal, withStandInBackend } from '../support/backend';
 import { renderInApp, renderScreen } from '../support/render';
 import { actAsNewUser } from '../support/trips';
-import { BEN, magnet, serveToMember, tripOf } from './fixtures';
+import { BEN, magnet, serveToMember, makeTrip } from './fixtures';
 
 withStandInBackend();
 
 function openPanel({ ownerId, people, ...fields } = {}) {
   const user = actAsNewUser();
-  const trip = tripOf(ownerId ?? user.id, fields);
+  const trip = makeTrip(ownerId ?? user.id, fields);
   const change = serveToMember(trip, people);
   const navigation = { popTo: jest.fn() };
   renderInApp(<SharingPanel tripId={trip.id} navigation={navigation} />);

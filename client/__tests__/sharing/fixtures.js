@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { applyEdit, createTrip, routeOf } from '#core/route';
-import { summaryOf } from '#core/sharing';
+import { applyEdit, createTrip, buildRoute } from '#core/route';
+import { summarize } from '#core/sharing';
 import { backend } from '../support/backend';
 import { itemOf } from '../support/trips';
 
@@ -24,7 +24,7 @@ export const magnet = (name, fields) => ({
 });
 
 /** A stored trip with a photo in Rome and one in Florence, both added on another device. */
-export function tripOf(ownerId, fields) {
+export function makeTrip(ownerId, fields) {
   const items = [
     itemOf({ lat: 41.8902, lon: 12.4922, localTime: '2026-05-01T10:00:00' }, 'elsewhere'),
     itemOf({ lat: 43.7731, lon: 11.256, localTime: '2026-05-02T11:00:00' }, 'elsewhere'),
@@ -49,7 +49,7 @@ export function serveToMember(first, people = []) {
       backend.routes[`GET /trips/${trip.id}${query}`] = answer;
     }
     backend.routes['GET /trips'] = {
-      trips: [{ ...summaryOf(routeOf(trip)), version, updatedAt: 1 }],
+      trips: [{ ...summarize(buildRoute(trip)), version, updatedAt: 1 }],
     };
   }
   change();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { routeOf } from '#core/route';
-import { outsiderRouteOf, summaryOf } from '#core/sharing';
+import { buildRoute } from '#core/route';
+import { buildOutsiderRoute, summarize } from '#core/sharing';
 import { ExploreScreen } from '../../src/screens/ExploreScreen';
 import { FridgeScreen } from '../../src/screens/FridgeScreen';
 import { MyProfileScreen } from '../../src/screens/MyProfileScreen';
@@ -12,14 +12,14 @@ import { destination, press, pressLabel, type } from '../support/acting';
 import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
 import { renderScreen } from '../support/render';
 import { actAsNewUser } from '../support/trips';
-import { BEN, magnet, serveToMember, tripOf } from './fixtures';
+import { BEN, magnet, serveToMember, makeTrip } from './fixtures';
 
 withStandInBackend();
 
-const bensRoute = outsiderRouteOf(
-  routeOf(tripOf(BEN.id, { status: 'published', visibility: 'public' })),
+const bensRoute = buildOutsiderRoute(
+  buildRoute(makeTrip(BEN.id, { status: 'published', visibility: 'public' })),
 );
-const bensSummary = summaryOf(bensRoute);
+const bensSummary = summarize(bensRoute);
 const profile = (fields) => ({
   ...{ person: BEN, followerCount: 0, followingCount: 2, isFollowed: false },
   ...{ trips: [bensSummary], magnetCount: 0, newestMagnets: [], ...fields },
@@ -77,7 +77,7 @@ describe('the trip page', () => {
   });
 
   test('gives its owner the visibility chip and Edit', async () => {
-    const trip = tripOf(actAsNewUser().id);
+    const trip = makeTrip(actAsNewUser().id);
     serveToMember(trip);
     renderScreen(TripPageScreen, { params: { tripId: trip.id }, leadsTo: ['TripEditor'] });
     await press('Private');

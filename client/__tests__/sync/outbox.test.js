@@ -81,7 +81,7 @@ test('a trip that was never opened here is listed offline, and opens once back o
   await restart();
   expect(app.titles()).toEqual(['Rome and Florence']);
   expect(app.shown(tripId)).toMatchObject({ state: 'unavailable', isAway: true });
-  app.currentWorkspace().open(tripId).watch();
+  app.currentWorkspace().watch(tripId);
   await app.syncTrip(tripId);
   app.reconnect();
   await until(() => expect(app.shown(tripId).state).toBe('ready'));

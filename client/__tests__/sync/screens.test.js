@@ -8,8 +8,8 @@ import { currentWorkspace, useWorkspace } from '../../src/stores/workspace';
 import { renderInApp } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
 
-jest.mock('../../src/services/api', () => ({
-  ...jest.requireActual('../../src/services/api'),
+jest.mock('../../src/services/api/request', () => ({
+  ...jest.requireActual('../../src/services/api/request'),
   api: () => new Promise(() => {}),
 }));
 

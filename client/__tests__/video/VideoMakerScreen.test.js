@@ -3,18 +3,18 @@ import path from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sounds } from 'expo-av';
 import { shareAsync } from 'expo-sharing';
-import { photoIdsOf } from '#core/video';
+import { listPhotoIds } from '#core/video';
 import { disk, pathOf } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { VideoMakerScreen } from '../../src/screens/VideoMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
 import { removeRecords } from '../../src/services/sync/records';
-import { loadProject } from '../../src/services/videoProjects';
+import { loadProject } from '../../src/services/video/projects';
 import { useSession } from '../../src/stores/session';
 import { editTrip } from '../../src/stores/trips';
 import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
-import { callApp, stageFilm, stageProps } from './stage';
+import { callApp, stageStoryboard, stageProps } from './stage';
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 
@@ -76,7 +76,7 @@ afterEach(() => act(async () => useSession.setState({ user: null })));
 
 test('previews the trip offline, with its photos, map and music', async () => {
   await open();
-  expect(stageFilm()).toMatchObject({
+  expect(stageStoryboard()).toMatchObject({
     aspect: '9:16',
     dates: '1 – 2 May 2026',
     legs: [{ mode: 'car' }],
@@ -103,8 +103,8 @@ test('keeps the options for this account and trip only', async () => {
   view.unmount();
 
   await open();
-  expect(stageFilm()).toMatchObject({ aspect: '4:5', style: { name: 'Neon' } });
-  expect(photoIdsOf(stageFilm().timeline)).toHaveLength(2);
+  expect(stageStoryboard()).toMatchObject({ aspect: '4:5', style: { name: 'Neon' } });
+  expect(listPhotoIds(stageStoryboard().timeline)).toHaveLength(2);
   expect(await loadProject(user.id, tripId)).toMatchObject({ pace: 'fast' });
   expect(await loadProject('another', tripId)).toMatchObject({ pace: 'normal' });
 });
@@ -114,11 +114,11 @@ test('puts the next photo in place of a deleted one, in the preview and the expo
   library.remove(items[0].localAssetId);
   await open();
   expect(await callApp('readPhoto', items[0].id)).toBeNull();
-  expect(photoIdsOf(stageFilm().timeline)).toEqual(rest);
+  expect(listPhotoIds(stageStoryboard().timeline)).toEqual(rest);
   expect(screen.getByTestId('video-notes')).toHaveTextContent(/Left out: 1 photo /);
 
   await beginExport();
-  expect(photoIdsOf(stageFilm().timeline)).toEqual(rest);
+  expect(listPhotoIds(stageStoryboard().timeline)).toEqual(rest);
   library.remove(items[1].localAssetId);
   await expect(callApp('readPhoto', items[1].id)).rejects.toThrow('went missing');
 });

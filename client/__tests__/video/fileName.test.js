@@ -1,4 +1,4 @@
-import { fileNameOf } from '../../src/utils/fileName';
+import { toFileName } from '../../src/utils/fileName';
 
 test.each([
   ['Rome & Florence', 'Rome & Florence.mp4'],
@@ -9,5 +9,5 @@ test.each([
   ['CON', 'Trip CON.mp4'],
   ['🌴'.repeat(80), `${'🌴'.repeat(50)}.mp4`],
 ])('names %j %j', (title, name) => {
-  expect(fileNameOf(title, 'mp4')).toBe(name);
+  expect(toFileName(title, 'mp4')).toBe(name);
 });

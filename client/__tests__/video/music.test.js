@@ -1,5 +1,10 @@
 import { disk } from '../../__mocks__/expo-file-system/disk';
-import { BUNDLED_TRACK, keptTracks, readTrack, refreshTracks } from '../../src/services/music';
+import {
+  BUNDLED_TRACK,
+  keptTracks,
+  readTrack,
+  refreshTracks,
+} from '../../src/services/video/music';
 
 const WALTZ = { id: 'waltz', bpm: 90, audioUrl: '/api/music/waltz.m4a' };
 

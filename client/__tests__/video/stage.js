@@ -12,7 +12,7 @@ function messagesIn(scripts) {
 export const stageProps = () =>
   messagesIn(webView().scripts).findLast(({ type }) => type === '$$props').data.props;
 
-export const stageFilm = () => JSON.parse(stageProps().filmJson);
+export const stageStoryboard = () => JSON.parse(stageProps().storyboardJson);
 
 /** Calls a function prop from the page, and gives the answer that is sent back. */
 export async function callApp(actionId, ...args) {

@@ -1,46 +1,56 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import difference from 'lodash/difference';
 import { useMemo } from 'react';
+import { ErrorBoundary } from '../components/common/ErrorBoundary';
+import { API_URL } from '../config';
 import { LoadingScreen } from '../screens/LoadingScreen';
-import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
-import { SignInScreen } from '../screens/SignInScreen';
 import { useSession } from '../stores/session';
 import { navigationTheme } from '../theme/libraryThemes';
-import { finderScreens } from './finderScreens';
-import { linkingFrom } from './linking';
-import { pickingScreens } from './pickingScreens';
-import { posterScreens } from './posterScreens';
-import { publicScreens, socialScreens } from './socialScreens';
-import { studioScreens } from './studioScreens';
+import { goBack } from '../utils/goBack';
+import { SCREENS, TABS } from './screens';
 import { Tabs } from './Tabs';
-import { tripScreens } from './tripScreens';
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => 'Trip Route' };
 
-const VISITOR_SCREENS = { SignIn: SignInScreen, ...publicScreens };
-const NEWCOMER_SCREENS = { ProfileSetup: ProfileSetupScreen };
-const TRAVELLER_SCREENS = {
-  Tabs,
-  ...tripScreens,
-  ...pickingScreens,
-  ...finderScreens,
-  ...studioScreens,
-  ...posterScreens,
-  ...socialScreens,
-  ...publicScreens,
-};
+const STACK = [{ name: 'Tabs', component: Tabs }, ...difference(SCREENS, TABS)];
 
-function screensFor({ user }) {
-  if (!user) return VISITOR_SCREENS;
-  return user.handle ? TRAVELLER_SCREENS : NEWCOMER_SCREENS;
+const listPaths = (screens) =>
+  Object.fromEntries(
+    screens.flatMap(({ name, path }) => (path === undefined ? [] : [[name, path]])),
+  );
+
+/** The addresses that open a screen, on the web and through the app's scheme on the phone. */
+const createLinking = (initialRouteName) => ({
+  prefixes: [createURL('/'), API_URL],
+  // The provider's return belongs to the sign-in that is waiting for it.
+  filter: (url) => !url.includes('://signed-in'),
+  config: {
+    initialRouteName,
+    screens: { Tabs: { screens: listPaths(TABS) }, ...listPaths(STACK) },
+  },
+});
+
+const guardScreen = ({ navigation, children }) => (
+  <ErrorBoundary label="Go back" onLeave={() => goBack(navigation)}>
+    {children}
+  </ErrorBoundary>
+);
+
+function findRole({ user }) {
+  if (!user) return 'visitor';
+  return user.handle ? 'traveller' : 'newcomer';
 }
 
 export function RootNavigator() {
-  const screens = useSession(screensFor);
+  const role = useSession(findRole);
+  const screens = STACK.filter(({ openTo = ['traveller'] }) => openTo.includes(role));
+  const firstScreen = screens[0].name;
   // A public page stays open through a sign-in, but not through the end of a session.
   const sessionKey = useSession((state) => String(state.endedCount));
-  const linking = useMemo(() => linkingFrom(Object.keys(screens)[0]), [screens]);
+  const linking = useMemo(() => createLinking(firstScreen), [firstScreen]);
   return (
     <NavigationContainer
       theme={navigationTheme}
@@ -48,8 +58,8 @@ export function RootNavigator() {
       documentTitle={DOCUMENT_TITLE}
       fallback={<LoadingScreen />}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(screens).map(([name, component]) => (
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} navigationKey={sessionKey} />
         ))}
       </Stack.Navigator>

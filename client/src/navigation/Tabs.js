@@ -1,23 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
-import { ExploreScreen } from '../screens/ExploreScreen';
-import { MyProfileScreen } from '../screens/MyProfileScreen';
-import { StudioScreen } from '../screens/StudioScreen';
-import { TripsScreen } from '../screens/TripsScreen';
 import { colors, fonts } from '../theme';
+import { TABS } from './screens';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
 
-const TABS = [
-  { name: 'Trips', component: TripsScreen, icon: 'map' },
-  { name: 'Studio', component: StudioScreen, icon: 'film' },
-  { name: 'Explore', component: ExploreScreen, icon: 'compass' },
-  { name: 'Profile', component: MyProfileScreen, icon: 'person-circle' },
-];
-
-const optionsOf = ({ name, icon }) => ({
+const toTabOptions = ({ name, icon }) => ({
   tabBarButtonTestID: `tab-${name.toLowerCase()}`,
   tabBarIcon: ({ focused, color }) => (
     <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
@@ -40,7 +30,7 @@ export function Tabs() {
           key={tab.name}
           name={tab.name}
           component={tab.component}
-          options={optionsOf(tab)}
+          options={toTabOptions(tab)}
         />
       ))}
     </Tab.Navigator>

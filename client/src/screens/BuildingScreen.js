@@ -6,7 +6,7 @@ import { LeftOut } from '../components/building/LeftOut';
 import { Button } from '../components/common/Button';
 import { MessageCard } from '../components/common/MessageCard';
 import { Page } from '../components/common/Page';
-import { buildRoute } from '../stores/building';
+import { buildTrip } from '../stores/building';
 import { takeConfirmedPick } from '../stores/picks';
 import { goBack } from '../utils/goBack';
 
@@ -39,7 +39,7 @@ export function BuildingScreen({ navigation }) {
       if (result.error || result.skipped.length) setOutcome(result);
       else leaveFor(result.tripId);
     };
-    buildRoute(pick, building.signal).then(settle, (error) => settle({ error }));
+    buildTrip(pick, building.signal).then(settle, (error) => settle({ error }));
     return () => building.abort();
   }, [pick, attempt, leaveFor]);
 

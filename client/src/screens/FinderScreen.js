@@ -4,7 +4,7 @@ import { Page } from '../components/common/Page';
 import { Review } from '../components/finder/Review';
 import { TripSearch } from '../components/finder/TripSearch';
 import { LibraryGate } from '../components/picker/LibraryGate';
-import { styles } from '../styles/FinderScreen.styles';
+import { finderScreenStyles as styles } from '../styles/finder';
 
 export function FinderScreen() {
   const [opened, setOpened] = useState(null);

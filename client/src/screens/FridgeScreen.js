@@ -1,20 +1,50 @@
+import { format } from 'date-fns/format';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
+import { Icon } from '../components/common/Icon';
+import { ListRow } from '../components/common/ListRow';
 import { MessageCard } from '../components/common/MessageCard';
 import { Page } from '../components/common/Page';
 import { RemoteState } from '../components/common/RemoteState';
+import { Sheet } from '../components/common/Sheet';
 import { Touchable } from '../components/common/Touchable';
 import { Magnet } from '../components/fridge/Magnet';
-import { MagnetSheet } from '../components/fridge/MagnetSheet';
-import { useRemote } from '../stores/remote';
-import { styles } from '../styles/FridgeScreen.styles';
+import { useMagnets } from '../stores/remote';
+import { fridgeScreenStyles as styles } from '../styles/people';
 
 const COLUMNS = 3;
 const LARGEST = 180;
 
+/** A magnet's place, and the trip that earned it. */
+function MagnetSheet({ magnet, onOpenTrip, onClose }) {
+  const { type, name, country, trip, earnedAt } = magnet;
+  return (
+    <Sheet
+      title={type === 'city' ? `${name}, ${country}` : name}
+      onClose={onClose}
+      testID="magnet-sheet"
+    >
+      <Magnet magnet={magnet} size={220} />
+      <ListRow
+        icon="map-outline"
+        title={trip?.title ?? 'A trip that is no longer available'}
+        detail={`Earned ${format(earnedAt, 'd MMM yyyy')}`}
+        trailing={trip ? <Icon name="chevron-forward" /> : null}
+        onPress={trip ? () => onOpenTrip(trip.id) : undefined}
+      />
+    </Sheet>
+  );
+}
+
+MagnetSheet.propTypes = {
+  magnet: PropTypes.object.isRequired,
+  onOpenTrip: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};
+
 export function FridgeScreen({ route: { params }, navigation }) {
-  const query = useRemote(`/people/${encodeURIComponent(params.handle)}/magnets`);
+  const query = useMagnets(params.handle);
   const [shown, setShown] = useState(null);
   const size = Math.min(LARGEST, useWindowDimensions().width / COLUMNS - 16);
 
@@ -26,7 +56,7 @@ export function FridgeScreen({ route: { params }, navigation }) {
   const renderMagnet = ({ item }) => (
     <Touchable
       aria-label={`${item.name} magnet`}
-      style={styles.spot}
+      style={styles.cell}
       onPress={() => setShown(item)}
     >
       <Magnet magnet={item} size={size} />

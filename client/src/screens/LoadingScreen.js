@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { styles } from '../styles/LoadingScreen.styles';
+import { loadingScreenStyles as styles } from '../styles/common';
 import { colors } from '../theme';
 
 export function LoadingScreen() {

@@ -2,14 +2,15 @@ import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '#core/accounts';
 import { FormError } from '../components/account/FormError';
-import { ProviderButton } from '../components/account/ProviderButton';
 import { RouteSketch } from '../components/account/RouteSketch';
 import { useForm } from '../components/account/useForm';
 import { WelcomeLink } from '../components/account/WelcomeLink';
 import { WelcomePage } from '../components/account/WelcomePage';
 import { Button } from '../components/common/Button';
 import { TextField } from '../components/common/TextField';
-import { signIn, signUp } from '../stores/account';
+import { useAction } from '../components/common/useAction';
+import { signIn, signInWithProvider, signUp } from '../stores/account';
+import { useProvider } from '../stores/remote';
 
 const RETURNING = {
   schema: signInSchema,
@@ -26,6 +27,21 @@ const NEW = {
   autoComplete: 'new-password',
   hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
 };
+
+/** Social sign-in, where the server has a provider for it. */
+function ProviderButton() {
+  const provider = useProvider();
+  const [start, isBusy] = useAction(() => signInWithProvider(provider));
+  if (!provider) return null;
+  return (
+    <WelcomeLink
+      kind="outlined"
+      label={`Continue with ${provider.name}`}
+      loading={isBusy}
+      onPress={isBusy ? undefined : start}
+    />
+  );
+}
 
 export function SignInScreen({ navigation }) {
   const [mode, setMode] = useState(RETURNING);

@@ -1,8 +1,13 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { Icon } from '../components/common/Icon';
 import { Page } from '../components/common/Page';
-import { StudioTile } from '../components/studio/StudioTile';
+import { Touchable } from '../components/common/Touchable';
+import { TileArt } from '../components/studio/TileArt';
 import { TripChooser } from '../components/studio/TripChooser';
+import { studioTileStyles as styles } from '../styles/studio';
+import { text } from '../theme';
 
 const TILES = {
   VideoMaker: {
@@ -20,6 +25,28 @@ const TILES = {
     title: 'Trip page',
     detail: 'The map, the days and the photos, on one page to share.',
   },
+};
+
+function StudioTile({ art, title, detail, onPress }) {
+  return (
+    <Touchable style={styles.tile} onPress={onPress} testID={`studio-${art}`}>
+      <View style={styles.art} aria-hidden>
+        <TileArt kind={art} />
+      </View>
+      <View style={styles.words}>
+        <Text style={text.title}>{title}</Text>
+        <Text style={text.secondary}>{detail}</Text>
+      </View>
+      <Icon name="chevron-forward" />
+    </Touchable>
+  );
+}
+
+StudioTile.propTypes = {
+  art: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  detail: PropTypes.string.isRequired,
+  onPress: PropTypes.func.isRequired,
 };
 
 export function StudioScreen({ navigation }) {

@@ -3,7 +3,7 @@ import { Page } from '../components/common/Page';
 import { RemoteState } from '../components/common/RemoteState';
 import { useRefreshOnReturn } from '../components/common/useRefreshOnReturn';
 import { TripPage } from '../components/tripPage/TripPage';
-import { useRemote } from '../stores/remote';
+import { useLinkedTrip } from '../stores/remote';
 import { useTrip, useTripSummaries } from '../stores/trips';
 
 const waiting = (query) => (
@@ -22,7 +22,7 @@ function MemberPage({ tripId }) {
 MemberPage.propTypes = { tripId: PropTypes.string.isRequired };
 
 function LinkedPage({ tripId }) {
-  const query = useRemote(`/trips/${encodeURIComponent(tripId)}`);
+  const query = useLinkedTrip(tripId);
   useRefreshOnReturn(query);
   if (!query.data) return waiting(query);
   if (query.data.access === 'member') return <MemberPage tripId={tripId} />;

@@ -12,7 +12,7 @@ import { StartLiveTripButton } from '../components/sharing/StartLiveTripButton';
 import { TripCard } from '../components/trip/TripCard';
 import { useNetwork } from '../stores/network';
 import { refreshTrips, useHasListedTrips, useTripSummaries } from '../stores/trips';
-import { styles } from '../styles/TripsScreen.styles';
+import { tripsScreenStyles as styles } from '../styles/trip';
 
 export function TripsScreen({ navigation }) {
   const summaries = useTripSummaries();

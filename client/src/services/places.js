@@ -1,5 +1,6 @@
 import { MAX_QUERY_LENGTH, openGazetteer } from '#core/places';
-import { api } from './api';
+import { orLog } from '../utils/errors';
+import { findPlaces } from './api/catalogs';
 import { readAsset } from './device/assets';
 
 // Someone is typing, so a slow backend counts as one that is away.
@@ -25,7 +26,7 @@ export function loadDevicePlaces() {
 }
 
 /** Loads it at launch, so that the Finder makes no request. A failure shows where it is needed. */
-export const preloadDevicePlaces = () => loadDevicePlaces().catch(() => {});
+export const preloadDevicePlaces = () => loadDevicePlaces().catch(orLog('Loading places'));
 
 async function searchBackend(text, signal) {
   const patience = new AbortController();
@@ -33,8 +34,7 @@ async function searchBackend(text, signal) {
   const timer = setTimeout(giveUp, SEARCH_PATIENCE_MS);
   signal?.addEventListener('abort', giveUp);
   try {
-    const query = new URLSearchParams({ q: text.slice(0, MAX_QUERY_LENGTH) });
-    return (await api(`/places?${query}`, { signal: patience.signal })).places;
+    return (await findPlaces(text.slice(0, MAX_QUERY_LENGTH), patience.signal)).places;
   } finally {
     clearTimeout(timer);
   }
@@ -42,6 +42,8 @@ async function searchBackend(text, signal) {
 
 /** Places from the backend's full table, or from the device's when that brings no answer. */
 export async function searchPlaces(text, { signal, isOnline = true } = {}) {
-  const found = isOnline ? await searchBackend(text, signal).catch(() => null) : null;
+  const found = isOnline
+    ? await searchBackend(text, signal).catch(orLog('Searching places', null))
+    : null;
   return found ?? (await loadDevicePlaces()).search(text);
 }

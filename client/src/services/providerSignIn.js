@@ -2,15 +2,14 @@ import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { API_URL } from '../config';
-import { api } from './api';
+import { PROVIDER_RETURN_URL, signInWithCode } from './api/accounts';
 
 // On the web the provider returns to a pop-up that loads this app, which hands the answer over.
 maybeCompleteAuthSession();
 
 function returnAddresses() {
   if (Platform.OS !== 'web') {
-    return { redirectUri: `${API_URL}/api/auth/provider/return`, appUri: 'triproute://signed-in' };
+    return { redirectUri: PROVIDER_RETURN_URL, appUri: 'triproute://signed-in' };
   }
   const appUri = `${globalThis.location.origin}/signed-in`;
   return { redirectUri: appUri, appUri };
@@ -34,5 +33,5 @@ export async function sessionFromProvider({ name, clientId, authorizationEndpoin
   if (error?.code === 'access_denied') return null;
   if (error) throw new Error(`${name} did not confirm your sign-in. Try again.`);
   const body = { code: params.code, codeVerifier: request.codeVerifier, redirectUri, nonce };
-  return api('/auth/provider', { method: 'POST', body });
+  return signInWithCode(body);
 }

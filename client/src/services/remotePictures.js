@@ -3,16 +3,17 @@
 import { fromByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import QuickLRU from 'quick-lru';
-import { apiFetch } from './api';
+import { orLog } from '../utils/errors';
+import { fetchPicture } from './api/trips';
 import { readBytes, removeFolder, writeBytes } from './device/files';
-import { keyOf } from './sync/records';
+import { recordKey } from './sync/records';
 
 const limit = pLimit(6);
 const thumbUris = new QuickLRU({ maxSize: 300 });
 let shelf = null;
 
 /** Pictures of the trips for which `isMine(tripId)` holds are kept on the device, for use offline. */
-export function keepPicturesOf(userId, isMine) {
+export function keepPicturesFor(userId, isMine) {
   shelf = userId && { userId, isMine };
   thumbUris.clear();
 }
@@ -20,13 +21,12 @@ export function keepPicturesOf(userId, isMine) {
 export const viewerId = () => shelf?.userId;
 
 export async function forgetPictures(userId, tripId, itemIds) {
-  for (const itemId of itemIds) await removeFolder(keyOf('pictures', userId, tripId, itemId));
+  for (const itemId of itemIds) await removeFolder(recordKey('pictures', userId, tripId, itemId));
 }
 
 async function download(tripId, itemId, size) {
   try {
-    const response = await apiFetch(`/trips/${tripId}/media/${itemId}?size=${size}`);
-    return new Uint8Array(await response.arrayBuffer());
+    return await fetchPicture(tripId, itemId, size);
   } catch (error) {
     if (error.status === 404) return null;
     throw error;
@@ -37,20 +37,21 @@ async function download(tripId, itemId, size) {
 export async function remotePictureJpeg(tripId, itemId, size) {
   const asker = shelf;
   const key =
-    asker?.isMine(tripId) && keyOf('pictures', asker.userId, tripId, itemId, `${size}.jpg`);
+    asker?.isMine(tripId) && recordKey('pictures', asker.userId, tripId, itemId, `${size}.jpg`);
   const kept = key && (await readBytes(key));
   if (kept) return kept;
 
   const bytes = await limit(download, tripId, itemId, size);
   if (shelf !== asker) return null;
   // With the disk full the picture still shows, and is fetched again next time.
-  if (bytes && key && asker.isMine(tripId)) await writeBytes(key, bytes).catch(() => {});
+  if (bytes && key && asker.isMine(tripId))
+    await writeBytes(key, bytes).catch(orLog('Keeping a picture'));
   return bytes;
 }
 
 /** As `remotePictureJpeg`, for an image's source. */
 export async function remotePictureUri(tripId, itemId, size) {
-  const key = keyOf(tripId, itemId, size);
+  const key = recordKey(tripId, itemId, size);
   if (thumbUris.has(key)) return thumbUris.get(key);
   const bytes = await remotePictureJpeg(tripId, itemId, size);
   const uri = bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;

@@ -1,3 +1,4 @@
+import { orLog } from '../utils/errors';
 import { readSecret, removeSecret, writeSecret } from './device/secrets';
 
 const KEY = 'session';
@@ -14,6 +15,6 @@ export const saveSession = ({ token, user }) =>
 
 /** Leaves a session that another browser tab has saved since. */
 export async function forgetSession(token) {
-  const saved = await loadSavedSession().catch(() => null);
+  const saved = await loadSavedSession().catch(orLog('Reading the session', null));
   if (!saved || saved.token === token) await removeSecret(KEY);
 }

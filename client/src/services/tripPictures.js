@@ -1,6 +1,7 @@
 // A trip's item shows from this device's library where it came from there, and else from its upload.
 // So only the device that added an asset finds it deleted.
 import { PICTURE_SIDES } from '#core/sync';
+import { logError } from '../utils/errors';
 import { loadDeviceId } from './device/deviceId';
 import { pictureJpeg, pictureUri } from './device/pictures';
 import { remotePictureJpeg, remotePictureUri, viewerId } from './remotePictures';
@@ -20,5 +21,8 @@ export async function tripPictureJpeg(tripId, item, maxSide) {
     remotePictureJpeg(tripId, item.id, maxSide > PICTURE_SIDES.thumb ? 'full' : 'thumb');
   if (!(await isFromHere(item))) return uploaded();
   // A failure is no deletion: access may be withdrawn, or iCloud out of reach.
-  return pictureJpeg(item.localAssetId, maxSide).catch(uploaded);
+  return pictureJpeg(item.localAssetId, maxSide).catch((error) => {
+    logError('Reading a photo', error);
+    return uploaded();
+  });
 }

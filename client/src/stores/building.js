@@ -5,7 +5,7 @@ import { createItem } from '#core/route';
 import { loadDeviceId } from '../services/device/deviceId';
 import { keepAssets, readAssets } from '../services/device/library';
 import { loadDevicePlaces } from '../services/places';
-import { countOf } from '../utils/format';
+import { formatCount } from '../utils/format';
 import { notify } from './notices';
 import { addConfirmedItems, startTrip, syncTrip } from './trips';
 
@@ -18,10 +18,10 @@ export const BUILD_STEPS = { reading: 0.6, placing: 0.1, saving: 0.2, naming: 0.
 
 export const useBuilding = create(() => ({ step: 'reading', done: 0, total: 0 }));
 
-const progressOf = (step) => (done, total) => useBuilding.setState({ step, done, total });
+const reportProgress = (step) => (done, total) => useBuilding.setState({ step, done, total });
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-async function itemsOf(readings, favoriteIds) {
+async function createItems(readings, favoriteIds) {
   const [deviceId, { zoneAt }] = await Promise.all([loadDeviceId(), loadDevicePlaces()]);
   const favorites = new Set(favoriteIds);
   const now = Date.now();
@@ -33,7 +33,7 @@ async function itemsOf(readings, favoriteIds) {
         createItem({ ...reading, isFavorite }, { id: randomUUID(), deviceId, now, zoneAt }),
       );
     }
-    progressOf('placing')(items.length, readings.length);
+    reportProgress('placing')(items.length, readings.length);
     await pause(0);
   }
   return items;
@@ -43,23 +43,23 @@ async function itemsOf(readings, favoriteIds) {
  * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
  * is null if nothing could be read or `signal` aborted first. Makes no upload call.
  */
-export async function buildRoute({ assets, tripId, favoriteIds }, signal) {
-  progressOf('reading')(0, assets.length);
+export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
+  reportProgress('reading')(0, assets.length);
   const { readings, skipped } = await readAssets(assets, {
-    onProgress: progressOf('reading'),
+    onProgress: reportProgress('reading'),
     signal,
   });
-  const items = await itemsOf(readings, favoriteIds);
+  const items = await createItems(readings, favoriteIds);
   if (items.length === 0 || signal.aborted) return { tripId: null, skipped };
 
   const read = new Set(items.map((item) => item.localAssetId));
   const readable = assets.filter((asset) => read.has(asset.localAssetId));
-  await keepAssets(readable, { onProgress: progressOf('saving'), signal });
+  await keepAssets(readable, { onProgress: reportProgress('saving'), signal });
   const id = tripId ?? startTrip({ status: 'draft' });
   const repeats = items.length - (await addConfirmedItems(id, items));
-  if (repeats > 0) notify(`Already in this trip: ${countOf(repeats, 'photo')}.`);
+  if (repeats > 0) notify(`Already in this trip: ${formatCount(repeats, 'photo')}.`);
 
-  progressOf('naming')(0, 0);
+  reportProgress('naming')(0, 0);
   await new Promise((resolve) => {
     const timer = setTimeout(resolve, NAMING_PATIENCE_MS);
     syncTrip(id).finally(() => resolve(clearTimeout(timer)));

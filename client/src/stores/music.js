@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { keptTracks, refreshTracks } from '../services/music';
+import { keptTracks, refreshTracks } from '../services/video/music';
+import { orLog } from '../utils/errors';
 import { useNetwork } from './network';
 
 /** `tracks` is null until the device's own have been read. */
@@ -11,7 +12,7 @@ async function loadTracks() {
   const kept = await keptTracks();
   useMusic.setState(({ tracks }) => ({ tracks: tracks ?? kept }));
   // With the backend away or the disk full, the tracks at hand still serve.
-  const tracks = await refreshTracks().catch(() => null);
+  const tracks = await refreshTracks().catch(orLog('Fetching music', null));
   if (tracks) useMusic.setState({ tracks, isComplete: true });
 }
 

@@ -1,6 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { create } from 'zustand';
-import { listenToApi, probeBackend } from '../services/api';
+import { listenToApi, probeBackend } from '../services/api/request';
 
 const PROBE_MS = 3000;
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { keyOf, readRecord, writeRecord } from '../services/sync/records';
+import { readRecord, recordKey, writeRecord } from '../services/sync/records';
+import { orLog } from '../utils/errors';
 import { notify } from './notices';
 import { useSession } from './session';
 
@@ -10,12 +11,12 @@ const UNTOUCHED = { designId: null, title: null, failure: null };
  * one, and why its last export failed. The project is null while it loads.
  */
 export function usePosterProject(tripId) {
-  const key = useSession(({ user }) => keyOf('posters', user?.id, tripId, 'poster.json'));
+  const key = useSession(({ user }) => recordKey('posters', user?.id, tripId, 'poster.json'));
   const [project, setProject] = useState(null);
 
   useEffect(() => {
     readRecord(key)
-      .catch(() => null)
+      .catch(orLog('Reading a poster', null))
       .then((saved) => setProject({ ...UNTOUCHED, ...saved }));
   }, [key]);
 

@@ -1,10 +1,12 @@
 // What is read from the server to be shown, and never kept on the device.
-import { QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { api } from '../services/api';
+import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { fetchProvider } from '../services/api/accounts';
+import * as sharing from '../services/api/sharing';
+import { fetchTrip } from '../services/api/trips';
 import { useNetwork } from './network';
 import { useSession } from './session';
 
-// `api` retries by itself, and nothing outlives its screen, since rights can change at any time.
+// A request retries by itself, and nothing outlives its screen, since rights can change at any time.
 const client = new QueryClient({
   defaultOptions: { queries: { retry: false, gcTime: 0, networkMode: 'always' } },
 });
@@ -17,27 +19,33 @@ export const refreshRemote = () => client.invalidateQueries();
 const FAILED = { fetchStatus: 'idle', predicate: ({ state }) => state.status === 'error' };
 useNetwork.subscribe(({ isOnline }) => isOnline && client.invalidateQueries(FAILED));
 
-const useKey = (path) => [path, useSession((state) => state.user?.id)];
+const useKey = (key) => [...key, useSession((state) => state.user?.id)];
 
 export const isRefusal = (error) => [400, 403, 404].includes(error?.status);
 
 /** An older answer stays through a failure, but not through a refusal. */
-export function useRemote(path, options) {
-  const queryFn = ({ signal }) => api(path, { signal });
-  const { data, error, refetch } = useQuery(
-    { queryKey: useKey(path), queryFn, ...options },
-    client,
-  );
+function useRemote([name, ...args], fetcher, options) {
+  const queryFn = ({ signal }) => fetcher(...args, { signal });
+  const queryKey = useKey([name, ...args]);
+  const { data, error, refetch } = useQuery({ queryKey, queryFn, ...options }, client);
   return { data: isRefusal(error) ? undefined : data, error, refetch };
 }
 
-/** For a route that answers in pages, each naming the `next`. */
-export function useRemotePages(path) {
-  const pageAfter = (cursor) => (cursor ? `${path}?after=${encodeURIComponent(cursor)}` : path);
+export const useProvider = () => useRemote(['provider'], fetchProvider).data?.provider;
+export const useLinkedTrip = (tripId) => useRemote(['trip', tripId], fetchTrip);
+export const useMembers = (tripId) =>
+  useRemote(['members', tripId], sharing.fetchMembers).data?.people ?? [];
+export const useInvites = (options) => useRemote(['invites'], sharing.fetchInvites, options);
+export const useProfile = (handle) => useRemote(['profile', handle], sharing.fetchProfile);
+export const useMagnets = (handle) => useRemote(['magnets', handle], sharing.fetchMagnets);
+export const usePeopleFound = (start) =>
+  useRemote(['people', start], sharing.findPeople, { placeholderData: keepPreviousData });
+
+export function usePublicTrips() {
   return useInfiniteQuery(
     {
-      queryKey: useKey(path),
-      queryFn: ({ pageParam, signal }) => api(pageAfter(pageParam), { signal }),
+      queryKey: useKey(['explore']),
+      queryFn: ({ pageParam, signal }) => sharing.fetchPublicTrips(pageParam, { signal }),
       initialPageParam: null,
       getNextPageParam: (page) => page.next,
     },

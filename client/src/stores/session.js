@@ -1,7 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import { create } from 'zustand';
-import { api, listenToApi, setApiToken } from '../services/api';
+import { fetchAccount } from '../services/api/accounts';
+import { listenToApi, setApiToken } from '../services/api/request';
 import { forgetSession, loadSavedSession, saveSession } from '../services/savedSession';
+import { logError, orLog } from '../utils/errors';
 import { notify } from './notices';
 
 /** `user` is null when signed out, and has no `handle` until the profile is set up. */
@@ -18,9 +20,10 @@ function show({ token, user }) {
 }
 
 export async function beginSession(session) {
-  await saveSession(session).catch(() =>
-    notify('This device could not save your sign-in, so it will ask again next time.'),
-  );
+  await saveSession(session).catch((error) => {
+    logError('Saving the session', error);
+    notify('This device could not save your sign-in, so it will ask again next time.');
+  });
   show(session);
 }
 
@@ -37,7 +40,7 @@ export async function updateUser(user) {
   if (current?.id !== user.id || isEqual(current, user)) return;
   useSession.setState({ user });
   // The older copy still signs in, and is refreshed at the next start.
-  await saveSession({ token, user }).catch(() => {});
+  await saveSession({ token, user }).catch(orLog('Saving the session'));
 }
 
 listenToApi({
@@ -49,8 +52,8 @@ listenToApi({
 
 /** Opens the app as the last user at once, and then asks the server whether that still holds. */
 export async function restoreSession() {
-  const saved = await loadSavedSession().catch(() => null);
+  const saved = await loadSavedSession().catch(orLog('Reading the session', null));
   show(saved ?? { token: null, user: null });
-  const answer = saved && (await api('/me').catch(() => null));
+  const answer = saved && (await fetchAccount().catch(orLog('Refreshing the account', null)));
   if (answer) await updateUser(answer.user);
 }

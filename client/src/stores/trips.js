@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { editSchema, lastUndoable } from '#core/route';
-import { editsAdding } from '../services/sync/outbox';
+import { lastUndoable } from '#core/route';
 import { eraseWorkspace } from '../services/sync/workspace';
 import { currentWorkspace, useWorkspace } from './workspace';
 
@@ -9,9 +8,7 @@ const NOTHING = { trip: null, route: null, isOwner: false, isAway: false, hasUns
 const LOADING = { ...NOTHING, state: 'loading', uploadedCount: 0 };
 const UNAVAILABLE = { ...LOADING, state: 'unavailable' };
 
-const validated = (edit) => editSchema.parse({ ...edit, id: randomUUID() });
-
-/** The user's own and shared trips, as `summaryOf` gives them. */
+/** The user's own and shared trips, as `summarize` gives them. */
 export const useTripSummaries = () => useWorkspace((state) => state.summaries);
 
 /** False while an empty list may only mean that it has not arrived. */
@@ -23,7 +20,7 @@ export const useHasListedTrips = () => useWorkspace((state) => state.isListed);
  */
 export function useTrip(tripId) {
   const workspace = useWorkspace((state) => state.workspace);
-  useEffect(() => workspace?.open(tripId).watch(), [workspace, tripId]);
+  useEffect(() => workspace?.watch(tripId), [workspace, tripId]);
   return useWorkspace((state) => state.trips[tripId]) ?? (workspace ? LOADING : UNAVAILABLE);
 }
 
@@ -38,7 +35,7 @@ export const useUploadedCount = (tripId) =>
  * Applies an edit to an open trip at once, or throws a `Refusal` or a `ZodError`. The promise is for
  * its saving; where that fails the user is told, and the edit is still sent.
  */
-export const editTrip = (tripId, edit) => currentWorkspace().edit(tripId, [validated(edit)]);
+export const editTrip = (tripId, edit) => currentWorkspace().edit(tripId, edit);
 
 export function startTrip({ status = 'draft' } = {}) {
   const tripId = randomUUID();
@@ -47,32 +44,19 @@ export function startTrip({ status = 'draft' } = {}) {
 }
 
 /** Adds the items of a confirmed pick. No other is ever uploaded. Resolves how many were new. */
-export async function addConfirmedItems(tripId, items) {
-  if (items.length === 0) return 0;
-  const workspace = currentWorkspace();
-  try {
-    return await workspace.addConfirmed(tripId, items, editsAdding(items).map(validated));
-  } catch (error) {
-    await workspace.freeAssets(items.map((item) => item.localAssetId));
-    throw error;
-  }
-}
+export const addConfirmedItems = async (tripId, items) =>
+  items.length > 0 ? currentWorkspace().addConfirmed(tripId, items) : 0;
 
 /** Resolves once the server has answered or is found away. */
-export const syncTrip = async (tripId) => currentWorkspace()?.open(tripId).syncNow();
+export const syncTrip = async (tripId) => currentWorkspace()?.sync(tripId);
 
 export const refreshTrips = async () => currentWorkspace()?.refresh();
 
 /** Deletes the user's own trip for everyone, as soon as the server can be told. */
-export async function deleteTrip(tripId) {
-  const { replica, loaded, wake } = currentWorkspace().open(tripId);
-  await loaded;
-  await replica.remove(randomUUID());
-  wake();
-}
+export const deleteTrip = (tripId) => currentWorkspace().remove(tripId);
 
 /** Takes a trip that the user has left off this device. */
-export const forgetTrip = (tripId) => currentWorkspace().open(tripId).replica.forget();
+export const forgetTrip = (tripId) => currentWorkspace().forget(tripId);
 
 /** Takes a deleted account's trips off this device. */
 export function forgetAccount(userId) {
@@ -80,12 +64,12 @@ export function forgetAccount(userId) {
   return eraseWorkspace(userId);
 }
 
-const holdsUnsentWork = ({ trips, uploads }) =>
+const isAnyUnsent = ({ trips, uploads }) =>
   Object.values(trips).some((trip) => trip.hasUnsent) ||
   Object.values(uploads).some((states) => Object.values(states).some((s) => s !== 'uploaded'));
 
 /** Whether any edit or confirmed photo has yet to reach the server. */
-export const hasUnsentWork = () => holdsUnsentWork(useWorkspace.getState());
+export const hasUnsentWork = () => isAnyUnsent(useWorkspace.getState());
 
 /** Makes the user's edits of a trip final, which lets the files of removed photos go. */
 export function closeUndo(tripId) {

@@ -6,7 +6,7 @@ export const startUploads = async (tripId) => currentWorkspace()?.startUploads(t
 
 export const retryUploads = (tripId) => currentWorkspace().retryUploads(tripId);
 
-function progressOf(tripId, states = {}) {
+function measureProgress(tripId, states = {}) {
   const itemIds = Object.keys(states);
   const done = itemIds.filter((id) => states[id] === 'uploaded').length;
   const failedItemIds = itemIds.filter((id) => states[id] === 'failed');
@@ -14,7 +14,7 @@ function progressOf(tripId, states = {}) {
     total: itemIds.length,
     done,
     failedItemIds,
-    failure: currentWorkspace()?.uploadFailureOf(tripId, failedItemIds.at(-1)),
+    failure: currentWorkspace()?.findUploadFailure(tripId, failedItemIds.at(-1)),
     isFinished: done === itemIds.length,
   };
 }
@@ -22,7 +22,7 @@ function progressOf(tripId, states = {}) {
 /** Progress with the photos that this device added to an open trip. It changes with each of them. */
 export function useUploads(tripId) {
   const states = useWorkspace((state) => state.uploads[tripId]);
-  return useMemo(() => progressOf(tripId, states), [tripId, states]);
+  return useMemo(() => measureProgress(tripId, states), [tripId, states]);
 }
 
 /** 'local', 'uploading', 'uploaded' or 'failed'; null for an item that another device added. */

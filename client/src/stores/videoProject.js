@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { loadProject, saveProject } from '../services/videoProjects';
+import { loadProject, saveProject } from '../services/video/projects';
 import { notify } from './notices';
 
 /** `[project, change]` for one account's video of a trip. The project is null while it loads. */

@@ -8,7 +8,7 @@ const FIGURES = [
 ];
 
 /** A route's four figures, such as `{ id: 'stops', amount: 1, value: '1', unit: 'stop' }`. */
-export const figuresOf = (route) =>
+export const listFigures = (route) =>
   FIGURES.map(({ field, one, many }) => ({
     id: many,
     amount: route[field],

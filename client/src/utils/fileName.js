@@ -5,7 +5,7 @@ const UNSAFE = /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%
 const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /** A title, in any script, as a file name that every system takes. */
-export function fileNameOf(title, extension) {
+export function toFileName(title, extension) {
   const characters = Array.from(title.replace(UNSAFE, ' ').replace(/^[. ]+/, ''));
   const stem = characters
     .slice(0, MAX_CHARACTERS)

@@ -5,7 +5,7 @@ import { wallClockAt } from '#core/time';
 export const formatNumber = (number) => Math.round(number).toLocaleString('en-US');
 
 /** "1 photo", "2,000 photos". */
-export const countOf = (count, one, many = `${one}s`) =>
+export const formatCount = (count, one, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
 export const formatKm = (km) => `${km < 10 ? Number(km.toFixed(1)) : formatNumber(km)} km`;

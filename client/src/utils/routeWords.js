@@ -1,24 +1,28 @@
 import { nearestStopInTime } from '#core/route';
 import { DAY_MS } from '#core/time';
-import { countOf, formatDate, localClock } from './format';
+import { formatCount, formatDate, localClock } from './format';
 
 const HALF_A_YEAR_MS = 183 * DAY_MS;
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** "10:00 – 15:20" in the stop's own zone. Empty for a stop without times, or a non-member's. */
-function stayOf({ arriveAt, departAt, timeZone }) {
+function formatStay({ arriveAt, departAt, timeZone }) {
   if (!arriveAt) return '';
   const [from, to] = [arriveAt, departAt].map((instant) => localClock(instant, timeZone).time);
   return from === to ? from : `${from} – ${to}`;
 }
 
 export const stopDetail = (stop) =>
-  joined(stop.city !== stop.name && stop.city, stayOf(stop), countOf(stop.itemIds.length, 'photo'));
+  joined(
+    stop.city !== stop.name && stop.city,
+    formatStay(stop),
+    formatCount(stop.itemIds.length, 'photo'),
+  );
 
 /** Tells a stop apart from the others in a list that has no day headings. */
 export const stopWithDay = (stop) =>
-  joined(`Day ${stop.dayIndex}`, stop.date && formatDate(stop.date), stayOf(stop));
+  joined(`Day ${stop.dayIndex}`, stop.date && formatDate(stop.date), formatStay(stop));
 
 /** Whether an instant is so far from the trip that its camera's clock may have been reset. */
 export const isFarFromTrip = ({ startDate, dayCount }, instant) => {

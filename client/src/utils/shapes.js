@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 
-/** What `routeOf` returns, or the part of it that a non-member may see. */
+/** What `buildRoute` returns, or the part of it that a non-member may see. */
 export const routeShape = PropTypes.object;
 
 /** What `useEditor` returns. */

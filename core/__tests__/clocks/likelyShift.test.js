@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { likelyShift } from '#core/clocks';
-import { camerasOf } from '#core/route';
-import { OWNER, ROME, tripOf } from '../support/trips.js';
+import { listCameras } from '#core/route';
+import { OWNER, ROME, makeTrip } from '../support/trips.js';
 
 // Minutes from 1 May: a week of uneven days, with three photos at each sight.
 const SIGHTS = [570, 845, 2110, 2395, 3440, 4080, 4990, 6410, 6755, 7790, 9420];
@@ -22,14 +22,14 @@ const leica = (hoursSlow, moments = MOMENTS) =>
   );
 
 function offerFor(camera, { trip, route }) {
-  const clock = camerasOf(trip).find((each) => each.camera === camera);
+  const clock = listCameras(trip).find((each) => each.camera === camera);
   return likelyShift(route, clock);
 }
 
 test('finds how far a clock is off, whatever shift it has now, and then offers no more', () => {
   const hours = fc.integer({ min: -23, max: 23 });
   const property = fc.property(hours, fc.integer({ min: -96, max: 96 }), (hoursSlow, quarters) => {
-    const trip = tripOf(...phone, ...leica(hoursSlow));
+    const trip = makeTrip(...phone, ...leica(hoursSlow));
     const shiftBy = (minutes) =>
       trip.edit({ type: 'shiftClock', addedBy: OWNER, camera: 'Leica', minutes });
     fc.pre(quarters !== 4 * hoursSlow);
@@ -42,13 +42,13 @@ test('finds how far a clock is off, whatever shift it has now, and then offers n
 });
 
 test.each([
-  ['too few photos', () => tripOf(...phone, ...leica(7, MOMENTS.slice(0, 19)))],
-  ['no photo with GPS', () => tripOf(...shots('Phone', MOMENTS), ...leica(7))],
-  ['photos from another week', () => tripOf(...phone, ...leica(24 * 9))],
+  ['too few photos', () => makeTrip(...phone, ...leica(7, MOMENTS.slice(0, 19)))],
+  ['no photo with GPS', () => makeTrip(...shots('Phone', MOMENTS), ...leica(7))],
+  ['photos from another week', () => makeTrip(...phone, ...leica(24 * 9))],
 ])('offers nothing with %s', (_, make) => {
   expect(offerFor('Leica', make())).toBeNull();
 });
 
 test('leaves the camera that has GPS alone', () => {
-  expect(offerFor('Phone', tripOf(...phone, ...leica(7)))).toBeNull();
+  expect(offerFor('Phone', makeTrip(...phone, ...leica(7)))).toBeNull();
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findCandidates, preselect, rivalsOf, sharpnessOf } from '#core/finder';
+import { findCandidates, preselect, findRivals, scoreSharpness } from '#core/finder';
 import { date, entry } from './fixtures.js';
 
 const at = (seconds, reading) =>
@@ -22,7 +22,7 @@ test('favorites come first; screenshots stay out even as favorites, and so do sa
 test('a burst chains by gaps of at most 2 s, and its sharpest frame stays', () => {
   const [frames, later] = [[0, 2, 4, 6, 8].map((seconds) => at(seconds)), at(10.001)];
   const candidate = candidateOf([...frames, later]);
-  expect(rivalsOf(candidate)).toEqual(frames);
+  expect(findRivals(candidate)).toEqual(frames);
   const result = preselect(candidate, new Map(frames.map(({ id }, n) => [id, n === 3 ? 9 : 1])));
   expect([result.chosen, reasonsOf(result)]).toEqual([[frames[3], later], Array(4).fill('burst')]);
 });
@@ -31,7 +31,7 @@ test('of near-duplicates the favorite stays, with no need to measure', () => {
   const [sharp, favorite] = [at(0), at(1, { isFavorite: true })];
   const candidate = candidateOf([sharp, favorite]);
   const result = preselect(candidate, new Map([[sharp.id, 9]]));
-  expect([result.chosen, reasonsOf(result), rivalsOf(candidate)]).toEqual([
+  expect([result.chosen, reasonsOf(result), findRivals(candidate)]).toEqual([
     [favorite],
     ['duplicate'],
     [],
@@ -61,7 +61,7 @@ test('blurring any picture lowers its sharpness', () => {
   const pictures = fc.uint8Array({ minLength: side * side, maxLength: side * side });
   const property = fc.property(pictures, (pixels) => {
     const shaken = pixels.map((value, n) => (value + (pixels[n + 1] ?? value)) / 2);
-    const measure = (values) => sharpnessOf({ pixels: values, width: side, height: side });
+    const measure = (values) => scoreSharpness({ pixels: values, width: side, height: side });
     expect(measure(shaken)).toBeLessThan(measure(pixels));
   });
   fc.assert(property, { seed: 1 });

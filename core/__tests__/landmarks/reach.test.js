@@ -10,14 +10,14 @@ import {
   photo,
   pinAt,
   ROME,
-  tripOf,
+  makeTrip,
 } from '../support/trips.js';
 
 const sightAt = (position) => ({ ...pinAt(position), name: 'Sight', radiusKm: 0.5, confidence: 1 });
 const reaches = (subject, sight) => isWithinReach(subject.trip, subject.item('x').id, sight);
 
 it('looks up what has a time and no position to trust', () => {
-  const subject = tripOf(
+  const subject = makeTrip(
     photo('a', '1 10:00', ROME),
     photo('b', '1 10:05', FLORENCE),
     photo('c', '1 10:10', ROME),
@@ -38,16 +38,16 @@ it.each([
   ['a flight away, that evening', '1 18:00', LISBON, true],
   ['twelve hours later by the clock, but only six in truth', '1 22:00', BEIJING, false],
 ])('%s', (_, when, position, expected) => {
-  const subject = tripOf(photo('a', '1 10:00', ROME), photo('x', when));
+  const subject = makeTrip(photo('a', '1 10:00', ROME), photo('x', when));
   expect(reaches(subject, sightAt(position))).toBe(expected);
 });
 
 it('rules nothing out in a trip without positions', () => {
-  expect(reaches(tripOf(photo('x', '1 10:00')), sightAt(BEIJING))).toBe(true);
+  expect(reaches(makeTrip(photo('x', '1 10:00')), sightAt(BEIJING))).toBe(true);
 });
 
 it("goes by a member's own photos, and by the others' only for want of those", () => {
-  const subject = tripOf(photo('a', '1 10:00', ROME));
+  const subject = makeTrip(photo('a', '1 10:00', ROME));
   subject.add([photo('x', '1 10:05')], BUDDY);
   expect(reaches(subject, sightAt(FLORENCE))).toBe(false);
   subject.add([photo('b', '1 09:00', FLORENCE)], BUDDY);
@@ -55,7 +55,7 @@ it("goes by a member's own photos, and by the others' only for want of those", (
 });
 
 it('drops an answer that a later photo puts out of reach, and no other', () => {
-  const subject = tripOf(photo('x', '1 10:00'), photo('y', '5 10:00'));
+  const subject = makeTrip(photo('x', '1 10:00'), photo('y', '5 10:00'));
   const [x, y] = subject.ids('x', 'y');
   subject.trip = withLandmark(withLandmark(subject.trip, x, sightAt(LISBON)), y, sightAt(LISBON));
   expect(withoutUnreachable(subject.trip)).toBe(subject.trip);
@@ -66,7 +66,7 @@ it('drops an answer that a later photo puts out of reach, and no other', () => {
 it('allows any drive, no jet fighter, and never less with more time', () => {
   const canCover = (km, minutes) => {
     const utcTime = (after) => new Date(Date.UTC(2026, 4, 5, 12, after)).toISOString();
-    const subject = tripOf(
+    const subject = makeTrip(
       photo('a', null, ROME, { utcTime: utcTime(0) }),
       photo('x', null, null, { utcTime: utcTime(minutes) }),
     );

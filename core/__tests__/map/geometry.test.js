@@ -9,7 +9,7 @@ import {
   linePath,
   MAX_ZOOM,
   project,
-  scaleBarOf,
+  measureScaleBar,
   toScreen,
   toWorld,
   traceRoute,
@@ -24,7 +24,7 @@ import {
   northOf,
   photo,
   ROME,
-  tripOf,
+  makeTrip,
 } from '../support/trips.js';
 
 const RUNS = { seed: 11, numRuns: 200 };
@@ -62,7 +62,7 @@ describe('projection', () => {
   test('the scale bar is round, fits, and is as long as it says', () => {
     fc.assert(
       fc.property(view, (seen) => {
-        const { km, pixels } = scaleBarOf(seen, 90);
+        const { km, pixels } = measureScaleBar(seen, 90);
         expect(km.toExponential(5)).toMatch(/^[125]\.0+e/);
         expect(pixels).toBeGreaterThan(35);
         expect(pixels).toBeLessThanOrEqual(90);
@@ -121,7 +121,7 @@ describe('a traced route', () => {
   });
 
   test('gives both stops of an overnight one point', () => {
-    const { route } = tripOf(
+    const { route } = makeTrip(
       photo('a', '1 22:00', ROME),
       photo('b', '2 08:00', northOf(ROME, 0.4)),
     );

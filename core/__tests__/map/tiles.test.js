@@ -7,10 +7,10 @@ import {
   encodePack,
   LINE_LAYERS,
   openPack,
-  packOf,
+  findPack,
   packsAround,
-  paintsOf,
-  sourcesOf,
+  listPaints,
+  listSources,
   tilesCovering,
 } from '#core/map';
 
@@ -84,7 +84,7 @@ describe('addressing', () => {
       fc.property(
         view.filter(({ zoom }) => zoom > 9),
         (seen) => {
-          const needed = tilesCovering(seen).flatMap(sourcesOf).map(packOf);
+          const needed = tilesCovering(seen).flatMap(listSources).map(findPack);
           expect(packsAround([seen])).toEqual(expect.arrayContaining(needed));
         },
       ),
@@ -141,11 +141,11 @@ describe('paints', () => {
   const style = { colors: { land: '#ffffff', desert: '#ff0000', coast: '#000000', road: null } };
 
   test('leave out what a style gives no colour, and put the coast under the land', () => {
-    expect(paintsOf(style, 3).map(({ id }) => id)).toEqual(['coast', 'land', 'desert']);
+    expect(listPaints(style, 3).map(({ id }) => id)).toEqual(['coast', 'land', 'desert']);
   });
 
   test('melt rough outlines into the land from close by', () => {
-    const desertAt = (zoom) => paintsOf(style, zoom).at(-1).fill;
+    const desertAt = (zoom) => listPaints(style, zoom).at(-1).fill;
     expect([desertAt(3), desertAt(9)]).toEqual(['rgb(255, 0, 0)', 'rgb(255, 255, 255)']);
   });
 });

@@ -8,7 +8,7 @@ import {
   SYDNEY_EXIF,
   userText,
   videoBytes,
-} from './fixtures.js';
+} from '../../../test-support/mediaFiles.js';
 
 test.each([
   ['a/IMG_1.HEIC', 'photo'],

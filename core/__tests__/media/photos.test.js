@@ -1,6 +1,12 @@
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { concat, photoBytes, readBytes, SYDNEY_EXIF, words } from './fixtures.js';
+import {
+  concat,
+  photoBytes,
+  readBytes,
+  SYDNEY_EXIF,
+  words,
+} from '../../../test-support/mediaFiles.js';
 
 const SYDNEY = {
   kind: 'photo',

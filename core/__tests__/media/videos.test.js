@@ -12,7 +12,7 @@ import {
   videoBytes,
   words,
   xmpPacket,
-} from './fixtures.js';
+} from '../../../test-support/mediaFiles.js';
 
 const created = '2024-05-06T07:08:09Z';
 const AS_UTC = { kind: 'video', localTime: null, utcTime: created };

@@ -3,7 +3,7 @@ import { LANDMARKS } from '../../src/places/index.js';
 import { OPEN_SEA } from '../../src/route/index.js';
 import { areJoinedByLand } from '../../src/route/landRoutes.js';
 import { isTimeZone } from '../../src/time/index.js';
-import { onDevice, onServer } from './gazetteers.js';
+import { onDevice, onServer } from '../../../test-support/gazetteers.js';
 
 const at = (lat, lon) => onServer.describe({ lat, lon });
 const degrees = (max) => fc.double({ min: -max, max, noNaN: true });

@@ -1,6 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import groupBy from 'lodash/groupBy.js';
-import { centroidOf, distanceKm } from '../../src/geo/index.js';
+import { findCentroid, distanceKm } from '../../src/geo/index.js';
 import { LANDMARKS } from '../../src/places/landmarks/index.js';
 
 const namesOf = (landmarks) => landmarks.map(({ name }) => name);
@@ -22,7 +22,7 @@ describe('the landmark table', () => {
     const inTown = LANDMARKS.filter(({ city }) => city !== null);
     const cities = groupBy(inTown, ({ city, countryCode }) => `${city}, ${countryCode}`);
     const strays = Object.values(cities).flatMap((sights) =>
-      sights.filter((sight) => distanceKm(sight, centroidOf(sights)) > 30 || sight.radiusKm > 5),
+      sights.filter((sight) => distanceKm(sight, findCentroid(sights)) > 30 || sight.radiusKm > 5),
     );
     expect(namesOf(strays)).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { distanceKm } from '../../src/geo/index.js';
-import { onDevice, onServer } from './gazetteers.js';
+import { onDevice, onServer } from '../../../test-support/gazetteers.js';
 
 const { search } = onDevice;
 

@@ -1,6 +1,6 @@
 import {
   applyEdit,
-  camerasOf,
+  listCameras,
   lastUndoable,
   MAX_TRIP_ITEMS,
   stopsByTime,
@@ -17,13 +17,13 @@ import {
   photo,
   pinAt,
   ROME,
-  tripOf,
+  makeTrip,
   uuid,
 } from '../support/trips.js';
 
 let trip;
 beforeEach(() => {
-  trip = tripOf(
+  trip = makeTrip(
     photo('a', '1 10:00', ROME),
     photo('b', '1 11:00', ROME),
     photo('c', '1 12:00'),
@@ -229,7 +229,7 @@ describe('placing by hand', () => {
     trip.edit({ type: 'shiftClock', addedBy: OWNER, camera: 'Leica', minutes: -9 * 60 });
     trip.add([photo('z', '3 19:30', null, { camera: 'Leica' })]);
     expect(trip.layout()).toBe('abc dx ez | y');
-    expect(camerasOf(trip.trip)[1]).toMatchObject({ camera: 'Leica', shiftMinutes: -540 });
+    expect(listCameras(trip.trip)[1]).toMatchObject({ camera: 'Leica', shiftMinutes: -540 });
   });
 
   test('stops are offered nearest in time first', () => {

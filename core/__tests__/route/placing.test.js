@@ -1,4 +1,4 @@
-import { routeOf, withLandmark, withPlaces } from '#core/route';
+import { buildRoute, withLandmark, withPlaces } from '#core/route';
 import {
   AUCKLAND,
   AVARUA,
@@ -13,7 +13,7 @@ import {
   photo,
   pinAt,
   ROME,
-  tripOf,
+  makeTrip,
 } from '../support/trips.js';
 
 const iso = (instant) => new Date(instant).toISOString().slice(0, 16);
@@ -21,7 +21,7 @@ const iso = (instant) => new Date(instant).toISOString().slice(0, 16);
 describe('stops', () => {
   test('exactly 2 km and exactly 6 h stay in the stop; a little more starts another', () => {
     const after = (when, position) =>
-      tripOf(photo('a', '1 06:00', ROME), photo('b', when, position));
+      makeTrip(photo('a', '1 06:00', ROME), photo('b', when, position));
     expect(after('1 12:00', northOf(ROME, 2)).layout()).toBe('ab');
     expect(after('1 12:00:01', ROME).layout()).toBe('a b');
     expect(after('1 07:00', northOf(ROME, 2.001)).layout()).toBe('a b');
@@ -31,17 +31,20 @@ describe('stops', () => {
     const walk = [0, 1.8, 2.7, 3.8].map((km, at) =>
       photo('abcd'[at], `1 1${at}:00`, northOf(ROME, km)),
     );
-    expect(tripOf(...walk).layout()).toBe('abc d');
+    expect(makeTrip(...walk).layout()).toBe('abc d');
   });
 
   test('a stop astride the 180th meridian stays there', () => {
     const side = (name, lon) =>
       photo(name, '1 08:00', { lat: -16.8, lon }, { utcOffset: '+12:00' });
-    expect(tripOf(side('a', 179.997), side('b', -179.999)).stops('lon')[0]).toBeCloseTo(179.999, 4);
+    expect(makeTrip(side('a', 179.997), side('b', -179.999)).stops('lon')[0]).toBeCloseTo(
+      179.999,
+      4,
+    );
   });
 
   test('photos from a plane make a stop without a country, flown to and from', () => {
-    const trip = tripOf(
+    const trip = makeTrip(
       photo('a', '1 08:00', ROME),
       photo('b', '1 09:00', northOf(ROME, 100), { altitudeM: 9000 }),
       photo('c', '1 10:00', FLORENCE),
@@ -53,7 +56,7 @@ describe('stops', () => {
 
 describe('photos without a position or a time', () => {
   test('join the stop within 3 h, and move neither its times nor its place', () => {
-    const trip = tripOf(
+    const trip = makeTrip(
       photo('a', '1 10:00', ROME),
       photo('b', '1 13:00'),
       photo('c', '1 13:00:01'),
@@ -65,7 +68,7 @@ describe('photos without a position or a time', () => {
   });
 
   test('a position alone joins a stop within 2 km, or waits with its pin ready', () => {
-    const trip = tripOf(
+    const trip = makeTrip(
       photo('a', '1 10:00', ROME),
       photo('b', null, northOf(ROME, 1)),
       photo('c', null, FLORENCE),
@@ -79,19 +82,23 @@ describe('photos without a position or a time', () => {
     { lat: 91, lon: 3 },
     { lat: NaN, lon: 3 },
   ])('%p is no position', (position) => {
-    const trip = tripOf(photo('a', '1 10:00', ROME), photo('b', '1 10:05', position));
+    const trip = makeTrip(photo('a', '1 10:00', ROME), photo('b', '1 10:05', position));
     expect(trip.item('b').placement).toBe('timeNearest');
   });
 
   test.each(['2099-01-01T00:00:00', '1980-01-01T00:00:00'])(
     '%s is no capture time',
     (localTime) => {
-      expect(tripOf(photo('a', null, ROME, { localTime })).item('a').takenAt).toBeNull();
+      expect(makeTrip(photo('a', null, ROME, { localTime })).item('a').takenAt).toBeNull();
     },
   );
 
   test('a landmark of 0.8 or more clusters like a position, unless the user placed the photo', () => {
-    const trip = tripOf(photo('a', '1 10:00', ROME), photo('b', '1 12:00'), photo('c', '1 12:30'));
+    const trip = makeTrip(
+      photo('a', '1 10:00', ROME),
+      photo('b', '1 12:00'),
+      photo('c', '1 12:30'),
+    );
     trip.edit({ type: 'moveItems', itemIds: trip.ids('c'), stop: trip.ref(0) });
     const recognize = (name, confidence) => {
       const landmark = { name: 'Duomo', ...pinAt(FLORENCE), confidence };
@@ -115,14 +122,14 @@ describe('impossible fixes', () => {
   test.each([northOf(LISBON, 23), BEIJING, ROME])(
     'a lone leap to %p is placed by time',
     (position) => {
-      const trip = tripOf(...between(position), photo('c', '1 12:01', LISBON));
+      const trip = makeTrip(...between(position), photo('c', '1 12:01', LISBON));
       expect(trip.layout()).toBe('abc');
       expect(trip.item('b')).toMatchObject({ placement: 'timeNearest', lat: null });
     },
   );
 
   test('leaps to the same wrong zone do not vouch for each other', () => {
-    const trip = tripOf(
+    const trip = makeTrip(
       ...between(BEIJING),
       photo('c', '1 12:01', LISBON),
       photo('d', '1 12:02', BEIJING),
@@ -132,18 +139,21 @@ describe('impossible fixes', () => {
   });
 
   test('a quick but possible side trip stays', () => {
-    const trip = tripOf(...between(northOf(LISBON, 23), '1 12:30'), photo('c', '1 13:00', LISBON));
+    const trip = makeTrip(
+      ...between(northOf(LISBON, 23), '1 12:30'),
+      photo('c', '1 13:00', LISBON),
+    );
     expect(trip.layout()).toBe('a b c');
   });
 
   test('a buddy can be elsewhere', () => {
-    const trip = tripOf(photo('a', '1 12:00', LISBON), photo('c', '1 12:01', LISBON));
+    const trip = makeTrip(photo('a', '1 12:00', LISBON), photo('c', '1 12:01', LISBON));
     trip.add([photo('b', '1 12:00:30', northOf(LISBON, 23))], BUDDY);
     expect(trip.item('b').placement).toBe('gps');
   });
 
   test('living the same noon twice, over the date line, is possible', () => {
-    const trip = tripOf(
+    const trip = makeTrip(
       photo('a', '2 08:00', AUCKLAND),
       photo('b', '2 10:00', AUCKLAND),
       photo('c', '2 09:00', AVARUA),
@@ -159,7 +169,7 @@ describe('time', () => {
     ['its UTC time', null, { utcTime: '2026-05-01T01:00:00Z' }, '01:00'],
     ['the zone of the photo nearest by wall clock', null, {}, '02:00'],
   ])('an instant comes from %s', (_, position, more, time) => {
-    const trip = tripOf(
+    const trip = makeTrip(
       photo('a', '1 11:00', BEIJING),
       photo('b', '3 10:00', ROME),
       photo('x', '1 10:00', position, more),
@@ -168,7 +178,7 @@ describe('time', () => {
   });
 
   test('travel order stands where the date line turns the date back', () => {
-    const trip = tripOf(photo('a', '10 08:00', AUCKLAND), photo('b', '9 17:00', AVARUA));
+    const trip = makeTrip(photo('a', '10 08:00', AUCKLAND), photo('b', '9 17:00', AVARUA));
     expect(trip.stops('dayIndex')).toEqual([2, 1]);
     expect(trip.route).toMatchObject({
       startDate: '2026-05-09',
@@ -178,18 +188,18 @@ describe('time', () => {
   });
 
   test('a stop that runs past midnight adds a day to the trip', () => {
-    const trip = tripOf(photo('a', '1 22:00', ROME), photo('b', '2 01:00', ROME));
+    const trip = makeTrip(photo('a', '1 22:00', ROME), photo('b', '2 01:00', ROME));
     expect(trip.route).toMatchObject({ stopCount: 1, dayCount: 2 });
   });
 
   test('a live trip has no end yet', () => {
-    const { trip } = tripOf(photo('a', '1 22:00', ROME));
-    expect(routeOf({ ...trip, status: 'live' })).toMatchObject({ endDate: null, dayCount: 1 });
+    const { trip } = makeTrip(photo('a', '1 22:00', ROME));
+    expect(buildRoute({ ...trip, status: 'live' })).toMatchObject({ endDate: null, dayCount: 1 });
   });
 });
 
 describe('legs', () => {
-  const travel = (from, to) => tripOf(photo('a', '1 20:00', from), photo('b', '2 09:00', to));
+  const travel = (from, to) => makeTrip(photo('a', '1 20:00', from), photo('b', '2 09:00', to));
 
   test.each([
     [1.99, 'walking'],
@@ -202,12 +212,12 @@ describe('legs', () => {
 
   test('the sea makes it a plane, once geocoding has answered', () => {
     const trip = travel(NAPLES, CAPRI);
-    expect(routeOf(trip.trip).legs[0]).toMatchObject({ mode: 'car', crossesSea: false });
+    expect(buildRoute(trip.trip).legs[0]).toMatchObject({ mode: 'car', crossesSea: false });
     expect(trip.route.legs[0]).toMatchObject({ mode: 'plane', crossesSea: true });
   });
 
   test('a night in one place is overnight; a long lunch there is not', () => {
-    const gap = (from, to) => tripOf(photo('a', from, ROME), photo('b', to, ROME)).route.legs[0];
+    const gap = (from, to) => makeTrip(photo('a', from, ROME), photo('b', to, ROME)).route.legs[0];
     expect(gap('1 22:00', '2 08:00').isOvernight).toBe(true);
     expect(gap('2 01:00', '2 08:00').isOvernight).toBe(true);
     expect(gap('2 08:00', '2 16:00').isOvernight).toBe(false);
@@ -216,7 +226,7 @@ describe('legs', () => {
 
 describe('names', () => {
   const through = (...places) =>
-    tripOf(...places.map((at, day) => photo(`${day}`, `${day + 1} 10:00`, at)));
+    makeTrip(...places.map((at, day) => photo(`${day}`, `${day + 1} 10:00`, at)));
 
   test('a city names its only stop, and finer names tell several apart', () => {
     expect(through(FLORENCE, ROME, northOf(ROME, 3)).stops('name')).toEqual([
@@ -244,7 +254,7 @@ describe('names', () => {
       name: `Near ${describePlace(at).city}`,
     });
     const trip = withPlaces(through(ROME, FLORENCE).trip, wild);
-    expect(routeOf(trip).title).toBe('Rome and Florence');
+    expect(buildRoute(trip).title).toBe('Rome and Florence');
   });
 
   test('an answer is asked for once, and dropped when its stop has gone', () => {

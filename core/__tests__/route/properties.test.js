@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { distanceKm } from '#core/geo';
-import { routeOf } from '#core/route';
+import { buildRoute } from '#core/route';
 import { afterAnyEdits, play, readings, RUNS, step } from '../support/anyEdits.js';
-import { BUDDY, tripOf } from '../support/trips.js';
+import { BUDDY, makeTrip } from '../support/trips.js';
 
 test('each item is in exactly one stop or in the tray', () => {
   afterAnyEdits(({ trip, route }) => {
@@ -42,7 +42,7 @@ test('the legs join the stops in order, and the figures add up', () => {
 
 test('a trip gives the same route after it was stored and read back', () => {
   afterAnyEdits(({ trip }) => {
-    expect(routeOf(JSON.parse(JSON.stringify(trip)))).toEqual(routeOf(trip));
+    expect(buildRoute(JSON.parse(JSON.stringify(trip)))).toEqual(buildRoute(trip));
   });
 });
 
@@ -103,7 +103,7 @@ test('the order of picking does not matter', () => {
     fc.tuple(fc.constant(all), fc.shuffledSubarray(all, { minLength: all.length })),
   );
   const property = fc.property(shuffled, ([all, mixed]) => {
-    expect(tripOf(...mixed).layout()).toBe(tripOf(...all).layout());
+    expect(makeTrip(...mixed).layout()).toBe(makeTrip(...all).layout());
   });
   fc.assert(property, RUNS);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { magnetsOf } from '#core/sharing';
+import { listMagnets } from '#core/sharing';
 import { afterAnyEdits } from '../support/anyEdits.js';
-import { BUDDY, FLORENCE, LISBON, OWNER, photo, ROME, tripOf } from '../support/trips.js';
+import { BUDDY, FLORENCE, LISBON, OWNER, photo, ROME, makeTrip } from '../support/trips.js';
 
 const photos = (name, count, day, position, more) =>
   Array.from({ length: count }, (_, at) =>
@@ -15,13 +15,13 @@ function award(
   const uploadedIds = Object.values(route.items)
     .filter(isUploaded)
     .map((item) => item.id);
-  return magnetsOf({ ...route, status }, { uploadedIds, memberIds });
+  return listMagnets({ ...route, status }, { uploadedIds, memberIds });
 }
 const keys = ({ places }) => places.map((place) => place.placeKey);
 const not = (start) => ({ isUploaded: (item) => !item.localAssetId.startsWith(start) });
 
 test('ten uploaded photos of a published trip earn its cities and countries', () => {
-  const trip = tripOf(...photos('r', 9, 1, ROME), ...photos('f', 1, 2, FLORENCE));
+  const trip = makeTrip(...photos('r', 9, 1, ROME), ...photos('f', 1, 2, FLORENCE));
   expect(keys(award(trip))).toEqual(['Rome', 'IT', 'Florence']);
   expect(award(trip, not('r0'))).toEqual({ photoCount: 9, places: [], earnerIds: [] });
   for (const status of ['draft', 'live']) expect(keys(award(trip, { status }))).toEqual([]);
@@ -29,18 +29,18 @@ test('ten uploaded photos of a published trip earn its cities and countries', ()
 
 test('a stop earns only with an uploaded photo, and a video is none', () => {
   const video = photos('v', 1, 3, LISBON, { kind: 'video' });
-  const trip = tripOf(...photos('r', 10, 1, ROME), ...photos('f', 1, 2, FLORENCE), ...video);
+  const trip = makeTrip(...photos('r', 10, 1, ROME), ...photos('f', 1, 2, FLORENCE), ...video);
   expect(keys(award(trip, not('f')))).toEqual(['Rome', 'IT']);
   expect(award(trip).photoCount).toBe(11);
 });
 
 test('photos in the tray count toward the ten', () => {
-  const trip = tripOf(...photos('r', 9, 1, ROME), photo('loose', null));
+  const trip = makeTrip(...photos('r', 9, 1, ROME), photo('loose', null));
   expect(keys(award(trip))).toEqual(['Rome', 'IT']);
 });
 
 test('the owner always earns, and a buddy with an uploaded photo while on the trip', () => {
-  const trip = tripOf();
+  const trip = makeTrip();
   trip.add(photos('b', 10, 1, ROME), BUDDY);
   expect(award(trip).earnerIds).toEqual([OWNER, BUDDY]);
   expect(award(trip, { memberIds: [OWNER] }).earnerIds).toEqual([OWNER]);

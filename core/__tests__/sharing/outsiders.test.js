@@ -1,6 +1,6 @@
-import { accessTo, outsiderRouteOf, summaryOf } from '#core/sharing';
+import { accessTo, buildOutsiderRoute, summarize } from '#core/sharing';
 import { afterAnyEdits } from '../support/anyEdits.js';
-import { FLORENCE, photo, ROME, tripOf } from '../support/trips.js';
+import { FLORENCE, photo, ROME, makeTrip } from '../support/trips.js';
 
 const KITCHEN = { lat: 41.903217, lon: 12.478654 };
 
@@ -21,9 +21,9 @@ test.each([
 });
 
 test('an outsider gets these fields of a stop, a leg and a photo, and no others', () => {
-  const trip = tripOf(photo('a', '1 07:13', KITCHEN), photo('b', '2 10:00', FLORENCE));
+  const trip = makeTrip(photo('a', '1 07:13', KITCHEN), photo('b', '2 10:00', FLORENCE));
   const [a] = trip.ids('a');
-  const { stops, legs, items, distanceKm } = outsiderRouteOf(trip.route);
+  const { stops, legs, items, distanceKm } = buildOutsiderRoute(trip.route);
   expect(stops[0]).toEqual({
     ...{ id: 'stop-0', order: 0, lat: 41.9, lon: 12.48, itemIds: [a], isInFlight: false },
     ...{ name: 'Rome', city: 'Rome', cityId: 'Rome', country: 'Italy', countryCode: 'IT' },
@@ -39,21 +39,21 @@ test('an outsider gets these fields of a stop, a leg and a photo, and no others'
 });
 
 test('a cover from the tray gives way to a photo on the route', () => {
-  const trip = tripOf(photo('a', '1 10:00', ROME), photo('t', null));
+  const trip = makeTrip(photo('a', '1 10:00', ROME), photo('t', null));
   const [a, t] = trip.ids('a', 't');
   trip.edit({ type: 'setCover', itemId: t });
-  expect(summaryOf(trip.route)).toMatchObject({
+  expect(summarize(trip.route)).toMatchObject({
     itemCount: 2,
     cover: { id: t, localAssetId: 't' },
   });
-  const summary = summaryOf(outsiderRouteOf(trip.route));
+  const summary = summarize(buildOutsiderRoute(trip.route));
   expect([summary.itemCount, summary.cover]).toEqual([1, { id: a, kind: 'photo' }]);
-  expect(summaryOf(outsiderRouteOf(tripOf(photo('t', null)).route)).cover).toBeNull();
+  expect(summarize(buildOutsiderRoute(makeTrip(photo('t', null)).route)).cover).toBeNull();
 });
 
 test('after any edits, an outsider learns no id off the route, no time and no exact position', () => {
   afterAnyEdits(({ route }) => {
-    const text = JSON.stringify(outsiderRouteOf(route));
+    const text = JSON.stringify(buildOutsiderRoute(route));
     const allowed = [route.id, route.ownerId, ...route.stops.flatMap((stop) => stop.itemIds)];
     expect(new Set(text.match(/[\da-f-]{36}/g))).toEqual(new Set(allowed));
     expect(text.replace(/[\da-f-]{36}/g, '')).not.toMatch(/\d{9}|\.\d{3}|\d:\d\d/);

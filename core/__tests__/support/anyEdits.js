@@ -1,7 +1,17 @@
 // Trips after random edits, for property tests.
 import fc from 'fast-check';
 import { MODES, Refusal } from '#core/route';
-import { AUCKLAND, AVARUA, BUDDY, FLORENCE, northOf, OWNER, pinAt, ROME, tripOf } from './trips.js';
+import {
+  AUCKLAND,
+  AVARUA,
+  BUDDY,
+  FLORENCE,
+  northOf,
+  OWNER,
+  pinAt,
+  ROME,
+  makeTrip,
+} from './trips.js';
 
 export const RUNS = { seed: 101, numRuns: 150 };
 
@@ -74,7 +84,7 @@ export function play(trip, { type, dice, pin, more }, by = OWNER) {
 
 export function afterAnyEdits(check, ...more) {
   const property = fc.property(readings, steps, ...more, (first, played, ...rest) => {
-    const trip = tripOf(...first);
+    const trip = makeTrip(...first);
     for (const each of played) play(trip, each);
     check(trip, ...rest);
   });

@@ -1,4 +1,4 @@
-import { applyEdit, createItem, editSchema, routeOf, withPlaces } from '#core/route';
+import { applyEdit, createItem, editSchema, buildRoute, withPlaces } from '#core/route';
 
 export const uuid = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 export const OWNER = uuid(1);
@@ -42,13 +42,13 @@ export function photo(name, when, position, more) {
 }
 
 /** A trip to edit step by step, as a member would, which speaks of items by their names. */
-export function tripOf(...readings) {
+export function makeTrip(...readings) {
   let count = 100;
   const nextId = () => uuid((count += 1));
   const subject = {
     trip: applyEdit(null, { type: 'createTrip', tripId: uuid(3), status: 'draft' }, OWNER),
     get route() {
-      return routeOf(withPlaces(subject.trip, describePlace));
+      return buildRoute(withPlaces(subject.trip, describePlace));
     },
     edit(fields, by = OWNER) {
       const edit = editSchema.parse({ id: nextId(), undoable: true, ...fields });

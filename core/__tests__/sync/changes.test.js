@@ -1,7 +1,7 @@
 import { withPlaces } from '#core/route';
-import { changesBetween, heldItemIds, withChanges } from '#core/sync';
+import { changesBetween, retainedItemIds, withChanges } from '#core/sync';
 import { afterAnyEdits, play, step } from '../support/anyEdits.js';
-import { describePlace, photo, ROME, tripOf } from '../support/trips.js';
+import { describePlace, photo, ROME, makeTrip } from '../support/trips.js';
 
 const sent = (value) => JSON.parse(JSON.stringify(value));
 
@@ -16,7 +16,7 @@ test('the changes of any edit turn another copy of the trip into the same trip',
 });
 
 test('changes hold only what changed, and are null where nothing did', () => {
-  const subject = tripOf(photo('a', '1 10:00', ROME));
+  const subject = makeTrip(photo('a', '1 10:00', ROME));
   const first = subject.edit({ type: 'setTitle', title: 'Rome' });
   const before = subject.trip;
   const [a] = subject.ids('a');
@@ -29,10 +29,10 @@ test('changes hold only what changed, and are null where nothing did', () => {
 });
 
 test('a removed item is held until Undo closes', () => {
-  const subject = tripOf(photo('a', '1 10:00', ROME), photo('b', '1 11:00', ROME));
+  const subject = makeTrip(photo('a', '1 10:00', ROME), photo('b', '1 11:00', ROME));
   const [a, b] = subject.ids('a', 'b');
   subject.edit({ type: 'removeItems', itemIds: [a] });
-  expect(heldItemIds(subject.trip)).toEqual(new Set([a, b]));
+  expect(retainedItemIds(subject.trip)).toEqual(new Set([a, b]));
   subject.edit({ type: 'closeUndo' });
-  expect(heldItemIds(subject.trip)).toEqual(new Set([b]));
+  expect(retainedItemIds(subject.trip)).toEqual(new Set([b]));
 });

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { kmPerPixel, toScreen } from '../../src/map/index.js';
-import { createCamera, frameOf, timelineOf, VIDEO_FORMATS } from '../../src/video/index.js';
+import { createCamera, layOutFrame, buildTimeline, VIDEO_FORMATS } from '../../src/video/index.js';
 import { anyRoute, routeThrough, steadyTrack } from './routes.js';
 
 const OPTIONS = { pace: 'normal', photosPerStop: 2, track: steadyTrack(120) };
 
 function filmed(route, aspect = '9:16') {
-  const timeline = timelineOf(route, OPTIONS);
-  const frame = frameOf(aspect);
+  const timeline = buildTimeline(route, OPTIONS);
+  const frame = layOutFrame(aspect);
   const camera = createCamera(route, timeline, frame);
   const { scenes } = timeline;
-  const shot = (index, progress) => camera.shotAt({ index, scene: scenes[index], progress });
-  return { scenes, frame, camera, shot };
+  const pose = (index, progress) => camera.poseAt({ index, scene: scenes[index], progress });
+  return { scenes, frame, camera, pose };
 }
 
 const liesWithin = ({ x, y }, { left = 0, top = 0, right, bottom }) =>
@@ -28,9 +28,9 @@ describe('any route in any format', () => {
 
   test(
     'never jumps from one scene to the next',
-    always(({ scenes, shot }) => {
+    always(({ scenes, pose }) => {
       for (let index = 1; index < scenes.length; index += 1) {
-        const [before, after] = [shot(index - 1, 1).view, shot(index, 0).view];
+        const [before, after] = [pose(index - 1, 1).view, pose(index, 0).view];
         const { x, y } = toScreen(before, after);
         expect(Math.hypot(x - before.width / 2, y - before.height / 2)).toBeLessThan(2);
         expect(after.zoom).toBeCloseTo(before.zoom, 3);
@@ -40,19 +40,19 @@ describe('any route in any format', () => {
 
   test(
     'keeps the head of the line in the frame, and never draws backwards',
-    always(({ scenes, frame, shot }) => {
-      const shots = scenes.flatMap((_, index) => [0, 0.2, 0.5, 0.8, 1].map((p) => shot(index, p)));
+    always(({ scenes, frame, pose }) => {
+      const poses = scenes.flatMap((_, index) => [0, 0.2, 0.5, 0.8, 1].map((p) => pose(index, p)));
       const box = { right: frame.width, bottom: frame.height };
       const isLost = ({ head, view }) => head && !liesWithin(toScreen(view, head.point), box);
-      expect(shots.filter(isLost)).toEqual([]);
-      expect(shots.filter(({ done }, at) => done < shots[at - 1]?.done)).toEqual([]);
+      expect(poses.filter(isLost)).toEqual([]);
+      expect(poses.filter(({ done }, at) => done < poses[at - 1]?.done)).toEqual([]);
     }),
   );
 
   test(
     'ends on the whole route, clear of the figures',
-    always(({ scenes, frame, camera, shot }) => {
-      const { view, done } = shot(scenes.length - 1, 1);
+    always(({ scenes, frame, camera, pose }) => {
+      const { view, done } = pose(scenes.length - 1, 1);
       const pixels = camera.trace.points.map((point) => toScreen(view, point));
       expect(done).toBe(camera.trace.legs.length);
       expect(frame.overviews.some((box) => pixels.every((it) => liesWithin(it, box)))).toBe(true);
@@ -62,8 +62,8 @@ describe('any route in any format', () => {
 });
 
 test('opens under a horizon, and dives to the first stop', () => {
-  const { frame, camera, shot } = filmed(routeThrough([{ lat: 41.9, lon: 12.5 }]));
-  const [start, end] = [shot(0, 0), shot(0, 1)];
+  const { frame, camera, pose } = filmed(routeThrough([{ lat: 41.9, lon: 12.5 }]));
+  const [start, end] = [pose(0, 0), pose(0, 1)];
   expect(start.globe.opacity).toBe(1);
   expect(start.globe.horizon).toBeGreaterThan(frame.height / 3);
   expect(end.globe.opacity).toBe(0);
@@ -74,8 +74,8 @@ test('opens under a horizon, and dives to the first stop', () => {
 test('flies over the date line the short way', () => {
   const fiji = { lat: -17.8, lon: 177.4 };
   const samoa = { lat: -13.8, lon: -171.8 };
-  const { scenes, frame, shot } = filmed(routeThrough([fiji, samoa]));
-  const { view, head } = shot(
+  const { scenes, frame, pose } = filmed(routeThrough([fiji, samoa]));
+  const { view, head } = pose(
     scenes.findIndex(({ kind }) => kind === 'travel'),
     0.5,
   );

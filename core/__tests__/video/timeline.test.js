@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import { momentAt, PACES, timelineOf } from '../../src/video/index.js';
+import { momentAt, PACES, buildTimeline } from '../../src/video/index.js';
 import { anyRoute, anyTrack, routeThrough, steadyTrack } from './routes.js';
 
 const OPTIONS = { pace: 'normal', photosPerStop: 5, track: steadyTrack(120) };
 const line = (count, place) =>
   Array.from({ length: count }, (_, at) => ({ lat: 40, lon: at / 4, ...place }));
-const timeline = (places, options) => timelineOf(routeThrough(places), { ...OPTIONS, ...options });
+const timeline = (places, options) =>
+  buildTimeline(routeThrough(places), { ...OPTIONS, ...options });
 const scenesOf = ({ scenes }, kind) => scenes.filter((scene) => scene.kind === kind);
 const shown = (video) => scenesOf(video, 'stop').map(({ itemIds, turn }) => itemIds[turn]);
 const pausesOf = (video) => [...new Set(scenesOf(video, 'stop').map(({ order }) => order))];
@@ -19,7 +20,7 @@ describe('any route, pace and track', () => {
   const always = (check) => () =>
     fc.assert(
       fc.property(anyRoute(120), anyOptions, (route, options) => {
-        check(timelineOf(route, options), route, options);
+        check(buildTimeline(route, options), route, options);
       }),
       { seed: 7, numRuns: 60 },
     );

@@ -11,7 +11,7 @@ const MIN_PHOTOS = 20;
 const CLEAR_LEAD = 0.8;
 
 /**
- * The shift, in minutes, that lays one of `camerasOf` most closely over the photos with GPS. Null
+ * The shift, in minutes, that lays one of `listCameras` most closely over the photos with GPS. Null
  * unless it is clearly better than every other, the present one included.
  */
 export function likelyShift(route, { itemIds, shiftMinutes }) {
@@ -28,11 +28,11 @@ export function likelyShift(route, { itemIds, shiftMinutes }) {
   // Capped, since an outing with only one of the cameras says nothing about their clocks.
   const gapAt = (instant) =>
     Math.min(Math.abs(nearestBy(located, 'takenAt', instant).takenAt - instant), HOUR_MS);
-  const fitOf = (minutes) => ({
+  const measureFit = (minutes) => ({
     minutes,
     gap: meanBy(unlocated, ({ takenAt }) => gapAt(takenAt + (minutes - shiftMinutes) * MINUTE_MS)),
   });
-  const [best, runnerUp] = sortBy([...new Set([...SHIFTS, shiftMinutes])].map(fitOf), 'gap');
+  const [best, runnerUp] = sortBy([...new Set([...SHIFTS, shiftMinutes])].map(measureFit), 'gap');
   return best.minutes !== shiftMinutes && best.gap < CLEAR_LEAD * runnerUp.gap
     ? best.minutes
     : null;

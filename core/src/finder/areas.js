@@ -4,11 +4,12 @@ const HOME_RADIUS_KM = 50;
 const AREA_CELL_DEGREES = 0.1;
 
 /** Located moments in lists by the cell of a grid that they lie in, in order of first visit. */
-export function cellsOf(moments, degrees) {
+export function groupIntoCells(moments, degrees) {
   const cells = new Map();
   for (const moment of moments) {
-    if (!moment.spot) continue;
-    const key = Math.floor(moment.spot.lat / degrees) * 1e5 + Math.floor(moment.spot.lon / degrees);
+    if (!moment.position) continue;
+    const key =
+      Math.floor(moment.position.lat / degrees) * 1e5 + Math.floor(moment.position.lon / degrees);
     if (cells.has(key)) cells.get(key).push(moment);
     else cells.set(key, [moment]);
   }
@@ -18,13 +19,13 @@ export function cellsOf(moments, degrees) {
 const distinctDays = (days) => [...new Set(days)].sort((a, b) => a - b);
 
 /**
- * The parts of the world that a timeline visits, as `{ lat, lon, days }`. Each lies around a spot
+ * The parts of the world that a timeline visits, as `{ lat, lon, days }`. Each lies around a position
  * that was visited on more days than any other near it.
  */
-export function areasOf(timeline) {
-  const cells = cellsOf(timeline, AREA_CELL_DEGREES)
+export function findAreas(timeline) {
+  const cells = groupIntoCells(timeline, AREA_CELL_DEGREES)
     .map((moments) => {
-      const { lat, lon } = moments[moments.length >> 1].spot;
+      const { lat, lon } = moments[moments.length >> 1].position;
       return { lat, lon, days: distinctDays(moments.map(({ day }) => day)) };
     })
     .sort((a, b) => b.days.length - a.days.length);
@@ -40,4 +41,4 @@ export function areasOf(timeline) {
   return areas;
 }
 
-export const isWithin = (area, spot) => distanceKm(area, spot) <= HOME_RADIUS_KM;
+export const isWithin = (area, position) => distanceKm(area, position) <= HOME_RADIUS_KM;

@@ -1,5 +1,5 @@
 import { DAY_MS, dateOfDay } from '../time/index.js';
-import { timelineOf } from './entries.js';
+import { listMoments } from './entries.js';
 import { passesThrough } from './places.js';
 import { tripsIn } from './trips.js';
 
@@ -10,7 +10,7 @@ const UNSETTLED_MS = 90 * DAY_MS;
 
 const dayOfDate = (date) => Date.parse(date) / DAY_MS;
 
-function candidateOf(moments, isAllDates = false) {
+function makeCandidate(moments, isAllDates = false) {
   let [first, last] = [Infinity, -Infinity];
   for (const { day } of moments) [first, last] = [Math.min(first, day), Math.max(last, day)];
   return {
@@ -25,9 +25,9 @@ function candidateOf(moments, isAllDates = false) {
 const surveys = new WeakMap();
 
 /** The dear part, which another place or range does not change. */
-function surveyOf(entries) {
+function surveyLibrary(entries) {
   if (!surveys.has(entries)) {
-    const timeline = timelineOf(entries);
+    const timeline = listMoments(entries);
     surveys.set(entries, { timeline, allTrips: tripsIn(timeline) });
   }
   return surveys.get(entries);
@@ -48,12 +48,12 @@ function rangeFilter(range) {
  * holds back the trips that the rest could still change.
  */
 export function findCandidates(entries, { place, range, readBackTo, gazetteer } = {}) {
-  const { timeline, allTrips } = surveyOf(entries);
+  const { timeline, allTrips } = surveyLibrary(entries);
   const inRange = rangeFilter(range);
   const fewestFixes = place || range ? 1 : MIN_UNASKED_PHOTOS;
   const trips = allTrips
     .map(inRange)
-    .filter((moments) => moments.filter(({ spot }) => spot).length >= fewestFixes)
+    .filter((moments) => moments.filter(({ position }) => position).length >= fewestFixes)
     .filter((moments) => !place || passesThrough(moments, place, gazetteer))
     .filter((moments) => !readBackTo || moments[0].takenAt - readBackTo >= UNSETTLED_MS)
     .reverse();
@@ -61,7 +61,7 @@ export function findCandidates(entries, { place, range, readBackTo, gazetteer } 
   const all = range && !readBackTo ? inRange(timeline) : [];
   const hasLeftovers = all.length > trips.reduce((count, trip) => count + trip.length, 0);
   return [
-    ...trips.map((moments) => candidateOf(moments)),
-    ...(hasLeftovers ? [candidateOf(all, true)] : []),
+    ...trips.map((moments) => makeCandidate(moments)),
+    ...(hasLeftovers ? [makeCandidate(all, true)] : []),
   ];
 }

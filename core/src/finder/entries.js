@@ -1,5 +1,5 @@
 import { createItem } from '../route/items.js';
-import { shotsOf } from '../route/shots.js';
+import { orderMoments } from '../route/moments.js';
 import { createTrip } from '../route/trip.js';
 import { DAY_MS, localDay } from '../time/index.js';
 
@@ -18,17 +18,19 @@ export function createEntry(reading, { savedAt, now, zoneAt }) {
 }
 
 /**
- * Entries in time order as moments: `{ entry, takenAt, day, spot }`. Their instants, and which
+ * Entries in time order as moments: `{ entry, takenAt, day, position }`. Their instants, and which
  * fixes to believe, follow the route's own rules.
  */
-export function timelineOf(entries) {
+export function listMoments(entries) {
   // An asset's id is any text, so positions serve as keys.
-  const shots = shotsOf({ ...createTrip({}), items: entries }).filter((s) => s.takenAt !== null);
-  let timeZone = shots.find((shot) => shot.spot)?.spot.timeZone ?? 'UTC';
-  return shots.map(({ item, takenAt, wallClock, spot }) => {
-    timeZone = spot?.timeZone ?? timeZone;
-    const isOwnClock = wallClock !== null && (!spot || item.offsetMinutes === null);
+  const moments = orderMoments({ ...createTrip({}), items: entries }).filter(
+    (s) => s.takenAt !== null,
+  );
+  let timeZone = moments.find((moment) => moment.position)?.position.timeZone ?? 'UTC';
+  return moments.map(({ item, takenAt, wallClock, position }) => {
+    timeZone = position?.timeZone ?? timeZone;
+    const isOwnClock = wallClock !== null && (!position || item.offsetMinutes === null);
     const day = isOwnClock ? Math.floor(wallClock / DAY_MS) : localDay(takenAt, timeZone);
-    return { entry: item, takenAt, day, spot: item.flaw ? null : spot };
+    return { entry: item, takenAt, day, position: item.flaw ? null : position };
   });
 }

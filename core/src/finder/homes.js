@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { countUpTo } from '../route/sorted.js';
-import { areasOf, isWithin } from './areas.js';
+import { findAreas, isWithin } from './areas.js';
 
 // A place can be home if photos come back to it in five weeks of a half year, over two months.
 const HOME = { weeks: 5, withinDays: 183, overDays: 56 };
@@ -29,7 +29,7 @@ function visitsTo(area) {
 }
 
 /** The run of homes that explains the most weeks with the fewest moves (Viterbi's algorithm). */
-function erasOf(areas) {
+function findEras(areas) {
   const bestEndingIn = new Map(areas.map((area) => [area, { score: 0, area, from: -Infinity }]));
   let best = null;
   for (const { area, day, weight } of areas.flatMap(visitsTo).sort((a, b) => a.day - b.day)) {
@@ -62,8 +62,8 @@ function commuteDays(area, homeOn) {
 
 /** Learns where the owner of a timeline lived and worked when, and tells if a moment was there. */
 export function learnHomes(timeline) {
-  const areas = areasOf(timeline).filter(couldBeHome);
-  const eras = erasOf(areas);
+  const areas = findAreas(timeline).filter(couldBeHome);
+  const eras = findEras(areas);
   const homeOn = (day) => eras[countUpTo(eras, 'from', day) - 1].area;
   const everyday = new Map();
   const areasOn = (day) => {
@@ -73,5 +73,6 @@ export function learnHomes(timeline) {
     return everyday.get(day);
   };
   for (const area of areas) for (const day of commuteDays(area, homeOn)) areasOn(day).push(area);
-  return ({ day, spot }) => eras.length > 0 && areasOn(day).some((area) => isWithin(area, spot));
+  return ({ day, position }) =>
+    eras.length > 0 && areasOn(day).some((area) => isWithin(area, position));
 }

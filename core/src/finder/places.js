@@ -4,13 +4,13 @@ import uniqBy from 'lodash/uniqBy.js';
 import { distanceKm } from '../geo/index.js';
 import { defaultTitle } from '../route/names.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
-import { cellsOf } from './areas.js';
+import { groupIntoCells } from './areas.js';
 
 const BORDER_CELL_DEGREES = 0.02;
 const TOWN_CELL_DEGREES = 0.1;
 const MIN_PLACE_RADIUS_KM = 5;
 const MAX_NAMED_SPOTS = 12;
-// With this many to name, the spots between them would only be noise.
+// With this many to name, the positions between them would only be noise.
 const ENOUGH_CITIES = 3;
 
 const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM < FLIGHT_ALTITUDE_M);
@@ -18,24 +18,26 @@ const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM <
 /** Whether any moment lies in a place from the gazetteer's search. Flying over does not count. */
 export function passesThrough(moments, place, { countryCodeAt }) {
   const radiusKm = Math.max(place.radiusKm ?? 0, MIN_PLACE_RADIUS_KM);
-  return cellsOf(onTheGround(moments), BORDER_CELL_DEGREES).some(([{ spot }]) =>
+  return groupIntoCells(onTheGround(moments), BORDER_CELL_DEGREES).some(([{ position }]) =>
     place.type === 'country'
-      ? countryCodeAt(spot) === place.countryCode
-      : distanceKm(spot, place) <= radiusKm,
+      ? countryCodeAt(position) === place.countryCode
+      : distanceKm(position, place) <= radiusKm,
   );
 }
 
 /** A candidate's `title` and the `names` of its most photographed places, in travel order. */
 export function placesVisited({ moments }, { describe, countryCodeAt }) {
-  const cells = cellsOf(onTheGround(moments), TOWN_CELL_DEGREES);
-  const spotOf = (cell) => cell[cell.length >> 1].spot;
+  const cells = groupIntoCells(onTheGround(moments), TOWN_CELL_DEGREES);
+  const middlePosition = (cell) => cell[cell.length >> 1].position;
   const busiestFirst = sortBy(cells, (cell) => -cell.length);
-  // Every country gets a spot, or the title would leave some out.
+  // Every country gets a position, or the title would leave some out.
   const named = new Set([
     ...busiestFirst.slice(0, MAX_NAMED_SPOTS),
-    ...uniqBy(busiestFirst, (cell) => countryCodeAt(spotOf(cell))),
+    ...uniqBy(busiestFirst, (cell) => countryCodeAt(middlePosition(cell))),
   ]);
-  const places = cells.filter((cell) => named.has(cell)).map((cell) => describe(spotOf(cell)));
+  const places = cells
+    .filter((cell) => named.has(cell))
+    .map((cell) => describe(middlePosition(cell)));
   const cities = uniq(places.map(({ city }) => city).filter(Boolean));
   return {
     title: places.some((place) => place.country) ? defaultTitle(places) : null,

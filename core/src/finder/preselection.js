@@ -24,7 +24,7 @@ function contendersIn(frames) {
 }
 
 /** The only entries whose sharpness decides anything. */
-export const rivalsOf = ({ moments }) =>
+export const findRivals = ({ moments }) =>
   repeatsIn(moments)
     .map(contendersIn)
     .filter((contenders) => contenders.length > 1)

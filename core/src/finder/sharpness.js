@@ -2,7 +2,7 @@
  * The mean squared Laplacian of a grey picture, which blur and shake lower. It only compares
  * pictures of one scene at one size.
  */
-export function sharpnessOf({ pixels, width, height }) {
+export function scoreSharpness({ pixels, width, height }) {
   let sum = 0;
   for (let y = 1; y < height - 1; y += 1) {
     for (let at = y * width + 1; at < (y + 1) * width - 1; at += 1) {

@@ -17,7 +17,7 @@ function runsAway(timeline) {
       (run && moment.day - timeline[run.last].day > MAX_DAYS_BETWEEN_FIXES);
     lastPhotoDay = moment.day;
     if (hasEnded) run = null;
-    if (!moment.spot) return;
+    if (!moment.position) return;
     if (isHome(moment)) run = null;
     else if (run) run.last = at;
     else runs.push((run = { first: at, last: at }));
@@ -29,7 +29,7 @@ function runsAway(timeline) {
 export function tripsIn(timeline) {
   let taken = 0;
   return runsAway(timeline).map(({ first, last }) => {
-    const joins = (at, edge) => timeline[at]?.day === timeline[edge].day && !timeline[at].spot;
+    const joins = (at, edge) => timeline[at]?.day === timeline[edge].day && !timeline[at].position;
     let [start, end] = [first, last + 1];
     while (start > taken && joins(start - 1, first)) start -= 1;
     while (joins(end, last)) end += 1;

@@ -35,7 +35,7 @@ export function createCentroid() {
 }
 
 /** The spherical centroid, to a centimetre, so that every JavaScript engine gives the same. */
-export function centroidOf(positions) {
+export function findCentroid(positions) {
   const centroid = createCentroid();
   for (const position of positions) centroid.add(position);
   const { lat, lon } = centroid.position();

@@ -1,8 +1,8 @@
 import { distanceKm } from '../geo/index.js';
 import { ownInstant } from '../route/instants.js';
-import { layoutOf } from '../route/layout.js';
+import { layOutTrip } from '../route/layout.js';
 import { STOP_RADIUS_KM } from '../route/rules.js';
-import { isAnchor } from '../route/shots.js';
+import { isLocated } from '../route/moments.js';
 import { HOUR_MS } from '../time/index.js';
 
 const TRAIN_KMH = 300;
@@ -12,12 +12,13 @@ const AIRPORTS_HOURS = 1.5;
 /** The least time in which a traveller gets from one place to another, on the ground or by air. */
 const hoursToCover = (km) => Math.min(km / TRAIN_KMH, AIRPORTS_HOURS + km / PLANE_KMH);
 
-const shotOf = (trip, itemId) => layoutOf(trip).shots.find(({ item }) => item.id === itemId);
+const findMoment = (trip, itemId) =>
+  layOutTrip(trip).moments.find(({ item }) => item.id === itemId);
 
 /** Whether recognition could place an item: it has a time, and no position that can be trusted. */
 export function needsLandmark(trip, itemId) {
-  const shot = shotOf(trip, itemId);
-  return Boolean(shot) && shot.takenAt !== null && shot.placement !== 'gps';
+  const moment = findMoment(trip, itemId);
+  return Boolean(moment) && moment.takenAt !== null && moment.placement !== 'gps';
 }
 
 /**
@@ -26,15 +27,15 @@ export function needsLandmark(trip, itemId) {
  * or a postcard is usually out of reach.
  */
 export function isWithinReach(trip, itemId, landmark) {
-  const shot = shotOf(trip, itemId);
-  const instant = ownInstant({ ...shot, spot: landmark });
-  const located = layoutOf(trip).shots.filter((other) => other !== shot && isAnchor(other));
-  const own = located.filter(({ item }) => item.addedBy === shot.item.addedBy);
+  const moment = findMoment(trip, itemId);
+  const instant = ownInstant({ ...moment, position: landmark });
+  const located = layOutTrip(trip).moments.filter((other) => other !== moment && isLocated(other));
+  const own = located.filter(({ item }) => item.addedBy === moment.item.addedBy);
   const track = own.length > 0 ? own : located;
 
   const isReachableFrom = (neighbour) => {
     if (!neighbour) return true;
-    const km = distanceKm(neighbour.spot, landmark) - landmark.radiusKm - STOP_RADIUS_KM;
+    const km = distanceKm(neighbour.position, landmark) - landmark.radiusKm - STOP_RADIUS_KM;
     return hoursToCover(km) <= Math.abs(neighbour.takenAt - instant) / HOUR_MS;
   };
   return (

@@ -34,7 +34,7 @@ const boxAround = ({ x, y }, width, height) => ({
 });
 
 /** Where a name may stand around its dot, the best first. */
-function spotsAround({ x, y }, width, height, gap) {
+function pointsAround({ x, y }, width, height, gap) {
   const [across, down] = [width / 2 + gap, height / 2 + gap];
   const aside = Math.max(0, width / 2 - gap);
   const offsets = [
@@ -89,22 +89,24 @@ export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } 
     if (placed.some(isRepeat)) continue;
 
     const width = text.length * size * LETTER_WIDTH[isUpperCase ? 'upper' : 'mixed'];
-    const boxAt = (spot, by = 0) => boxAround(spot, width + 2 * by, size + 2 * by);
+    const boxAt = (centre, by = 0) => boxAround(centre, width + 2 * by, size + 2 * by);
     const isCovered = hits(avoid, dotBox);
-    const spots = hasDot ? spotsAround(at, width, size, isCovered ? PIN_GAP_PX : DOT_GAP_PX) : [at];
-    const free = spots.filter(
+    const options = hasDot
+      ? pointsAround(at, width, size, isCovered ? PIN_GAP_PX : DOT_GAP_PX)
+      : [at];
+    const free = options.filter(
       (it) => isWithin(view, boxAt(it)) && !hits(taken, boxAt(it)) && !hits(avoid, boxAt(it)),
     );
     const inner = isCovered ? free.filter((it) => isWithin(view, boxAt(it), margin)) : [];
     const choices = inner.length > 0 ? inner : free;
     const clear = choices.find((it) => !crosses(strokes, boxAt(it, CLEARANCE_PX)));
-    const spot = clear ?? (isCovered || kind === 'city' ? choices[0] : null);
-    if (!spot) continue;
+    const centre = clear ?? (isCovered || kind === 'city' ? choices[0] : null);
+    if (!centre) continue;
 
-    taken.push(boxAt(spot, CLEARANCE_PX), dotBox);
+    taken.push(boxAt(centre, CLEARANCE_PX), dotBox);
     const dot = hasDot && !isCovered ? at : null;
     const id = `${point.x},${point.y},${kind}`;
-    placed.push({ id, text, kind, ...spot, size, isBold, dot, point });
+    placed.push({ id, text, kind, ...centre, size, isBold, dot, point });
   }
   return placed;
 }

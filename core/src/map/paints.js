@@ -24,7 +24,7 @@ const PAINTS = [
 const ROUGH_FADES = { from: 4.5, to: 8.5 };
 
 /** What to draw at a zoom, in order. A style leaves a paint out by giving it no colour. */
-export function paintsOf(style, zoom) {
+export function listPaints(style, zoom) {
   const closeness = clamp((zoom - 3) / 9, 0, 1);
   const thinning = clamp(zoom / 3, 0.4, 1);
   const fade = clamp((zoom - ROUGH_FADES.from) / (ROUGH_FADES.to - ROUGH_FADES.from), 0, 1);

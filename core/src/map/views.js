@@ -18,7 +18,7 @@ const sidesOf = (padding) =>
     ? { top: padding, right: padding, bottom: padding, left: padding }
     : { top: 0, right: 0, bottom: 0, left: 0, ...padding };
 
-function boundsOf(points) {
+function findBounds(points) {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {
     bounds.left = Math.min(bounds.left, x);
@@ -30,7 +30,7 @@ function boundsOf(points) {
 }
 
 /** The view, moved so that `point` lies under `pixel`. */
-export function anchorView(view, point, pixel) {
+export function alignView(view, point, pixel) {
   const under = toWorld(view, pixel);
   return { ...view, x: view.x + point.x - under.x, y: view.y + point.y - under.y };
 }
@@ -39,13 +39,13 @@ export function anchorView(view, point, pixel) {
 export function centreView(view, point, padding) {
   const { top, right, bottom, left } = sidesOf(padding);
   const middle = { x: (view.width + left - right) / 2, y: (view.height + top - bottom) / 2 };
-  return anchorView(view, point, middle);
+  return alignView(view, point, middle);
 }
 
 /** The closest view that has all points inside its padding and is at least `minKm` across. */
 export function fitView(points, { width, height, padding = 0, minKm = 0 }) {
   const { top, right, bottom, left } = sidesOf(padding);
-  const bounds = boundsOf(points.length > 0 ? points : INHABITED_WORLD);
+  const bounds = findBounds(points.length > 0 ? points : INHABITED_WORLD);
   const centre = { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
   const zoom = Math.min(
     zoomForWorldPixels(Math.max(1, width - left - right) / (bounds.right - bounds.left)),
@@ -58,7 +58,7 @@ export function fitView(points, { width, height, padding = 0, minKm = 0 }) {
 
 /** The view at another zoom, no farther out than `minZoom`, with `pixel` still on its place. */
 export function zoomView(view, zoom, pixel, minZoom) {
-  return anchorView({ ...view, zoom: clamp(zoom, minZoom, MAX_ZOOM) }, toWorld(view, pixel), pixel);
+  return alignView({ ...view, zoom: clamp(zoom, minZoom, MAX_ZOOM) }, toWorld(view, pixel), pixel);
 }
 
 /**
@@ -81,7 +81,7 @@ export function flightBetween(from, to) {
 }
 
 /** The longest round distance that spans at most `mostPixels` in the view. */
-export function scaleBarOf(view, mostPixels) {
+export function measureScaleBar(view, mostPixels) {
   const mostKm = kmPerPixel(view) * mostPixels;
   const power = 10 ** Math.floor(Math.log10(mostKm));
   const km = power * ([5, 2].find((step) => step * power <= mostKm) ?? 1);

@@ -10,7 +10,7 @@ export function latin1(bytes) {
   return text;
 }
 
-export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export const toDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** Wraps a file so that many small reads close together cost one, and none passes its end. */
 export function buffered({ size, read }) {

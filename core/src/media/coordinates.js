@@ -9,30 +9,30 @@ const isUnknown = (top, bottom) =>
   top === 0 || bottom === 0 || (ALL_BITS.includes(top) && [1, -1, top].includes(bottom));
 
 /** A number, or a rational such as "5834/100". An unknown part counts as 0. */
-function numberOf(value) {
+function parseNumber(value) {
   const [top, bottom = 1] = String(value).split('/').map(parseFloat);
   return isUnknown(top, bottom) ? 0 : top / bottom;
 }
 
 /** The parts of "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number in the first's unit. */
-export function sexagesimalOf(value) {
+export function parseSexagesimal(value) {
   const parts = String(value).match(/[\d.]+(e[+-]?\d+)?(\/-?\d+)?/g) ?? [NaN];
-  return parts.slice(0, 3).reduce((sum, part, at) => sum + numberOf(part) / 60 ** at, 0);
+  return parts.slice(0, 3).reduce((sum, part, at) => sum + parseNumber(part) / 60 ** at, 0);
 }
 
 /** Signed degrees. The hemisphere may be a sign, a letter after the number, or a tag of its own. */
-function degreesOf(value, hemisphere) {
+function parseDegrees(value, hemisphere) {
   const isNegative = /^\s*-|[sw]\s*$/i.test(value) || /^\s*[sw]/i.test(hemisphere ?? '');
-  return sexagesimalOf(value) * (isNegative ? -1 : 1);
+  return parseSexagesimal(value) * (isNegative ? -1 : 1);
 }
 
 /** The position in GPS tags, which EXIF and XMP name alike. */
 export function gpsFact(tags) {
   if (!tags.GPSLatitude) return null;
-  const altitude = /\/0$/.test(tags.GPSAltitude) ? NaN : numberOf(tags.GPSAltitude);
+  const altitude = /\/0$/.test(tags.GPSAltitude) ? NaN : parseNumber(tags.GPSAltitude);
   return positionFact(
-    degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef),
-    degreesOf(tags.GPSLongitude, tags.GPSLongitudeRef),
+    parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef),
+    parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef),
     Number(tags.GPSAltitudeRef) === 1 ? -Math.abs(altitude) : altitude,
   );
 }
@@ -41,7 +41,7 @@ export function gpsFact(tags) {
 function iso6709Degrees(text, degreeDigits) {
   const parts = new RegExp(`^.(\\d{${degreeDigits}})(\\d\\d)?(\\d\\d(?:\\.\\d*)?)$`).exec(text);
   if (!parts) return Number(text);
-  return degreesOf(text[0] + parts.slice(1).filter(Boolean).join(','));
+  return parseDegrees(text[0] + parts.slice(1).filter(Boolean).join(','));
 }
 
 /** A position as videos state it: "+35.0116+135.7681+045.000/". */

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, parseTimestamp } from '../time/index.js';
 import { driftBetween } from './clocks.js';
-import { gpsFact, sexagesimalOf } from './coordinates.js';
-import { cameraFact, marksOf, mergeFacts, readingOf, timeFact, utcFact } from './facts.js';
+import { gpsFact, parseSexagesimal } from './coordinates.js';
+import { cameraFact, readMarks, mergeFacts, toReading, timeFact, utcFact } from './facts.js';
 
 // A GPS time that matches the camera's clock in no zone is that of an earlier fix.
 const MAX_GPS_LAG_MS = 2 * MINUTE_MS;
@@ -27,7 +27,7 @@ export const exifDigitizedTime = (tags) =>
 function gpsTime({ GPSDateStamp, GPSTimeStamp }, captureTime) {
   if (!GPSDateStamp) return null;
   const midnight = parseTimestamp(`${GPSDateStamp} 00:00`)?.wallClock;
-  const instant = midnight + Math.round(sexagesimalOf(GPSTimeStamp) * HOUR_MS);
+  const instant = midnight + Math.round(parseSexagesimal(GPSTimeStamp) * HOUR_MS);
   const lag = driftBetween(Date.parse(`${captureTime?.localTime}Z`), instant);
   return instant === midnight || lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
 }
@@ -39,7 +39,7 @@ export const exifFacts = (tags, captureTime) =>
     gpsFact(tags),
     gpsTime(tags, captureTime),
     cameraFact(tags.Make, tags.Model),
-    marksOf(tags),
+    readMarks(tags),
   );
 
 /**
@@ -51,5 +51,5 @@ export function readingFromExif(flatTags) {
   for (const [name, value] of Object.entries(flatTags ?? {})) {
     if (value !== null && value !== undefined) tags[name] = String(value).trim();
   }
-  return readingOf(exifFacts(tags, exifOriginalTime(tags) ?? exifDigitizedTime(tags)));
+  return toReading(exifFacts(tags, exifOriginalTime(tags) ?? exifDigitizedTime(tags)));
 }

@@ -78,7 +78,7 @@ export function cameraFact(make = '', model = '') {
 }
 
 /** Apple comments on its screenshots, and a file's five stars are a library's heart. */
-export const marksOf = ({ UserComment, Rating }) => ({
+export const readMarks = ({ UserComment, Rating }) => ({
   ...(looksLikeScreenshot(UserComment) && { isScreenshot: true }),
   ...(Number(Rating) >= TOP_RATING && { isFavorite: true }),
 });
@@ -92,4 +92,4 @@ export function sizeFact(width, height, isSideways) {
 /** One set of facts from many, the most trusted first. */
 export const mergeFacts = (...facts) => Object.assign({}, ...facts.reverse());
 
-export const readingOf = (...facts) => mergeFacts(...facts, BLANK_READING);
+export const toReading = (...facts) => mergeFacts(...facts, BLANK_READING);

@@ -1,5 +1,5 @@
 export { readingFromExif } from './exif.js';
 export { kindOfFile, looksLikeScreenshot } from './fileNames.js';
 export { withoutLiveClips } from './liveClips.js';
-export { orientationOf } from './photos/facts.js';
+export { readOrientation } from './photos/facts.js';
 export { readMedia } from './readMedia.js';

@@ -1,5 +1,5 @@
-import { buffered, latin1, viewOf } from './bytes.js';
-import { readingOf } from './facts.js';
+import { buffered, latin1, toDataView } from './bytes.js';
+import { toReading } from './facts.js';
 import { FAULTS } from './faults.js';
 import { looksLikeScreenshot } from './fileNames.js';
 import { photoFacts } from './photos/facts.js';
@@ -15,7 +15,7 @@ function factsReaderFor(head) {
   const text = latin1(head);
   if (PHOTO_SIGNATURE.test(text)) return photoFacts;
   if (!FIRST_VIDEO_BOX.test(text)) throw new Error(FAULTS.unknown);
-  const brands = text.slice(4, 8) === 'ftyp' ? text.slice(8, viewOf(head).getUint32(0)) : '';
+  const brands = text.slice(4, 8) === 'ftyp' ? text.slice(8, toDataView(head).getUint32(0)) : '';
   return PHOTO_BRAND.test(brands) ? photoFacts : videoFacts;
 }
 
@@ -29,5 +29,5 @@ export async function readMedia({ name, size, read }) {
   const file = buffered({ size, read });
   const readFacts = factsReaderFor(await file.read(0, SIGNATURE_BYTES));
   const ownName = name?.slice(name.lastIndexOf('/') + 1);
-  return readingOf(looksLikeScreenshot(ownName) && { isScreenshot: true }, await readFacts(file));
+  return toReading(looksLikeScreenshot(ownName) && { isScreenshot: true }, await readFacts(file));
 }

@@ -1,5 +1,5 @@
 import { gpsFact } from './coordinates.js';
-import { cameraFact, marksOf, mergeFacts, timeFact, utcTextFact } from './facts.js';
+import { cameraFact, readMarks, mergeFacts, timeFact, utcTextFact } from './facts.js';
 
 const NAMES =
   'DateTimeOriginal|DateTimeDigitized|DateCreated|CreateDate|GPS\\w+|Gps\\w+|AbsoluteAltitude|Make|Model|UserComment|Rating';
@@ -15,7 +15,7 @@ const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
  * The simple properties in an XMP packet, by name. No XML parser is used: Hermes has none and cannot
  * load xmldom, and cameras write packets that are not well formed.
  */
-export function xmpTagsOf(packet) {
+export function parseXmpTags(packet) {
   const tags = {};
   for (const [, name, attribute, text] of packet.replace(ABOUT_OTHERS, '').matchAll(PROPERTY)) {
     tags[name] ??= (attribute ?? text).trim() || undefined;
@@ -43,5 +43,5 @@ export const xmpFacts = (tags) =>
     gpsFact(tags) ?? droneFix(tags),
     utcTextFact(tags.GPSTimeStamp ?? tags.GPSDateTime),
     cameraFact(tags.Make, tags.Model),
-    marksOf(tags),
+    readMarks(tags),
   );

@@ -22,7 +22,7 @@ const AT_SEA = { name: 'At sea', city: null, cityId: null, country: null, countr
 const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
 
 /** Where a city lists no districts, the compass tells its stops apart: "Rome, south-east". */
-function sideOf(city, position) {
+function nameByCompass(city, position) {
   if (distanceKm(city, position) <= DISTRICT_KM) return city.name;
   const east = (position.lon - city.lon) * Math.cos(city.lat * RADIANS);
   const eighths = Math.round(Math.atan2(east, position.lat - city.lat) / (45 * RADIANS));
@@ -86,7 +86,7 @@ export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, coast
     return {
       name:
         sight?.name ??
-        (part ? nameOf(part.row) : city && sideOf(city, position)) ??
+        (part ? nameOf(part.row) : city && nameByCompass(city, position)) ??
         nearName(position, localTowns) ??
         nearName(position, townsNear(position, FAR_NEIGHBOURS)) ??
         country?.name ??

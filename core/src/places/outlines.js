@@ -4,7 +4,7 @@ export const UNITS_PER_DEGREE = 1e5;
 const KM_PER_UNIT = (EARTH_RADIUS_KM * RADIANS) / UNITS_PER_DEGREE;
 
 /** Which of `bandCount` bands of latitude, counted from the South Pole, holds `y`. */
-export function bandOf(y, bandCount) {
+export function findBand(y, bandCount) {
   const band = Math.floor(((y / UNITS_PER_DEGREE + 90) / 180) * bandCount);
   return Math.max(0, Math.min(bandCount - 1, band));
 }
@@ -29,7 +29,7 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
     // Outlines are cut at the 180th meridian, so a position right on it is taken on one side.
     const x = (lon === 180 ? -180 : lon) * UNITS_PER_DEGREE;
     const y = Math.min(lat, 90 - 1e-9) * UNITS_PER_DEGREE;
-    const band = bandOf(y, bandCount);
+    const band = findBand(y, bandCount);
     let inside = null;
     for (let at = bandStarts[band], end = bandStarts[band + 1]; at < end; at++) {
       const edge = bandEdges[at];
@@ -48,8 +48,8 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
     const squeeze = Math.cos(lat * RADIANS);
     let reach = withinKm / KM_PER_UNIT;
     let nearest = null;
-    const end = bandStarts[bandOf(y + reach, bandCount) + 1];
-    for (let at = bandStarts[bandOf(y - reach, bandCount)]; at < end; at++) {
+    const end = bandStarts[findBand(y + reach, bandCount) + 1];
+    for (let at = bandStarts[findBand(y - reach, bandCount)]; at < end; at++) {
       const edge = bandEdges[at];
       const x1 = (xs[edge] - x) * squeeze;
       const x2 = (xs[edge + 1] - x) * squeeze;

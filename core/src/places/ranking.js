@@ -4,7 +4,7 @@ import { MATCH } from './townNames.js';
 const WORTH = { [MATCH.name]: [40, 1], [MATCH.tail]: [1, 0.1], [MATCH.alias]: [2, 0.02] };
 
 /** `weight` says how well known the place is: about its people, and more if the world talks of it. */
-export const scoreOf = (weight, match, isWhole) => weight * WORTH[match][isWhole ? 0 : 1];
+export const scoreMatch = (weight, match, isWhole) => weight * WORTH[match][isWhole ? 0 : 1];
 
 /** Keeps the best few of very many, each once. One letter can match 20,000 keys. */
 export function createShortlist(limit) {

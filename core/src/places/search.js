@@ -3,7 +3,7 @@ import range from 'lodash/range.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { distanceKm } from '../geo/index.js';
 import { LANDMARKS } from './landmarks/index.js';
-import { createShortlist, scoreOf } from './ranking.js';
+import { createShortlist, scoreMatch } from './ranking.js';
 import { createResults } from './searchResults.js';
 import { plainWords, searchKey } from './spelling.js';
 import { keysOfNames } from './townNames.js';
@@ -52,14 +52,14 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
       return isQualifiedBy(qualifiers, [searchKey(towns.nameOf(cityRows[row])), ...keys()]);
     }
     visitKeys(key, (row, match, isWhole) => {
-      const score = scoreOf(weights[row], match, isWhole);
+      const score = scoreMatch(weights[row], match, isWhole);
       if (shortlist.wouldTake(score) && townFits(row)) shortlist.add(row, score);
     });
 
     function offer(place, keys, weight, fits) {
       for (const [own, match] of keys) {
         if (own.startsWith(key) && fits())
-          shortlist.add(place, scoreOf(weight, match, own === key));
+          shortlist.add(place, scoreMatch(weight, match, own === key));
       }
     }
     for (const country of countries) {
@@ -72,7 +72,7 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
     return shortlist.entries.map(({ id }) => id);
   }
 
-  function resultOf(found) {
+  function toResult(found) {
     if (typeof found === 'number') return results.ofTown(found);
     return found.code ? results.ofCountry(found) : results.ofLandmark(found);
   }
@@ -83,7 +83,7 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
     const shortestName = Math.max(1, words.length - MAX_QUALIFIER_WORDS);
     for (let count = words.length; count >= shortestName; count--) {
       const found = find(words.slice(0, count).join(''), words.slice(count), limit);
-      if (found.length > 0) return uniqWith(found.map(resultOf), isSamePlace);
+      if (found.length > 0) return uniqWith(found.map(toResult), isSamePlace);
     }
     return [];
   };

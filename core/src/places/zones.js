@@ -2,7 +2,7 @@
 export const FIRST_NODE = 512;
 export const WORLD = { west: -180, south: -180, size: 360 };
 
-export function quarterOf({ west, south, size }, quarter) {
+export function cutQuarter({ west, south, size }, quarter) {
   const half = size / 2;
   return { west: west + (quarter % 2) * half, south: south + (quarter >> 1) * half, size: half };
 }
@@ -26,7 +26,7 @@ export function openZones({ zoneNames, zoneRoots, zoneNodes }, countryAt) {
       const isNorth = position.lat >= square.south + square.size / 2;
       const quarter = Number(isEast) + 2 * Number(isNorth);
       entry = zoneNodes[4 * (entry - FIRST_NODE) + quarter];
-      square = quarterOf(square, quarter);
+      square = cutQuarter(square, quarter);
     }
     return zoneNames[entry];
   };

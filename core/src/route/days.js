@@ -6,7 +6,7 @@ import { dateOfDay, localDay } from '../time/index.js';
  * The trip's dates, and each stop's date and day. Over the date line a later stop can have an
  * earlier day. A stop without a time shares the day of the one before it.
  */
-export function calendarOf(stops) {
+export function buildCalendar(stops) {
   const dated = stops.filter((stop) => stop.isDated);
   if (dated.length === 0) {
     const days = stops.map(() => ({ date: null, dayIndex: 1 }));

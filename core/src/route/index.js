@@ -1,11 +1,11 @@
-export { assetOf } from './edits/admission.js';
+export { identifyAsset } from './edits/admission.js';
 export { applyEdit } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';
 export { editSchema, stopNameSchema, titleSchema } from './edits/schema.js';
-export { captureOf, createItem } from './items.js';
+export { readCapture, createItem } from './items.js';
 export { withLandmark, withPlaces } from './lookups.js';
-export { camerasOf, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
-export { routeOf } from './route.js';
+export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
+export { buildRoute } from './route.js';
 export * from './rules.js';
 export { createTrip } from './trip.js';

@@ -1,34 +1,34 @@
 import { instantAt, MINUTE_MS, wallClockAt } from '../time/index.js';
 import { byInstant, byWallClock, nearestBy, putInOrder } from './sorted.js';
 
-/** The instant that a shot's own facts give, or null where it needs a neighbour's zone. */
-export function ownInstant({ wallClock, utc, item, spot }) {
+/** The instant that a moment's own facts give, or null where it needs a neighbour's zone. */
+export function ownInstant({ wallClock, utc, item, position }) {
   if (wallClock === null) return utc;
   if (item.offsetMinutes !== null) return wallClock - item.offsetMinutes * MINUTE_MS;
-  return spot ? instantAt(wallClock, spot.timeZone, utc) : utc;
+  return position ? instantAt(wallClock, position.timeZone, utc) : utc;
 }
 
-/** Shots that show which zone the traveller was in: located ones, else those with an offset. */
-function zoneWitnesses(shots) {
-  const dated = shots.filter((shot) => shot.takenAt !== null);
-  const located = dated.filter((shot) => shot.spot);
+/** Moments that show which zone the traveller was in: located ones, else those with an offset. */
+function zoneWitnesses(moments) {
+  const dated = moments.filter((moment) => moment.takenAt !== null);
+  const located = dated.filter((moment) => moment.position);
   const witnesses = located.length ? located : dated.filter((s) => s.item.offsetMinutes !== null);
-  const clocks = putInOrder(witnesses, byInstant).map((shot) => ({
-    shot,
-    wallClock: shot.wallClock ?? wallClockAt(shot.takenAt, shot.spot.timeZone),
+  const clocks = putInOrder(witnesses, byInstant).map((moment) => ({
+    moment,
+    wallClock: moment.wallClock ?? wallClockAt(moment.takenAt, moment.position.timeZone),
   }));
   return putInOrder(clocks, byWallClock);
 }
 
-/** Dates each shot that has only a wall clock, in the zone of the shot nearest by wall clock. */
-export function borrowZones(shots) {
-  const zoneless = shots.filter((shot) => shot.takenAt === null && shot.wallClock !== null);
+/** Dates each moment that has only a wall clock, in the zone of the moment nearest by wall clock. */
+export function borrowZones(moments) {
+  const zoneless = moments.filter((moment) => moment.takenAt === null && moment.wallClock !== null);
   if (zoneless.length === 0) return;
-  const witnesses = zoneWitnesses(shots);
-  for (const shot of zoneless) {
-    const witness = nearestBy(witnesses, 'wallClock', shot.wallClock)?.shot;
-    shot.takenAt = witness?.spot
-      ? instantAt(shot.wallClock, witness.spot.timeZone, witness.takenAt)
-      : shot.wallClock - (witness?.item.offsetMinutes ?? 0) * MINUTE_MS;
+  const witnesses = zoneWitnesses(moments);
+  for (const moment of zoneless) {
+    const witness = nearestBy(witnesses, 'wallClock', moment.wallClock)?.moment;
+    moment.takenAt = witness?.position
+      ? instantAt(moment.wallClock, witness.position.timeZone, witness.takenAt)
+      : moment.wallClock - (witness?.item.offsetMinutes ?? 0) * MINUTE_MS;
   }
 }

@@ -3,16 +3,16 @@ import { DAY_MS, EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from
 
 const MAX_CAMERA_LENGTH = 100;
 
-const instantOf = ({ wallClock, offsetMinutes }) => wallClock - (offsetMinutes ?? 0) * MINUTE_MS;
+const toInstant = ({ wallClock, offsetMinutes }) => wallClock - (offsetMinutes ?? 0) * MINUTE_MS;
 
 function believable(timestamp, now) {
   if (!timestamp) return null;
-  const instant = instantOf(timestamp);
+  const instant = toInstant(timestamp);
   return instant >= EARLIEST_CAPTURE && instant <= now + DAY_MS ? timestamp : null;
 }
 
 /** When and where a reading says that it was taken, less whatever cannot be true. */
-export function captureOf(reading, now) {
+export function readCapture(reading, now) {
   const stated = parseTimestamp(reading.localTime);
   const offsetMinutes = parseOffset(reading.utcOffset) ?? stated?.offsetMinutes;
   const local = believable(stated && { wallClock: stated.wallClock, offsetMinutes }, now);
@@ -21,7 +21,7 @@ export function captureOf(reading, now) {
   return {
     wallClock: local?.wallClock ?? null,
     offsetMinutes: local?.offsetMinutes ?? null,
-    utc: utc && instantOf(utc),
+    utc: utc && toInstant(utc),
     lat: located ? reading.lat : null,
     lon: located ? reading.lon : null,
   };
@@ -32,7 +32,7 @@ export function captureOf(reading, now) {
  * clock and the zone are read here, once, so that every device and the server derive one route.
  */
 export function createItem(reading, { id, deviceId, now, zoneAt }) {
-  const capture = captureOf(reading, now);
+  const capture = readCapture(reading, now);
   return {
     id,
     deviceId,

@@ -23,16 +23,16 @@ function indexByTime(stops) {
   };
 }
 
-/** Puts each shot that is in no stop yet in the nearest one, by time or else by position. */
-export function joinNearestStops(shots, stops) {
+/** Puts each moment that is in no stop yet in the nearest one, by time or else by position. */
+export function joinNearestStops(moments, stops) {
   const nearestInTime = indexByTime(stops.filter((stop) => stop.isDated));
   const nearby = indexNearby(stops);
-  for (const shot of shots) {
-    if (shot.stopId !== null) continue;
+  for (const moment of moments) {
+    if (moment.stopId !== null) continue;
     let stop;
-    if (shot.takenAt !== null) stop = nearestInTime(shot.takenAt);
-    else if (shot.spot) [stop] = nearby(shot.spot, STOP_RADIUS_KM + TOLERANCE_KM, 1);
-    shot.stopId = stop?.id ?? null;
-    shot.placement = stop ? (shot.placement ?? 'timeNearest') : 'unplaced';
+    if (moment.takenAt !== null) stop = nearestInTime(moment.takenAt);
+    else if (moment.position) [stop] = nearby(moment.position, STOP_RADIUS_KM + TOLERANCE_KM, 1);
+    moment.stopId = stop?.id ?? null;
+    moment.placement = stop ? (moment.placement ?? 'timeNearest') : 'unplaced';
   }
 }

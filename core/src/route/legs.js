@@ -1,7 +1,7 @@
 import { distanceKm } from '../geo/index.js';
 import { HOUR_MS, localDay } from '../time/index.js';
 import { areJoinedByLand } from './landRoutes.js';
-import { FLY_ABOVE_KM, OPEN_SEA, SAME_SPOT_KM, TOLERANCE_KM, WALK_BELOW_KM } from './rules.js';
+import { FLY_ABOVE_KM, OPEN_SEA, SAME_PLACE_KM, TOLERANCE_KM, WALK_BELOW_KM } from './rules.js';
 import { legEnds, legKey } from './trip.js';
 
 // Going to bed at 1 am and getting up at 8 is a night too, although the date stays the same.
@@ -9,8 +9,8 @@ const DEAD_OF_NIGHT_MS = 4 * HOUR_MS;
 
 function crossesSea(from, to, km) {
   if (from.landmass === null || to.landmass === null) return false;
-  const isAtAnchor = from.landmass === OPEN_SEA && to.landmass === OPEN_SEA && km <= SAME_SPOT_KM;
-  return !isAtAnchor && !areJoinedByLand(from.landmass, to.landmass);
+  const isMoored = from.landmass === OPEN_SEA && to.landmass === OPEN_SEA && km <= SAME_PLACE_KM;
+  return !isMoored && !areJoinedByLand(from.landmass, to.landmass);
 }
 
 function defaultMode(km, hasLandRoute) {
@@ -39,7 +39,7 @@ function chosenModes(stops, legModes) {
 }
 
 /** The legs that join stops in travel order. */
-export function legsOf(stops, legModes) {
+export function buildLegs(stops, legModes) {
   return chosenModes(stops, legModes).map((chosen, order) => {
     const from = stops[order];
     const to = stops[order + 1];
@@ -52,7 +52,7 @@ export function legsOf(stops, legModes) {
       mode: chosen ?? defaultMode(km, !(isOverSea || from.isInFlight || to.isInFlight)),
       distanceKm: km,
       crossesSea: isOverSea,
-      isOvernight: km <= SAME_SPOT_KM && spansNight(from, to),
+      isOvernight: km <= SAME_PLACE_KM && spansNight(from, to),
     };
   });
 }

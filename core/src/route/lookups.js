@@ -1,6 +1,6 @@
 import { releaseGuesses } from './edits/keeping.js';
 import { put } from './edits/tables.js';
-import { layoutOf } from './layout.js';
+import { layOutTrip } from './layout.js';
 import { LANDMARK_CONFIDENCE } from './rules.js';
 import { placeKey } from './trip.js';
 
@@ -10,7 +10,7 @@ import { placeKey } from './trip.js';
  */
 export function withPlaces(trip, describe) {
   const places = {};
-  for (const stop of layoutOf(trip).stops) {
+  for (const stop of layOutTrip(trip).stops) {
     const key = placeKey(stop);
     if (!stop.isInFlight) places[key] ??= trip.places[key] ?? describe(stop);
   }

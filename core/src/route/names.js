@@ -22,7 +22,7 @@ function exploredCities(stops, places) {
 }
 
 /** Each stop's name, city, country and landmass. The user's name wins over any answer. */
-export function placesOf(stops, trip) {
+export function nameStops(stops, trip) {
   const places = stops.map((stop, order) => {
     if (stop.isInFlight) return IN_FLIGHT;
     return trip.places[placeKey(stop)] ?? { ...NOWHERE, name: `Stop ${order + 1}` };
@@ -42,7 +42,7 @@ function inWords(names) {
 }
 
 /** Up to three countries in travel order. Of more, the two with most stops stand for the rest. */
-function countriesOf(stops) {
+function listCountries(stops) {
   const stopCounts = countBy(stops, 'country');
   const all = Object.keys(stopCounts);
   if (all.length <= 3) return all;
@@ -54,6 +54,6 @@ function countriesOf(stops) {
 export function defaultTitle(stops) {
   const known = stops.filter((stop) => stop.country);
   const places = uniq(known.map((stop) => stop.city ?? stop.name.replace(/^Near /, '')));
-  const names = places.length <= 2 ? places : countriesOf(known);
+  const names = places.length <= 2 ? places : listCountries(known);
   return truncate(inWords(names) ?? 'New trip', { length: MAX_NAME_LENGTH, omission: '…' });
 }

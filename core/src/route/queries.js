@@ -24,7 +24,7 @@ export function stopsNear(stops, pin, instant) {
 }
 
 /** Each camera that took dated items, as `{ key, addedBy, camera, itemIds, shiftMinutes }`. */
-export function camerasOf(trip) {
+export function listCameras(trip) {
   const dated = Object.values(trip.items).filter((item) => (item.wallClock ?? item.utc) !== null);
   return Object.entries(groupBy(dated, cameraKey)).map(([key, items]) => ({
     key,

@@ -1,12 +1,12 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { calendarOf } from './days.js';
-import { layoutOf } from './layout.js';
-import { legsOf } from './legs.js';
-import { defaultTitle, placesOf } from './names.js';
-import { refOf } from './stopRefs.js';
+import { buildCalendar } from './days.js';
+import { layOutTrip } from './layout.js';
+import { buildLegs } from './legs.js';
+import { defaultTitle, nameStops } from './names.js';
+import { makeStopRef } from './stopRefs.js';
 
-function placedItem({ item, spot, takenAt, placement, stopId }, trip) {
+function placedItem({ item, position, takenAt, placement, stopId }, trip) {
   return {
     id: item.id,
     kind: item.kind,
@@ -16,10 +16,10 @@ function placedItem({ item, spot, takenAt, placement, stopId }, trip) {
     camera: item.camera,
     isFavorite: trip.favorites[item.id] ?? item.isFavorite,
     takenAt,
-    lat: spot?.lat ?? null,
-    lon: spot?.lon ?? null,
+    lat: position?.lat ?? null,
+    lon: position?.lon ?? null,
     placement,
-    landmark: placement === 'landmark' ? spot.name : null,
+    landmark: placement === 'landmark' ? position.name : null,
     stopId,
   };
 }
@@ -38,13 +38,13 @@ function placedStop(stop, order, place, day) {
     isInFlight,
     ...place,
     ...day,
-    ref: refOf(stop),
-    itemIds: stop.shots.map((shot) => shot.item.id),
+    ref: makeStopRef(stop),
+    itemIds: stop.moments.map((moment) => moment.item.id),
   };
 }
 
 /** The user's choice, else a favorite, else the first photo on the route. */
-function coverOf(trip, items, ordered) {
+function chooseCover(trip, items, ordered) {
   const cover =
     items[trip.details.coverItemId] ??
     ordered.find((item) => item.stopId && item.isFavorite) ??
@@ -54,12 +54,12 @@ function coverOf(trip, items, ordered) {
 }
 
 function deriveRoute(trip) {
-  const layout = layoutOf(trip);
-  const places = placesOf(layout.stops, trip);
-  const { days, startDate, endDate, dayCount } = calendarOf(layout.stops);
+  const layout = layOutTrip(trip);
+  const places = nameStops(layout.stops, trip);
+  const { days, startDate, endDate, dayCount } = buildCalendar(layout.stops);
   const stops = layout.stops.map((stop, at) => placedStop(stop, at, places[at], days[at]));
-  const legs = legsOf(stops, trip.legModes);
-  const ordered = layout.shots.map((shot) => placedItem(shot, trip));
+  const legs = buildLegs(stops, trip.legModes);
+  const ordered = layout.moments.map((moment) => placedItem(moment, trip));
   const items = keyBy(ordered, 'id');
   return {
     id: trip.id,
@@ -67,7 +67,7 @@ function deriveRoute(trip) {
     status: trip.status,
     visibility: trip.visibility,
     title: trip.details.title ?? defaultTitle(stops),
-    coverItemId: coverOf(trip, items, ordered),
+    coverItemId: chooseCover(trip, items, ordered),
     startDate,
     endDate: trip.status === 'live' ? null : endDate,
     distanceKm: sumBy(legs, 'distanceKm'),
@@ -84,7 +84,7 @@ function deriveRoute(trip) {
 const routes = new WeakMap();
 
 /** All that screens show of a trip: stops, legs, placed items and figures. Instants are in ms. */
-export function routeOf(trip) {
+export function buildRoute(trip) {
   if (!routes.has(trip)) routes.set(trip, deriveRoute(trip));
   return routes.get(trip);
 }

@@ -11,7 +11,7 @@ export const TOP_SPEED_KMH = 1200;
 export const FLIGHT_ALTITUDE_M = 9000;
 export const WALK_BELOW_KM = 2;
 export const FLY_ABOVE_KM = 400;
-export const SAME_SPOT_KM = 0.5;
+export const SAME_PLACE_KM = 0.5;
 
 export const MAX_TRIP_ITEMS = 20_000;
 export const MAX_NAME_LENGTH = 80;

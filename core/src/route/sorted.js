@@ -22,7 +22,7 @@ export const byWallClock = (a, b) => a.wallClock - b.wallClock;
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
-/** Orders shots by instant, undated ones last. Ties go by asset, which counts up in a burst. */
+/** Orders moments by instant, undated ones last. Ties go by asset, which counts up in a burst. */
 export function byInstant(a, b) {
   if (a.takenAt !== b.takenAt) return (a.takenAt ?? Infinity) - (b.takenAt ?? Infinity);
   return compareText(a.item.localAssetId, b.item.localAssetId) || compareText(a.item.id, b.item.id);

@@ -6,9 +6,9 @@ const SAMPLE_SIZE = 5;
  * How an edit names a stop: by a few of its items. A stop's id and its place in the list change as
  * photos come and go on other devices; most of its items stay.
  */
-export function refOf({ shots }) {
-  const size = Math.min(SAMPLE_SIZE, shots.length);
-  const pick = (_, at) => shots[Math.floor((at * shots.length) / size)].item.id;
+export function makeStopRef({ moments }) {
+  const size = Math.min(SAMPLE_SIZE, moments.length);
+  const pick = (_, at) => moments[Math.floor((at * moments.length) / size)].item.id;
   return Array.from({ length: size }, pick);
 }
 
@@ -18,8 +18,8 @@ const indexes = new WeakMap();
 function ordersByItem(layout) {
   if (!indexes.has(layout)) {
     const orders = new Map();
-    layout.stops.forEach(({ shots }, order) =>
-      shots.forEach(({ item }) => orders.set(item.id, order)),
+    layout.stops.forEach(({ moments }, order) =>
+      moments.forEach(({ item }) => orders.set(item.id, order)),
     );
     indexes.set(layout, orders);
   }

@@ -2,7 +2,7 @@ const TRIP_FORMAT = 1;
 
 /**
  * A trip as it is stored: facts, the user's decisions and looked-up answers, each in a table of its
- * own. Stops, legs and figures are never stored; `routeOf` derives them.
+ * own. Stops, legs and figures are never stored; `buildRoute` derives them.
  */
 export function createTrip({ id, ownerId, status = 'draft' }) {
   return {

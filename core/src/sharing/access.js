@@ -1,5 +1,5 @@
 /**
- * What someone gets of a trip: all of it ('member'), what `outsiderRouteOf` leaves ('outsider'), or
+ * What someone gets of a trip: all of it ('member'), what `buildOutsiderRoute` leaves ('outsider'), or
  * nothing (null). A member is the owner or a buddy who has accepted; a follower follows the owner.
  */
 export function accessTo({ status, visibility }, { isMember = false, isFollower = false }) {

@@ -1,5 +1,5 @@
 export { accessTo } from './access.js';
-export { outsiderRouteOf } from './outsiderRoute.js';
-export { summaryOf } from './summary.js';
-export { MAGNET_MIN_PHOTOS, magnetsOf } from './magnets.js';
+export { buildOutsiderRoute } from './outsiderRoute.js';
+export { summarize } from './summary.js';
+export { MAGNET_MIN_PHOTOS, listMagnets } from './magnets.js';
 export { publishObstacle, VISIBILITIES } from './publishing.js';

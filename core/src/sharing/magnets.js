@@ -6,16 +6,16 @@ import { POSITION_DECIMALS } from './outsiderRoute.js';
 export const MAGNET_MIN_PHOTOS = 10;
 
 function placesAt({ city, cityId, country, countryCode, lat, lon }) {
-  // A magnet is seen outside the trip, so it knows its spot no better than an outsider does.
-  const spot = {
+  // A magnet is seen outside the trip, so it knows its position no better than an outsider does.
+  const position = {
     country,
     countryCode,
     lat: round(lat, POSITION_DECIMALS),
     lon: round(lon, POSITION_DECIMALS),
   };
   return [
-    { ...spot, type: 'city', placeKey: cityId, name: city },
-    { ...spot, type: 'country', placeKey: countryCode, name: country },
+    { ...position, type: 'city', placeKey: cityId, name: city },
+    { ...position, type: 'country', placeKey: countryCode, name: country },
   ].filter((place) => place.placeKey);
 }
 
@@ -23,7 +23,7 @@ function placesAt({ city, cityId, country, countryCode, lat, lon }) {
  * What a trip earns: each of `earnerIds` gets a magnet for each of `places`, unless they have it.
  * Only uploaded photos count, and `photoCount` is their number. Videos count for nothing.
  */
-export function magnetsOf(route, { uploadedIds, memberIds }) {
+export function listMagnets(route, { uploadedIds, memberIds }) {
   const photos = uploadedIds.map((id) => route.items[id]).filter((item) => item?.kind === 'photo');
   const photoCount = photos.length;
   if (route.status !== 'published' || photoCount < MAGNET_MIN_PHOTOS) {

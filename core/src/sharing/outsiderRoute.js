@@ -34,7 +34,7 @@ const outsiderLeg = (leg, order) => ({
  * A route as those outside the trip get it, in the shape that the map and the itinerary show: stops
  * to about a kilometre, dates without times, and of the photos only which stop they are in.
  */
-export function outsiderRouteOf(route) {
+export function buildOutsiderRoute(route) {
   const stops = route.stops.map(outsiderStop);
   const placed = stops.flatMap((stop) =>
     stop.itemIds.map((id) => ({ id, kind: route.items[id].kind, stopId: stop.id })),

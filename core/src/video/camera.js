@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
 import { distanceKm, RADIANS } from '../geo/index.js';
 import {
-  anchorView,
+  alignView,
   fitView,
   flightBetween,
   toScreen,
@@ -12,7 +12,7 @@ import {
   zoomForWorldPixels,
 } from '../map/index.js';
 import { easeInOut, mix, mixPoints, ramp } from './motion.js';
-import { trailOf } from './trail.js';
+import { buildTrail } from './trail.js';
 
 /** How wide a stop is seen: a few times its shortest hop, within what the map has detail for. */
 const SPAN_KM = { least: 12, most: 240, alone: 60, perHop: 3 };
@@ -26,7 +26,7 @@ const PULL_BACK_SHARE = 0.45;
 const isTravel = (scene) => scene?.kind === 'travel';
 
 /** For each scene, the stop at which the camera last came to rest, and its view. */
-function restsOf(scenes, stops, frame) {
+function planRests(scenes, stops, frame) {
   const travels = scenes.filter(isTravel);
   const restAt = (order, hops) => {
     const stop = stops[order];
@@ -35,7 +35,7 @@ function restsOf(scenes, stops, frame) {
     const km = clamp(wishKm, SPAN_KM.least, SPAN_KM.most);
     const zoom = zoomForKm(km, Math.min(frame.width, frame.height), stop.y);
     const view = { x: stop.x, y: stop.y, zoom, width: frame.width, height: frame.height };
-    return { stop, view: anchorView(view, stop, frame.focus) };
+    return { stop, view: alignView(view, stop, frame.focus) };
   };
   let travelled = 0;
   let rest = restAt(0, [travels[0]]);
@@ -46,7 +46,7 @@ function restsOf(scenes, stops, frame) {
 }
 
 /** The whole route, in whichever of the frame's free boxes shows it largest. */
-function overviewOf({ points }, { width, height, overviews }, hasTravel) {
+function frameOverview({ points }, { width, height, overviews }, hasTravel) {
   const minKm = hasTravel ? SPAN_KM.least : SPAN_KM.most;
   const views = overviews.map((box) => {
     const padding = { ...box, right: width - box.right, bottom: height - box.bottom };
@@ -56,14 +56,14 @@ function overviewOf({ points }, { width, height, overviews }, hasTravel) {
 }
 
 /**
- * Where the camera is at each moment of a timeline. A shot has the `view`, how many legs are
+ * Where the camera is at each moment of a timeline. A pose has the `view`, how many legs are
  * `done`, and the `head` of the line while it draws itself or the `globe` while it shows.
  */
 export function createCamera(route, { scenes }, frame) {
   const trace = traceRoute(route);
-  const trail = trailOf(trace);
-  const rests = restsOf(scenes, trace.stops, frame);
-  const overview = overviewOf(trace, frame, scenes.some(isTravel));
+  const trail = buildTrail(trace);
+  const rests = planRests(scenes, trace.stops, frame);
+  const overview = frameOverview(trace, frame, scenes.some(isTravel));
   const centre = { x: frame.width / 2, y: frame.height / 2 };
   const inFrame = ({ x, y }) => ({
     x: clamp(x, EDGE_POINTS, frame.width - EDGE_POINTS),
@@ -83,7 +83,7 @@ export function createCamera(route, { scenes }, frame) {
     const tilt = ORBIT.tilt * tipped;
     const horizon = pixel.y - radius * (1 - Math.sin(tilt));
     const globe = { radius, pixel, opacity, tilt, horizon, roll: ORBIT.roll * tipped };
-    return { view: anchorView({ ...view, zoom }, stop, pixel), done: 0, globe };
+    return { view: alignView({ ...view, zoom }, stop, pixel), done: 0, globe };
   }
 
   /** The flight is worked out along the line, straightened, so that a round trip rises too. */
@@ -95,8 +95,8 @@ export function createCamera(route, { scenes }, frame) {
     const head = trail.headAt(clamp(distance, start, end), scene.to - 1);
     const over = mixPoints(from.stop, to.stop, ramp(distance, start, end));
     const pixel = mixPoints(frame.focus, centre, Math.sin(Math.PI * progress) ** 2);
-    const view = anchorView({ ...to.view, zoom }, over, pixel);
-    const kept = anchorView(view, head.point, inFrame(toScreen(view, head.point)));
+    const view = alignView({ ...to.view, zoom }, over, pixel);
+    const kept = alignView(view, head.point, inFrame(toScreen(view, head.point)));
     return { view: kept, done: head.order, head };
   }
 
@@ -108,12 +108,12 @@ export function createCamera(route, { scenes }, frame) {
     return { view, done: trace.legs.length, isOverview: share === 1 };
   }
 
-  const shots = { dive, travel, stop, finale };
+  const poses = { dive, travel, stop, finale };
   return {
     trace,
     rests,
     overview,
     pauses: scenes.filter(({ turn }) => turn === 0).map(({ order }) => trace.stops[order]),
-    shotAt: (moment) => shots[moment.scene.kind](moment),
+    poseAt: (moment) => poses[moment.scene.kind](moment),
   };
 }

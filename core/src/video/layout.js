@@ -43,7 +43,7 @@ const LAYOUTS = {
 };
 
 /** A format's size in points, and where things stand in it. */
-export function frameOf(aspect) {
+export function layOutFrame(aspect) {
   const { width, height } = VIDEO_FORMATS[aspect];
   const scale = SHORT_SIDE / Math.min(width, height);
   return { width: width * scale, height: height * scale, ...LAYOUTS[aspect] };

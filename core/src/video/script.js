@@ -11,13 +11,13 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const isFlown = (leg) => !leg.isOvernight && leg.distanceKm > SAME_PLACE_KM;
 
 /** Each stop with its usable photos: favorites first, and otherwise in the stop's own order. */
-export const visitsOf = (route, missingIds) =>
+export const listVisits = (route, missingIds) =>
   route.stops.map((stop) => {
     const items = stop.itemIds.filter((id) => !missingIds.has(id)).map((id) => route.items[id]);
     return { stop, photos: sortBy(items, (item) => !item.isFavorite) };
   });
 
-function scriptOf(route, { visits, beats, photosPerStop }) {
+function writeScript(route, { visits, beats, photosPerStop }) {
   const scenes = [{ kind: 'dive', beats: beats.dive }];
   visits.forEach(({ stop, photos }, index) => {
     const from = visits[index - 1]?.stop.order ?? stop.order;
@@ -80,7 +80,7 @@ function stretched(scenes, fewestBeats) {
 /** The fullest script that fits the beat grid, and the plan that it follows. */
 export function fittedScript(route, wish, { fewest, most }) {
   for (const plan of plansFrom(wish, most)) {
-    const scenes = scriptOf(route, plan);
+    const scenes = writeScript(route, plan);
     if (sumBy(scenes, 'beats') <= most) return { plan, scenes: stretched(scenes, fewest) };
   }
   throw new Error('This track has too few beats to time a video.');

@@ -1,18 +1,31 @@
 import clamp from 'lodash/clamp.js';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
-import { beatGrid } from './beats.js';
-import { PACES } from './options.js';
-import { fittedScript, visitsOf } from './script.js';
+import { MAX_LENGTH_SEC, MIN_LENGTH_SEC, PACES } from './options.js';
+import { fittedScript, listVisits } from './script.js';
+
+/** The times of a looping track's beats, for as long as a video can last. The first entry is 0. */
+function beatGrid({ beatTimesSec, durationSec }) {
+  const times = [0];
+  for (let loop = 0; loop * durationSec <= MAX_LENGTH_SEC; loop += 1) {
+    const inLoop = beatTimesSec.map((time) => loop * durationSec + time);
+    times.push(...inLoop.filter((time) => time > 0 && time <= MAX_LENGTH_SEC));
+  }
+  return {
+    times,
+    fewest: times.findIndex((time) => time >= MIN_LENGTH_SEC),
+    most: times.length - 1,
+  };
+}
 
 /**
  * The scenes of a route's video, each from one beat of the track to a later one:
  * `dive`, `travel` { from, to }, `stop` { order, itemIds, turn } (one a photo), and `finale`.
  * `photosPerStop` and `pausedStopCount` in the result say what was given up to fit.
  */
-export function timelineOf(route, { pace, photosPerStop, track, missingIds = new Set() }) {
+export function buildTimeline(route, { pace, photosPerStop, track, missingIds = new Set() }) {
   if (route.stops.length === 0) throw new Error('A video needs at least one stop.');
   const grid = beatGrid(track);
-  const wish = { visits: visitsOf(route, missingIds), beats: PACES[pace], photosPerStop };
+  const wish = { visits: listVisits(route, missingIds), beats: PACES[pace], photosPerStop };
   const { plan, scenes } = fittedScript(route, wish, grid);
 
   let beat = 0;
@@ -39,5 +52,5 @@ export function momentAt({ scenes, durationSec }, timeSec) {
 }
 
 /** The photos that a timeline shows, in order. */
-export const photoIdsOf = ({ scenes }) =>
+export const listPhotoIds = ({ scenes }) =>
   scenes.flatMap((scene) => (scene.turn === 0 ? scene.itemIds : []));

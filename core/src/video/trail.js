@@ -2,7 +2,7 @@ import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import { mixPoints } from './motion.js';
 
 /** Measures a traced route, so that a place on it is one number: its distance from the start. */
-export function trailOf({ stops, legs }) {
+export function buildTrail({ stops, legs }) {
   const points = [stops[0]];
   const distances = [0];
   const stopDistances = [0];

@@ -7,7 +7,7 @@ import {
   plainPicture,
   TINY_SIGHTS,
   writeTinyModel,
-} from '../../../server/__tests__/support/tinyModel.js';
+} from '../../../test-support/server/tinyModel.js';
 import { landmarkCommand } from '../../landmark/command.js';
 
 let folder;

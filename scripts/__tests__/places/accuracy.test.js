@@ -1,4 +1,4 @@
-import { onDevice, onServer } from '../../../core/__tests__/places/gazetteers.js';
+import { onDevice, onServer } from '../../../test-support/gazetteers.js';
 import { scoreLegs, scoreSpots } from '../../bench/places/score.js';
 
 test.each([

@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { photoBytes, SYDNEY_EXIF, videoBytes } from '../../../core/__tests__/media/fixtures.js';
+import { photoBytes, SYDNEY_EXIF, videoBytes } from '../../../test-support/mediaFiles.js';
 import { routeCommand } from '../../route/command.js';
 
 const ROME = { localTime: '2024-05-01T10:00:00', lat: 41.8986, lon: 12.4769 };

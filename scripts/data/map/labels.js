@@ -6,7 +6,7 @@ import { distanceKm } from '#core/geo';
 import { project, zoomForKm } from '#core/map';
 import { LANDMARKS } from '../../../core/src/places/landmarks/index.js';
 import { readGeoNames } from '../places/geonames.js';
-import { polygonsOf } from './shapefiles.js';
+import { listPolygons } from './shapefiles.js';
 
 const CITY_PEOPLE = 250_000;
 const SPACING_PX = 64;
@@ -48,7 +48,7 @@ function areaLabels(kind, features, column = 'name') {
     .filter(({ properties }) => properties[column] && properties.min_label)
     .map((feature) => {
       const { min_label: minZoom } = feature.properties;
-      const poles = polygonsOf(feature).map((polygon) => polylabel(polygon, 0.02));
+      const poles = listPolygons(feature).map((polygon) => polylabel(polygon, 0.02));
       const [lon, lat] = maxBy(poles, 'distance');
       return label(kind, feature.properties[column], { lat, lon }, minZoom + ZOOM_SHIFT);
     });

@@ -1,5 +1,5 @@
 import { readJsonSource } from '../places/sources.js';
-import { polygonsOf } from './shapefiles.js';
+import { listPolygons } from './shapefiles.js';
 
 // What each level holds: GSHHG's resolution, and the highest of Natural Earth's `min_zoom`
 // (or else `scalerank`) that gets in. A layer without a number is left out.
@@ -20,7 +20,7 @@ function linesBetween(regions) {
   const seen = new Set();
   const lines = [];
   for (const region of regions) {
-    for (const ring of polygonsOf(region).flat()) {
+    for (const ring of listPolygons(region).flat()) {
       let line = null;
       for (let at = 1; at < ring.length; at++) {
         const [from, to] = [ring[at - 1], ring[at]];

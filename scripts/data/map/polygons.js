@@ -31,7 +31,7 @@ export const linesWithin = (lines, rings) =>
 export const nested = (rings) => shapesIn(combine(ClipType.ctUnion, rings, [], { fill: EVEN_ODD }));
 
 /** Each outline with its own holes. */
-export const piecesOf = (rings) =>
+export const splitPieces = (rings) =>
   Clipper.JS.PolyTreeToExPolygons(combine(ClipType.ctUnion, rings, [])).map(({ outer, holes }) =>
     fromClipper([outer, ...holes]),
   );
@@ -44,12 +44,12 @@ export function grown(rings, by) {
   return fromClipper(result);
 }
 
-export const areaOf = (rings) => Math.abs(sumBy(toClipper(rings), Clipper.Clipper.Area));
+export const measureArea = (rings) => Math.abs(sumBy(toClipper(rings), Clipper.Clipper.Area));
 
 /** The shapes with no point moved by more than `tolerance`, less rings under `leastArea`. */
 export function thinned(shapes, tolerance, leastArea = 0) {
   const asPoints = (shape) => shape.map(([x, y]) => ({ x, y }));
   return shapes
-    .filter((shape) => leastArea === 0 || areaOf([shape]) >= leastArea)
+    .filter((shape) => leastArea === 0 || measureArea([shape]) >= leastArea)
     .map((shape) => simplify(asPoints(shape), tolerance, true).map(({ x, y }) => [x, y]));
 }

@@ -29,5 +29,5 @@ export function shapefilesIn(folder) {
   };
 }
 
-export const polygonsOf = ({ geometry: { type, coordinates } }) =>
+export const listPolygons = ({ geometry: { type, coordinates } }) =>
   type === 'Polygon' ? [coordinates] : coordinates;

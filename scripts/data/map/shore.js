@@ -1,5 +1,5 @@
 import { DATA_MARGIN } from '#core/map';
-import { areaOf, grown, piecesOf, thinned, within, without } from './polygons.js';
+import { measureArea, grown, splitPieces, thinned, within, without } from './polygons.js';
 
 // In units of the finest tiles: about 600 m, which is how far GSHHG's shore can be off.
 const DRIFT = 20;
@@ -23,12 +23,12 @@ export function exactLand({ extent }, sea, olderLand) {
   const olderSea = without(tile, olderLand);
   const land = without(tile, sea);
   const roughSea = thinned(sea, DRIFT / 4);
-  const inlets = piecesOf(without(within(olderSea, land), grown(roughSea, DRIFT)))
-    .filter((piece) => areaOf(piece) >= LEAST_INLET)
+  const inlets = splitPieces(without(within(olderSea, land), grown(roughSea, DRIFT)))
+    .filter((piece) => measureArea(piece) >= LEAST_INLET)
     .map((piece) => thinned(piece, DRIFT / 4))
     .filter((piece) => {
       const around = grown(piece, 2 * DRIFT);
-      return areaOf(within(around, olderLand)) >= 4 * areaOf(within(around, roughSea));
+      return measureArea(within(around, olderLand)) >= 4 * measureArea(within(around, roughSea));
     })
     .flatMap((piece) => grown(piece, 2 * DRIFT));
   return without(land, within(inlets, olderSea));

@@ -29,7 +29,7 @@ function shoreTolerance(level, labels) {
   return has('town') ? 6 : 36;
 }
 
-function shapesOf(level, raw, labels) {
+function prepareShapes(level, raw, labels) {
   const shore = shoreTolerance(level, labels);
   const loose = level === FINEST ? Math.max(shore / 2, 9) : 1.4 * shore;
   const [rough, sea] = [raw.land, raw.sea].map((rings) => thinned(rings, shore, 6 * shore ** 2));
@@ -48,7 +48,7 @@ function shapesOf(level, raw, labels) {
 }
 
 /** Every tile of a level that is not open sea: `{ address, shapes, labels }`. */
-export function tilesOf(level, layers, allLabels) {
+export function cutTiles(level, layers, allLabels) {
   const { z, extent } = level;
   const options = { maxZoom: z + 1, extent, buffer: extent * DATA_MARGIN, tolerance: 0.3 };
   const slicers = mapValues(
@@ -66,7 +66,7 @@ export function tilesOf(level, layers, allLabels) {
         slicers,
         (slicer) => slicer.getTile(z, x, y)?.features.flatMap((it) => it.geometry) ?? [],
       );
-      const shapes = shapesOf(level, raw, here);
+      const shapes = prepareShapes(level, raw, here);
       const labels = here
         .filter(({ kind, minZoom }) => minZoom < toZoom && !(LABEL_KINDS[kind].maxZoom < fromZoom))
         .map((label) => ({ ...label, x: (label.x % 1) * 2 ** z - x, y: label.y * 2 ** z - y }));

@@ -10,7 +10,7 @@ const LOUDNESS = 0.85;
 const ECHO_SAMPLES = [1693, 1759, 1621, 1549, 1399, 1481];
 
 /** Degree 1 is the key's first note, 8 its octave, and 0 the note below it. */
-function hertzOf(key, degree) {
+function toHertz(key, degree) {
   const octave = Math.floor((degree - 1) / 7);
   const midi = key + 12 * octave + MAJOR_SCALE[degree - 1 - 7 * octave];
   return 440 * 2 ** ((midi - 69) / 12);
@@ -27,7 +27,7 @@ function* notesOf(song, { steps, onChord, octave = 0, fromBar = 0 }) {
     const bar = Math.floor(step / STEPS_PER_BAR);
     const root = onChord ? song.chords[bar % song.chords.length] - 1 : 0;
     for (const degree of signAt(step) === 'x' ? TRIAD : [Number(signAt(step))]) {
-      const hz = hertzOf(song.key, root + degree + 7 * octave);
+      const hz = toHertz(song.key, root + degree + 7 * octave);
       yield { hz, startSec: step * stepSec, heldSec: held * stepSec };
     }
   }

@@ -2,7 +2,7 @@ import { feature } from '@rapideditor/country-coder';
 import { clipPolygon } from 'lineclip';
 import { RADIANS } from '../../../core/src/geo/index.js';
 import { openOutlines, UNITS_PER_DEGREE } from '../../../core/src/places/outlines.js';
-import { nested, piecesOf, thinned, within, without } from '../map/polygons.js';
+import { nested, splitPieces, thinned, within, without } from '../map/polygons.js';
 import { outlineColumns } from './packOutlines.js';
 import { KM_PER_DEGREE } from './shores.js';
 import { readJsonSource } from './sources.js';
@@ -54,7 +54,7 @@ export function borderPatches(shapes, towns, bandCount) {
   }
   return [...patches.values()].map((rings) =>
     inDegrees(
-      thinned(piecesOf(rings).flat(), TOLERANCE, LEAST_AREA).map((ring) => [...ring, ring[0]]),
+      thinned(splitPieces(rings).flat(), TOLERANCE, LEAST_AREA).map((ring) => [...ring, ring[0]]),
     ),
   );
 }

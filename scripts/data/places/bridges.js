@@ -38,19 +38,19 @@ export function joinShores(shores, outlines) {
     for (const leader of theirLeaders) leaders[leader] = Math.min(...theirLeaders);
   }
 
-  function shoreOf(row) {
+  function findShore(row) {
     const shore = outlines.regionAt(row) ?? outlines.regionNear(row, SNAP_KM);
     if (shore === null) throw new Error(`There is no land at ${JSON.stringify(row)}.`);
     return shore;
   }
 
-  const unbridged = new Set(ownTable('unbridged').map(shoreOf));
+  const unbridged = new Set(ownTable('unbridged').map(findShore));
   shores.forEach((rings, shore) => {
     const neighbour = unbridged.has(shore) ? null : largerNeighbour(shore, rings, outlines);
     if (neighbour !== null) join(shore, neighbour);
   });
   for (const lands of Object.values(groupBy(ownTable('fixedLinks'), 'network'))) {
-    join(...lands.map(shoreOf));
+    join(...lands.map(findShore));
   }
   return leaders.map((_, shore) => leaderOf(shore));
 }

@@ -118,7 +118,7 @@ export function markDistricts(places) {
   const placesNear = indexNearby(places);
   favourKnownNames(places, placesNear);
 
-  function cityOf(place) {
+  function findCity(place) {
     if (ownCities.has(place)) return undefined;
     const around = listed.filter((each) => covers(each, place));
     if (around.some(({ except }) => except.has(place.name))) return undefined;
@@ -131,7 +131,7 @@ export function markDistricts(places) {
   const rank = (place) => (ownCities.has(place) || place.isKnown ? 2 : Number(!isSection(place)));
   const largestFirst = (a, b) => rank(b) - rank(a) || b.population - a.population;
   for (const place of [...places].sort(largestFirst)) {
-    place.city = cityOf(place);
+    place.city = findCity(place);
     place.kind = place.city || place.partOf ? 'district' : 'city';
   }
   for (const place of filter(places, 'partOf')) place.city = statedCity(place, placesNear);

@@ -41,7 +41,7 @@ function readDump() {
   return places.filter(({ id, feature }) => feature && !GONE.has(feature) && !wrong.has(id));
 }
 
-function placeOf({ name, country: countryCode, lat, lon, population }, admin) {
+function toPlace({ name, country: countryCode, lat, lon, population }, admin) {
   const id = ownId(countryCode, name, lat.toFixed(1), lon.toFixed(1));
   return { id, name, otherNames: [], lat, lon, feature: 'PPL', countryCode, admin, population };
 }
@@ -53,7 +53,7 @@ function addedPlaces(places) {
     const neighbours = placesNear(row, Infinity, 200);
     const { admin } = neighbours.find(({ countryCode }) => countryCode === row.country);
     const radiusKm = row.population < HAMLET.below ? HAMLET.radiusKm : undefined;
-    return { ...placeOf(row, admin.slice(0, 1)), isKnown: true, partOf: row.partOf, radiusKm };
+    return { ...toPlace(row, admin.slice(0, 1)), isKnown: true, partOf: row.partOf, radiusKm };
   });
 }
 
@@ -65,7 +65,7 @@ function newerPlaces(newerRows, places) {
   return newerRows
     .filter((row) => placesNear(row, NEWER.apartKm, 1).length === 0 && !isInCity(row))
     .map((row) => ({
-      ...placeOf({ ...row, population: NEWER.population }, [row.admin1, row.admin2]),
+      ...toPlace({ ...row, population: NEWER.population }, [row.admin1, row.admin2]),
       region: row.region,
     }));
 }

@@ -1,7 +1,7 @@
 import times from 'lodash/times.js';
 import { indexNearby } from '../../../core/src/geo/index.js';
 import { openOutlines, UNITS_PER_DEGREE } from '../../../core/src/places/outlines.js';
-import { areaOf, grown, piecesOf, thinned } from '../map/polygons.js';
+import { measureArea, grown, splitPieces, thinned } from '../map/polygons.js';
 import { outlineColumns } from './packOutlines.js';
 import { KM_PER_DEGREE } from './shores.js';
 import { readJsonSource } from './sources.js';
@@ -53,8 +53,8 @@ function bridgedGroups(rings) {
   return groups;
 }
 
-function outlineOf(islands) {
-  const pieces = piecesOf(islands.flatMap((ring) => grown(piecesOf([ring]).flat(), MARGIN)));
+function buildOutline(islands) {
+  const pieces = splitPieces(islands.flatMap((ring) => grown(splitPieces([ring]).flat(), MARGIN)));
   const outlines = pieces.map(([outline]) => outline);
   return thinned(outlines, TOLERANCE).map((ring) => inDegrees([...ring, ring[0]]));
 }
@@ -74,8 +74,8 @@ export function readLakeIslands(townsNear) {
     .filter((rings) => rings.length > 1)
     .flatMap((rings) => bridgedGroups(rings).slice(1))
     .filter(isSettled)
-    .map((islands) => islands.map(inUnits).filter((ring) => areaOf([ring]) >= LEAST_AREA))
+    .map((islands) => islands.map(inUnits).filter((ring) => measureArea([ring]) >= LEAST_AREA))
     .filter((islands) => islands.length > 0)
-    .map(outlineOf);
+    .map(buildOutline);
   return withoutLinked(farOut);
 }

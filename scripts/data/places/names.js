@@ -42,7 +42,7 @@ export const outshines = (place, other) =>
   place.otherNames.length > 2 * Math.max(other.otherNames.length, OBSCURE_NAME_COUNT);
 
 /** The other names that should find a place. Lower-case ones are machine transliterations. */
-export function aliasesOf(place) {
+export function listAliases(place) {
   const { name, sourceName = name, otherNames, population, feature } = place;
   const isWorldCity = population >= MANY_PEOPLE.forOtherScripts || feature === 'PPLC';
   const isUseful = (other) => (LATIN.test(other) ? /^\P{Ll}/u.test(other) : isWorldCity);
@@ -54,7 +54,7 @@ export function aliasesOf(place) {
 }
 
 /** How well known a place is: about its people, and more if the world talks of it. */
-export function weightOf({ population, otherNames, kind, isKnown }) {
+export function weighPlace({ population, otherNames, kind, isKnown }) {
   const people = Math.max(population, isKnown || kind === 'airport' ? 100_000 : 1000);
   const fame = 1 + (Math.min(otherNames.length, 100) / 20) ** 2;
   return Math.round(people * fame * (kind === 'district' ? 0.3 : 1));

@@ -25,7 +25,7 @@ export function packColumns(table) {
 }
 
 /** Where each of many lists begins when they are stored back to back, and where the last ends. */
-export function startsOf(lists) {
+export function listStarts(lists) {
   const starts = new Uint32Array(lists.length + 1);
   lists.forEach((list, at) => (starts[at + 1] = starts[at] + list.length));
   return starts;
@@ -34,5 +34,5 @@ export function startsOf(lists) {
 /** The two columns that `textReader` reads. */
 export function textColumns(texts) {
   const encoded = texts.map((text) => Buffer.from(text));
-  return [new Uint8Array(Buffer.concat(encoded)), startsOf(encoded)];
+  return [new Uint8Array(Buffer.concat(encoded)), listStarts(encoded)];
 }

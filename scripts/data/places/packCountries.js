@@ -5,7 +5,7 @@ import { distanceKm } from '../../../core/src/geo/index.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
 import { keysOfNames, MATCH } from '../../../core/src/places/townNames.js';
 import { borderPatches } from './borderPatches.js';
-import { weightOf } from './names.js';
+import { weighPlace } from './names.js';
 import { outlineColumns } from './packOutlines.js';
 import { zoneColumns } from './packZones.js';
 
@@ -47,7 +47,7 @@ const COMMON_NAMES = {
 
 const nameIn = (language, code) => new Intl.DisplayNames(language, { type: 'region' }).of(code);
 
-function namesOf(code) {
+function listNames(code) {
   const name = SHORT_NAMES[code] ?? nameIn('en', code).replace(' & ', ' and ');
   const { language } = new Intl.Locale(`und-${code}`).maximize();
   const translated = [...LANGUAGES, language].map((each) => nameIn([each, 'en'], code));
@@ -56,34 +56,34 @@ function namesOf(code) {
 }
 
 /** A country is found at its capital, and reaches as far as its farthest town. */
-function extentOf(towns, [[[lon, lat]]]) {
+function measureExtent(towns, [[[lon, lat]]]) {
   const capital = maxBy(towns, (town) => (town.feature === 'PPLC' ? Infinity : town.population));
   const centre = capital ? { lat: capital.lat, lon: capital.lon } : { lat, lon };
   const farthest = towns.reduce((km, town) => Math.max(km, distanceKm(town, centre)), 10);
   // In a search a country comes just before its best-known city.
-  const weight = towns.reduce((most, town) => Math.max(most, weightOf(town) + 1), MIN_WEIGHT);
+  const weight = towns.reduce((most, town) => Math.max(most, weighPlace(town) + 1), MIN_WEIGHT);
   return { ...centre, radiusKm: Math.ceil(farthest), weight };
 }
 
 /** The columns that `openCountries` and `openZones` read. */
 export function countryColumns(places, visitedPlaces) {
   const isCountry = ({ isoStatus }) => ['official', 'usrAssn'].includes(isoStatus);
-  function codeOf({ properties: part }) {
+  function findCode({ properties: part }) {
     const wholes = [part, ...part.groups.map((id) => feature(id).properties)];
     return ISO_CODES[part.nameEn] ?? wholes.find(isCountry)?.iso1A2;
   }
 
-  const parts = borders.features.filter((part) => part.geometry && codeOf(part));
+  const parts = borders.features.filter((part) => part.geometry && findCode(part));
   const townsByCountry = groupBy(places, 'countryCode');
-  const shapes = Object.entries(groupBy(parts, codeOf)).map(([code, ownParts]) => ({
+  const shapes = Object.entries(groupBy(parts, findCode)).map(([code, ownParts]) => ({
     code,
     rings: ownParts.flatMap(({ geometry }) => geometry.coordinates.flat()),
   }));
   return {
     countries: shapes.map(({ code, rings }) => ({
       code,
-      ...namesOf(code),
-      ...extentOf(townsByCountry[code] ?? [], rings),
+      ...listNames(code),
+      ...measureExtent(townsByCountry[code] ?? [], rings),
     })),
     ...zoneColumns(shapes, places, visitedPlaces),
     ...outlineColumns(

@@ -1,5 +1,5 @@
-import { bandOf, UNITS_PER_DEGREE } from '../../../core/src/places/outlines.js';
-import { startsOf } from './packColumns.js';
+import { findBand, UNITS_PER_DEGREE } from '../../../core/src/places/outlines.js';
+import { listStarts } from './packColumns.js';
 
 /** The columns that `openOutlines` reads, from each region's closed rings of `[lon, lat]`. */
 export function outlineColumns(ringsByRegion, bandCount) {
@@ -10,8 +10,8 @@ export function outlineColumns(ringsByRegion, bandCount) {
 
   function listEdge(edge) {
     if (xs[edge] === xs[edge + 1] && ys[edge] === ys[edge + 1]) return;
-    const last = bandOf(Math.max(ys[edge], ys[edge + 1]), bandCount);
-    const first = bandOf(Math.min(ys[edge], ys[edge + 1]), bandCount);
+    const last = findBand(Math.max(ys[edge], ys[edge + 1]), bandCount);
+    const first = findBand(Math.min(ys[edge], ys[edge + 1]), bandCount);
     for (let band = first; band <= last; band++) bands[band].push(edge);
   }
 
@@ -29,7 +29,7 @@ export function outlineColumns(ringsByRegion, bandCount) {
     xs: Int32Array.from(xs),
     ys: Int32Array.from(ys),
     regions: (ringsByRegion.length > 2 ** 16 ? Uint32Array : Uint16Array).from(regions),
-    bandStarts: startsOf(bands),
+    bandStarts: listStarts(bands),
     bandEdges: Uint32Array.from(bands.flat()),
   };
 }

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
 import { keysOfNames, MATCH_BITS } from '../../../core/src/places/townNames.js';
 import { TOWN_KINDS } from '../../../core/src/places/towns.js';
-import { aliasesOf, weightOf } from './names.js';
+import { listAliases, weighPlace } from './names.js';
 import { textColumns } from './packColumns.js';
 
 const INDEX_NODE_SIZE = 32;
@@ -19,13 +19,13 @@ function indexed(towns) {
   return { rows, spatialIndex: new Uint8Array(index.data) };
 }
 
-function keysOf(town, row) {
-  const keys = keysOfNames(town.name, town.aliases ?? aliasesOf(town));
+function listKeys(town, row) {
+  const keys = keysOfNames(town.name, town.aliases ?? listAliases(town));
   return keys.map(([key, match]) => ({ key, target: (row << MATCH_BITS) + match }));
 }
 
 /** A town's country, its region, and what a search may call that region: "texas", "tx". */
-function areaOf({ countryCode, region, admin: [code] }) {
+function nameArea({ countryCode, region, admin: [code] }) {
   const keys = [region, /^[A-Z]+$/.test(code) ? code : ''].filter(Boolean).map(searchKey);
   return JSON.stringify([countryCode, region, keys]);
 }
@@ -34,10 +34,10 @@ function areaOf({ countryCode, region, admin: [code] }) {
 export function townColumns(towns) {
   const { rows, spatialIndex } = indexed(towns);
   const rowOf = new Map(rows.map((town, row) => [town, row]));
-  const areas = uniq(rows.map(areaOf));
+  const areas = uniq(rows.map(nameArea));
   const areaRowOf = new Map(areas.map((area, row) => [area, row]));
   const [names, nameStarts] = textColumns(rows.map(({ name }) => name));
-  const entries = sortBy(rows.flatMap(keysOf), 'key');
+  const entries = sortBy(rows.flatMap(listKeys), 'key');
   const [keys, keyStarts] = textColumns(entries.map(({ key }) => key));
   return {
     spatialIndex,
@@ -45,12 +45,12 @@ export function townColumns(towns) {
     nameStarts,
     ids: Uint32Array.from(rows, ({ id }) => id),
     kinds: Uint8Array.from(rows, ({ kind }) => TOWN_KINDS.indexOf(kind)),
-    weights: Uint32Array.from(rows, weightOf),
+    weights: Uint32Array.from(rows, weighPlace),
     radii: Uint16Array.from(rows, ({ radiusKm = 0 }) => radiusKm),
     populations: Uint32Array.from(rows, ({ population }) => population),
     cityRows: Uint32Array.from(rows, (town) => rowOf.get(town.city ?? town)),
     areas: areas.map((area) => JSON.parse(area)),
-    areaRows: Uint16Array.from(rows, (town) => areaRowOf.get(areaOf(town))),
+    areaRows: Uint16Array.from(rows, (town) => areaRowOf.get(nameArea(town))),
     keys,
     keyStarts,
     keyTargets: Uint32Array.from(entries, ({ target }) => target),

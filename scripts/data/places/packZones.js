@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 import moment from 'moment-timezone';
 import { indexNearby } from '../../../core/src/geo/index.js';
-import { FIRST_NODE, quarterOf, WORLD } from '../../../core/src/places/zones.js';
+import { FIRST_NODE, cutQuarter, WORLD } from '../../../core/src/places/zones.js';
 import { KM_PER_DEGREE } from './shores.js';
 import { sourcePath } from './sources.js';
 
@@ -23,7 +23,7 @@ const SEASONS = [2000, 2008, 2014, 2019, 2025].flatMap((year) => [
 const clocksOf = (zone) => SEASONS.map((instant) => moment.tz.zone(zone).utcOffset(instant)).join();
 
 /** The zone of most of a country's people, and all its zones if their clocks ever differ. */
-function zonesOf(code, towns) {
+function listZones(code, towns) {
   const listed = moment.tz.zonesForCountry(code) ?? [];
   const zoned = towns.filter((town) => town.countryCode === code && town.timeZone);
   const main = maxBy(zoned, 'population')?.timeZone ?? listed[0] ?? 'Etc/UTC';
@@ -32,13 +32,13 @@ function zonesOf(code, towns) {
 }
 
 /** Null (any answer will do), a zone's name, or four trees. */
-function treeOf(square, survey) {
+function buildTree(square, survey) {
   if (!survey.touches(square)) return null;
   if (square.size <= SAMPLED_DEGREES) {
     const zones = survey.zonesIn(square);
     if (zones.length < 2 || survey.isFinest(square)) return zones[0] ?? null;
   }
-  const quarters = [0, 1, 2, 3].map((quarter) => treeOf(quarterOf(square, quarter), survey));
+  const quarters = [0, 1, 2, 3].map((quarter) => buildTree(cutQuarter(square, quarter), survey));
   const answers = uniq(quarters.filter(Boolean));
   return answers.length > 1 || Array.isArray(answers[0]) ? quarters : (answers[0] ?? null);
 }
@@ -52,7 +52,7 @@ export function zoneColumns(shapes, towns, visitedPlaces) {
     lat: south + y * size,
   });
 
-  function surveyOf(rings, zones) {
+  function surveyRings(rings, zones) {
     const boxes = rings.map((ring) => [0, 1].map((axis) => ring.map((point) => point[axis])));
     const spans = boxes.map((axes) => axes.map((all) => [Math.min(...all), Math.max(...all)]));
     const zoneAt = ({ lat, lon }) =>
@@ -87,8 +87,8 @@ export function zoneColumns(shapes, towns, visitedPlaces) {
   }
 
   const roots = shapes.map(({ code, rings }) => {
-    const { main, all } = zonesOf(code, towns);
-    return [code, stored((all.length > 0 && treeOf(WORLD, surveyOf(rings, all))) || main)];
+    const { main, all } = listZones(code, towns);
+    return [code, stored((all.length > 0 && buildTree(WORLD, surveyRings(rings, all))) || main)];
   });
   if (FIRST_NODE + nodes.size > 2 ** 16) throw new Error(`Too many zone squares: ${nodes.size}.`);
   const zoneNodes = Uint16Array.from([...nodes.keys()].flatMap((node) => node.split(',')));

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { centroidOf, distanceKm } from '../../../core/src/geo/index.js';
+import { findCentroid, distanceKm } from '../../../core/src/geo/index.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
 import { ownId } from './geonames.js';
 import { ownTable } from './tables.js';
@@ -12,7 +12,7 @@ const MIN_PEOPLE = 100_000;
 const SHARE_OF_TOWNS = 0.98;
 const HOLIDAY_PEOPLE = 1e6;
 
-function regionOf({ country, name, ...rest }) {
+function toRegion({ country, name, ...rest }) {
   const nowhere = { admin: [], region: '', otherNames: [], aliases: [] };
   return {
     ...nowhere,
@@ -24,12 +24,12 @@ function regionOf({ country, name, ...rest }) {
   };
 }
 
-function stateOf(towns) {
+function makeState(towns) {
   const [{ countryCode: country, region: name }] = towns;
-  const centre = centroidOf(towns);
+  const centre = findCentroid(towns);
   const distances = towns.map((town) => distanceKm(town, centre)).sort((a, b) => a - b);
   const radiusKm = Math.ceil(distances[Math.floor(distances.length * SHARE_OF_TOWNS)]);
-  return regionOf({ ...centre, country, name, radiusKm, population: sumBy(towns, 'population') });
+  return toRegion({ ...centre, country, name, radiusKm, population: sumBy(towns, 'population') });
 }
 
 /** States, provinces and holiday islands, each as a circle. One named after its city is left to that. */
@@ -44,7 +44,7 @@ export function readRegions(places) {
     );
   const byRegion = Object.values(groupBy(places, (place) => place.countryCode + place.region));
   const holidays = ownTable('holidayRegions').map(({ alias, ...row }) =>
-    regionOf({ ...row, population: HOLIDAY_PEOPLE, aliases: alias ? [alias] : [] }),
+    toRegion({ ...row, population: HOLIDAY_PEOPLE, aliases: alias ? [alias] : [] }),
   );
-  return uniqBy([...holidays, ...byRegion.filter(isWorthFinding).map(stateOf)], 'id');
+  return uniqBy([...holidays, ...byRegion.filter(isWorthFinding).map(makeState)], 'id');
 }

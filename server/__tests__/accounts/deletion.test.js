@@ -1,7 +1,14 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { serveForTests } from '../support/server.js';
-import { join, profileOf, publish, tripPath, uploadAll, uploadedTrip } from '../support/sharing.js';
+import { serveForTests } from '../../../test-support/server/server.js';
+import {
+  join,
+  profileOf,
+  publish,
+  tripPath,
+  uploadAll,
+  uploadedTrip,
+} from '../../../test-support/server/sharing.js';
 import {
   edit,
   itemsAt,
@@ -10,7 +17,7 @@ import {
   plainImage,
   ROME,
   sendEdits,
-} from '../support/trips.js';
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests({ isOnDisk: true });
 const TABLES = [

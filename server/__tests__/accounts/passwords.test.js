@@ -1,4 +1,4 @@
-import { callerOf, serveForTests } from '../support/server.js';
+import { callerOf, serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
 const PASSWORD = 'correct horse';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
 const blank = (width, height) =>

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { digestOf } from '../../src/services/digest.js';
-import { startProvider } from '../support/provider.js';
-import { callerOf, startTestServer } from '../support/server.js';
+import { hashText } from '../../src/services/digest.js';
+import { startProvider } from '../../../test-support/server/provider.js';
+import { callerOf, startTestServer } from '../../../test-support/server/server.js';
 
 const redirectUri = 'http://127.0.0.1/signed-in';
 let provider;
@@ -28,7 +28,7 @@ async function grantFor(username) {
     redirect_uri: redirectUri,
     response_type: 'code',
     scope: 'openid',
-    code_challenge: digestOf(codeVerifier),
+    code_challenge: hashText(codeVerifier),
     code_challenge_method: 'S256',
     nonce,
   });

@@ -1,5 +1,5 @@
 import { listen } from '../../src/listen.js';
-import { callerOf, serveForTests } from '../support/server.js';
+import { callerOf, serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests({ env: { SIGN_UPS_PER_HOUR: '2', TRUST_PROXY: '1' } });
 const account = { email: 'ana@example.com', password: 'correct horse' };

@@ -1,12 +1,23 @@
 import { jest } from '@jest/globals';
 import { setTimeout as nextLook } from 'node:timers/promises';
 import pino from 'pino';
-import { routeOf } from '#core/route';
+import { buildRoute } from '#core/route';
 import { RETRY_MS } from '../../src/services/landmarks/lookups.js';
 import { wakeLookups } from '../../src/services/landmarks/queue.js';
-import { startTestServer } from '../support/server.js';
-import { plainPicture, TINY_SIGHTS, writeTinyModel } from '../support/tinyModel.js';
-import { edit, FLORENCE, itemAt, newTrip, sendEdits, upload } from '../support/trips.js';
+import { startTestServer } from '../../../test-support/server/server.js';
+import {
+  plainPicture,
+  TINY_SIGHTS,
+  writeTinyModel,
+} from '../../../test-support/server/tinyModel.js';
+import {
+  edit,
+  FLORENCE,
+  itemAt,
+  newTrip,
+  sendEdits,
+  upload,
+} from '../../../test-support/server/trips.js';
 
 let server;
 let ana;
@@ -35,7 +46,7 @@ async function lookupsOnce(trip, isReached = ({ waiting }) => waiting === 0) {
 }
 
 async function placements(trip, ...items) {
-  const route = routeOf((await ana.get(`/api/trips/${trip.id}`)).body.trip);
+  const route = buildRoute((await ana.get(`/api/trips/${trip.id}`)).body.trip);
   return items.map(({ id }) => route.items[id].landmark ?? route.items[id].placement);
 }
 
@@ -53,7 +64,7 @@ it('places only what has a time, no GPS, and a landmark within reach', async () 
 
   expect(await lookupsOnce(trip)).toMatchObject({ status: 'ready' });
   expect(await placements(trip, ...trip.items)).toEqual(photos.map(([, , placed]) => placed));
-  const { stops } = routeOf((await ana.get(`/api/trips/${trip.id}`)).body.trip);
+  const { stops } = buildRoute((await ana.get(`/api/trips/${trip.id}`)).body.trip);
   expect(stops.map(({ city }) => city)).toEqual(['Florence', 'Rome']);
 });
 

@@ -15,7 +15,7 @@ import {
   TINY_MODEL_FILES,
   TINY_SIGHTS,
   writeTinyModel,
-} from '../support/tinyModel.js';
+} from '../../../test-support/server/tinyModel.js';
 
 const jpegOf = (color) => plainPicture(color).jpeg().toBuffer();
 

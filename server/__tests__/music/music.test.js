@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
 const catalog = async () => (await server.visitor.get('/api/music').expect(200)).body.tracks;

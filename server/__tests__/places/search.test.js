@@ -1,4 +1,4 @@
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
 

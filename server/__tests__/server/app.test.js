@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import pino from 'pino';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 
 const BUNDLE = `index-${'0a'.repeat(16)}.js`;
 // In a dotted folder, as under ~/.npm, where a file server might refuse to look.

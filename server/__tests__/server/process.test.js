@@ -6,10 +6,16 @@ import os from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
-import { emptyDatabase } from '../support/database.js';
-import { callerOf } from '../support/server.js';
-import { fridgeOf, publish, show, tripPath, uploadedTrip } from '../support/sharing.js';
-import { edit, itemAt, mediaPath, sendEdits } from '../support/trips.js';
+import { emptyDatabase } from '../../../test-support/server/database.js';
+import { callerOf } from '../../../test-support/server/server.js';
+import {
+  fridgeOf,
+  publish,
+  show,
+  tripPath,
+  uploadedTrip,
+} from '../../../test-support/server/sharing.js';
+import { edit, itemAt, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
 
 const ENTRY = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const account = { email: 'ana@example.com', password: 'correct horse' };

@@ -1,4 +1,4 @@
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 import {
   answer,
   invite,
@@ -8,8 +8,8 @@ import {
   show,
   tripPath,
   uploadAll,
-} from '../support/sharing.js';
-import { newTrip } from '../support/trips.js';
+} from '../../../test-support/server/sharing.js';
+import { newTrip } from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 const invitesOf = async (user) => (await user.get('/api/invites').expect(200)).body.invites;

@@ -1,6 +1,6 @@
 import pRetry from 'p-retry';
-import { artOf } from '../../src/services/landShapes.js';
-import { serveForTests } from '../support/server.js';
+import { drawMagnetArt } from '../../src/services/landShapes.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 import {
   fridgeOf,
   join,
@@ -9,8 +9,15 @@ import {
   tripPath,
   uploadAll,
   uploadedTrip,
-} from '../support/sharing.js';
-import { edit, itemAt, itemsAt, newTrip, ROME, sendEdits } from '../support/trips.js';
+} from '../../../test-support/server/sharing.js';
+import {
+  edit,
+  itemAt,
+  itemsAt,
+  newTrip,
+  ROME,
+  sendEdits,
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 const PARIS = { lat: 48.8584, lon: 2.2945 };
@@ -122,9 +129,9 @@ test('a trip without a stop, and one that is still live, say why they are not pu
 });
 
 test('a magnet is drawn from its own land', () => {
-  const city = (countryCode, lat, lon) => artOf({ type: 'city', countryCode, lat, lon });
+  const city = (countryCode, lat, lon) => drawMagnetArt({ type: 'city', countryCode, lat, lon });
   const [seattle, miami] = [city('US', 47.6, -122.3), city('US', 25.8, -80.2)];
-  expect(seattle.outline).toBe(artOf({ type: 'country', countryCode: 'US' }).outline);
+  expect(seattle.outline).toBe(drawMagnetArt({ type: 'country', countryCode: 'US' }).outline);
   expect(seattle.star.x).toBeLessThan(miami.star.x - 50);
   expect(seattle.star.y).toBeLessThan(miami.star.y - 30);
 

@@ -1,6 +1,6 @@
-import { serveForTests } from '../support/server.js';
-import { profileOf, publish, show, uploadedTrip } from '../support/sharing.js';
-import { edit, itemsAt, ROME, sendEdits } from '../support/trips.js';
+import { serveForTests } from '../../../test-support/server/server.js';
+import { profileOf, publish, show, uploadedTrip } from '../../../test-support/server/sharing.js';
+import { edit, itemsAt, ROME, sendEdits } from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 

@@ -1,9 +1,9 @@
 // Every route, as every kind of caller, on a trip of every status and visibility.
 import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '../../src/routes/index.js';
-import { serveForTests } from '../support/server.js';
-import { invite, join, publish, uploadedTrip } from '../support/sharing.js';
-import { edit, plainImage, setSharing } from '../support/trips.js';
+import { serveForTests } from '../../../test-support/server/server.js';
+import { invite, join, publish, uploadedTrip } from '../../../test-support/server/sharing.js';
+import { edit, plainImage, setSharing } from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 const CALLERS = ['owner', 'buddy', 'invitee', 'follower', 'stranger', 'visitor'];

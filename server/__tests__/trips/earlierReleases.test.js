@@ -3,9 +3,9 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { routeOf } from '#core/route';
-import { callerOf, startTestServer } from '../support/server.js';
-import { edit, mediaPath, sendEdits } from '../support/trips.js';
+import { buildRoute } from '#core/route';
+import { callerOf, startTestServer } from '../../../test-support/server/server.js';
+import { edit, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
 
 let dataDir, server;
 
@@ -31,13 +31,13 @@ test('a data folder from 0.1.0 opens, with its accounts, trip, pictures and magn
   const [ana, ben] = [await signIn('ana'), await signIn('ben')];
   const [{ id, cover }] = (await ben.get('/api/trips').expect(200)).body.trips;
   const { trip, uploadedCount } = (await ana.get(`/api/trips/${id}`).expect(200)).body;
-  expect(routeOf(trip)).toMatchObject({
+  expect(buildRoute(trip)).toMatchObject({
     ...{ title: 'Rome and Florence', status: 'published', dayCount: 2 },
     ...{ stops: [{ name: 'Colosseo' }, { name: 'Florence' }], legs: [{ mode: 'train' }] },
   });
   expect(uploadedCount).toBe(11);
   await server.visitor.get(mediaPath(id, cover.id)).expect(200).expect('Content-Type', /jpeg/);
-  await server.visitor.get(mediaPath(id, routeOf(trip).trayItemIds[0])).expect(404);
+  await server.visitor.get(mediaPath(id, buildRoute(trip).trayItemIds[0])).expect(404);
 
   const { magnets } = (await server.visitor.get('/api/people/ana/magnets').expect(200)).body;
   expect(magnets.map((magnet) => magnet.name).sort()).toEqual(['Florence', 'Italy', 'Rome']);

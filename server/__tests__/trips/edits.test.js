@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { routeOf } from '#core/route';
+import { buildRoute } from '#core/route';
 import { withChanges } from '#core/sync';
-import { serveForTests } from '../support/server.js';
-import { addBuddy, edit, FLORENCE, itemsAt, newTrip, ROME, sendEdits } from '../support/trips.js';
+import { serveForTests } from '../../../test-support/server/server.js';
+import {
+  addBuddy,
+  edit,
+  FLORENCE,
+  itemsAt,
+  newTrip,
+  ROME,
+  sendEdits,
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 let ana;
@@ -15,7 +23,7 @@ const titled = (title, fields) => edit('setTitle', { title, ...fields });
 
 test('a new trip is private, and its stops are named in the same call', async () => {
   const { trip } = await newTrip(ana);
-  const route = routeOf(trip);
+  const route = buildRoute(trip);
   expect(route).toMatchObject({ ownerId: ana.id, visibility: 'private', status: 'draft' });
   expect(route.stops.map((stop) => [stop.name, stop.countryCode])).toEqual([
     ['Rome', 'IT'],

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { jest } from '@jest/globals';
 import sharp from 'sharp';
 import { storePicture } from '../../src/services/media.js';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 import {
   addBuddy,
   mediaFiles,
@@ -13,7 +13,7 @@ import {
   plainImage,
   putPicture,
   upload,
-} from '../support/trips.js';
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 let ana, id, itemId, path;

@@ -1,7 +1,14 @@
 import mapValues from 'lodash/mapValues.js';
 import { writePictures } from '../../src/services/mediaFiles.js';
-import { serveForTests } from '../support/server.js';
-import { edit, itemsAt, mediaPath, newTrip, ROME, sendEdits } from '../support/trips.js';
+import { serveForTests } from '../../../test-support/server/server.js';
+import {
+  edit,
+  itemsAt,
+  mediaPath,
+  newTrip,
+  ROME,
+  sendEdits,
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 // Work in the background, which is no part of a request.

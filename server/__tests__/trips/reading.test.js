@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 import {
   addBuddy,
   edit,
@@ -11,7 +11,7 @@ import {
   sendEdits,
   setSharing,
   upload,
-} from '../support/trips.js';
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 const PUBLIC = { status: 'published', visibility: 'public' };

@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS } from '#core/time';
 import { tidyUp } from '../../src/services/housekeeping.js';
 import { removeTravellerFromTrips } from '../../src/services/tripRemoval.js';
-import { serveForTests } from '../support/server.js';
+import { serveForTests } from '../../../test-support/server/server.js';
 import {
   addBuddy,
   edit,
@@ -14,7 +14,7 @@ import {
   ROME,
   sendEdits,
   upload,
-} from '../support/trips.js';
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests({ env: { LOG_LEVEL: 'silent' } });
 let ana, ben, id, photo, removal;

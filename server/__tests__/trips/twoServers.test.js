@@ -1,7 +1,15 @@
 import { openContext } from '../../src/context.js';
 import { listen } from '../../src/listen.js';
-import { callerOf, serveForTests } from '../support/server.js';
-import { edit, itemsAt, mediaPath, newTrip, ROME, sendEdits, upload } from '../support/trips.js';
+import { callerOf, serveForTests } from '../../../test-support/server/server.js';
+import {
+  edit,
+  itemsAt,
+  mediaPath,
+  newTrip,
+  ROME,
+  sendEdits,
+  upload,
+} from '../../../test-support/server/trips.js';
 
 // SQLite serves one process, so there these run against one server reached twice.
 const first = serveForTests();

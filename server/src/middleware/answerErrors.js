@@ -6,7 +6,7 @@ function invalid({ issues: [{ path, message }] }) {
   return new HttpError(400, 'invalid_request', field + message);
 }
 
-function refusalOf(error) {
+function toRefusal(error) {
   if (error instanceof HttpError) return error;
   if (error instanceof ZodError) return invalid(error);
   if (error.type === 'entity.too.large') {
@@ -21,7 +21,7 @@ function refusalOf(error) {
 const FAULT = new HttpError(500, 'server_error', 'Something went wrong on the server. Try again.');
 
 export const answerErrors = (log) => (error, _request, response, _next) => {
-  const refusal = refusalOf(error);
+  const refusal = toRefusal(error);
   // Only the stack: a database error's other fields quote the values that it was given.
   if (!refusal) log.error({ stack: error.stack }, 'request failed');
   if (response.headersSent) return response.destroy();

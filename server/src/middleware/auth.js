@@ -1,11 +1,11 @@
 import { forbidden, signedOut } from '../errors.js';
 import { userOfSession } from '../services/sessions.js';
 
-export const tokenOf = (request) => request.get('authorization')?.replace(/^Bearer /i, '');
+export const readToken = (request) => request.get('authorization')?.replace(/^Bearer /i, '');
 
 /** Sets `request.user`, to null for a visitor. A token that is no longer good is refused. */
 export const identify = (db) => async (request, _response, next) => {
-  const token = tokenOf(request);
+  const token = readToken(request);
   request.user = token ? await userOfSession(db, token) : null;
   if (token && !request.user) throw signedOut();
   next();

@@ -7,10 +7,10 @@ const MINUTE = 60_000;
 const addressOf = (request) => ipKeyGenerator(request.ip);
 const emailOf = (request) => signInSchema.parse(request.body).email;
 
-const limiter = (db, name, minutes, options) =>
+const limiter = (context, name, minutes, options) =>
   rateLimit({
     windowMs: minutes * MINUTE,
-    store: attemptCounter(db, name, minutes * MINUTE),
+    store: attemptCounter(context, name, minutes * MINUTE),
     keyGenerator: addressOf,
     legacyHeaders: false,
     standardHeaders: true,
@@ -21,19 +21,19 @@ const limiter = (db, name, minutes, options) =>
     ...options,
   });
 
-export const limitSignUps = ({ db, config }) =>
-  limiter(db, 'sign-up', 60, { limit: config.signUpsPerHour });
+export const limitSignUps = (context) =>
+  limiter(context, 'sign-up', 60, { limit: context.config.signUpsPerHour });
 
-const failures = (db, name, options) =>
-  limiter(db, name, 15, { skipSuccessfulRequests: true, ...options });
+const failures = (context, name, options) =>
+  limiter(context, name, 15, { skipSuccessfulRequests: true, ...options });
 
-export const limitFailuresByAddress = ({ db }) => failures(db, 'address', { limit: 100 });
+export const limitFailuresByAddress = (context) => failures(context, 'address', { limit: 100 });
 
 /** The tight limit is per address, so that one stranger cannot lock an account's owner out. */
-export const limitPasswordGuesses = ({ db }) => [
-  failures(db, 'address-and-email', {
+export const limitPasswordGuesses = (context) => [
+  failures(context, 'address-and-email', {
     limit: 10,
     keyGenerator: (request) => `${addressOf(request)} ${emailOf(request)}`,
   }),
-  failures(db, 'email', { limit: 100, keyGenerator: emailOf }),
+  failures(context, 'email', { limit: 100, keyGenerator: emailOf }),
 ];

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { signInSchema, signUpSchema } from '#core/accounts';
-import { requireUser, tokenOf } from '../middleware/auth.js';
+import { requireUser, readToken } from '../middleware/auth.js';
 import {
   limitFailuresByAddress,
   limitPasswordGuesses,
@@ -35,7 +35,7 @@ export function authRoutes(context) {
 
   router.post('/auth/sign-out', requireUser, async (request, response) => {
     const { everywhere } = signOutSchema.parse(request.body);
-    await (everywhere ? endAllSessions(db, request.user.id) : endSession(db, tokenOf(request)));
+    await (everywhere ? endAllSessions(db, request.user.id) : endSession(db, readToken(request)));
     response.status(204).end();
   });
 

@@ -10,7 +10,7 @@ import {
   requireOwnItem,
   storePicture,
 } from '../services/media.js';
-import { uploadHooksOf } from '../services/uploadHooks.js';
+import { getUploadHooks } from '../services/uploadHooks.js';
 import { requireId } from './ids.js';
 
 const ITEM = '/trips/:tripId/media/:itemId';
@@ -33,7 +33,7 @@ function requireSlot(request, response, next) {
 export function mediaRoutes(context) {
   const { db } = context;
   const router = Router().param('tripId', requireId).param('itemId', requireId);
-  const afterUpload = uploadHooksOf(context);
+  const afterUpload = getUploadHooks(context);
 
   async function findOwnItem({ params, user }, response, next) {
     response.locals.state = await requireOwnItem(db, params, user);

@@ -7,9 +7,9 @@ import { publicTrips } from '../services/explore.js';
 import {
   findPeople,
   follow,
-  fridgeOf,
+  readFridge,
   personWithHandle,
-  profileOf,
+  readProfile,
   unfollow,
 } from '../services/profiles.js';
 
@@ -39,11 +39,11 @@ export function peopleRoutes({ db }) {
   });
 
   router.get('/people/:handle', async (request, response) => {
-    response.json(await profileOf(db, await personAt(request), request.user));
+    response.json(await readProfile(db, await personAt(request), request.user));
   });
 
   router.get('/people/:handle/magnets', async (request, response) => {
-    response.json({ magnets: await fridgeOf(db, await personAt(request), request.user) });
+    response.json({ magnets: await readFridge(db, await personAt(request), request.user) });
   });
 
   const changeFollow = (change) => async (request, response) => {

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { inviteSchema } from '#core/accounts';
 import { VISIBILITIES } from '#core/sharing';
 import { requireProfile } from '../middleware/auth.js';
-import { answerInvite, invite, invitesOf, peopleOfTrip, removeBuddy } from '../services/buddies.js';
+import {
+  answerInvite,
+  invite,
+  listInvites,
+  peopleOfTrip,
+  removeBuddy,
+} from '../services/buddies.js';
 import { finishTrip, publishTrip, setVisibility } from '../services/publishing.js';
 import { requireAccess, requireMember, requireOwner } from '../services/tripAccess.js';
 import { requireId } from './ids.js';
@@ -54,7 +60,7 @@ export function sharingRoutes(context) {
   });
 
   router.get('/invites', requireProfile, async ({ user }, response) => {
-    response.json({ invites: await invitesOf(db, user.id) });
+    response.json({ invites: await listInvites(db, user.id) });
   });
 
   router.put('/invites/:tripId', requireProfile, async ({ params, body, user }, response) => {

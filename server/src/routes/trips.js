@@ -4,7 +4,7 @@ import { MAX_EDITS_PER_CALL } from '#core/sync';
 import { requireUser } from '../middleware/auth.js';
 import { requireOwner } from '../services/tripAccess.js';
 import { applyEdits } from '../services/tripEdits.js';
-import { listTripsOf, readTrip } from '../services/tripReads.js';
+import { listTrips, readTrip } from '../services/tripReads.js';
 import { deleteTrip } from '../services/tripRemoval.js';
 import { requireId } from './ids.js';
 
@@ -22,7 +22,7 @@ export function tripRoutes(context) {
   const router = Router().param('tripId', requireId);
 
   router.get('/trips', requireUser, async (request, response) => {
-    response.json({ trips: await listTripsOf(db, request.user.id) });
+    response.json({ trips: await listTrips(db, request.user.id) });
   });
 
   router.get('/trips/:tripId', async ({ params, query, user }, response) => {

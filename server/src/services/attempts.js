@@ -1,8 +1,8 @@
-import { digestOf } from './digest.js';
+import { hashText } from './digest.js';
 
 /** A store for express-rate-limit in the database, so that all servers keep one count. */
-export function attemptCounter(db, prefix, windowMs) {
-  const rowOf = (key) => ({ key: digestOf(`${prefix} ${key}`) });
+export function attemptCounter({ db, log }, prefix, windowMs) {
+  const rowOf = (key) => ({ key: hashText(`${prefix} ${key}`) });
   return {
     prefix,
     async increment(key) {
@@ -20,7 +20,7 @@ export function attemptCounter(db, prefix, windowMs) {
       db('attempts')
         .where(rowOf(key))
         .decrement('hits')
-        .catch(() => {}),
+        .catch(({ stack }) => log.error({ stack }, 'an attempt stays counted')),
     resetKey: (key) => db('attempts').where(rowOf(key)).delete(),
   };
 }

@@ -1,6 +1,6 @@
 import { applyEdit, lastUndoable } from '#core/route';
 import { HttpError, notAvailable } from '../errors.js';
-import { PERSON_COLUMNS, personOf } from './people.js';
+import { PERSON_COLUMNS, toPerson } from './people.js';
 import { changeTrip } from './tripChanges.js';
 
 const MAX_BUDDIES = 50;
@@ -14,7 +14,7 @@ export async function peopleOfTrip(db, tripId, access) {
     .where({ trip_id: tripId, ...(access !== 'member' && { invite_state: 'accepted' }) })
     .orderBy([{ column: 'role', order: 'desc' }, 'invited_at'])
     .select(...PERSON_COLUMNS, 'role', 'invite_state');
-  return rows.map((row) => ({ ...personOf(row), role: row.role, inviteState: row.invite_state }));
+  return rows.map((row) => ({ ...toPerson(row), role: row.role, inviteState: row.invite_state }));
 }
 
 export async function invite(db, tripId, handle) {
@@ -37,7 +37,7 @@ export async function invite(db, tripId, handle) {
 }
 
 /** Of a trip, an invitee sees only the title and who is asking. */
-export async function invitesOf(db, userId) {
+export async function listInvites(db, userId) {
   const rows = await db('trip_members')
     .join('trips', 'trips.id', 'trip_members.trip_id')
     .join('users', 'users.id', 'trips.owner_id')
@@ -48,7 +48,7 @@ export async function invitesOf(db, userId) {
   return rows.map((row) => ({
     tripId: row.trip_id,
     title: JSON.parse(row.outsider_summary).title,
-    from: personOf(row),
+    from: toPerson(row),
   }));
 }
 

@@ -1,4 +1,6 @@
-import { PERSON_COLUMNS, personOf } from './people.js';
+import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
+import { PERSON_COLUMNS, toPerson } from './people.js';
+import { accessColumns } from './tripAccess.js';
 
 const PAGE_SIZE = 24;
 
@@ -13,13 +15,16 @@ export async function publicTrips(db, after) {
     .where({ status: 'published', visibility: 'public' })
     .orderByRaw('published_at desc, trips.id desc')
     .limit(PAGE_SIZE + 1)
-    .select(...PERSON_COLUMNS, 'outsider_summary', 'published_at', { trip_id: 'trips.id' });
+    .select(...PERSON_COLUMNS, ...SUMMARY_COLUMNS, 'published_at', {
+      trip_id: 'trips.id',
+      ...accessColumns(db, null),
+    });
   const rows = await (after ? query.whereRaw('(published_at, trips.id) < (?, ?)', after) : query);
   const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
   return {
     trips: rows
       .slice(0, PAGE_SIZE)
-      .map((row) => ({ ...JSON.parse(row.outsider_summary), owner: personOf(row) }))
+      .map((row) => ({ ...readSummary(row), owner: toPerson(row) }))
       .filter((trip) => trip.stopCount > 0),
     next: last ? `${last.published_at}_${last.trip_id}` : null,
   };

@@ -22,7 +22,7 @@ function placeOn({ outline, rotate, scale, translate }, { lat, lon }) {
  * A magnet's picture, in a square of 100 units: the `outline` of its land as an SVG path, and for
  * a city where its `star` goes. Honolulu is drawn on Hawaii, and the United States without it.
  */
-export function artOf({ type, countryCode, lat, lon }) {
+export function drawMagnetArt({ type, countryCode, lat, lon }) {
   const shapes = readShapes()[countryCode];
   if (type === 'country') return { outline: (shapes?.[0] ?? ISLET).outline };
   const placed = shapes?.map((shape) => placeOn(shape, { lat, lon }));

@@ -2,22 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
-import { routeOf } from '#core/route';
-import { magnetsOf } from '#core/sharing';
-import { artOf } from './landShapes.js';
-import { accessColumns, accessOf } from './tripAccess.js';
+import { buildRoute } from '#core/route';
+import { listMagnets } from '#core/sharing';
+import { drawMagnetArt } from './landShapes.js';
+import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
+import { accessColumns } from './tripAccess.js';
 
 const ROWS_AT_ONCE = 500;
 const GATHER_MS = 1000;
 
-export const magnetOf = (row) => ({
+export const toMagnet = (row) => ({
   id: row.id,
   type: row.type,
   placeKey: row.place_key,
   name: row.name,
   country: row.country,
   earnedAt: row.earned_at,
-  ...artOf({ type: row.type, countryCode: row.country_code, lat: row.lat, lon: row.lon }),
+  ...drawMagnetArt({ type: row.type, countryCode: row.country_code, lat: row.lat, lon: row.lon }),
 });
 
 /**
@@ -26,7 +27,7 @@ export const magnetOf = (row) => ({
  */
 export async function awardMagnets(db, trip) {
   const ofTrip = (table, where) => db(table).where({ trip_id: trip.id, ...where });
-  const { photoCount, places, earnerIds } = magnetsOf(routeOf(trip), {
+  const { photoCount, places, earnerIds } = listMagnets(buildRoute(trip), {
     uploadedIds: await ofTrip('media', { state: 'uploaded' }).pluck('item_id'),
     memberIds: await ofTrip('trip_members', { invite_state: 'accepted' }).pluck('user_id'),
   });
@@ -70,9 +71,9 @@ export async function visibleMagnets(db, userId, viewer) {
     .leftJoin('trips', 'trips.id', 'magnets.trip_id')
     .where('magnets.user_id', userId)
     .orderBy([{ column: 'earned_at', order: 'desc' }, 'type', 'name'])
-    .select('magnets.*', 'outsider_summary', accessColumns(db, viewer));
-  const tripOf = (row) => ({ id: row.trip_id, title: JSON.parse(row.outsider_summary).title });
+    .select('magnets.*', ...SUMMARY_COLUMNS, accessColumns(db, viewer));
+  const toLink = (summary) => summary && { id: summary.id, title: summary.title };
   return rows
-    .map((row) => ({ ...row, trip: accessOf(row) ? tripOf(row) : null }))
+    .map((row) => ({ ...row, trip: toLink(readSummary(row)) }))
     .filter((row) => row.trip || userId === viewer?.id);
 }

@@ -2,7 +2,7 @@
 import { forbidden, HttpError, notAvailable } from '../errors.js';
 import {
   discardFolders,
-  folderOf,
+  mediaFolder,
   readPicture,
   removeDiscardedFolders,
   writePictures,
@@ -42,7 +42,7 @@ export async function storePicture(context, item, bytes) {
 
   // The item or its whole trip was deleted while the picture was on its way.
   const hasTrip = await db('trips').where({ id: tripId }).first('id');
-  await discardFolders(db, [hasTrip ? folderOf(tripId, itemId) : folderOf(tripId)]);
+  await discardFolders(db, [hasTrip ? mediaFolder(tripId, itemId) : mediaFolder(tripId)]);
   await removeDiscardedFolders(context);
   throw notAvailable();
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const FOLDERS_AT_ONCE = 500;
 
-export const folderOf = (...ids) => ids.join('/');
+export const mediaFolder = (...ids) => ids.join('/');
 
 const pathOf = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...parts);
 

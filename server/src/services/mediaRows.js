@@ -1,37 +1,41 @@
 // Each item has a row, so that a picture is uploaded and served without opening its trip.
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
-import { routeOf } from '#core/route';
-import { heldItemIds } from '#core/sync';
-import { discardFolders, folderOf } from './mediaFiles.js';
+import { retainedItemIds } from '#core/sync';
+import { discardFolders, mediaFolder } from './mediaFiles.js';
+import { viewFromOutside } from './outsiders.js';
 
 // SQLite's limit on the rows of one insert.
 const ROWS_AT_ONCE = 500;
 
-function audienceOf(itemId, route) {
-  if (!route.items[itemId]) return 'nobody';
-  return route.items[itemId].stopId === null ? 'members' : 'outsiders';
+/** Who may see each item's picture. */
+function audiencesIn(trip) {
+  const { showsItem } = viewFromOutside(trip);
+  return (itemId) => {
+    if (!trip.items[itemId]) return 'nobody';
+    return showsItem(itemId) ? 'outsiders' : 'members';
+  };
 }
 
-async function addRows(trx, route, items) {
+async function addRows(trx, tripId, items, findAudience) {
   const rows = items.map((item) => ({
-    trip_id: route.id,
+    trip_id: tripId,
     item_id: item.id,
     added_by: item.addedBy,
     kind: item.kind,
     state: 'local',
-    audience: audienceOf(item.id, route),
+    audience: findAudience(item.id),
   }));
   // An item that Undo brings back has its row still.
   for (const some of chunk(rows, ROWS_AT_ONCE))
     await trx('media').insert(some).onConflict().ignore();
 }
 
-async function updateAudiences(rows, route, itemIds) {
+async function updateAudiences(rows, itemIds, findAudience) {
   const narrowed = await rows().whereNot({ audience: 'outsiders' }).select('item_id', 'audience');
   const current = new Map(narrowed.map((row) => [row.item_id, row.audience]));
-  const stale = itemIds.filter((id) => (current.get(id) ?? 'outsiders') !== audienceOf(id, route));
-  for (const [audience, ids] of Object.entries(groupBy(stale, (id) => audienceOf(id, route)))) {
+  const stale = itemIds.filter((id) => (current.get(id) ?? 'outsiders') !== findAudience(id));
+  for (const [audience, ids] of Object.entries(groupBy(stale, findAudience))) {
     await rows().whereIn('item_id', ids).update({ audience });
   }
 }
@@ -39,18 +43,18 @@ async function updateAudiences(rows, route, itemIds) {
 /** Brings the rows in line with a changed trip. Resolves to whether any item has gone for good. */
 export async function alignMedia(trx, before, after) {
   const rows = () => trx('media').where({ trip_id: after.id });
-  const route = routeOf(after);
-  const held = heldItemIds(after);
+  const findAudience = audiencesIn(after);
+  const retained = retainedItemIds(after);
   const added = Object.values(after.items).filter((item) => !before.items[item.id]);
-  await addRows(trx, route, added);
-  await updateAudiences(rows, route, [...held]);
+  await addRows(trx, after.id, added, findAudience);
+  await updateAudiences(rows, [...retained], findAudience);
 
-  const lost = [...heldItemIds(before)].filter((id) => !held.has(id));
+  const lost = [...retainedItemIds(before)].filter((id) => !retained.has(id));
   for (const ids of chunk(lost, ROWS_AT_ONCE)) {
     await rows().whereIn('item_id', ids).delete();
     await discardFolders(
       trx,
-      ids.map((id) => folderOf(after.id, id)),
+      ids.map((id) => mediaFolder(after.id, id)),
     );
   }
   return lost.length > 0;

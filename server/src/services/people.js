@@ -1,7 +1,7 @@
 export const PERSON_COLUMNS = ['users.id', 'users.handle', 'users.display_name', 'users.avatar_id'];
 
 /** All that others may know of a user. */
-export const personOf = (row) => ({
+export const toPerson = (row) => ({
   id: row.id,
   handle: row.handle,
   displayName: row.display_name,
@@ -9,8 +9,8 @@ export const personOf = (row) => ({
 });
 
 /** A user as they see themselves. */
-export const accountOf = (row) => ({
-  ...personOf(row),
+export const toAccount = (row) => ({
+  ...toPerson(row),
   email: row.email,
   createdAt: new Date(row.created_at).toISOString(),
 });

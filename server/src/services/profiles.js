@@ -1,7 +1,8 @@
 import { HttpError, notAvailable } from '../errors.js';
-import { magnetOf, visibleMagnets } from './magnets.js';
-import { PERSON_COLUMNS, personOf } from './people.js';
-import { accessColumns, accessOf } from './tripAccess.js';
+import { toMagnet, visibleMagnets } from './magnets.js';
+import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
+import { PERSON_COLUMNS, toPerson } from './people.js';
+import { accessColumns } from './tripAccess.js';
 
 const NEWEST_MAGNETS = 3;
 const MOST_FOUND = 20;
@@ -9,7 +10,7 @@ const MOST_FOUND = 20;
 export async function personWithHandle(db, handle) {
   const row = await db('users').where({ handle }).first(PERSON_COLUMNS);
   if (!row) throw notAvailable();
-  return personOf(row);
+  return toPerson(row);
 }
 
 /** Those whose handle starts with `start`, which holds only a handle's characters. */
@@ -20,7 +21,7 @@ export async function findPeople(db, start) {
     .orderBy('handle')
     .limit(MOST_FOUND)
     .select(PERSON_COLUMNS);
-  return rows.map(personOf);
+  return rows.map(toPerson);
 }
 
 async function visibleTrips(db, userId, viewer) {
@@ -28,13 +29,11 @@ async function visibleTrips(db, userId, viewer) {
     .join('trips', 'trips.id', 'theirs.trip_id')
     .where({ 'theirs.user_id': userId, 'theirs.invite_state': 'accepted' })
     .orderByRaw('start_date desc nulls first, trips.id')
-    .select('summary', 'outsider_summary', accessColumns(db, viewer));
-  return rows
-    .filter(accessOf)
-    .map((row) => JSON.parse(accessOf(row) === 'member' ? row.summary : row.outsider_summary));
+    .select(...SUMMARY_COLUMNS, accessColumns(db, viewer));
+  return rows.map(readSummary).filter(Boolean);
 }
 
-async function followsOf(db, userId, viewer) {
+async function readFollows(db, userId, viewer) {
   const count = (where) => db('follows').where(where).count('*');
   const row = await db.first({
     followerCount: count({ followee_id: userId }),
@@ -44,20 +43,20 @@ async function followsOf(db, userId, viewer) {
   return { ...row, isFollowed: row.isFollowed > 0 };
 }
 
-export async function profileOf(db, person, viewer) {
+export async function readProfile(db, person, viewer) {
   const magnets = await visibleMagnets(db, person.id, viewer);
   return {
     person,
-    ...(await followsOf(db, person.id, viewer)),
+    ...(await readFollows(db, person.id, viewer)),
     trips: await visibleTrips(db, person.id, viewer),
     magnetCount: magnets.length,
-    newestMagnets: magnets.slice(0, NEWEST_MAGNETS).map(magnetOf),
+    newestMagnets: magnets.slice(0, NEWEST_MAGNETS).map(toMagnet),
   };
 }
 
-export async function fridgeOf(db, person, viewer) {
+export async function readFridge(db, person, viewer) {
   const rows = await visibleMagnets(db, person.id, viewer);
-  return rows.map((row) => ({ ...magnetOf(row), trip: row.trip }));
+  return rows.map((row) => ({ ...toMagnet(row), trip: row.trip }));
 }
 
 export async function follow(db, followerId, followeeId) {

@@ -5,14 +5,19 @@ import { HttpError } from '../errors.js';
 const TIMEOUT_MS = 10_000;
 
 export function connectProvider({ issuer, clientId, clientSecret, name }) {
-  const away = () => new HttpError(503, 'provider_away', `${name} is not answering. Try again.`);
-  const refused = () =>
-    new HttpError(401, 'provider_refused', `${name} did not confirm your sign-in. Try again.`);
+  const away = (cause) =>
+    new HttpError(503, 'provider_away', `${name} is not answering. Try again.`, { cause });
+  const refused = (cause) =>
+    new HttpError(401, 'provider_refused', `${name} did not confirm your sign-in. Try again.`, {
+      cause,
+    });
 
   async function ask(url, init) {
     const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const response = await fetch(url, { ...init, signal }).catch(() => null);
-    if (!response || response.status >= 500) throw away();
+    const response = await fetch(url, { ...init, signal }).catch((error) =>
+      Promise.reject(away(error)),
+    );
+    if (response.status >= 500) throw away();
     return response.ok ? response.json() : null;
   }
 
@@ -46,8 +51,10 @@ export function connectProvider({ issuer, clientId, clientSecret, name }) {
       });
       const tokens = await ask(document.token_endpoint, { method: 'POST', headers, body });
       const expected = { issuer: document.issuer, audience: clientId, requiredClaims: ['sub'] };
-      const verified = await jwtVerify(tokens?.id_token, keys, expected).catch(() => null);
-      if (verified?.payload.nonce !== nonce) throw refused();
+      const verified = await jwtVerify(tokens?.id_token, keys, expected).catch((error) =>
+        Promise.reject(refused(error)),
+      );
+      if (verified.payload.nonce !== nonce) throw refused();
       return `${document.issuer} ${verified.payload.sub}`;
     },
   };

@@ -1,7 +1,7 @@
-import { routeOf } from '#core/route';
+import { buildRoute } from '#core/route';
 import { publishObstacle } from '#core/sharing';
 import { HttpError } from '../errors.js';
-import { awardMagnets, magnetOf } from './magnets.js';
+import { awardMagnets, toMagnet } from './magnets.js';
 import { countAwaited } from './mediaRows.js';
 import { changeTrip } from './tripChanges.js';
 
@@ -16,7 +16,7 @@ async function uploadObstacle(trx, { id, ownerId }) {
 export async function publishTrip(context, tripId) {
   let answer;
   await changeTrip(context, tripId, async (trip, trx) => {
-    const obstacle = publishObstacle(routeOf(trip)) ?? (await uploadObstacle(trx, trip));
+    const obstacle = publishObstacle(buildRoute(trip)) ?? (await uploadObstacle(trx, trip));
     if (obstacle) throw new HttpError(409, 'cannot_publish', obstacle);
     // Publishing again does not lift a trip to the top of Explore.
     const unpublished = trx('trips').where({ id: tripId, published_at: null });
@@ -24,7 +24,7 @@ export async function publishTrip(context, tripId) {
 
     const published = { ...trip, status: 'published' };
     const { photoCount, added } = await awardMagnets(trx, published);
-    const magnets = added.filter((row) => row.user_id === trip.ownerId).map(magnetOf);
+    const magnets = added.filter((row) => row.user_id === trip.ownerId).map(toMagnet);
     answer = { photoCount, magnets };
     return published;
   });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { digestOf } from './digest.js';
-import { accountOf } from './people.js';
+import { hashText } from './digest.js';
+import { toAccount } from './people.js';
 
 const DAY = 86_400_000;
 const IDLE_LIMIT = 180 * DAY;
@@ -13,12 +13,12 @@ export async function startSession(db, userId) {
     .where({ user_id: userId })
     .where('used_at', '<', now - IDLE_LIMIT)
     .delete();
-  await db('sessions').insert({ token_digest: digestOf(token), user_id: userId, used_at: now });
+  await db('sessions').insert({ token_digest: hashText(token), user_id: userId, used_at: now });
   return token;
 }
 
 export async function userOfSession(db, token) {
-  const session = { token_digest: digestOf(token) };
+  const session = { token_digest: hashText(token) };
   const now = Date.now();
   const row = await db('sessions')
     .join('users', 'users.id', 'sessions.user_id')
@@ -27,12 +27,12 @@ export async function userOfSession(db, token) {
     .first('users.*', 'used_at');
   if (!row) return null;
   if (row.used_at < now - DAY) await db('sessions').where(session).update({ used_at: now });
-  return accountOf(row);
+  return toAccount(row);
 }
 
 export const endSession = (db, token) =>
   db('sessions')
-    .where({ token_digest: digestOf(token) })
+    .where({ token_digest: hashText(token) })
     .delete();
 
 export const endAllSessions = (db, userId) => db('sessions').where({ user_id: userId }).delete();

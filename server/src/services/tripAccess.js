@@ -1,7 +1,7 @@
 import { accessTo } from '#core/sharing';
 import { forbidden, notAvailable } from '../errors.js';
 
-/** What `accessOf` needs, to be selected by any query that has `trips` among its tables. */
+/** What `toAccess` needs, to be selected by any query that has `trips` among its tables. */
 export function accessColumns(db, user) {
   const userId = user?.id ?? '';
   const membership = { trip_id: db.ref('trips.id'), user_id: userId, invite_state: 'accepted' };
@@ -14,7 +14,7 @@ export function accessColumns(db, user) {
   };
 }
 
-export const accessOf = (row) =>
+export const toAccess = (row) =>
   accessTo(row, { isMember: Boolean(row.role), isFollower: Boolean(row.follower_id) });
 
 /**
@@ -25,7 +25,7 @@ export async function requireAccess(db, tripId, user) {
   const row = await db('trips')
     .where({ id: tripId })
     .first('id', 'owner_id', 'version', accessColumns(db, user));
-  const access = row && accessOf(row);
+  const access = row && toAccess(row);
   if (!access) throw notAvailable();
   return { access, role: row.role, row };
 }

@@ -1,12 +1,13 @@
 // The one way in which a stored trip changes.
 import { randomUUID } from 'node:crypto';
-import { routeOf, withPlaces } from '#core/route';
-import { outsiderRouteOf, summaryOf } from '#core/sharing';
+import { buildRoute, withPlaces } from '#core/route';
+import { summarize } from '#core/sharing';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
 import { awardMagnets } from './magnets.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { alignMedia } from './mediaRows.js';
+import { viewFromOutside } from './outsiders.js';
 import { loadGazetteer } from './places.js';
 import { NO_CHANGES, withRecentChange } from './recentChanges.js';
 
@@ -14,8 +15,8 @@ import { NO_CHANGES, withRecentChange } from './recentChanges.js';
  * A trip as its row. A version is a random name and no count, so that a database restored from a
  * backup never takes a device's newer version for one of its own.
  */
-export function columnsOf(trip) {
-  const route = routeOf(trip);
+export function toColumns(trip) {
+  const route = buildRoute(trip);
   const now = Date.now();
   return {
     status: trip.status,
@@ -24,8 +25,8 @@ export function columnsOf(trip) {
     updated_at: now,
     undoable_since: trip.undoLog.length > 0 ? now : null,
     version: randomUUID(),
-    summary: JSON.stringify(summaryOf(route)),
-    outsider_summary: JSON.stringify(summaryOf(outsiderRouteOf(route))),
+    summary: JSON.stringify(summarize(route)),
+    outsider_summary: JSON.stringify(viewFromOutside(trip).summary),
     recent_changes: NO_CHANGES,
     document: JSON.stringify(trip),
   };
@@ -51,7 +52,7 @@ async function rewrite(trx, tripId, change, { describe }, { isQuiet, isErasure }
   // What is removed for good must not live on among the earlier changes.
   const earlier = hasLostItems ? NO_CHANGES : before.recent_changes;
   const after = {
-    ...columnsOf(trip),
+    ...toColumns(trip),
     ...(isQuiet && { updated_at: before.updated_at }),
     ...(!isErasure && { recent_changes: withRecentChange(earlier, before.version, changes) }),
   };

@@ -1,9 +1,9 @@
 import { createTrip } from '#core/route';
 import { notAvailable } from '../errors.js';
-import { columnsOf } from './tripChanges.js';
+import { toColumns } from './tripChanges.js';
 
 async function insertTrip(trx, trip) {
-  const row = { id: trip.id, owner_id: trip.ownerId, ...columnsOf(trip) };
+  const row = { id: trip.id, owner_id: trip.ownerId, ...toColumns(trip) };
   const inserted = await trx('trips').insert(row).onConflict().ignore().returning('id');
   return inserted.length > 0;
 }

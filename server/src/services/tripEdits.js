@@ -2,7 +2,7 @@ import size from 'lodash/size.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { applyEdit, editSchema, Refusal, undoableItemIds } from '#core/route';
-import { heldItemIds } from '#core/sync';
+import { retainedItemIds } from '#core/sync';
 import { countUploaded } from './mediaRows.js';
 import { changesSince } from './recentChanges.js';
 import { requireMember } from './tripAccess.js';
@@ -20,7 +20,7 @@ const KEPT_AS_DRAFT = {
 const WORK_PER_CALL = 100_000;
 const WORK_PER_LISTED_ENTRY = 5;
 
-const workOf = (trip, sent) =>
+const estimateWork = (trip, sent) =>
   size(trip.items) + WORK_PER_LISTED_ENTRY * sumBy(Object.values(sent).filter(Array.isArray), size);
 
 function refuseInvalid({ issues: [{ path, message }] }) {
@@ -29,7 +29,7 @@ function refuseInvalid({ issues: [{ path, message }] }) {
 
 /** A new item under the id of a removed one would take over its picture, or its stop. */
 function refuseReusedIds(stored, trip, items) {
-  const pictured = new Set([...heldItemIds(stored), ...undoableItemIds(trip)]);
+  const pictured = new Set([...retainedItemIds(stored), ...undoableItemIds(trip)]);
   if (items.some(({ id }) => !trip.items[id] && (pictured.has(id) || trip.keptStops[id]))) {
     throw new Refusal('INVALID_EDIT', 'A new photo needs an id of its own.');
   }
@@ -61,7 +61,7 @@ async function applyOnce(trx, stored, edits, userId, notices) {
   const waiting = edits.filter(({ id }) => !repeats.has(id));
   while (waiting.length > 0 && work < WORK_PER_CALL) {
     const edit = waiting.shift();
-    work += workOf(trip, edit);
+    work += estimateWork(trip, edit);
     const tried = tryEdit(stored, trip, edit, userId);
     const refusal = tried.refusal ?? notices[edit.id];
     trip = tried.trip;

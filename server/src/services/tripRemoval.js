@@ -1,7 +1,7 @@
 import omitBy from 'lodash/omitBy.js';
 import union from 'lodash/union.js';
 import { applyEdit } from '#core/route';
-import { discardFolders, folderOf, removeDiscardedFolders } from './mediaFiles.js';
+import { discardFolders, mediaFolder, removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 
 /** Deletes a trip with its files. Its id is remembered, so that no late edit creates it again. */
@@ -9,7 +9,7 @@ export async function deleteTrip(context, tripId) {
   await context.db.transaction(async (trx) => {
     await trx('trips').where({ id: tripId }).delete();
     await trx('deleted_trips').insert({ id: tripId }).onConflict().ignore();
-    await discardFolders(trx, [folderOf(tripId)]);
+    await discardFolders(trx, [mediaFolder(tripId)]);
   });
   await removeDiscardedFolders(context);
 }

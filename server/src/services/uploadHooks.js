@@ -5,7 +5,7 @@ import { wakeLookups } from './landmarks/queue.js';
 const AFTER_UPLOAD = [wakeLookups, awardAfterUpload];
 
 /** A function that sets off the hooks for an item. The context waits for them before it closes. */
-export function uploadHooksOf(context) {
+export function getUploadHooks(context) {
   const running = new Set();
   context.onClose(() => Promise.all(running));
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { emptyLog, isUniqueViolation } from '../database.js';
 import { HttpError } from '../errors.js';
 import { hashPassword, matchesPassword } from './passwords.js';
-import { accountOf } from './people.js';
+import { toAccount } from './people.js';
 import { removeTravellerFromTrips } from './tripRemoval.js';
 
 const newUser = (columns) => ({ id: randomUUID(), created_at: Date.now(), ...columns });
@@ -16,12 +16,12 @@ export async function registerUser(db, { email, password }) {
     .insert(newUser({ email, password_hash: await hashPassword(password) }))
     .returning('*')
     .catch(refuseRepeat('email_taken', 'That address already has an account. Sign in instead.'));
-  return accountOf(row);
+  return toAccount(row);
 }
 
 export async function userWithPassword(db, { email, password }) {
   const row = await db('users').where({ email }).first();
-  if (await matchesPassword(password, row?.password_hash)) return accountOf(row);
+  if (await matchesPassword(password, row?.password_hash)) return toAccount(row);
   throw new HttpError(401, 'wrong_credentials', 'The email address or the password is wrong.');
 }
 
@@ -31,7 +31,7 @@ export async function userWithPassword(db, { email, password }) {
  */
 export async function userWithIdentity(db, identity) {
   await db('users').insert(newUser({ identity })).onConflict('identity').ignore();
-  return accountOf(await db('users').where({ identity }).first());
+  return toAccount(await db('users').where({ identity }).first());
 }
 
 export async function saveProfile(db, userId, { handle, displayName }) {
@@ -40,7 +40,7 @@ export async function saveProfile(db, userId, { handle, displayName }) {
     .update({ handle, display_name: displayName })
     .returning('*')
     .catch(refuseRepeat('handle_taken', `@${handle} is taken. Try another handle.`));
-  return accountOf(row);
+  return toAccount(row);
 }
 
 /** The user goes last, so that a deletion that was cut off can be asked for again. */

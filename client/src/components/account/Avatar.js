@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { API_URL } from '../../config';
-import { styles } from '../../styles/account/Avatar.styles';
+import { avatarLink } from '../../stores/sharing';
+import { avatarStyles as styles } from '../../styles/account';
 import { Icon } from '../common/Icon';
 
 /** A person's picture, or their initial. `uri` shows a picture that is not saved yet. */
 export function Avatar({ person, uri, size = 40 }) {
-  const source = uri ?? (person.avatarUrl && API_URL + person.avatarUrl);
+  const source = uri ?? avatarLink(person);
   const [initial] = person.displayName?.trim() ?? '';
   return (
     <View style={[styles.circle, { width: size, height: size }]} aria-hidden>

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/account/FormError.styles';
+import { formErrorStyles as styles } from '../../styles/account';
 import { colors, text } from '../../theme';
 import { Icon } from '../common/Icon';
 import { useAnnouncement } from '../common/useAnnouncement';

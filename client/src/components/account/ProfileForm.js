@@ -5,7 +5,7 @@ import { profileSchema } from '#core/accounts';
 import { pickAvatar } from '../../services/device/avatarPicker';
 import { saveProfile } from '../../stores/account';
 import { notify } from '../../stores/notices';
-import { styles } from '../../styles/account/ProfileForm.styles';
+import { profileFormStyles as styles } from '../../styles/account';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';

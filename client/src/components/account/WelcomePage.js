@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { styles } from '../../styles/account/WelcomePage.styles';
+import { welcomePageStyles as styles } from '../../styles/account';
 import { text } from '../../theme';
 
 /** The full burgundy page of the steps before the tabs. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { logError } from '../../utils/errors';
 
 /**
  * A form whose rules are a zod schema. `fieldOfCode` names the field beside which a refusal of the
@@ -18,8 +19,9 @@ export function useForm({ schema, initial, fieldOfCode = {}, onSubmit }) {
     setIsBusy(true);
     try {
       await onSubmit(data);
-    } catch ({ code, message }) {
-      setErrors({ [fieldOfCode[code] ?? 'form']: message });
+    } catch (failure) {
+      logError('Sending a form', failure);
+      setErrors({ [fieldOfCode[failure.code] ?? 'form']: failure.message });
     }
     setIsBusy(false);
   }

@@ -3,7 +3,7 @@ import sum from 'lodash/sum';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { BUILD_STEPS, useBuilding } from '../../stores/building';
-import { styles } from '../../styles/building/BuildProgress.styles';
+import { buildProgressStyles as styles } from '../../styles/picker';
 import { colors, text } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Button } from '../common/Button';
@@ -16,7 +16,7 @@ const WORDS = {
   naming: 'Naming your stops',
 };
 
-function percentOf({ step, done, total }) {
+function toPercent({ step, done, total }) {
   const earlier = Object.values(BUILD_STEPS).slice(0, Object.keys(BUILD_STEPS).indexOf(step));
   return Math.round(100 * (sum(earlier) + (total ? (BUILD_STEPS[step] * done) / total : 0)));
 }
@@ -24,7 +24,7 @@ function percentOf({ step, done, total }) {
 export function BuildProgress({ onCancel }) {
   const progress = useBuilding();
   const { step, done, total } = progress;
-  const percent = percentOf(progress);
+  const percent = toPercent(progress);
   return (
     <View style={styles.page} testID="building">
       <StatusBar style="light" />

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { FlatList, Text } from 'react-native';
-import { styles } from '../../styles/building/LeftOut.styles';
+import { leftOutStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Page } from '../common/Page';
@@ -22,7 +22,7 @@ export function LeftOut({ skipped, hasRoute, onContinue }) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Text style={text.body}>
-            {countOf(skipped.length, 'file')} could not be read. {outcome}
+            {formatCount(skipped.length, 'file')} could not be read. {outcome}
           </Text>
         }
         renderItem={({ item }) => (

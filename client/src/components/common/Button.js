@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Button as PaperButton } from 'react-native-paper';
-import { styles } from '../../styles/common/Button.styles';
+import { buttonStyles as styles } from '../../styles/common';
 import { colors } from '../../theme';
 
 const KINDS = {

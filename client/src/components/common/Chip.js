@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/Chip.styles';
+import { chipStyles as styles } from '../../styles/common';
 import { colors, text } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

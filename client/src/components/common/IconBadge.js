@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { styles } from '../../styles/common/IconBadge.styles';
+import { iconBadgeStyles as styles } from '../../styles/common';
 import { Icon } from './Icon';
 
 export function IconBadge({ icon, size = 34, testID }) {

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { styles } from '../../styles/common/IconButton.styles';
+import { iconButtonStyles as styles } from '../../styles/common';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useOverlays } from '../../stores/overlays';
-import { styles } from '../../styles/common/Layer.styles';
+import { layerStyles as styles } from '../../styles/common';
 
 /**
  * The app, or with `overlayId` an overlay. A phone ignores `aria-modal`, so every layer but the top

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/ListRow.styles';
+import { listRowStyles as styles } from '../../styles/common';
 import { text } from '../../theme';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
-import { styles } from '../../styles/common/MessageCard.styles';
+import { messageCardStyles as styles } from '../../styles/common';
 import { text } from '../../theme';
 import { IconBadge } from './IconBadge';
 

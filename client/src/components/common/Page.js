@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/common/Page.styles';
+import { pageStyles as styles } from '../../styles/common';
 import { colors, space, text } from '../../theme';
 import { goBack } from '../../utils/goBack';
 import { IconButton } from './IconButton';

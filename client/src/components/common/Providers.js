@@ -1,24 +1,54 @@
 import PropTypes from 'prop-types';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal, Snackbar } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { dismissNotice, useNotices } from '../../stores/notices';
+import { noticeBarStyles as styles } from '../../styles/common';
 import { paperTheme } from '../../theme/libraryThemes';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Icon } from './Icon';
 import { Layer } from './Layer';
-import { NoticeBar } from './NoticeBar';
+import { useAnnouncement } from './useAnnouncement';
 
 const paperSettings = {
   icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
 };
 
+const SHOWN_MS = 6000;
+
+function NoticeBar() {
+  const notice = useNotices((state) => state.notice);
+  // A Snackbar is a live region, which iOS does not have.
+  useAnnouncement(Platform.OS === 'ios' && notice?.message);
+  if (!notice) return null;
+  return (
+    <Portal>
+      <Snackbar
+        key={notice.message}
+        visible
+        duration={SHOWN_MS}
+        action={notice.action && { ...notice.action, contentStyle: styles.action }}
+        onDismiss={dismissNotice}
+        wrapperStyle={styles.aboveButtons}
+        testID="notice"
+      >
+        {notice.message}
+      </Snackbar>
+    </Portal>
+  );
+}
+
 export function Providers({ children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme} settings={paperSettings}>
-          <Layer>{children}</Layer>
-          <NoticeBar />
-        </PaperProvider>
+        <ErrorBoundary label="Try again">
+          <PaperProvider theme={paperTheme} settings={paperSettings}>
+            <Layer>{children}</Layer>
+            <NoticeBar />
+          </PaperProvider>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { ActivityIndicator } from 'react-native-paper';
 import { isRefusal } from '../../stores/remote';
 import { useSession } from '../../stores/session';
-import { styles } from '../../styles/common/RemoteState.styles';
+import { remoteStateStyles as styles } from '../../styles/common';
 import { Button } from './Button';
 import { MessageCard } from './MessageCard';
 

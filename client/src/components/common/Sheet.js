@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Animated, KeyboardAvoidingView, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/common/Sheet.styles';
+import { sheetStyles as styles } from '../../styles/common';
 import { space, text } from '../../theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, TextInput, View } from 'react-native';
-import { styles } from '../../styles/common/TextField.styles';
+import { textFieldStyles as styles } from '../../styles/common';
 import { colors, text } from '../../theme';
 import { useAnnouncement } from './useAnnouncement';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { notify } from '../../stores/notices';
+import { logError } from '../../utils/errors';
 
 /** Returns `[run, isBusy]` for something that a button does. A failure is shown as a notice. */
 export function useAction(action) {
@@ -10,6 +11,7 @@ export function useAction(action) {
     try {
       await action(...args);
     } catch (error) {
+      logError('An action failed', error);
       notify(error.message);
     }
     setIsBusy(false);

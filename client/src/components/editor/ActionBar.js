@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/editor/ActionBar.styles';
+import { actionBarStyles as styles } from '../../styles/editor';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';

@@ -2,10 +2,10 @@ import minBy from 'lodash/minBy';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { likelyShift } from '#core/clocks';
-import { camerasOf, MAX_SHIFT_MINUTES } from '#core/route';
-import { styles } from '../../styles/editor/ClockSheet.styles';
+import { listCameras, MAX_SHIFT_MINUTES } from '#core/route';
+import { clockSheetStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
@@ -40,7 +40,7 @@ function CameraClock({ editor, clock }) {
         <Text style={text.label}>{shiftWords(shiftMinutes)}</Text>
       </View>
       <Text aria-live="polite" style={text.secondary}>
-        {placed} of {countOf(items.length, 'photo')} placed · first at{' '}
+        {placed} of {formatCount(items.length, 'photo')} placed · first at{' '}
         {takenWords(editor.route, minBy(items, 'takenAt'))}
       </Text>
       <View style={styles.line}>
@@ -67,7 +67,7 @@ function CameraClock({ editor, clock }) {
 CameraClock.propTypes = { editor: editorShape.isRequired, clock: PropTypes.object.isRequired };
 
 export function ClockSheet({ editor }) {
-  const clocks = camerasOf(editor.trip).filter(editor.isMineToEdit);
+  const clocks = listCameras(editor.trip).filter(editor.isMineToEdit);
   return (
     <Sheet title="Shift a camera's clock" onClose={editor.close} testID="clock-sheet">
       <Text style={text.body}>

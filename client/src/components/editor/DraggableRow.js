@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { styles } from '../../styles/editor/DraggableRow.styles';
+import { draggableRowStyles as styles } from '../../styles/editor';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
 

@@ -4,7 +4,7 @@ import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { styles } from '../../styles/editor/Drawer.styles';
+import { drawerStyles as styles } from '../../styles/editor';
 
 // How far a flick carries on, in seconds of its speed.
 const FLING_S = 0.15;

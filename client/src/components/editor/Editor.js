@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RouteMap } from '../../map/RouteMap';
-import { styles } from '../../styles/editor/Editor.styles';
+import { editorStyles as styles } from '../../styles/editor';
 import { routeShape } from '../../utils/shapes';
+import { RouteMap } from '../map/RouteMap';
 import { Dialogs } from './Dialogs';
 import { Drawer } from './Drawer';
 import { EditorControls } from './EditorControls';
@@ -39,7 +39,7 @@ function useFrame(level, isPinning) {
 }
 
 /** The pin that is being dropped. A photo that knows its position starts with it ready. */
-function draftPinOf({ pin, itemIds }, route) {
+function findDraftPin({ pin, itemIds }, route) {
   const located = itemIds.map((id) => route.items[id]).find((item) => item && item.lat !== null);
   return pin ?? (located && { lat: located.lat, lon: located.lon });
 }
@@ -53,7 +53,7 @@ export const Editor = memo(function Editor({ trip, route, isOwner }) {
   const itinerary = useRef(null);
 
   const pinning = dialogs.find(({ type }) => type === 'pin');
-  const draftPin = pinning && draftPinOf(pinning, route);
+  const draftPin = pinning && findDraftPin(pinning, route);
   const dropPin = ({ lat, lon }) => editor.replace('pin', { ...pinning, pin: { lat, lon } });
   const { heights, insets } = useFrame(level, Boolean(pinning));
   const selectedStop = editor.stopById(selectedStopId);

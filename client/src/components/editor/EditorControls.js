@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/editor/EditorControls.styles';
+import { editorControlsStyles as styles } from '../../styles/editor';
 import { space } from '../../theme';
 import { goBack } from '../../utils/goBack';
 import { editorShape } from '../../utils/shapes';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useUploadState } from '../../stores/uploads';
-import { styles } from '../../styles/editor/PhotoRow.styles';
+import { photoRowStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
 import { placementWords, takenWords } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';

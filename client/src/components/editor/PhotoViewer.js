@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { styles } from '../../styles/editor/PhotoViewer.styles';
+import { photoViewerStyles as styles } from '../../styles/editor';
 import { colors } from '../../theme';
 import { placementWords, takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';

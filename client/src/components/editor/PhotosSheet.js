@@ -16,7 +16,7 @@ export function reorderEdit(stop, itemId, to) {
 }
 
 /** Which way a row steps aside for the one that is dragged from `from` to `to`. */
-function shiftOf(index, { from, to }) {
+function countRowsMoved(index, { from, to }) {
   if (index > from && index <= to) return -1;
   return index < from && index >= to ? 1 : 0;
 }
@@ -42,7 +42,7 @@ export function PhotosSheet({ editor, stopId }) {
       <DraggableRow
         height={PHOTO_ROW_HEIGHT}
         label={`Reorder photo ${index + 1}`}
-        shift={shiftOf(index, drag)}
+        shift={countRowsMoved(index, drag)}
         isLifted={drag.from === index}
         onDrag={(rowsMoved) => {
           if (drag.to !== target(rowsMoved)) setDrag({ from: index, to: target(rowsMoved) });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { stopsNear } from '#core/route';
 import { loadDevicePlaces } from '../../services/places';
 import { notify } from '../../stores/notices';
-import { styles } from '../../styles/editor/PinPrompt.styles';
+import { pinPromptStyles as styles } from '../../styles/editor';
 import { space, text } from '../../theme';
 import { editorShape, idList } from '../../utils/shapes';
 import { Button } from '../common/Button';

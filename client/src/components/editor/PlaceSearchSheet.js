@@ -3,6 +3,7 @@ import { FlatList, Text } from 'react-native';
 import { searchPlaces } from '../../services/places';
 import { useNetwork } from '../../stores/network';
 import { text } from '../../theme';
+import { orLog } from '../../utils/errors';
 import { editorShape, idList } from '../../utils/shapes';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
@@ -20,7 +21,7 @@ function usePlaces(typed) {
     const search = new AbortController();
     const timer = setTimeout(async () => {
       const options = { signal: search.signal, isOnline: useNetwork.getState().isOnline };
-      const found = await searchPlaces(typed, options).catch(() => []);
+      const found = await searchPlaces(typed, options).catch(orLog('Searching places', []));
       if (!search.signal.aborted) setPlaces(found.filter(({ type }) => type in ICONS));
     }, TYPING_PAUSE_MS);
     return () => {

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/editor/RouteList.styles';
+import { routeListStyles as styles } from '../../styles/editor';
 import { sameVisit } from '../../utils/itineraryRows';
 import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';

@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/editor/TrayBanner.styles';
+import { trayBannerStyles as styles } from '../../styles/editor';
 import { colors, text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { editorShape } from '../../utils/shapes';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -16,7 +16,9 @@ export function TrayBanner({ editor }) {
     <Touchable style={styles.banner} onPress={() => editor.open('tray')} testID="tray">
       <View style={styles.words}>
         <Text style={text.heading}>Needs placing</Text>
-        <Text style={[text.secondary, styles.count]}>{countOf(trayItemIds.length, 'photo')}</Text>
+        <Text style={[text.secondary, styles.count]}>
+          {formatCount(trayItemIds.length, 'photo')}
+        </Text>
       </View>
       {trayItemIds.slice(0, PREVIEWS).map((itemId) => (
         <TripPhoto

@@ -1,10 +1,10 @@
 import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 import { FlatList, Text, View } from 'react-native';
-import { camerasOf } from '#core/route';
-import { styles } from '../../styles/editor/TraySheet.styles';
+import { listCameras } from '#core/route';
+import { traySheetStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { editorShape, idList } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
@@ -15,7 +15,7 @@ import { TrayTile } from './TrayTile';
 function hintFor({ placed }, mineCount, selectedCount) {
   if (mineCount === 0) return 'Only the owner, or whoever added them, can place these.';
   if (selectedCount > 0) return `${selectedCount} selected`;
-  if (placed) return `${countOf(placed.count, 'photo')} placed at ${placed.stop.name}.`;
+  if (placed) return `${formatCount(placed.count, 'photo')} placed at ${placed.stop.name}.`;
   return 'Select photos, then say where they were. Hold one to see it large.';
 }
 
@@ -28,7 +28,7 @@ export function TraySheet({ editor, chosen }) {
   const itemIds = mine.filter((id) => selected.has(id));
   const hasAll = itemIds.length === mine.length;
   const hasClock =
-    mine.some((id) => route.items[id].takenAt !== null) && camerasOf(editor.trip).length > 1;
+    mine.some((id) => route.items[id].takenAt !== null) && listCameras(editor.trip).length > 1;
 
   const action = (icon, label, onPress) => ({ icon, label, onPress, disabled: !itemIds.length });
   const clockRow = (

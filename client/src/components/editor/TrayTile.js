@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/editor/TrayTile.styles';
+import { trayTileStyles as styles } from '../../styles/editor';
 import { takenWords } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';

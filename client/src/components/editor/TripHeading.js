@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/editor/TripHeading.styles';
+import { tripHeadingStyles as styles } from '../../styles/editor';
 import { colors, text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { editorShape } from '../../utils/shapes';

@@ -1,16 +1,16 @@
 import { nearestStopInTime, stopsNear } from '#core/route';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { isFarFromTrip } from '../../utils/routeWords';
 
 export const photosWord = (itemIds) =>
-  itemIds.length === 1 ? 'this photo' : `these ${countOf(itemIds.length, 'photo')}`;
+  itemIds.length === 1 ? 'this photo' : `these ${formatCount(itemIds.length, 'photo')}`;
 
 /** The instant that stands for some items: the first that any of them has. */
 export const firstInstant = (route, itemIds) =>
   itemIds.map((id) => route.items[id]?.takenAt ?? null).find((instant) => instant !== null) ?? null;
 
 /** The stop at which a photo from the tray now is, and how many left the tray for it. */
-export function outcomeOf({ itemId, trayItemIds }, route) {
+export function describeOutcome({ itemId, trayItemIds }, route) {
   const stop = route.stops.find(({ id }) => id === route.items[itemId]?.stopId);
   if (!stop || !trayItemIds.includes(itemId)) return null;
   return { stop, count: trayItemIds.filter((id) => route.items[id]?.stopId === stop.id).length };

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSession } from '../../stores/session';
 import { startUploads } from '../../stores/uploads';
-import { outcomeOf } from './placing';
+import { describeOutcome } from './placing';
 import { useUndoableEdits } from './useUndoableEdits';
 
 /** What every part of the editor shares: the trip, the way to edit it, and the open dialogs. */
@@ -45,7 +45,7 @@ export function useEditor({ trip, route, isOwner }) {
       setPlacing({ itemId: fields.itemIds[0], trayItemIds: route.trayItemIds });
       editAndClose(fields);
     },
-    placed: placing && outcomeOf(placing, route),
+    placed: placing && describeOutcome(placing, route),
 
     dialogs,
     open: (type, props) => setDialogs((open) => [...open, { type, ...props }]),

@@ -3,10 +3,27 @@ import { useCallback, useEffect, useRef } from 'react';
 import { lastUndoable, Refusal } from '#core/route';
 import { dismissNotice, notify, useNotices } from '../../stores/notices';
 import { closeUndo, editTrip } from '../../stores/trips';
-import { countOf } from '../../utils/format';
-import { undoneWords } from './editWords';
+import { formatCount } from '../../utils/format';
 
 const UNDO = 'Undo';
+
+const NAMES = {
+  mergeStops: 'merging stops',
+  moveItems: 'placing photos',
+  orderPhotos: 'reordering photos',
+  pinItems: 'placing photos',
+  removeItems: 'removing photos',
+  renameStop: 'renaming a stop',
+  setCover: 'setting the cover',
+  setFavorite: 'changing a favorite',
+  setMode: 'changing the transport',
+  setTitle: 'renaming the trip',
+  shiftClock: "shifting a camera's clock",
+  splitStop: 'splitting a stop',
+};
+
+/** Says what Undo took back, which may lie far from the rows in sight. */
+const undoneWords = ({ type }) => `Undone: ${NAMES[type]}.`;
 
 /** An offer to undo is about one edit, so it ends with the next one, and with the editor. */
 function withdrawOffer() {
@@ -40,7 +57,7 @@ export function useUndoableEdits(trip, userId) {
 
   // Photos are removed in a sheet or the viewer, which cover the editor's own Undo.
   const remove = (itemIds) =>
-    edit({ type: 'removeItems', itemIds }, `${countOf(itemIds.length, 'photo')} removed.`, {
+    edit({ type: 'removeItems', itemIds }, `${formatCount(itemIds.length, 'photo')} removed.`, {
       label: UNDO,
       onPress: () => latestUndo.current?.(),
     });

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text } from 'react-native';
-import { styles } from '../../styles/finder/CalendarDay.styles';
+import { calendarDayStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { Touchable } from '../common/Touchable';

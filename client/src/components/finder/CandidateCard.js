@@ -5,7 +5,7 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { placesVisited, preselect } from '#core/finder';
-import { styles } from '../../styles/finder/CandidateCard.styles';
+import { candidateCardStyles as styles } from '../../styles/finder';
 import { colors, text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Icon } from '../common/Icon';
@@ -16,7 +16,7 @@ import { countAssets } from '../picker/pickWords';
 const THUMBNAILS = 4;
 
 /** Favorites, then photos spread over the whole trip. */
-function samplesOf(chosen) {
+function pickSamples(chosen) {
   const [favorites, others] = partition(chosen, 'isFavorite');
   const spread = times(THUMBNAILS, (at) => others[Math.floor((at * others.length) / THUMBNAILS)]);
   return uniq([...favorites, ...spread.filter(Boolean)]).slice(0, THUMBNAILS);
@@ -28,7 +28,7 @@ export function CandidateCard({ candidate, gazetteer, onOpen }) {
   const title = candidate.isAllDates ? 'All photos from these dates' : (visited.title ?? 'A trip');
   const dates = formatDateRange(candidate.startDate, candidate.endDate);
   const names = visited.names.filter((name) => !title.includes(name));
-  const samples = samplesOf(chosen);
+  const samples = pickSamples(chosen);
   return (
     <Touchable style={styles.card} onPress={() => onOpen(title)} testID="candidate">
       <View style={styles.head}>

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/finder/DatesField.styles';
+import { datesFieldStyles as styles } from '../../styles/finder';
 import { colors, text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Icon } from '../common/Icon';

@@ -8,9 +8,8 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { ScrollView, Text, View } from 'react-native';
-// The package's index would bring its agenda and timeline too.
 import Calendar from 'react-native-calendars/src/calendar';
-import { styles } from '../../styles/finder/DatesSheet.styles';
+import { datesSheetStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Button } from '../common/Button';
@@ -18,6 +17,7 @@ import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { CalendarDay } from './CalendarDay';
+// The package's index would bring its agenda and timeline too.
 
 const FIRST_YEAR = 1990;
 const CALENDAR_THEME = {
@@ -27,11 +27,11 @@ const CALENDAR_THEME = {
 
 const isoDate = (date) => format(date, 'yyyy-MM-dd');
 
-function marksOf(month, range) {
+function markDays(month, range) {
   const dates = eachDayOfInterval({ start: month, end: endOfMonth(month) }).map(isoDate);
   const inside = dates.filter((date) => range && date >= range.startDate && date <= range.endDate);
-  const markOf = (date) => ({ selected: true, isEnd: Object.values(range).includes(date) });
-  return Object.fromEntries(inside.map((date) => [date, markOf(date)]));
+  const markDay = (date) => ({ selected: true, isEnd: Object.values(range).includes(date) });
+  return Object.fromEntries(inside.map((date) => [date, markDay(date)]));
 }
 
 /** A range from two taps in either order, or a whole month or year from one. */
@@ -95,7 +95,7 @@ export function DatesSheet({ range: given, onChoose, onClose }) {
         <Calendar
           initialDate={isoDate(month)}
           maxDate={isoDate(today)}
-          markedDates={marksOf(month, range)}
+          markedDates={markDays(month, range)}
           dayComponent={CalendarDay}
           onDayPress={tap}
           firstDay={1}

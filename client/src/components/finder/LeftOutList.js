@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import Checkbox from 'expo-checkbox';
 import PropTypes from 'prop-types';
 import { FlatList, Text, View } from 'react-native';
-import { styles } from '../../styles/finder/LeftOutList.styles';
+import { leftOutListStyles as styles } from '../../styles/finder';
 import { colors, text } from '../../theme';
 import { ListRow } from '../common/ListRow';
 import { AssetPhoto } from '../photos/AssetPhoto';
@@ -14,7 +14,7 @@ const REASONS = {
   undated: 'Saved or received, with no capture time',
 };
 
-const detailOf = ({ name, createdAt }) =>
+const describeAsset = ({ name, createdAt }) =>
   `${format(createdAt, 'EEE d MMM, HH:mm')} · ${name.split('/').pop()}`;
 
 /** What the preselection left out, each with its `reason`. */
@@ -27,7 +27,7 @@ export function LeftOutList({ assets, selectedIds, onToggle }) {
         aria-checked={isSelected}
         leading={<AssetPhoto localAssetId={asset.localAssetId} style={styles.photo} />}
         title={REASONS[asset.reason]}
-        detail={detailOf(asset)}
+        detail={describeAsset(asset)}
         trailing={
           // The whole row is the control.
           <View aria-hidden style={styles.inert}>

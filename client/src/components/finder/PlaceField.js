@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { styles } from '../../styles/finder/PlaceField.styles';
+import { placeFieldStyles as styles } from '../../styles/finder';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { TextField } from '../common/TextField';

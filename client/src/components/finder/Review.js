@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Text, View } from 'react-native';
-import { preselect, rivalsOf } from '#core/finder';
+import { findRivals, preselect } from '#core/finder';
 import { measureSharpness } from '../../services/finder/sharpness';
-import { styles } from '../../styles/finder/Review.styles';
+import { reviewStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { useBackButton } from '../common/useBackButton';
@@ -12,7 +12,7 @@ import { WorkBar } from './WorkBar';
 
 /** Measures a candidate's near-duplicates, and then gives its preselection. */
 function usePreselection(candidate) {
-  const rivals = useMemo(() => rivalsOf(candidate), [candidate]);
+  const rivals = useMemo(() => findRivals(candidate), [candidate]);
   const [done, setDone] = useState(0);
   const [preselection, setPreselection] = useState(null);
   const measuring = useRef(null);

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { CHOOSES_FILES } from '../../services/device/library';
-import { styles } from '../../styles/finder/ScanButtons.styles';
+import { scanButtonsStyles as styles } from '../../styles/finder';
 import { Button } from '../common/Button';
 import { WorkBar } from './WorkBar';
 

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/finder/ScanStatus.styles';
+import { scanStatusStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { IconBadge } from '../common/IconBadge';
 
 const NOTES = {
@@ -47,7 +47,7 @@ function nothingFound({ place, range, hasResults }) {
   };
 }
 
-function noteOf(props) {
+function describeScan(props) {
   const { status, isReading, tripCount, place, range } = props;
   if (isReading) return null;
   if (status !== 'done') return NOTES[status];
@@ -57,7 +57,7 @@ function noteOf(props) {
 
 /** What the search has come to, and what to do next. */
 export function ScanStatus({ status, isReading, tripCount, hasResults, place, range }) {
-  const note = noteOf({ status, isReading, tripCount, hasResults, place, range });
+  const note = describeScan({ status, isReading, tripCount, hasResults, place, range });
   const soFar = status !== 'done' || isReading ? ' so far' : '';
   return (
     <View aria-live="polite" style={styles.status} testID="finder-status">
@@ -68,7 +68,9 @@ export function ScanStatus({ status, isReading, tripCount, hasResults, place, ra
           <Text style={[text.secondary, styles.centred]}>{note.message}</Text>
         </View>
       ) : null}
-      {tripCount > 0 ? <Text style={text.title}>{countOf(tripCount, 'trip') + soFar}</Text> : null}
+      {tripCount > 0 ? (
+        <Text style={text.title}>{formatCount(tripCount, 'trip') + soFar}</Text>
+      ) : null}
     </View>
   );
 }

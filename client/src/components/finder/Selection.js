@@ -1,29 +1,44 @@
 import sortBy from 'lodash/sortBy';
 import PropTypes from 'prop-types';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { styles } from '../../styles/finder/Selection.styles';
-import { deviceTimeOf } from '../../utils/deviceTime';
+import { selectionStyles as styles } from '../../styles/finder';
+import { toDeviceTime } from '../../utils/deviceTime';
 import { formatNumber } from '../../utils/format';
 import { Chip } from '../common/Chip';
-import { dayOf } from '../picker/dayRows';
+import { getAssetDay } from '../picker/dayRows';
 import { PhotoGrid } from '../picker/PhotoGrid';
 import { PickFooter } from '../picker/PickFooter';
 import { LeftOutList } from './LeftOutList';
-import { useChoice } from './useChoice';
 
 const shownAsset = (asset, { wallClock, isFavorite }) => ({
   ...asset,
   isFavorite,
-  createdAt: wallClock === null ? asset.createdAt : deviceTimeOf(wallClock),
+  createdAt: wallClock === null ? asset.createdAt : toDeviceTime(wallClock),
 });
+
+/** A set of assets' ids. Toggling several turns them all on, unless they all are. */
+function useChoice(initialAssets) {
+  const [ids, setIds] = useState(() => new Set(initialAssets.map((asset) => asset.localAssetId)));
+  const toggleAll = useCallback((assets) => {
+    setIds((old) => {
+      const toggled = assets.map((asset) => asset.localAssetId);
+      const next = new Set(old);
+      const isOn = toggled.every((id) => old.has(id));
+      toggled.forEach((id) => (isOn ? next.delete(id) : next.add(id)));
+      return next;
+    });
+  }, []);
+  const toggle = useCallback((asset) => toggleAll([asset]), [toggleAll]);
+  return { ids, toggle, toggleAll };
+}
 
 /** The preselected photos to toggle, what was left out to put back, and the way to Confirm. */
 export function Selection({ preselection, assets }) {
   const { suggested, leftOut } = useMemo(() => {
     const assetOf = (entry) => shownAsset(assets.get(entry.id), entry);
     return {
-      suggested: sortBy(preselection.chosen.map(assetOf), dayOf),
+      suggested: sortBy(preselection.chosen.map(assetOf), getAssetDay),
       leftOut: preselection.leftOut.map(({ entry, reason }) => ({ ...assetOf(entry), reason })),
     };
   }, [preselection, assets]);

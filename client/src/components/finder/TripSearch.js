@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { findCandidates } from '#core/finder';
 import { CHOOSES_FILES } from '../../services/device/library';
-import { styles } from '../../styles/finder/TripSearch.styles';
+import { tripSearchStyles as styles } from '../../styles/finder';
 import { Banner } from '../picker/Banner';
 import { SkippedFiles } from '../picker/SkippedFiles';
 import { useFileChooser } from '../picker/useFileChooser';

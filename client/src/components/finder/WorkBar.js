@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { styles } from '../../styles/finder/WorkBar.styles';
+import { workBarStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Button } from '../common/Button';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { MAGNET_MIN_PHOTOS } from '#core/sharing';
-import { styles } from '../../styles/fridge/FridgeDoor.styles';
+import { fridgeDoorStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { Magnet } from './Magnet';
@@ -22,7 +22,7 @@ export function FridgeDoor({ profile: { person, magnetCount, newestMagnets }, is
       <View style={styles.handle} />
       <View style={styles.top}>
         <Text style={[text.heading, styles.title]}>Virtual Fridge</Text>
-        <Text style={text.secondary}>{countOf(magnetCount, 'magnet')}</Text>
+        <Text style={text.secondary}>{formatCount(magnetCount, 'magnet')}</Text>
         {hasMagnets ? <Icon name="chevron-forward" /> : null}
       </View>
       {hasMagnets ? (

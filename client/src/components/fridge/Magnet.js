@@ -2,13 +2,13 @@ import sumBy from 'lodash/sumBy';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { styles } from '../../styles/fridge/Magnet.styles';
+import { magnetStyles as styles } from '../../styles/people';
 import { colors } from '../../theme';
 import { ENAMELS } from '../../theme/enamels';
 
 const STAR = 'M0-9L2.5-3.4 8.6-2.8 4 1.3 5.3 7.3 0 4.2-5.3 7.3-4 1.3-8.6-2.8-2.5-3.4z';
 
-const luckOf = (placeKey) => sumBy([...placeKey], (letter) => letter.charCodeAt(0) ** 2);
+const hashPlace = (placeKey) => sumBy([...placeKey], (letter) => letter.charCodeAt(0) ** 2);
 
 /** A country is cut out along its own border. */
 function countryArt({ outline }, { deep, bright }) {
@@ -39,7 +39,7 @@ function cityArt({ outline, star }, { deep, bright, pale }) {
 }
 
 export function Magnet({ magnet, size }) {
-  const luck = luckOf(magnet.placeKey);
+  const luck = hashPlace(magnet.placeKey);
   const enamel = ENAMELS[luck % ENAMELS.length];
   const tilt = { transform: [{ rotate: `${(luck % 11) - 5}deg` }] };
   return (

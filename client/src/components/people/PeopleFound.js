@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
 import { FlatList, Text } from 'react-native';
-import { useRemote } from '../../stores/remote';
-import { styles } from '../../styles/people/PeopleFound.styles';
+import { usePeopleFound } from '../../stores/remote';
+import { peopleFoundStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
 import { RemoteState } from '../common/RemoteState';
 import { PersonRow } from './PersonRow';
 
 export function PeopleFound({ start }) {
   const navigation = useNavigation();
-  const query = useRemote(`/people?q=${encodeURIComponent(start)}`, {
-    placeholderData: keepPreviousData,
-  });
+  const query = usePeopleFound(start);
   if (!query.data) return <RemoteState query={query} />;
   return (
     <FlatList

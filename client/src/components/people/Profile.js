@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { useRemote } from '../../stores/remote';
+import { useProfile } from '../../stores/remote';
 import { useSession } from '../../stores/session';
-import { styles } from '../../styles/people/Profile.styles';
+import { profileStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
 import { RemoteState } from '../common/RemoteState';
 import { useRefreshOnReturn } from '../common/useRefreshOnReturn';
@@ -12,7 +12,7 @@ import { TripGrid } from './TripGrid';
 
 /** A traveller, with the trips and magnets that the viewer may see. */
 export function Profile({ handle }) {
-  const query = useRemote(`/people/${encodeURIComponent(handle)}`);
+  const query = useProfile(handle);
   useRefreshOnReturn(query);
   const profile = query.data;
   const isOwn = useSession((state) => state.user?.id === profile?.person.id);

@@ -3,9 +3,9 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useSession } from '../../stores/session';
 import { setFollowing } from '../../stores/sharing';
-import { styles } from '../../styles/people/ProfileHeading.styles';
+import { profileHeadingStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { Avatar } from '../account/Avatar';
 import { Button } from '../common/Button';
 import { useAction } from '../common/useAction';
@@ -16,9 +16,9 @@ export function ProfileHeading({ profile }) {
   const user = useSession((state) => state.user);
   const [toggle, isBusy] = useAction(() => setFollowing(person.handle, !isFollowed));
   const counts = [
-    countOf(trips.length, 'trip'),
-    countOf(followerCount, 'follower'),
-    countOf(followingCount, 'following', 'following'),
+    formatCount(trips.length, 'trip'),
+    formatCount(followerCount, 'follower'),
+    formatCount(followingCount, 'following', 'following'),
   ];
   return (
     <>

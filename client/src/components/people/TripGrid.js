@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { FlatList, Text, View } from 'react-native';
 import { VISIBILITY_LOOKS } from '../../data/visibilities';
-import { styles } from '../../styles/people/TripGrid.styles';
+import { tripGridStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Chip } from '../common/Chip';
@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { TripPhoto } from '../photos/TripPhoto';
 
-function markOf({ status, visibility }) {
+function chooseBadge({ status, visibility }) {
   if (status === 'live') return { label: 'Live', icon: 'radio-outline' };
   if (status === 'draft') return { label: 'Draft', icon: 'create-outline' };
   return visibility === 'public' ? null : VISIBILITY_LOOKS[visibility];
@@ -18,7 +18,7 @@ function markOf({ status, visibility }) {
 
 function TripTile({ trip }) {
   const navigation = useNavigation();
-  const mark = markOf(trip);
+  const mark = chooseBadge(trip);
   return (
     <Touchable
       style={styles.tile}

@@ -2,8 +2,9 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReconnections } from '../../stores/network';
-import { styles } from '../../styles/photos/Photo.styles';
+import { photoStyles as styles } from '../../styles/common';
 import { colors } from '../../theme';
+import { orLog } from '../../utils/errors';
 import { Icon } from '../common/Icon';
 import { Picture } from './Picture';
 
@@ -26,7 +27,7 @@ export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, t
     const request = new AbortController();
     const asked = { by: findUri, occasion: latest.current };
     findUri(request.signal)
-      .catch(() => null)
+      .catch(orLog('Finding a picture', null))
       .then((address) => request.signal.aborted || setFound({ ...asked, uri: address }));
     return () => request.abort();
   }, [findUri, isWanted, found]);

@@ -2,19 +2,19 @@ import { format } from 'date-fns/format';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/picker/AssetTile.styles';
+import { assetTileStyles as styles } from '../../styles/picker';
 import { colors, text } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { AssetPhoto } from '../photos/AssetPhoto';
 import { CheckMark } from './CheckMark';
 
-function lengthOf(durationSec) {
+function formatDuration(durationSec) {
   const seconds = Math.ceil(durationSec);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-const labelOf = ({ kind, name, createdAt }) =>
+const describeAsset = ({ kind, name, createdAt }) =>
   [kind === 'video' ? 'Video' : 'Photo', name, createdAt && format(createdAt, 'HH:mm')]
     .filter(Boolean)
     .join(', ');
@@ -25,7 +25,7 @@ function Tile({ asset, side, isSelected, isFavorite = false, onToggle, onToggleF
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        aria-label={labelOf(asset)}
+        aria-label={describeAsset(asset)}
         style={[styles.tile, isSelected && styles.selected]}
         onPress={() => onToggle(asset)}
         testID="asset-tile"
@@ -41,7 +41,7 @@ function Tile({ asset, side, isSelected, isFavorite = false, onToggle, onToggleF
           <View style={styles.video} testID="video-badge">
             <Icon name="videocam" size={13} color={colors.onPrimary} />
             {asset.durationSec ? (
-              <Text style={[text.label, styles.length]}>{lengthOf(asset.durationSec)}</Text>
+              <Text style={[text.label, styles.length]}>{formatDuration(asset.durationSec)}</Text>
             ) : null}
           </View>
         ) : null}

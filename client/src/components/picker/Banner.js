@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/picker/Banner.styles';
+import { bannerStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { styles } from '../../styles/picker/CheckMark.styles';
+import { checkMarkStyles as styles } from '../../styles/picker';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
 

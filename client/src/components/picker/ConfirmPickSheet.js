@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { confirmPick } from '../../stores/picks';
 import { useOpenRoute } from '../../stores/trips';
-import { styles } from '../../styles/picker/ConfirmPickSheet.styles';
+import { confirmPickSheetStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import PropTypes from 'prop-types';
 import { Text } from 'react-native';
-import { styles } from '../../styles/picker/DayHeading.styles';
+import { dayHeadingStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { Touchable } from '../common/Touchable';
 import { CheckMark } from './CheckMark';

@@ -1,8 +1,10 @@
 import PropTypes from 'prop-types';
 import { ActivityIndicator } from 'react-native-paper';
-import { styles } from '../../styles/picker/LibraryPicker.styles';
+import { CHOOSES_FILES } from '../../services/device/library';
+import { libraryPickerStyles as styles } from '../../styles/picker';
+import { Button } from '../common/Button';
+import { MessageCard } from '../common/MessageCard';
 import { Banner } from './Banner';
-import { EmptyLibrary } from './EmptyLibrary';
 import { PhotoGrid } from './PhotoGrid';
 import { PickerBar } from './PickerBar';
 import { PickFooter } from './PickFooter';
@@ -12,6 +14,35 @@ import { SkippedFiles } from './SkippedFiles';
 import { useFileChooser } from './useFileChooser';
 import { useLibrary } from './useLibrary';
 import { useSelection } from './useSelection';
+
+function EmptyLibrary({ onChoose }) {
+  if (!CHOOSES_FILES) {
+    return (
+      <MessageCard
+        icon="images-outline"
+        title="No photos to pick"
+        message="Photos and videos show here once they are in this phone's library."
+      />
+    );
+  }
+  return (
+    <MessageCard
+      icon="images-outline"
+      title="Choose your trip's photos"
+      message="JPEG, HEIC, PNG, WebP, AVIF, MP4 or MOV. They stay on this device until you confirm."
+    >
+      <Button label="Choose files" onPress={() => onChoose({})} testID="choose-files" />
+      <Button
+        kind="outlined"
+        label="Choose a folder"
+        onPress={() => onChoose({ folder: true })}
+        testID="choose-folder"
+      />
+    </MessageCard>
+  );
+}
+
+EmptyLibrary.propTypes = { onChoose: PropTypes.func.isRequired };
 
 export function LibraryPicker({ tripId }) {
   const library = useLibrary();

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
-import { GAP, styles } from '../../styles/picker/PhotoGrid.styles';
+import { GAP, photoGridStyles as styles } from '../../styles/picker';
 import { TOUCH_SIZE } from '../../theme';
 import { AssetTile } from './AssetTile';
 import { DayHeading } from './DayHeading';

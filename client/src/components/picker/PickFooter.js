@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { styles } from '../../styles/common/Page.styles';
+import { pageStyles as styles } from '../../styles/common';
 import { Button } from '../common/Button';
 import { ConfirmPickSheet } from './ConfirmPickSheet';
 import { countAssets } from './pickWords';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { CHOOSES_FILES } from '../../services/device/library';
-import { styles } from '../../styles/picker/PickerBar.styles';
+import { pickerBarStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Chip } from '../common/Chip';

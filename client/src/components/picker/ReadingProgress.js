@@ -1,15 +1,15 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { styles } from '../../styles/picker/ReadingProgress.styles';
+import { readingProgressStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
-import { countOf, formatNumber } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 
 export function ReadingProgress({ done, total }) {
   return (
     <View style={styles.centre} testID="reading-files">
       <Text style={text.heading}>
-        Reading {formatNumber(done)} of {countOf(total, 'file')}
+        Reading {formatNumber(done)} of {formatCount(total, 'file')}
       </Text>
       <View style={styles.track}>
         <ProgressBar animatedValue={done / total} style={styles.bar} />

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Banner } from './Banner';
@@ -11,7 +11,7 @@ export function SkippedFiles({ skipped }) {
   const [isOpen, setOpen] = useState(false);
   if (skipped.length === 0) return null;
   const [first] = skipped;
-  const summary = `${countOf(skipped.length, 'file')} left out`;
+  const summary = `${formatCount(skipped.length, 'file')} left out`;
   return (
     <>
       <Banner

@@ -1,11 +1,11 @@
 import { MAX_TRIP_ITEMS } from '#core/route';
-import { countOf, formatNumber } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 
 /** "12 photos", "1 video", "12 photos and 1 video". */
 export function countAssets(assets) {
   const videos = assets.filter((asset) => asset.kind === 'video').length;
   const photos = assets.length - videos;
-  return [photos && countOf(photos, 'photo'), videos && countOf(videos, 'video')]
+  return [photos && formatCount(photos, 'photo'), videos && formatCount(videos, 'video')]
     .filter(Boolean)
     .join(' and ');
 }

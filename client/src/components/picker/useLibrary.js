@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 import { useEffect, useMemo, useState } from 'react';
 import { listAssets, watchLibrary } from '../../services/device/library';
+import { orLog } from '../../utils/errors';
 
 const UNREAD = { assets: [], total: 0, next: null, isLoaded: false, hasFailed: false };
 const BULK_PAGE_SIZE = 2000;
@@ -26,7 +27,7 @@ function createPager(onChange) {
 
   const load = (work) =>
     inTurn(async () => {
-      current = await work().catch(() => ({ ...current, hasFailed: true }));
+      current = await work().catch(orLog('Listing photos', { ...current, hasFailed: true }));
       onChange(current);
       return current;
     });

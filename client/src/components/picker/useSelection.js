@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { notify } from '../../stores/notices';
-import { dayOf } from './dayRows';
+import { getAssetDay } from './dayRows';
 import { overLimit } from './pickWords';
 
 const idOf = (asset) => asset.localAssetId;
@@ -31,7 +31,7 @@ export function useSelection({ assets, total, loadUntil }) {
 
   function toggleDay(ofDay) {
     if (ofDay.every((asset) => ids.has(idOf(asset)))) mark(ofDay, () => false);
-    else addWhere((asset) => dayOf(asset) === dayOf(ofDay[0]));
+    else addWhere((asset) => getAssetDay(asset) === getAssetDay(ofDay[0]));
   }
 
   const isAll = total > 0 && selected.length >= total;

@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { FlatList, Text, View } from 'react-native';
-import { Poster } from '../../posters/Poster';
-import { QUALITIES } from '../../posters/prepare';
+import { Poster } from '../../drawing/posters/Poster';
+import { QUALITIES } from '../../drawing/posters/prepare';
 import { useNetwork } from '../../stores/network';
-import { CELL_WIDTH, styles, THUMBNAIL_WIDTH } from '../../styles/poster/Gallery.styles';
+import { CELL_WIDTH, galleryStyles as styles, THUMBNAIL_WIDTH } from '../../styles/poster';
 import { text } from '../../theme';
 import { routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';

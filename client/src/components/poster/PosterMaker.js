@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
-import { Text, View } from 'react-native';
+import { Keyboard, Text, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '#core/route';
-import { DESIGNS } from '../../posters/templates';
-import { styles } from '../../styles/poster/PosterMaker.styles';
+import { DESIGNS } from '../../drawing/posters/templates';
+import { posterMakerStyles as styles } from '../../styles/poster';
 import { colors, text } from '../../theme';
 import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
@@ -12,11 +12,22 @@ import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
 import { TextField } from '../common/TextField';
 import { ShareButtons } from '../studio/ShareButtons';
-import { Easel } from './Easel';
+import { FittedPoster } from './FittedPoster';
 import { Gallery } from './Gallery';
+import { PosterExport } from './PosterExport';
 import { PosterPreview } from './PosterPreview';
-import { Press } from './Press';
-import { useIsKeyboardUp } from './useIsKeyboardUp';
+
+function useIsKeyboardUp() {
+  const [isUp, setIsUp] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setIsUp(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsUp(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isUp;
+}
 
 export const POSTER_TITLE = 'Poster';
 
@@ -46,7 +57,7 @@ export function PosterMaker({ route, project, change }) {
 
   if (isExporting) {
     return page(
-      <Press
+      <PosterExport
         {...{ design, route, title }}
         onDone={(result) => setExport(false, null, result)}
         onFail={(error) => setExport(false, `The export failed. ${error.message}`)}
@@ -57,9 +68,9 @@ export function PosterMaker({ route, project, change }) {
 
   if (png) {
     return page(
-      <Easel testID="finished-poster">
+      <FittedPoster testID="finished-poster">
         {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
-      </Easel>,
+      </FittedPoster>,
       <ShareButtons file={{ uri: png.uri, title, extension: 'png' }} />,
       <IconButton
         icon="create-outline"

@@ -2,12 +2,12 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Poster } from '../../posters/Poster';
-import { QUALITIES } from '../../posters/prepare';
+import { Poster } from '../../drawing/posters/Poster';
+import { QUALITIES } from '../../drawing/posters/prepare';
 import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { MessageCard } from '../common/MessageCard';
-import { Easel } from './Easel';
+import { FittedPoster } from './FittedPoster';
 import { usePoster } from './usePoster';
 
 export function PosterPreview({ design, route, title }) {
@@ -21,7 +21,7 @@ export function PosterPreview({ design, route, title }) {
     );
   }
   return (
-    <Easel testID="poster-easel">
+    <FittedPoster testID="poster-room">
       {(width) =>
         poster ? (
           <View
@@ -36,7 +36,7 @@ export function PosterPreview({ design, route, title }) {
           <ActivityIndicator aria-label="Drawing the poster" />
         )
       }
-    </Easel>
+    </FittedPoster>
   );
 }
 

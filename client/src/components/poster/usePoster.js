@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
-import { preparePoster } from '../../posters/prepare';
+import { preparePoster } from '../../services/posters';
 
 // Thumbnails take turns, so that the preview and touches never wait for more than one of them.
 const inTurn = pLimit(1);

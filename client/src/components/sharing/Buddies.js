@@ -1,13 +1,13 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { useRemote } from '../../stores/remote';
+import { useMembers } from '../../stores/remote';
 import { useSession } from '../../stores/session';
 import { leaveTrip, removeBuddy } from '../../stores/sharing';
 import { useUploads } from '../../stores/uploads';
-import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
@@ -21,7 +21,7 @@ const leaving = ({ total, done }) => ({
   title: 'Leave this trip?',
   message:
     done < total
-      ? `${countOf(total - done, 'photo')} of yours would never be uploaded. Let the uploads finish, or remove those photos, before you leave.`
+      ? `${formatCount(total - done, 'photo')} of yours would never be uploaded. Let the uploads finish, or remove those photos, before you leave.`
       : 'It goes from your trips. The photos that you added stay, unless you remove them first.',
   confirmLabel: 'Leave',
 });
@@ -33,7 +33,7 @@ const removing = ({ displayName }) => ({
 
 export function Buddies({ tripId, isOwner, onLeft }) {
   const user = useSession((state) => state.user);
-  const people = useRemote(`/trips/${tripId}/people`).data?.people ?? [];
+  const people = useMembers(tripId);
   const uploads = useUploads(tripId);
   const [going, setGoing] = useState(null);
   const [confirm, isBusy] = useAction(async () => {

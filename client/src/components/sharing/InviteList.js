@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { useRemote } from '../../stores/remote';
+import { useInvites } from '../../stores/remote';
 import { answerInvite } from '../../stores/sharing';
-import { styles } from '../../styles/sharing/InviteList.styles';
+import { inviteListStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
 import { Avatar } from '../account/Avatar';
 import { Button } from '../common/Button';
@@ -41,7 +41,7 @@ Invite.propTypes = { invite: PropTypes.object.isRequired, onAccepted: PropTypes.
 
 export function InviteList() {
   const navigation = useNavigation();
-  const { data } = useRemote('/invites', { enabled: useIsFocused(), refetchInterval: POLL_MS });
+  const { data } = useInvites({ enabled: useIsFocused(), refetchInterval: POLL_MS });
   return data?.invites.map((invite) => (
     <Invite
       key={invite.tripId}

@@ -4,7 +4,7 @@ import { ScrollView, Text, View } from 'react-native';
 import { useNetwork } from '../../stores/network';
 import { finishTrip, publishTrip } from '../../stores/sharing';
 import { useUploads } from '../../stores/uploads';
-import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 import { useAction } from '../common/useAction';

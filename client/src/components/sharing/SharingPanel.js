@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text } from 'react-native';
 import { useTrip } from '../../stores/trips';
-import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
 import { audienceWords } from './audienceWords';
 import { Buddies } from './Buddies';

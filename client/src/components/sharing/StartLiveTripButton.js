@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { startTrip, useTripSummaries } from '../../stores/trips';
 import { useSession } from '../../stores/session';
+import { startTrip, useTripSummaries } from '../../stores/trips';
 import { Button } from '../common/Button';
 
 /** A traveller has one Live Trip at a time, so while it lasts this opens it. */

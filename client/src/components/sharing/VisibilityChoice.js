@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { VISIBILITIES } from '#core/sharing';
 import { VISIBILITY_LOOKS } from '../../data/visibilities';
 import { setVisibility } from '../../stores/sharing';
-import { styles } from '../../styles/sharing/SharingPanel.styles';
+import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
 import { Chip } from '../common/Chip';
 import { useAction } from '../common/useAction';

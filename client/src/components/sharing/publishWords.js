@@ -1,19 +1,21 @@
 import difference from 'lodash/difference';
 import { MAGNET_MIN_PHOTOS, publishObstacle } from '#core/sharing';
-import { countOf } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 
 /** Why Publish is disabled, or null. A photo in the tray is not published, so its failure is none. */
 export function whyNotPublish(route, uploads, isOnline) {
   if (!isOnline) return 'You are offline. Publish when you are back online.';
   const { total, done, failedItemIds } = uploads;
   const failed = difference(failedItemIds, route.trayItemIds).length;
-  if (failed > 0) return `${countOf(failed, 'photo')} did not upload. Retry or remove to publish.`;
+  if (failed > 0)
+    return `${formatCount(failed, 'photo')} did not upload. Retry or remove to publish.`;
   if (done + failedItemIds.length < total) return `Waiting for uploads: ${done} of ${total} done.`;
   return publishObstacle(route);
 }
 
 export function whatPublishEarned({ magnets, photoCount }) {
-  if (magnets.length > 0) return `You earned ${countOf(magnets.length, 'magnet')} for your Fridge.`;
+  if (magnets.length > 0)
+    return `You earned ${formatCount(magnets.length, 'magnet')} for your Fridge.`;
   if (photoCount >= MAGNET_MIN_PHOTOS) return 'No new magnets: each place earns only one.';
   return `No magnets yet: they take ${MAGNET_MIN_PHOTOS} uploaded photos, and this trip has ${photoCount}.`;
 }

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { SAVE_WORDS, saveFile, shareFile } from '../../services/device/share';
 import { notify } from '../../stores/notices';
-import { styles } from '../../styles/studio/ShareButtons.styles';
+import { shareButtonsStyles as styles } from '../../styles/studio';
 import { Button } from '../common/Button';
 
 const failedTo = (verb) => (error) => notify(`Could not ${verb} it. ${error.message}`);

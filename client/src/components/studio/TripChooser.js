@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { FlatList, Text } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useHasListedTrips, useTripSummaries } from '../../stores/trips';
-import { styles } from '../../styles/studio/TripChooser.styles';
+import { tripChooserStyles as styles } from '../../styles/studio';
 import { text } from '../../theme';
-import { countOf, formatDateRange } from '../../utils/format';
+import { formatCount, formatDateRange } from '../../utils/format';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
@@ -19,7 +19,7 @@ export function TripChooser({ onChoose, onPickPhotos, onClose }) {
       icon="map-outline"
       leading={cover && <TripPhoto tripId={id} item={cover} size="thumb" style={styles.cover} />}
       title={title}
-      detail={`${formatDateRange(startDate, endDate)} · ${countOf(stopCount, 'stop')}`}
+      detail={`${formatDateRange(startDate, endDate)} · ${formatCount(stopCount, 'stop')}`}
       onPress={() => onChoose(id)}
       testID="trip-choice"
     />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { ActivityIndicator } from 'react-native-paper';
 import { useTrip } from '../../stores/trips';
-import { styles } from '../../styles/studio/TripGate.styles';
+import { tripGateStyles as styles } from '../../styles/studio';
 import { Button } from '../common/Button';
 import { MessageCard } from '../common/MessageCard';
 import { Page } from '../common/Page';

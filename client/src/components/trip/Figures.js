@@ -1,13 +1,13 @@
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/Figures.styles';
+import { figuresStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
-import { figuresOf } from '../../utils/figures';
+import { listFigures } from '../../utils/figures';
 import { routeShape } from '../../utils/shapes';
 
 export function Figures({ route }) {
   return (
     <View style={styles.row} testID="figures">
-      {figuresOf(route).map(({ id, value, unit }) => (
+      {listFigures(route).map(({ id, value, unit }) => (
         <View key={id} accessible style={styles.figure} testID={`figure-${id}`}>
           <Text style={styles.number} numberOfLines={1} adjustsFontSizeToFit>
             {value}

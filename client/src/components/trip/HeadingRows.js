@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/HeadingRows.styles';
+import { headingRowsStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
 import { dayWords } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';

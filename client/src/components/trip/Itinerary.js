@@ -56,7 +56,7 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
   const rows = useMemo(() => measure(itineraryRows(route), fontScale), [route, fontScale]);
   const sight = useRef({ offset: 0, height: 0 });
 
-  function rowOf(stopId) {
+  function findRow(stopId) {
     const row = rows.find(({ type, stop }) => type === 'stop' && stop.id === stopId);
     return row && { top: headerHeight + row.offset, length: row.length };
   }
@@ -69,7 +69,7 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
   /** Selecting a stop shortens the list, which must not push that stop out of sight. */
   function keepSelectionInSight({ nativeEvent: { layout } }) {
     const { offset, height } = sight.current;
-    const row = rowOf(selectedStopId);
+    const row = findRow(selectedStopId);
     sight.current.height = layout.height;
     if (!row || row.top > offset + height || layout.height === 0) return;
     const wanted = row.top - Math.max(0, layout.height - row.length);
@@ -78,7 +78,7 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
 
   useImperativeHandle(ref, () => ({
     showStop(stopId) {
-      const row = rowOf(stopId);
+      const row = findRow(stopId);
       if (row) scrollTo(Math.max(0, row.top - LEAD_IN));
     },
   }));

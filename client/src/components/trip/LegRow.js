@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { TRANSPORT_MODES } from '../../data/transportModes';
-import { styles } from '../../styles/trip/LegRow.styles';
+import { legRowStyles as styles } from '../../styles/trip';
 import { colors, text } from '../../theme';
 import { formatKm } from '../../utils/format';
 import { Icon } from '../common/Icon';
@@ -9,14 +9,14 @@ import { Touchable } from '../common/Touchable';
 
 const NIGHT = { icon: 'moon', words: 'Overnight', testID: 'leg-overnight' };
 
-function lookOf({ mode, distanceKm }) {
+function describeLeg({ mode, distanceKm }) {
   const { icon, label } = TRANSPORT_MODES[mode];
   return { icon, words: `${label} · ${formatKm(distanceKm)}`, testID: `leg-icon-${mode}` };
 }
 
 /** The way to `stop`: a leg, or without one a night spent in the same place. */
 export function LegRow({ leg, stop, onLegPress }) {
-  const { icon, words, testID } = leg ? lookOf(leg) : NIGHT;
+  const { icon, words, testID } = leg ? describeLeg(leg) : NIGHT;
   const onPress = leg && onLegPress && (() => onLegPress(leg));
   const Row = onPress ? Touchable : View;
   return (

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/PhotoStrip.styles';
+import { photoStripStyles as styles } from '../../styles/trip';
 import { formatNumber } from '../../utils/format';
 import { idList, routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/StopBadge.styles';
+import { stopBadgeStyles as styles } from '../../styles/trip';
 
 /** A stop's number, as its pin on the map shows it. */
 export function StopBadge({ order, isSelected }) {

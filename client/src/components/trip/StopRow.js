@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/StopRow.styles';
+import { stopRowStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
 import { stopDetail } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';

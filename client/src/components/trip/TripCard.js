@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/trip/TripCard.styles';
+import { tripCardStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
-import { countOf, formatDateRange, formatKm } from '../../utils/format';
+import { formatCount, formatDateRange, formatKm } from '../../utils/format';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -39,7 +39,7 @@ export function TripCard({ summary, onPress }) {
           {title}
         </Text>
         <Text style={text.secondary}>
-          {dates} · {countOf(stopCount, 'stop')} · {formatKm(distanceKm)}
+          {dates} · {formatCount(stopCount, 'stop')} · {formatKm(distanceKm)}
         </Text>
       </View>
     </Touchable>

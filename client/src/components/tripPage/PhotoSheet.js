@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/tripPage/PhotoSheet.styles';
+import { photoSheetStyles as styles } from '../../styles/tripPage';
 import { text } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';

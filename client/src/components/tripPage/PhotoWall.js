@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { FlatList } from 'react-native';
-import { styles } from '../../styles/tripPage/PhotoWall.styles';
+import { photoWallStyles as styles } from '../../styles/tripPage';
 import { Touchable } from '../common/Touchable';
 import { TripPhoto } from '../photos/TripPhoto';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { useRemote } from '../../stores/remote';
-import { styles } from '../../styles/tripPage/TripByline.styles';
+import { useMembers } from '../../stores/remote';
+import { tripBylineStyles as styles } from '../../styles/tripPage';
 import { text } from '../../theme';
 import { Avatar } from '../account/Avatar';
 import { Touchable } from '../common/Touchable';
@@ -10,7 +10,7 @@ import { Touchable } from '../common/Touchable';
 /** Who went on the trip. Each leads to their profile. */
 export function TripByline({ tripId }) {
   const navigation = useNavigation();
-  const people = useRemote(`/trips/${tripId}/people`).data?.people ?? [];
+  const people = useMembers(tripId);
   return (
     <View style={styles.people}>
       {people

@@ -3,10 +3,10 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { accessTo } from '#core/sharing';
-import { API_URL } from '../../config';
 import { shareLink } from '../../services/device/link';
 import { notify } from '../../stores/notices';
-import { styles } from '../../styles/tripPage/TripPageControls.styles';
+import { tripLink } from '../../stores/sharing';
+import { tripPageControlsStyles as styles } from '../../styles/tripPage';
 import { goBack } from '../../utils/goBack';
 import { IconButton } from '../common/IconButton';
 import { useAction } from '../common/useAction';
@@ -17,7 +17,7 @@ export function TripPageControls({ route, isMember }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const [share] = useAction(async () => {
-    const outcome = await shareLink(`${API_URL}/trips/${route.id}`);
+    const outcome = await shareLink(tripLink(route.id));
     const warning = accessTo(route, { isFollower: true }) ? null : MEMBERS_ONLY;
     if (outcome || warning) notify([outcome, warning].filter(Boolean).join(' '));
   });

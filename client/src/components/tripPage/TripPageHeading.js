@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { VISIBILITY_LOOKS } from '../../data/visibilities';
-import { styles } from '../../styles/tripPage/TripPageHeading.styles';
+import { tripPageHeadingStyles as styles } from '../../styles/tripPage';
 import { text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Chip } from '../common/Chip';

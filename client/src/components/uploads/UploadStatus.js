@@ -4,9 +4,9 @@ import { ProgressBar } from 'react-native-paper';
 import { useNetwork } from '../../stores/network';
 import { editTrip } from '../../stores/trips';
 import { retryUploads, useUploads } from '../../stores/uploads';
-import { styles } from '../../styles/uploads/UploadStatus.styles';
+import { uploadStatusStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
-import { countOf, formatNumber } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -21,10 +21,10 @@ export function UploadStatus({ route }) {
   if (isFinished) return null;
 
   const waiting = total - done - failedItemIds.length;
-  const failed = countOf(failedItemIds.length, 'photo');
+  const failed = formatCount(failedItemIds.length, 'photo');
   const progress = isOnline
     ? `Uploading photos: ${formatNumber(done)} of ${formatNumber(total)}`
-    : `${countOf(waiting, 'photo')} will upload when you are back online`;
+    : `${formatCount(waiting, 'photo')} will upload when you are back online`;
 
   function removeFailed() {
     setAsking(false);

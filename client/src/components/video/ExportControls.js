@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { styles } from '../../styles/video/ExportControls.styles';
+import { exportControlsStyles as styles } from '../../styles/video';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
 import { ShareButtons } from '../studio/ShareButtons';

@@ -3,14 +3,15 @@ import PropTypes from 'prop-types';
 import { useEffect, useReducer } from 'react';
 import { Text, View } from 'react-native';
 import { FRAMES_PER_SEC } from '#core/video';
-import { styles } from '../../styles/video/PlayBar.styles';
+import { findPositionSec } from '../../drawing/video/playback';
+import { playBarStyles as styles } from '../../styles/video';
 import { colors, text } from '../../theme';
-import { positionOf } from '../../video/playback';
 import { IconButton } from '../common/IconButton';
 
 const TICK_MS = 250;
 
-const clockOf = (sec) => `${Math.floor(sec / 60)}:${String(Math.floor(sec % 60)).padStart(2, '0')}`;
+const formatClock = (sec) =>
+  `${Math.floor(sec / 60)}:${String(Math.floor(sec % 60)).padStart(2, '0')}`;
 
 export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
   const isPlaying = playback.since !== null;
@@ -21,7 +22,7 @@ export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
     return () => clearInterval(timer);
   }, [isPlaying]);
 
-  const positionSec = Math.min(positionOf(playback), durationSec);
+  const positionSec = Math.min(findPositionSec(playback), durationSec);
   return (
     <View style={styles.bar}>
       <IconButton
@@ -34,7 +35,7 @@ export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
         // In frames, because a phone takes only whole numbers here.
         aria-valuenow={Math.floor(positionSec * FRAMES_PER_SEC)}
         aria-valuemax={Math.floor(durationSec * FRAMES_PER_SEC)}
-        aria-valuetext={clockOf(positionSec)}
+        aria-valuetext={formatClock(positionSec)}
         style={styles.slider}
         value={positionSec}
         maximumValue={durationSec}
@@ -48,7 +49,7 @@ export function PlayBar({ playback, durationSec, onPlay, onPause, onSeek }) {
         testID="video-position"
       />
       <Text style={[text.secondary, styles.clock]} testID="video-clock">
-        {clockOf(positionSec)} / {clockOf(durationSec)}
+        {formatClock(positionSec)} / {formatClock(durationSec)}
       </Text>
     </View>
   );

@@ -2,38 +2,38 @@ import compact from 'lodash/compact';
 import PropTypes from 'prop-types';
 import { useCallback, useMemo, useState } from 'react';
 import { Text } from 'react-native';
+import { buildStoryboard } from '../../drawing/video/storyboard';
+import { asText, PHOTO_SIDES, photoOrNull, readPack } from '../../services/video/sources';
 import { notify } from '../../stores/notices';
-import { styles } from '../../styles/video/Preview.styles';
+import { previewStyles as styles } from '../../styles/video';
 import { text } from '../../theme';
-import { countOf } from '../../utils/format';
-import { filmOf } from '../../video/film';
-import { asText, PHOTO_SIDES, photoOrNull, readPack } from '../../video/sources';
-import { VideoStage } from '../../video/VideoStage';
+import { formatCount } from '../../utils/format';
 import { PlayBar } from './PlayBar';
 import { Screening } from './Screening';
 import { usePlayback } from './usePlayback';
+import { VideoStage } from './VideoStage';
 
 const reportFailure = (message) => notify(`The preview stopped. ${message}`);
 
 export const leftOutNote = (count) =>
-  count > 0 && `Left out: ${countOf(count, 'photo')} deleted or not on this device.`;
+  count > 0 && `Left out: ${formatCount(count, 'photo')} deleted or not on this device.`;
 
 function fittingNote({ timeline, stops }, photosPerStop) {
   if (timeline.pausedStopCount < stops.length) {
-    return `To fit 90 seconds, it pauses at ${timeline.pausedStopCount} of ${countOf(stops.length, 'stop')}.`;
+    return `To fit 90 seconds, it pauses at ${timeline.pausedStopCount} of ${formatCount(stops.length, 'stop')}.`;
   }
-  const shown = countOf(timeline.photosPerStop, 'photo');
+  const shown = formatCount(timeline.photosPerStop, 'photo');
   return timeline.photosPerStop < photosPerStop && `To fit 90 seconds, it shows ${shown} per stop.`;
 }
 
 export function Preview({ route, project, track }) {
   const [missingIds, setMissingIds] = useState(() => new Set());
-  const film = useMemo(
-    () => filmOf(route, project, track, missingIds),
+  const storyboard = useMemo(
+    () => buildStoryboard(route, project, track, missingIds),
     [route, project, track, missingIds],
   );
-  const filmJson = useMemo(() => JSON.stringify(film), [film]);
-  const { durationSec } = film.timeline;
+  const storyboardJson = useMemo(() => JSON.stringify(storyboard), [storyboard]);
+  const { durationSec } = storyboard.timeline;
   const { playback, play, pause, restart, seek } = usePlayback(track, durationSec);
 
   const readPhoto = useCallback(
@@ -45,14 +45,17 @@ export function Preview({ route, project, track }) {
     [route],
   );
 
-  const notes = compact([fittingNote(film, project.photosPerStop), leftOutNote(missingIds.size)]);
+  const notes = compact([
+    fittingNote(storyboard, project.photosPerStop),
+    leftOutNote(missingIds.size),
+  ]);
   return (
     <>
       <Screening aspect={project.aspect} testID="video-preview">
         {/* Restarting also sends the props again, which a WebView misses while it loads. */}
         <VideoStage
           task="preview"
-          filmJson={filmJson}
+          storyboardJson={storyboardJson}
           playback={playback}
           readPack={readPack}
           readPhoto={readPhoto}

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { VIDEO_FORMATS } from '#core/video';
-import { styles } from '../../styles/video/Screening.styles';
+import { screeningStyles as styles } from '../../styles/video';
 
 /** Takes the room that is left, and holds its children in the largest frame of a format that fits. */
 export function Screening({ aspect, children, testID }) {

@@ -1,14 +1,26 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
 import PropTypes from 'prop-types';
-import { useLayoutEffect, useState } from 'react';
-import { editionOf } from '../../video/edition';
-import { VideoStage } from '../../video/VideoStage';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { digestVideo } from '../../services/video/digest';
+import { finishedVideoStyles as styles } from '../../styles/video';
 import { Page } from '../common/Page';
 import { ExportControls } from './ExportControls';
-import { FinishedVideo } from './FinishedVideo';
 import { Preview } from './Preview';
 import { Screening } from './Screening';
 import { useExport } from './useExport';
 import { VideoOptions } from './VideoOptions';
+import { VideoStage } from './VideoStage';
+
+function FinishedVideo({ uri }) {
+  const player = useVideoPlayer(uri);
+  // In an effect, because on the web a player has nothing to play in until its view is mounted.
+  useEffect(() => {
+    player.play();
+  }, [player]);
+  return <VideoView player={player} style={styles.video} contentFit="contain" playsInline />;
+}
+
+FinishedVideo.propTypes = { uri: PropTypes.string.isRequired };
 
 export const VIDEO_TITLE = 'Route video';
 
@@ -24,7 +36,7 @@ export function VideoMaker({ userId, route, project, change, tracks }) {
   });
   // Only on opening: a buddy's edit must not take away the video that is playing.
   const [isOutdated] = useState(
-    () => exportState === 'done' && project.edition !== editionOf(route, project),
+    () => exportState === 'done' && project.edition !== digestVideo(route, project),
   );
   useLayoutEffect(() => {
     if (isOutdated) change({ exportState: 'idle' });

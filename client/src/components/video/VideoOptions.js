@@ -3,22 +3,22 @@ import range from 'lodash/range';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { MAX_PHOTOS_PER_STOP, PACES, VIDEO_FORMATS } from '#core/video';
-import { MAP_STYLES } from '../../map/styles';
-import { styles } from '../../styles/video/VideoOptions.styles';
+import { MAP_STYLES } from '../../drawing/map/styles';
+import { videoOptionsStyles as styles } from '../../styles/video';
 import { text } from '../../theme';
 import { Chip } from '../common/Chip';
 
-const choicesOf = (values, toLabel = String) => values.map((value) => [value, toLabel(value)]);
+const toChoices = (values, toLabel = String) => values.map((value) => [value, toLabel(value)]);
 
 const optionsWith = (tracks) => [
-  { key: 'aspect', title: 'Format', choices: choicesOf(Object.keys(VIDEO_FORMATS)) },
+  { key: 'aspect', title: 'Format', choices: toChoices(Object.keys(VIDEO_FORMATS)) },
   { key: 'mapStyle', title: 'Map style', choices: MAP_STYLES.map(({ id, name }) => [id, name]) },
-  { key: 'pace', title: 'Pace', choices: choicesOf(Object.keys(PACES), capitalize) },
+  { key: 'pace', title: 'Pace', choices: toChoices(Object.keys(PACES), capitalize) },
   { key: 'trackId', title: 'Music', choices: tracks.map(({ id, title }) => [id, title]) },
   {
     key: 'photosPerStop',
     title: 'Photos per stop',
-    choices: choicesOf(range(1, MAX_PHOTOS_PER_STOP + 1)),
+    choices: toChoices(range(1, MAX_PHOTOS_PER_STOP + 1)),
   },
 ];
 

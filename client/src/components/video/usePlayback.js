@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { Audio } from 'expo-av';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { findPositionSec } from '../../drawing/video/playback';
 import { soundUri } from '../../services/device/studioFiles';
-import { readTrack } from '../../services/music';
-import { positionOf } from '../../video/playback';
+import { readTrack } from '../../services/video/music';
+import { orLog } from '../../utils/errors';
 
 const playingFrom = (positionSec) => ({ positionSec, since: Date.now() });
 const pausedAt = (positionSec) => ({ positionSec, since: null });
@@ -21,18 +22,20 @@ function useSoundtrack(track, playback) {
 
   useEffect(() => {
     let isWanted = true;
-    const loading = loadSound(track).catch(() => null);
+    const loading = loadSound(track).catch(orLog('Loading music', null));
     loading.then((loaded) => isWanted && setSound(loaded));
     return () => {
       isWanted = false;
       setSound(null);
-      loading.then((loaded) => loaded?.unloadAsync()).catch(() => {});
+      loading.then((loaded) => loaded?.unloadAsync()).catch(orLog('Unloading music'));
     };
   }, [track]);
 
   useEffect(() => {
-    const positionMillis = Math.round((positionOf(playback) % track.durationSec) * 1000);
-    sound?.setStatusAsync({ shouldPlay: playback.since !== null, positionMillis }).catch(() => {});
+    const positionMillis = Math.round((findPositionSec(playback) % track.durationSec) * 1000);
+    sound
+      ?.setStatusAsync({ shouldPlay: playback.since !== null, positionMillis })
+      .catch(orLog('Playing music'));
   }, [sound, playback, track]);
 }
 
@@ -40,7 +43,7 @@ function useSoundtrack(track, playback) {
 export function usePlayback(track, durationSec) {
   const [playback, setPlayback] = useState(() => pausedAt(0));
   const isFocused = useIsFocused();
-  const pause = useCallback(() => setPlayback((now) => pausedAt(positionOf(now))), []);
+  const pause = useCallback(() => setPlayback((now) => pausedAt(findPositionSec(now))), []);
   useSoundtrack(track, playback);
 
   useEffect(() => {
@@ -51,7 +54,7 @@ export function usePlayback(track, durationSec) {
 
   useEffect(() => {
     if (playback.since === null) return undefined;
-    const leftMs = (durationSec - positionOf(playback)) * 1000;
+    const leftMs = (durationSec - findPositionSec(playback)) * 1000;
     const timer = setTimeout(() => setPlayback(pausedAt(durationSec)), leftMs);
     return () => clearTimeout(timer);
   }, [playback, durationSec]);

@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { orLog } from '../../utils/errors';
 import { readBytes, writeBytes } from './files';
 
 /** The bytes of a file that ships in the app. A copy is kept, so that it also opens offline. */
@@ -16,6 +17,6 @@ export async function readAsset(assetModule) {
   }
   const bytes = new Uint8Array(await response.arrayBuffer());
   // With the disk full the asset still serves for now, and is fetched again next time.
-  writeBytes(key, bytes).catch(() => {});
+  writeBytes(key, bytes).catch(orLog('Keeping an asset'));
   return bytes;
 }

@@ -11,17 +11,17 @@ const READS_AT_ONCE = 4;
 
 export const CHOOSES_FILES = false;
 
-const accessOf = ({ granted, accessPrivileges }) => (granted ? accessPrivileges : 'none');
+const toAccess = ({ granted, accessPrivileges }) => (granted ? accessPrivileges : 'none');
 
 /** How much of the library the app may see: 'all', 'limited' or 'none'. */
 export const checkAccess = async () =>
-  accessOf(await MediaLibrary.getPermissionsAsync(false, KINDS));
+  toAccess(await MediaLibrary.getPermissionsAsync(false, KINDS));
 
 /** Asks only without access: under limited access Android would ask again on every visit. */
 export async function requestAccess() {
   const access = await checkAccess();
   if (access !== 'none') return access;
-  return accessOf(await MediaLibrary.requestPermissionsAsync(false, KINDS));
+  return toAccess(await MediaLibrary.requestPermissionsAsync(false, KINDS));
 }
 
 const watchers = new Set();
@@ -42,7 +42,7 @@ export async function selectMore() {
   watchers.forEach((onChange) => onChange());
 }
 
-function assetOf({ id, filename, uri, mediaType, mediaSubtypes = [], duration, ...times }) {
+function toAsset({ id, filename, uri, mediaType, mediaSubtypes = [], duration, ...times }) {
   return {
     localAssetId: id,
     kind: mediaType,
@@ -69,13 +69,13 @@ export async function listAssets({ after, from, to, limit = PAGE_SIZE } = {}) {
     ...(Number.isFinite(to) && { createdBefore: to + 1 }),
   });
   return {
-    assets: page.assets.map(assetOf),
+    assets: page.assets.map(toAsset),
     next: page.hasNextPage ? page.endCursor : null,
     total: page.totalCount,
   };
 }
 
-async function readingOf(asset) {
+async function readAsset(asset) {
   const reading = await (Platform.OS === 'ios' ? readOnIos(asset) : readOnAndroid(asset));
   const isScreenshot = asset.isScreenshot || reading.isScreenshot;
   return { ...reading, localAssetId: asset.localAssetId, kind: asset.kind, isScreenshot };
@@ -83,7 +83,7 @@ async function readingOf(asset) {
 
 export async function readAssets(assets, { onProgress, signal } = {}) {
   const options = { concurrency: READS_AT_ONCE, onProgress, signal };
-  const { results, skipped } = await readEach(assets, readingOf, options);
+  const { results, skipped } = await readEach(assets, readAsset, options);
   return { readings: results, skipped };
 }
 

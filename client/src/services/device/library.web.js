@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { SIDES } from './pixels';
 import { readEach } from './readEach';
-import { bytesOf, READS_AT_ONCE } from './web/chooseFiles';
+import { openBytes, READS_AT_ONCE } from './web/chooseFiles';
 import { chosenAssets } from './web/chosenAssets';
 import { decode } from './web/decoding';
 import { forgetAssets, keepFirstParts, keptAssetIds } from './web/keptPictures';
@@ -34,14 +34,14 @@ export async function listAssets({ after, from, to, limit = Infinity } = {}) {
 }
 
 // Files are read as they are chosen, since the grid needs their days. One may have gone since.
-async function readingOf({ file, reading }) {
-  await bytesOf(file.slice(0, 1));
+async function readAsset({ file, reading }) {
+  await openBytes(file.slice(0, 1));
   return reading;
 }
 
 export async function readAssets(assets, { onProgress, signal } = {}) {
   const options = { concurrency: READS_AT_ONCE, onProgress, signal };
-  const { results, skipped } = await readEach(assets, readingOf, options);
+  const { results, skipped } = await readEach(assets, readAsset, options);
   return { readings: results, skipped };
 }
 

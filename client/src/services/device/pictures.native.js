@@ -5,7 +5,7 @@ import { getAssetInfoAsync } from 'expo-media-library';
 import decodeJpeg from 'jpeg-js/lib/decoder';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
-import { fitWithin, greyOf, JPEG_QUALITY, SIDES } from './pixels';
+import { fitWithin, JPEG_QUALITY, SIDES, toGrey } from './pixels';
 
 // iOS decodes a photo at full size, which at 48 megapixels takes 200 MB, twice over.
 const oneAtATime = pLimit(1);
@@ -20,7 +20,7 @@ const addressOf = (id) =>
 export const pictureUri = async (localAssetId) => addressOf(localAssetId);
 
 /** Android can decode straight to a smaller size, though not an animation. */
-async function sourceOf(uri, maxSide, hold) {
+async function loadSource(uri, maxSide, hold) {
   if (Platform.OS === 'ios') return uri;
   const image = hold(await Image.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide }));
   return image.isAnimated ? uri : image;
@@ -31,7 +31,7 @@ async function drawJpeg(localAssetId, maxSide) {
   const held = [];
   const hold = (object) => held[held.push(object) - 1];
   try {
-    const source = await sourceOf(addressOf(localAssetId), maxSide, hold);
+    const source = await loadSource(addressOf(localAssetId), maxSide, hold);
     const context = hold(ImageManipulator.manipulate(source));
     const upright = hold(await context.renderAsync());
     const resized = hold(await context.resize(fitWithin(upright, maxSide)).renderAsync());
@@ -56,5 +56,5 @@ export async function pictureJpeg(localAssetId, maxSide) {
 
 export async function pictureGrey(localAssetId, side) {
   const jpeg = await pictureJpeg(localAssetId, side);
-  return jpeg && greyOf(decodeJpeg(jpeg, { useTArray: true }));
+  return jpeg && toGrey(decodeJpeg(jpeg, { useTArray: true }));
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import QuickLRU from 'quick-lru';
+import { orLog } from '../../utils/errors';
 import { SIDES } from './pixels';
 import { chosenAsset } from './web/chosenAssets';
 import { decode } from './web/decoding';
@@ -13,7 +14,7 @@ const urls = { thumb: urlCache(400), full: urlCache(12) };
 const oneAtATime = pLimit(1);
 
 /** What is quickest to decode: the kept copy, else the kept original, else the chosen file. */
-async function sourceOf(id) {
+async function findSource(id) {
   const kept = (await readPart(id, 'full')) ?? (await readPart(id, 'original'));
   return kept ? { kind: 'photo', file: kept } : chosenAsset(id);
 }
@@ -21,12 +22,12 @@ async function sourceOf(id) {
 async function pictureBlob(id, size, signal) {
   const kept = await readPart(id, size);
   if (kept) return kept;
-  const source = await sourceOf(id);
+  const source = await findSource(id);
   if (!source) return null;
   const shrink = () => decode(source, { maxSide: SIDES[size] }, signal);
   const blob = await (size === 'full' ? oneAtATime(shrink) : shrink());
   // With the disk full the picture still serves for now, and is decoded again next time.
-  await keepPart(id, size, blob).catch(() => {});
+  await keepPart(id, size, blob).catch(orLog('Keeping a picture'));
   return blob;
 }
 
@@ -51,6 +52,6 @@ export async function pictureJpeg(localAssetId, maxSide) {
 }
 
 export async function pictureGrey(localAssetId, side) {
-  const source = await sourceOf(localAssetId);
+  const source = await findSource(localAssetId);
   return source && decode(source, { maxSide: side, asGrey: true });
 }

@@ -10,7 +10,7 @@ export function fitWithin({ width, height }, maxSide) {
 }
 
 /** RGBA pixels as one byte of brightness each. */
-export function greyOf({ data, width, height }) {
+export function toGrey({ data, width, height }) {
   const pixels = new Uint8Array(width * height);
   for (let index = 0; index < pixels.length; index += 1) {
     const red = index * 4;

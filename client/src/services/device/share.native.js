@@ -5,7 +5,7 @@ import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library'
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { FILE_KINDS } from '../../data/fileKinds';
-import { fileNameOf } from '../../utils/fileName';
+import { toFileName } from '../../utils/fileName';
 
 const ANDROID_13 = 33;
 
@@ -16,7 +16,7 @@ async function namedCopy({ uri, title, extension }, purpose) {
   const folder = new Directory(Paths.cache, purpose);
   if (folder.exists) folder.delete();
   folder.create();
-  const copy = new File(folder, fileNameOf(title, extension));
+  const copy = new File(folder, toFileName(title, extension));
   await copyAsync({ from: uri, to: copy.uri });
   return copy.uri;
 }

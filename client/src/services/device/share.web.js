@@ -1,13 +1,13 @@
 // A file to hand over is `{ uri, title, extension }`; the title becomes its name.
 import { FILE_KINDS } from '../../data/fileKinds';
-import { fileNameOf } from '../../utils/fileName';
+import { toFileName } from '../../utils/fileName';
 
 export const SAVE_WORDS = { action: 'Download', done: 'Saved to your downloads.' };
 
 export async function saveFile({ uri, title, extension }) {
   const link = document.createElement('a');
   link.href = uri;
-  link.download = fileNameOf(title, extension);
+  link.download = toFileName(title, extension);
   link.click();
 }
 
@@ -15,7 +15,7 @@ export async function saveFile({ uri, title, extension }) {
 export async function shareFile(file) {
   const content = await (await fetch(file.uri)).blob();
   const type = FILE_KINDS[file.extension].mimeType;
-  const files = [new File([content], fileNameOf(file.title, file.extension), { type })];
+  const files = [new File([content], toFileName(file.title, file.extension), { type })];
   if (!navigator.canShare?.({ files })) return saveFile(file);
   return navigator.share({ files, title: file.title }).catch((error) => {
     // Closing the sheet is no failure; Chromium refuses to share files over 50 MB.

@@ -1,11 +1,12 @@
 // Files that a player opens by address. A video is large, so an account keeps only its latest.
+import { logError } from '../../utils/errors';
 import { DiskFull } from './diskFull';
 
 const addresses = {};
 const folderName = (userId) => `videos-${userId}`;
 
 /** One address lives for each kind of file, since an address keeps its content alive. */
-function addressOf(kind, blob) {
+function createAddress(kind, blob) {
   URL.revokeObjectURL(addresses[kind]);
   addresses[kind] = URL.createObjectURL(blob);
   return addresses[kind];
@@ -18,13 +19,19 @@ async function videoAt(userId, tripId, options) {
 }
 
 /** Removes one trip's video, or without a `tripId` any of the account's. */
+/** There is no such video, or over plain http no storage. */
+function noVideo(error) {
+  if (navigator.storage && error.name !== 'NotFoundError') logError('Opening a video', error);
+  return null;
+}
+
 export async function removeVideos(userId, tripId) {
   try {
     if (tripId) await videoAt(userId, tripId);
     const root = await navigator.storage.getDirectory();
     await root.removeEntry(folderName(userId), { recursive: true });
-  } catch {
-    // There is no such video, or over plain http no storage.
+  } catch (error) {
+    noVideo(error);
   }
 }
 
@@ -45,8 +52,8 @@ export async function createVideoFile(userId, tripId) {
 /** Null once a later export has replaced it, or the browser has cleared its storage. */
 export const videoUri = (userId, tripId) =>
   videoAt(userId, tripId)
-    .then(async (handle) => addressOf('video', await handle.getFile()))
-    .catch(() => null);
+    .then(async (handle) => createAddress('video', await handle.getFile()))
+    .catch(noVideo);
 
 export const soundUri = (_trackId, bytes) =>
-  addressOf('sound', new Blob([bytes], { type: 'audio/mp4' }));
+  createAddress('sound', new Blob([bytes], { type: 'audio/mp4' }));

@@ -1,4 +1,5 @@
 // What earlier scans read, so that the next one reads only what is new or changed.
+import { orLog } from '../../utils/errors';
 import { readText, writeText } from '../device/files';
 import { CHOOSES_FILES } from '../device/library';
 
@@ -28,7 +29,7 @@ function writeRecords(records) {
  * files once, as they are chosen, and keeps nothing of them.
  */
 export async function openCache() {
-  const saved = CHOOSES_FILES ? [] : await readRecords().catch(() => []);
+  const saved = CHOOSES_FILES ? [] : await readRecords().catch(orLog('Reading the scan cache', []));
   const records = new Map(saved.map((record) => [record.entry.id, record]));
   let hasChanged = false;
   return {
@@ -48,7 +49,7 @@ export async function openCache() {
     async save() {
       if (CHOOSES_FILES || !hasChanged) return;
       hasChanged = false;
-      await writeRecords([...records.values()]).catch(() => {});
+      await writeRecords([...records.values()]).catch(orLog('Saving the scan cache'));
     },
   };
 }

@@ -10,7 +10,7 @@ const REPORT_GROWTH = 1.5;
 // A range is in the local dates of the trip, and the library's times are instants.
 const WIDEST_ZONE_MS = 14 * HOUR_MS;
 
-const instantsOf = (range) =>
+const toInstants = (range) =>
   range && {
     from: Date.parse(range.startDate) - WIDEST_ZONE_MS,
     to: Date.parse(range.endDate) + DAY_MS + WIDEST_ZONE_MS,
@@ -33,7 +33,7 @@ async function readNew(page, cache, { signal, onRead }) {
 
 /** What earlier scans read outside a range: it is never shown, but tells where home is. */
 function entriesAround(range, cache) {
-  const { from, to } = instantsOf(range);
+  const { from, to } = toInstants(range);
   const isOutside = (time) => time < from - DAY_MS || time > to + DAY_MS;
   return cache.entries().filter((entry) => isOutside(entry.wallClock ?? entry.utc));
 }
@@ -61,7 +61,7 @@ export async function scanLibrary({ range, signal, onProgress, onFound }) {
   try {
     let after;
     do {
-      const page = await listAssets({ after, limit: PAGE_SIZE, ...instantsOf(range) });
+      const page = await listAssets({ after, limit: PAGE_SIZE, ...toInstants(range) });
       const onRead = (done) => onProgress({ done: assets.size + done, total: page.total });
       skipped.push(...(await readNew(page.assets, cache, { signal, onRead })));
       onRead(page.assets.length);

@@ -1,4 +1,5 @@
-import { sharpnessOf } from '#core/finder';
+import { scoreSharpness } from '#core/finder';
+import { orLog } from '../../utils/errors';
 import { pictureGrey } from '../device/pictures';
 import { readEach } from '../device/readEach';
 
@@ -12,8 +13,8 @@ const MEASURED_AT_ONCE = 3;
  */
 export async function measureSharpness(entries, { onProgress, signal }) {
   const sharpness = new Map();
-  const measure = async ({ id }) => sharpness.set(id, sharpnessOf(await pictureGrey(id, SIDE)));
+  const measure = async ({ id }) => sharpness.set(id, scoreSharpness(await pictureGrey(id, SIDE)));
   const options = { concurrency: MEASURED_AT_ONCE, onProgress, signal };
-  await readEach(entries, measure, options).catch(() => {});
+  await readEach(entries, measure, options).catch(orLog('Measuring sharpness'));
   return sharpness;
 }

@@ -1,12 +1,13 @@
 // The record of what the user confirmed on this device. Uploads go by it and never by what a trip
 // says, so neither a buddy nor the server can make this phone send a photo.
+import { randomUUID } from 'expo-crypto';
 import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import pLimit from 'p-limit';
-import { randomUUID } from 'expo-crypto';
+import { orLog } from '../../utils/errors';
 import { listFiles, removeFile } from '../device/files';
 import { forgetAssets } from '../device/library';
-import { keyOf, readRecord, tripIdOf, writeRecord } from './records';
+import { readRecord, recordKey, tripIdInKey, writeRecord } from './records';
 
 /** Lets the library drop its copies of the assets that no trip of any account here still holds. */
 async function freeAssets(localAssetIds, picksInMemory) {
@@ -38,7 +39,7 @@ export function createConfirmedPicks(userId) {
 
   async function load(folder) {
     for (const key of await listFiles(folder)) {
-      const tripId = tripIdOf(key);
+      const tripId = tripIdInKey(key);
       const record = !picksOf(tripId).some((pick) => pick.key === key) && (await readRecord(key));
       if (record) include({ ...record, key, tripId });
     }
@@ -66,13 +67,13 @@ export function createConfirmedPicks(userId) {
     tripIds: () => [...trips.keys()],
     unfinishedTripIds: () => [...trips.keys()].filter((id) => !picksOf(id).every(isFinished)),
     /** Takes in the picks of earlier runs and other tabs, for one trip or for all. */
-    load: (...tripId) => inTurn(load, keyOf('picks', userId, ...tripId)),
+    load: (...tripId) => inTurn(load, recordKey('picks', userId, ...tripId)),
     save: () => inTurn(save),
 
     confirm(tripId, items) {
       const fresh = items.filter((item) => !pickWith(tripId, item.id));
       if (fresh.length === 0) return;
-      const pick = { key: keyOf('picks', userId, tripId, `${randomUUID()}.json`), tripId };
+      const pick = { key: recordKey('picks', userId, tripId, `${randomUUID()}.json`), tripId };
       const assets = Object.fromEntries(fresh.map((item) => [item.id, item.localAssetId]));
       update(pick, { assets, isOpened: false, outcomes: {} });
       include(pick);
@@ -95,7 +96,7 @@ export function createConfirmedPicks(userId) {
       update(pick, cause && { lastFailure: cause });
     },
 
-    lastFailureOf: (tripId, itemId) => pickWith(tripId, itemId)?.lastFailure,
+    findLastFailure: (tripId, itemId) => pickWith(tripId, itemId)?.lastFailure,
 
     /** Forgets items that have left a trip for good: those named, or else all of them. */
     async release(tripId, itemIds) {
@@ -107,7 +108,7 @@ export function createConfirmedPicks(userId) {
         return gone.map((id) => assets[id]);
       });
       // This is how a full disk gets room again, so it goes on whatever could not be saved.
-      await inTurn(save).catch(() => {});
+      await inTurn(save).catch(orLog('Saving a pick'));
       await free(assetIds);
     },
   };

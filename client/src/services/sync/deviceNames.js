@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import { withPlaces } from '#core/route';
+import { logError } from '../../utils/errors';
 import { loadDevicePlaces } from '../places';
 
 /**
@@ -26,7 +27,10 @@ export function createNamer(onLoad) {
     });
     if (lacksName && !describe) {
       // Until the table can be read, stops go by their numbers.
-      loading ??= load().catch(() => (loading = null));
+      loading ??= load().catch((error) => {
+        logError('Loading places', error);
+        loading = null;
+      });
       return trip;
     }
     named.set(trip, lacksName ? result : trip);

@@ -6,13 +6,13 @@ import uniq from 'lodash/uniq';
 import pLimit from 'p-limit';
 import { MAX_EDITS_PER_CALL } from '#core/sync';
 import { listFiles, removeFile } from '../device/files';
-import { keyOf, readRecord, tripIdOf, writeRecord } from './records';
+import { readRecord, recordKey, tripIdInKey, writeRecord } from './records';
 
 // Keeps a call under 1 MB, which a slow connection and a proxy's default limit both let through.
 const MAX_ITEMS_PER_CALL = 2000;
 
 export const tripsInOutbox = async (userId) =>
-  uniq((await listFiles(keyOf('outbox', userId))).map(tripIdOf));
+  uniq((await listFiles(recordKey('outbox', userId))).map(tripIdInKey));
 
 /** The edits that add `items`, each small enough for one call. */
 export const editsAdding = (items) =>
@@ -23,7 +23,7 @@ export const editsAdding = (items) =>
 
 /** The edits of one trip that the server has yet to answer, oldest first. */
 export function createOutbox(userId, tripId) {
-  const folder = keyOf('outbox', userId, tripId);
+  const folder = recordKey('outbox', userId, tripId);
   const inTurn = pLimit(1);
   const seenKeys = new Set();
   let waiting = [];
@@ -60,21 +60,21 @@ export function createOutbox(userId, tripId) {
   }
 
   return {
-    editAt: (index) => waiting[index]?.edit,
-    has: (type) => waiting.some(({ edit }) => edit.type === type),
-    isEmpty: () => waiting.length === 0,
-    lastEditedAt: () => lastAt,
-    answeredIds: () => answered.map(({ edit }) => edit.id),
+    /** Yields the edits in order, also those that are queued while it is being read. */
+    *edits() {
+      for (let index = 0; index < waiting.length; index += 1) yield waiting[index].edit;
+    },
+    /** When the newest waiting edit was made, or null if none waits. */
+    lastEditedAt: () => (waiting.length > 0 ? lastAt : null),
 
     /** Takes in what an earlier run or another tab queued. Resolves to whether there was any. */
     adopt: (answeredIds = []) => inTurn(adopt, answeredIds),
     save: () => inTurn(save),
-    removeAnswered: () => inTurn(removeAnswered),
 
     add(edit) {
       // The order holds even where the clock is set back.
       lastAt = Math.max(Date.now(), lastAt + 1);
-      const key = keyOf(folder, `${edit.id}.json`);
+      const key = recordKey(folder, `${edit.id}.json`);
       seenKeys.add(key);
       waiting.push({ key, at: lastAt, edit, isSaved: false });
     },
@@ -90,10 +90,11 @@ export function createOutbox(userId, tripId) {
       return batch;
     },
 
-    /** Their files stay until `removeAnswered`, for a copy of the trip must hold them first. */
-    markAnswered(edits) {
+    /** Takes answered edits off the queue. Their files go once `saveCopy(editIds)` has kept them. */
+    async settle(edits, saveCopy) {
       answered.push(...waiting.filter(({ edit }) => edits.includes(edit)));
       waiting = waiting.filter(({ edit }) => !edits.includes(edit));
+      if (await saveCopy(answered.map(({ edit }) => edit.id))) await inTurn(removeAnswered);
     },
 
     /** Waits for writes under way, so that the folder can then be removed for good. */

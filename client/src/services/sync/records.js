@@ -8,8 +8,8 @@ const FORMAT = 1;
 // The outbox goes last: should the app die halfway, a queued deletion is still there to finish.
 const KINDS = ['posters', 'video-projects', 'pictures', 'picks', 'copies', 'outbox'];
 
-export const keyOf = (...parts) => parts.join('/');
-export const tripIdOf = (key) => key.split('/')[2];
+export const recordKey = (...parts) => parts.join('/');
+export const tripIdInKey = (key) => key.split('/')[2];
 
 export const encodeRecord = (record) => JSON.stringify({ format: FORMAT, ...record });
 
@@ -25,5 +25,5 @@ export const writeRecord = (key, record) => writeText(key, encodeRecord(record))
 /** Removes all that is kept of one trip, or without a `tripId` of all the user's trips. */
 export async function removeRecords(userId, ...tripId) {
   await removeVideos(userId, ...tripId);
-  for (const kind of KINDS) await removeFolder(keyOf(kind, userId, ...tripId));
+  for (const kind of KINDS) await removeFolder(recordKey(kind, userId, ...tripId));
 }

@@ -1,39 +1,57 @@
+import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
+import isError from 'lodash/isError';
 import pLimit from 'p-limit';
 import { applyEdit, Refusal } from '#core/route';
-import { api } from '../api';
+import { logError, orLog } from '../../utils/errors';
+import { deleteTrip, fetchTrip, sendEdits } from '../api/trips';
 import { createOutbox } from './outbox';
-import { replay } from './replay';
 import { createServerCopy } from './serverCopy';
 
 const DELETION = 'deleteTrip';
+const SLICE_MS = 25;
 
 /**
- * One trip on this device: the server's copy, the outbox, and `trip`, which is the one laid over the
- * other. It tells `on` of each `change`, `answer` and failure, and when the trip is `gone`.
+ * One trip on this device: the server's copy with the outbox's edits applied on top. It tells `on`
+ * of each `change`, `answer` and `saveFailure`, and when the trip is `gone`.
  */
 export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   const outbox = createOutbox(userId, tripId);
   const copy = createServerCopy(userId, tripId);
   const inTurn = pLimit(1);
-  const path = `/trips/${tripId}`;
+  let trip = null;
+  let hasAsked = false;
+  let failure = null;
   let nextSync = null;
   let needsRebase = false;
 
-  function show(trip) {
-    if (replica.isRemoved()) replica.trip = null;
-    else if (!isEqual(trip, replica.trip)) replica.trip = trip;
+  const hasUnsent = () => outbox.lastEditedAt() !== null;
+  const isRemoved = () => [...outbox.edits()].some(({ type }) => type === DELETION);
+
+  /** Works in slices. An edit that no longer fits is passed over: the server will say why. */
+  async function rebase() {
+    let next = copy.current?.trip ?? null;
+    let sliceStart = Date.now();
+    for (const edit of outbox.edits()) {
+      const edited = attempt(applyEdit, next, edit, userId);
+      if (!isError(edited)) next = edited;
+      if (Date.now() - sliceStart > SLICE_MS) {
+        await new Promise((resolve) => setTimeout(resolve));
+        sliceStart = Date.now();
+      }
+    }
+    if (isRemoved()) trip = null;
+    else if (!isEqual(next, trip)) trip = next;
   }
-  const rebase = () => replay(copy.current?.trip ?? null, outbox, userId, show);
 
   async function load() {
     await outbox.adopt(await copy.load());
     await rebase();
   }
 
-  async function drop({ isExpected = replica.trip === null } = {}) {
-    const hadUnsent = !outbox.isEmpty();
-    replica.trip = null;
+  async function drop({ isExpected = trip === null } = {}) {
+    const hadUnsent = hasUnsent();
+    trip = null;
     copy.clear();
     await outbox.clear();
     await on.gone({ isExpected, hadUnsent });
@@ -41,11 +59,11 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
 
   async function ask(edits) {
     const known = copy.current?.version;
-    if (replica.isRemoved()) return api(path, { method: 'DELETE', signal });
-    if (edits.length === 0) return api(known ? `${path}?known=${known}` : path, { signal });
+    if (isRemoved()) return deleteTrip(tripId, signal);
+    if (edits.length === 0) return fetchTrip(tripId, { known, signal });
     // A new live trip would be made a draft by an old one that the user has already deleted.
     if (edits[0].type === 'createTrip' && edits[0].status === 'live') await sendDeletions();
-    return api(`${path}/edits`, { method: 'POST', body: { known, edits }, signal });
+    return sendEdits(tripId, { known, edits }, signal);
   }
 
   async function callServer() {
@@ -59,68 +77,72 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
     const edits = sent.filter((edit) => !answer.postponedIds?.includes(edit.id));
     const before = copy.current?.trip;
     copy.take(answer);
-    outbox.markAnswered(edits);
     needsRebase ||= edits.length > 0 || copy.current.trip !== before;
-    await on.answer({ before, after: copy.current.trip, edits, refusals: answer.refusals ?? [] });
-    // On a full disk the edits stay queued, and the server will know them again.
-    await copy.save(outbox.answeredIds()).then(outbox.removeAnswered, () => {});
+    await outbox.settle(edits, async (answeredIds) => {
+      await on.answer({ before, after: copy.current.trip, edits, refusals: answer.refusals ?? [] });
+      // On a full disk the edits' files stay, and the server will know them again.
+      return copy.save(answeredIds).then(() => true, orLog('Saving a trip', false));
+    });
   }
 
   async function exchange() {
     nextSync = null;
     if (signal.aborted) return;
-    needsRebase = await outbox.adopt().catch(() => false);
+    needsRebase = await outbox.adopt().catch(orLog('Reading the outbox', false));
     try {
       do await callServer();
-      while (!outbox.isEmpty());
-      replica.failure = null;
+      while (hasUnsent());
+      failure = null;
     } catch (error) {
-      replica.failure = error;
+      logError('Syncing a trip', error);
+      failure = error;
       // A disk that was full may have room by now.
-      await outbox.save().catch(() => {});
+      await outbox.save().catch(orLog('Saving the outbox'));
     }
     if (needsRebase) await rebase();
-    replica.hasAsked = true;
+    hasAsked = true;
     on.change();
   }
 
-  function tripAfter(edits) {
-    if (!replica.trip && edits[0].type !== 'createTrip') {
+  function preview(edits) {
+    if (!trip && edits[0].type !== 'createTrip') {
       throw new Refusal('TRIP_GONE', 'This trip is not available.');
     }
-    return edits.reduce((trip, edit) => applyEdit(trip, edit, userId), replica.trip);
+    return edits.reduce((next, edit) => applyEdit(next, edit, userId), trip);
   }
 
-  function queue(edits, trip) {
+  function queue(edits, edited) {
     edits.forEach(outbox.add);
-    replica.trip = trip;
+    trip = edited;
     on.change();
     return outbox.save().catch(on.saveFailure);
   }
 
-  const replica = {
-    trip: null,
-    hasAsked: false,
-    /** Why the last exchange with the server failed, if it did. */
-    failure: null,
+  return {
     /** What cannot be read now is fetched or adopted at the next sync. */
-    loaded: inTurn(() => load().catch(() => {})),
-    serverCopy: () => copy.current,
-    isRemoved: () => outbox.has(DELETION),
-    hasUnsent: () => !outbox.isEmpty(),
-    updatedAt: () => (outbox.isEmpty() ? copy.current?.updatedAt : outbox.lastEditedAt()),
+    loaded: inTurn(() => load().catch(orLog('Loading a trip'))),
 
-    tripAfter,
+    /** How things stand. `failure` is why the last exchange with the server failed, if it did. */
+    status: () => ({
+      ...{ trip, hasAsked, failure, hasUnsent: hasUnsent(), isRemoved: isRemoved() },
+      version: copy.current?.version,
+      uploadedCount: copy.current?.uploadedCount ?? 0,
+      updatedAt: outbox.lastEditedAt() ?? copy.current?.updatedAt,
+    }),
+    /** Whether both this device and the server have the item in the trip. */
+    sharesItem: (itemId) => Boolean(trip?.items[itemId] && copy.current?.trip.items[itemId]),
+
+    /** The trip as these edits would leave it. */
+    preview,
     /** Applies all the edits or throws. The promise is for their saving, and never rejects. */
-    edit: (edits) => queue(edits, tripAfter(edits)),
+    edit: (edits) => queue(edits, preview(edits)),
     remove: (id) => queue([{ id, type: DELETION }], null),
 
     /** Sends the outbox and takes the server's trip. Calls that come meanwhile share the next turn. */
     sync: () => (nextSync ??= inTurn(exchange)),
     forget() {
-      replica.hasAsked = true;
+      hasAsked = true;
       return inTurn(drop, { isExpected: true }).then(on.change);
     },
   };
-  return replica;
 }

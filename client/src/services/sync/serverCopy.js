@@ -2,14 +2,14 @@
 // edit is a small write.
 import { withChanges } from '#core/sync';
 import { writeText } from '../device/files';
-import { encodeRecord, keyOf, readRecord, writeRecord } from './records';
+import { encodeRecord, readRecord, recordKey, writeRecord } from './records';
 
 const MAX_RECENT_LENGTH = 200_000;
 
 /** `current` is `{ trip, version, updatedAt, uploadedCount }`, or null before the first answer. */
 export function createServerCopy(userId, tripId) {
-  const snapshotKey = keyOf('copies', userId, tripId, 'snapshot.json');
-  const recentKey = keyOf('copies', userId, tripId, 'recent.json');
+  const snapshotKey = recordKey('copies', userId, tripId, 'snapshot.json');
+  const recentKey = recordKey('copies', userId, tripId, 'recent.json');
   let recent = null;
   let isSaved = true;
 

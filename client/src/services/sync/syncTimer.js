@@ -17,11 +17,15 @@ export function createSyncTimer(replica, { isOnline, signal, onStuck }) {
   signal.addEventListener('abort', () => clearTimeout(timer));
 
   const isShown = () => watchers > 0 && AppState.currentState !== 'background';
-  const isWanted = () => replica.hasUnsent() || (isShown() && (replica.trip || replica.failure));
+  function isWanted() {
+    const { trip, failure, hasUnsent } = replica.status();
+    return hasUnsent || (isShown() && (trip || failure));
+  }
 
   function planNext() {
-    failures = replica.failure && isOnline() ? failures + 1 : 0;
-    if (failures === FAILURES_TO_TELL && replica.hasUnsent()) onStuck(replica.failure);
+    const { failure, hasUnsent } = replica.status();
+    failures = failure && isOnline() ? failures + 1 : 0;
+    if (failures === FAILURES_TO_TELL && hasUnsent) onStuck(failure);
     clearTimeout(timer);
     if (signal.aborted || !isWanted()) return;
     const wait = failures ? Math.min(LONGEST_WAIT_MS, 500 * 2 ** failures) : POLL_MS;

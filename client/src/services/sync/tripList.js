@@ -3,19 +3,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import orderBy from 'lodash/orderBy';
-import { decodeRecord, encodeRecord, keyOf } from './records';
+import { orLog } from '../../utils/errors';
+import { decodeRecord, encodeRecord, recordKey } from './records';
 
-const summaryKey = (userId, tripId = '') => keyOf('summaries', userId, tripId);
+const summaryKey = (userId, tripId = '') => recordKey('summaries', userId, tripId);
 
-const keysOf = async (userId) =>
+const listSummaryKeys = async (userId) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(summaryKey(userId)));
 
 export async function removeSummaries(userId) {
-  for (const key of await keysOf(userId)) await AsyncStorage.removeItem(key);
+  for (const key of await listSummaryKeys(userId)) await AsyncStorage.removeItem(key);
 }
 
 // What storage loses here, the next refresh or the outbox brings back.
-const ignore = () => {};
+const carryOn = orLog('Storing the list of trips');
 
 /** One account's trips. `show` gets `{ summaries, isListed }`: the live trip, then the latest. */
 export function createTripList(userId, show) {
@@ -31,12 +32,12 @@ export function createTripList(userId, show) {
   function keep(summary) {
     if (isEqual(summaries.get(summary.id), summary)) return false;
     summaries.set(summary.id, summary);
-    AsyncStorage.setItem(summaryKey(userId, summary.id), encodeRecord(summary)).catch(ignore);
+    AsyncStorage.setItem(summaryKey(userId, summary.id), encodeRecord(summary)).catch(carryOn);
     return true;
   }
 
   async function load() {
-    for (const [, text] of await AsyncStorage.multiGet(await keysOf(userId))) {
+    for (const [, text] of await AsyncStorage.multiGet(await listSummaryKeys(userId))) {
       const summary = decodeRecord(text);
       if (summary && !summaries.has(summary.id)) summaries.set(summary.id, summary);
     }
@@ -44,13 +45,13 @@ export function createTripList(userId, show) {
   }
 
   return {
-    load: () => load().catch(ignore),
+    load: () => load().catch(carryOn),
     get: (tripId) => summaries.get(tripId),
     put: (summary) => keep(summary) && publish(),
 
     async remove(tripId) {
       if (summaries.delete(tripId)) publish();
-      await AsyncStorage.removeItem(summaryKey(userId, tripId)).catch(ignore);
+      await AsyncStorage.removeItem(summaryKey(userId, tripId)).catch(carryOn);
     },
 
     /**

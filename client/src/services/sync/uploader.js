@@ -1,6 +1,7 @@
 import throttle from 'lodash/throttle';
 import pLimit from 'p-limit';
 import pRetry from 'p-retry';
+import { logError, orLog } from '../../utils/errors';
 import { NotUploadable, uploadPicture } from './uploadGate';
 
 const AT_ONCE = 3;
@@ -12,15 +13,15 @@ const mayPass = (error) =>
   !(error instanceof NotUploadable) && !REFUSED_FOR_GOOD.includes(error.status);
 
 /**
- * Works through the confirmed picks, a few pictures at a time. `replicaOf(tripId)` gives a trip that
+ * Works through the confirmed picks, a few pictures at a time. `findReplica(tripId)` gives a trip that
  * is open, and `onChange(tripId)` follows each step.
  */
-export function createUploader({ picks, replicaOf, signal, isOnline, onChange }) {
+export function createUploader({ picks, findReplica, signal, isOnline, onChange }) {
   const limit = pLimit(AT_ONCE);
   const queued = new Set();
   const sending = new Set();
   // Progress that is lost is found again: a slot says whether its picture is there already.
-  const save = () => picks.save().catch(() => {});
+  const save = () => picks.save().catch(orLog('Saving upload progress'));
   const saveSoon = throttle(save, SAVE_EVERY_MS);
   signal.addEventListener('abort', () => {
     limit.clearQueue();
@@ -29,11 +30,8 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
   });
 
   /** The server must know the item, and the user must not have removed it since. */
-  function canSend(tripId, itemId) {
-    const replica = replicaOf(tripId);
-    const isInTrip = replica?.trip?.items[itemId] && replica.serverCopy()?.trip.items[itemId];
-    return Boolean(isInTrip) && isOnline() && !signal.aborted;
-  }
+  const canSend = (tripId, itemId) =>
+    findReplica(tripId)?.sharesItem(itemId) && isOnline() && !signal.aborted;
 
   /** Resolves to no outcome where the item has to wait, which does not count as a try. */
   function send(tripId, itemId) {
@@ -43,9 +41,10 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
       return { outcome: 'uploaded' };
     };
     const options = { ...BACKOFF, shouldRetry: (error) => !signal.aborted && mayPass(error) };
-    return pRetry(attempt, options).catch((error) =>
-      canSend(tripId, itemId) ? { outcome: 'failed', cause: error.message } : {},
-    );
+    return pRetry(attempt, options).catch((error) => {
+      logError('Uploading a photo', error);
+      return canSend(tripId, itemId) ? { outcome: 'failed', cause: error.message } : {};
+    });
   }
 
   async function run(tripId, itemId) {
@@ -75,8 +74,8 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
   }
 
   /** 'local', 'uploading', 'uploaded' or 'failed', for each confirmed item that is in the trip. */
-  function statesOf(tripId) {
-    const items = replicaOf(tripId)?.trip?.items ?? {};
+  function listStates(tripId) {
+    const items = findReplica(tripId)?.status().trip?.items ?? {};
     const states = {};
     for (const { assets, outcomes } of picks.picksOf(tripId)) {
       for (const id of Object.keys(assets)) {
@@ -88,9 +87,9 @@ export function createUploader({ picks, replicaOf, signal, isOnline, onChange })
 
   return {
     resume,
-    statesOf,
+    listStates,
     retry(tripId) {
-      for (const [itemId, state] of Object.entries(statesOf(tripId))) {
+      for (const [itemId, state] of Object.entries(listStates(tripId))) {
         if (state === 'failed') picks.setOutcome(tripId, itemId, undefined);
       }
       resume(tripId);

@@ -1,28 +1,35 @@
+import { randomUUID } from 'expo-crypto';
 import difference from 'lodash/difference';
 import filter from 'lodash/filter';
 import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
-import { assetOf, routeOf } from '#core/route';
-import { summaryOf } from '#core/sharing';
-import { heldItemIds } from '#core/sync';
-import { api } from '../api';
+import { buildRoute, editSchema, identifyAsset } from '#core/route';
+import { summarize } from '#core/sharing';
+import { retainedItemIds } from '#core/sync';
+import { orLog } from '../../utils/errors';
+import { fetchTrips } from '../api/trips';
 import { keptAssetIds } from '../device/library';
-import { forgetPictures, keepPicturesOf } from '../remotePictures';
+import { forgetPictures, keepPicturesFor } from '../remotePictures';
 import { createConfirmedPicks } from './confirmedPicks';
 import { createNamer } from './deviceNames';
 import { goneMessage, refusalMessage, saveFailureMessage, stuckMessage } from './messages';
-import { tripsInOutbox } from './outbox';
+import { editsAdding, tripsInOutbox } from './outbox';
 import { removeRecords } from './records';
 import { createReplica } from './replica';
 import { createSyncTimer } from './syncTimer';
 import { createTripList, removeSummaries } from './tripList';
 import { createUploader } from './uploader';
 
+const validate = (edit) => editSchema.parse({ ...edit, id: randomUUID() });
+
 /** The items that an answer took out of a trip for good, or never let in. */
 function itemsLost({ before, after, edits }) {
   const sent = edits.flatMap((edit) => edit.items ?? []).map((item) => item.id);
   if (after === before) return sent.filter((id) => !after.items[id]);
-  return difference([...(before ? heldItemIds(before) : []), ...sent], [...heldItemIds(after)]);
+  return difference(
+    [...(before ? retainedItemIds(before) : []), ...sent],
+    [...retainedItemIds(after)],
+  );
 }
 
 /**
@@ -40,26 +47,24 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   const namer = createNamer(() => [...trips.keys()].forEach(show));
   const uploader = createUploader({
     ...{ picks, signal, isOnline },
-    replicaOf: (tripId) => trips.get(tripId)?.replica,
-    onChange: (tripId) => host.showUploads(tripId, uploader.statesOf(tripId)),
+    findReplica: (tripId) => trips.get(tripId)?.replica,
+    onChange: (tripId) => host.showUploads(tripId, uploader.listStates(tripId)),
   });
   const warnOfFailedSave = (error) => host.notify(saveFailureMessage(error));
 
   function show(tripId) {
     const { replica } = trips.get(tripId);
-    const trip = replica.trip && namer.withNames(replica.trip);
-    const route = trip && routeOf(trip);
-    const { version, uploadedCount = 0 } = replica.serverCopy() ?? {};
-    const isSettled = replica.hasAsked || replica.isRemoved();
+    const { hasAsked, isRemoved, failure, hasUnsent, uploadedCount, ...rest } = replica.status();
+    const trip = rest.trip && namer.withNames(rest.trip);
+    const route = trip && buildRoute(trip);
     host.showTrip(tripId, {
-      ...{ trip, route, uploadedCount },
-      state: (trip && 'ready') ?? (isSettled ? 'unavailable' : 'loading'),
+      ...{ trip, route, uploadedCount, hasUnsent },
+      state: (trip && 'ready') ?? (hasAsked || isRemoved ? 'unavailable' : 'loading'),
       isOwner: trip?.ownerId === userId,
-      isAway: !trip && !replica.isRemoved() && replica.failure !== null,
-      hasUnsent: replica.hasUnsent(),
+      isAway: !trip && !isRemoved && failure !== null,
     });
-    if (route) list.put({ ...summaryOf(route), version, updatedAt: replica.updatedAt() });
-    else if (replica.isRemoved()) list.remove(tripId);
+    if (route) list.put({ ...summarize(route), version: rest.version, updatedAt: rest.updatedAt });
+    else if (isRemoved) list.remove(tripId);
     uploader.resume(tripId);
   }
 
@@ -68,7 +73,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     const lost = itemsLost(answer);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];
-    await Promise.all(freeing).catch(() => {});
+    await Promise.all(freeing).catch(orLog('Freeing pictures'));
   }
 
   async function dropTrip(tripId, { isExpected, hadUnsent }) {
@@ -84,8 +89,8 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   async function sendDeletions() {
     await started;
     for (const { replica, syncNow } of trips.values()) {
-      if (replica.isRemoved()) await syncNow();
-      if (replica.isRemoved()) throw replica.failure;
+      if (replica.status().isRemoved) await syncNow();
+      if (replica.status().isRemoved) throw replica.status().failure;
     }
   }
 
@@ -99,7 +104,8 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     };
     const replica = createReplica({ userId, tripId, signal, on, sendDeletions });
     const loaded = replica.loaded.then(async () => {
-      if (replica.trip) namer.withNames(replica.trip);
+      const { trip } = replica.status();
+      if (trip) namer.withNames(trip);
       await namer.settled();
       show(tripId);
     });
@@ -109,17 +115,31 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     return trips.get(tripId);
   }
 
-  function edit(tripId, edits) {
+  function queue(tripId, edits) {
     const { replica, wake } = open(tripId);
     const saved = replica.edit(edits);
     wake();
     return saved;
   }
 
+  /** The record of the pick is saved first, so that no queued item is ever without it. */
+  async function addConfirmed(tripId, items) {
+    const edits = editsAdding(items).map(validate);
+    const { replica, loaded, syncNow } = open(tripId);
+    await Promise.all([picksLoaded, loaded]);
+    if (!replica.status().trip) await syncNow();
+    // A photo that is picked again keeps the item that it has, whichever device added it.
+    const own = filter(replica.preview(edits).items, { addedBy: userId });
+    picks.confirm(tripId, intersectionBy(own, items, identifyAsset));
+    await picks.save().catch(warnOfFailedSave);
+    await queue(tripId, edits);
+    return intersectionBy(own, items, 'id').length;
+  }
+
   /** Goes on with what an earlier run, or a tab that has closed, left unsent. */
   async function resume() {
     await picksLoaded;
-    const queued = await tripsInOutbox(userId).catch(() => []);
+    const queued = await tripsInOutbox(userId).catch(orLog('Reading the outbox', []));
     const tripIds = new Set([...queued, ...picks.unfinishedTripIds()]);
     await Promise.all([...tripIds].map((tripId) => open(tripId).loaded));
     if (isOnline()) for (const tripId of tripIds) open(tripId).syncNow();
@@ -127,43 +147,45 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
 
   async function refresh() {
     await started;
-    const answer = await api('/trips', { signal }).catch(() => null);
+    const answer = await fetchTrips({ signal }).catch(orLog('Listing trips', null));
     const stale = answer ? list.takeListed(answer.trips, (id) => trips.has(id)) : [];
     await Promise.all(stale.map((tripId) => open(tripId).syncNow()));
     list.markKnown();
   }
 
-  const picksLoaded = picks.load().catch(() => {});
+  const picksLoaded = picks.load().catch(orLog('Reading picks'));
   const started = list.load().then(resume);
-  keepPicturesOf(userId, list.get);
+  keepPicturesFor(userId, list.get);
 
   return {
     userId,
-    open,
-    edit,
+    edit: (tripId, edit) => queue(tripId, [validate(edit)]),
     refresh,
     retryUploads: uploader.retry,
-    uploadFailureOf: picks.lastFailureOf,
-    freeAssets: picks.free,
+    findUploadFailure: picks.findLastFailure,
+    watch: (tripId) => open(tripId).watch(),
+    sync: (tripId) => open(tripId).syncNow(),
+    forget: (tripId) => open(tripId).replica.forget(),
 
-    /** The record of the pick is saved first, so that no queued item is ever without it. */
-    async addConfirmed(tripId, items, edits) {
-      const { replica, loaded, syncNow } = open(tripId);
-      await Promise.all([picksLoaded, loaded]);
-      if (!replica.trip) await syncNow();
-      // A photo that is picked again keeps the item that it has, whichever device added it.
-      const own = filter(replica.tripAfter(edits).items, { addedBy: userId });
-      picks.confirm(tripId, intersectionBy(own, items, assetOf));
-      await picks.save().catch(warnOfFailedSave);
-      await edit(tripId, edits);
-      return intersectionBy(own, items, 'id').length;
+    async remove(tripId) {
+      const { replica, loaded, wake } = open(tripId);
+      await loaded;
+      await replica.remove(randomUUID());
+      wake();
     },
 
+    /** Resolves to how many were new. Where that fails, the device keeps no copy of their assets. */
+    addConfirmed: (tripId, items) =>
+      addConfirmed(tripId, items).catch(async (error) => {
+        await picks.free(items.map((item) => item.localAssetId));
+        throw error;
+      }),
+
     async startUploads(tripId) {
-      await picks.load(tripId).catch(() => {});
+      await picks.load(tripId).catch(orLog('Reading picks'));
       picks.open(tripId);
       uploader.resume(tripId);
-      await picks.save().catch(() => {});
+      await picks.save().catch(orLog('Saving picks'));
     },
 
     wake() {
@@ -176,7 +198,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
 
     close() {
       closing.abort();
-      keepPicturesOf(null);
+      keepPicturesFor(null);
     },
   };
 }

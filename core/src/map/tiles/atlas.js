@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 import { cutTile, PATH_EXTENT } from './cut.js';
-import { packOf, sourcesOf, tileKey, tilesCovering } from './grid.js';
+import { findPack, listSources, tileKey, tilesCovering } from './grid.js';
 import { decodeTile, openPack } from './pack.js';
 
 // Zero bytes decode as empty lists. Tiles of open sea are not stored.
@@ -39,19 +39,19 @@ export function createAtlas(readPack) {
   }
 
   async function loadFinest(address) {
-    const sources = sourcesOf(address);
+    const sources = listSources(address);
     for (const source of sources) {
-      if (await loadPack(packOf(source))) return source === sources[0];
+      if (await loadPack(findPack(source))) return source === sources[0];
     }
     return false;
   }
 
   /** The tile for one of `tilesCovering`, from the finest data loaded, or null without any. */
   function tileFor(address) {
-    const source = sourcesOf(address).find((it) => packs.has(packOf(it)));
+    const source = listSources(address).find((it) => packs.has(findPack(it)));
     if (!source) return null;
     const key = tileKey(source);
-    const decode = () => decodeTile(packs.get(packOf(source)).get(key) ?? OPEN_SEA);
+    const decode = () => decodeTile(packs.get(findPack(source)).get(key) ?? OPEN_SEA);
     const name = `${tileKey(address)}/${source.z}`;
     const { copy, left, top, size } = address;
     return {

@@ -22,7 +22,7 @@ const TILES_ACROSS_PACK = 16;
 export const tileKey = ({ z, x, y }) => `${z}-${x}-${y}`;
 
 /** The name of the file that holds a data tile. */
-export const packOf = ({ z, x, y }) =>
+export const findPack = ({ z, x, y }) =>
   tileKey({ z, x: Math.floor(x / TILES_ACROSS_PACK), y: Math.floor(y / TILES_ACROSS_PACK) });
 
 /** The tile on level `z` that holds a point. */
@@ -33,7 +33,7 @@ export function tileAt({ x, y }, z) {
 }
 
 /** The data tiles that a tile can be cut from, the finest first. */
-export const sourcesOf = ({ z, x, y }) =>
+export const listSources = ({ z, x, y }) =>
   DATA_LEVELS.filter((level) => level.z <= z)
     .map((level) => ({ ...level, x: x >> (z - level.z), y: y >> (z - level.z) }))
     .reverse();
@@ -62,7 +62,7 @@ export function packsAround(points) {
     const steps = [-1 / 2 ** z, 1 / 2 ** z];
     for (const { x, y } of points) {
       for (const east of steps) {
-        for (const south of steps) names.add(packOf(tileAt({ x: x + east, y: y + south }, z)));
+        for (const south of steps) names.add(findPack(tileAt({ x: x + east, y: y + south }, z)));
       }
     }
   }

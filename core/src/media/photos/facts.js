@@ -1,7 +1,7 @@
 import { exifDigitizedTime, exifFacts, exifOriginalTime } from '../exif.js';
 import { mergeFacts, sizeFact, timeFact } from '../facts.js';
 import { FAULTS } from '../faults.js';
-import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, xmpTagsOf } from '../xmp.js';
+import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, parseXmpTags } from '../xmp.js';
 import { loadIptcTime, loadTags } from './tags.js';
 
 const MAX_HEAD_BYTES = 128 * 1024 * 1024;
@@ -23,7 +23,7 @@ async function readTags(file) {
 export async function photoFacts(file) {
   const { tags, head } = await readTags(file);
   const { exif, width, height, turn } = tags;
-  const xmp = xmpTagsOf(tags.xmpPacket);
+  const xmp = parseXmpTags(tags.xmpPacket);
   const captureTime =
     exifOriginalTime(exif) ??
     xmpOriginalTime(xmp) ??
@@ -42,5 +42,5 @@ export async function photoFacts(file) {
 }
 
 /** The EXIF orientation in a photo's bytes, from 1 (upright) to 8. */
-export const orientationOf = async (bytes) =>
+export const readOrientation = async (bytes) =>
   Number((await loadTags(bytes)).exif?.Orientation ?? 1);

@@ -13,7 +13,7 @@ const uint16 = (bytes, at) => bytes[at] * 256 + bytes[at + 1];
 export const isJpeg = (bytes) => bytes[0] === MARK && bytes[1] === START_OF_IMAGE;
 
 /** The segments before the pixels, or null if the bytes end sooner. */
-function segmentsOf(bytes) {
+function listSegments(bytes) {
   const segments = [];
   for (let at = 2; at + 4 <= bytes.length;) {
     if (bytes[at] !== MARK || !beginsSegment(bytes[at + 1])) {
@@ -37,7 +37,7 @@ const labelled = (segments, label) =>
 
 /** A JPEG's tags and size, as `loadTags` gives them. */
 export function jpegTags(bytes) {
-  const segments = segmentsOf(bytes);
+  const segments = listSegments(bytes);
   if (!segments) return { isComplete: false };
   const frame = segments.find((segment) => FRAME_HEADERS.includes(segment[1])) ?? [];
   return {

@@ -4,7 +4,7 @@ import { avif, gif, heic, jpeg, png, webp } from 'exifreader/formats';
 import { iptc, xmp } from 'exifreader/groups';
 import * as exifTags from 'exifreader/tags/exif';
 import { inflate } from 'pako';
-import { latin1, viewOf } from '../bytes.js';
+import { latin1, toDataView } from '../bytes.js';
 import { isJpeg, jpegTags } from './jpeg.js';
 import { addExifTags, EXIF_TAG_NAMES } from './tiff.js';
 
@@ -38,18 +38,18 @@ function rawProfile(text = '') {
 
 /** EXIF that exifreader finds but cannot read, as it has or lacks JPEG's label against the rule. */
 function unreadExifBlocks({ png: texts, metadataRange }, bytes) {
-  const blocksOf = (wanted) =>
+  const selectBlocks = (wanted) =>
     (metadataRange?.blocks ?? [])
       .filter(({ type }) => type === wanted)
       .map(({ start, end }) => bytes.subarray(start, end));
   const profiles = [
-    ...blocksOf('png').map((chunk) => EXIF_PROFILE.exec(latin1(chunk))?.[1]),
+    ...selectBlocks('png').map((chunk) => EXIF_PROFILE.exec(latin1(chunk))?.[1]),
     texts?.['Raw profile type APP1']?.description,
   ];
-  return [...blocksOf('exif'), ...profiles.map((text) => rawProfile(text))];
+  return [...selectBlocks('exif'), ...profiles.map((text) => rawProfile(text))];
 }
 
-function exifOf(tags, bytes) {
+function extractExif(tags, bytes) {
   if (!tags.exif) return unreadExifBlocks(tags, bytes).reduce(addExifTags, {});
   const flat = {};
   for (const name in tags.exif) flat[name] = exifText(tags.exif[name].value, name) || undefined;
@@ -64,7 +64,7 @@ const packetInText = (texts = {}) =>
 // A WebP of the simple kind has no room for metadata, and exifreader says nothing about it.
 const isWholeSimpleWebp = (bytes) =>
   /^WEBPVP8[ L]$/.test(latin1(bytes.subarray(8, 16))) &&
-  bytes.length >= viewOf(bytes).getUint32(4, true);
+  bytes.length >= toDataView(bytes).getUint32(4, true);
 
 /**
  * The `exif`, `xmpPacket` and size in the head of a photo. `isComplete` says whether the head
@@ -78,7 +78,7 @@ export async function loadTags(head) {
   return {
     isComplete: tags.metadataRange?.complete ?? (width > 0 || isWholeSimpleWebp(head)),
     metadataEnd: tags.metadataRange?.end,
-    exif: exifOf(tags, head),
+    exif: extractExif(tags, head),
     xmpPacket: tags.xmp?._raw ?? packetInText(tags.png),
     pngTime: tags.png?.['Creation Time']?.description,
     width,

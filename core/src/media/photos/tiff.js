@@ -1,4 +1,4 @@
-import { latin1, viewOf } from '../bytes.js';
+import { latin1, toDataView } from '../bytes.js';
 
 const MAIN_TAGS = {
   0x010f: 'Make',
@@ -48,7 +48,7 @@ const TYPES = {
   12: { size: 8, get: 'getFloat64' },
 };
 
-function valueOf({ bytes, view, isLittle }, entry) {
+function readValue({ bytes, view, isLittle }, entry) {
   const type = TYPES[view.getUint16(entry + 2, isLittle)];
   const count = view.getUint32(entry + 4, isLittle);
   if (!type) return '';
@@ -67,7 +67,7 @@ function valueOf({ bytes, view, isLittle }, entry) {
 }
 
 // A comment follows its character set's name, and may be in UTF-16. Other text ends at a zero.
-const textOf = (value, name) =>
+const toText = (value, name) =>
   (name === 'UserComment' ? value.replace(/\0/g, '') : value.split('\0', 1)[0]).trim();
 
 function readDirectory(tiff, pointer, names, tags, subdirectories = {}) {
@@ -78,7 +78,7 @@ function readDirectory(tiff, pointer, names, tags, subdirectories = {}) {
   for (let entry = start; entry + ENTRY_BYTES <= end; entry += ENTRY_BYTES) {
     const id = view.getUint16(entry, isLittle);
     if (subdirectories[id]) readDirectory(tiff, entry + 8, subdirectories[id], tags);
-    else if (names[id]) tags[names[id]] ??= textOf(valueOf(tiff, entry), names[id]) || undefined;
+    else if (names[id]) tags[names[id]] ??= toText(readValue(tiff, entry), names[id]) || undefined;
   }
 }
 
@@ -87,7 +87,7 @@ export function addExifTags(tags, block) {
   const start = latin1(block.subarray(0, 32)).search(/II\*|MM.\*/);
   if (start < 0 || start + 8 > block.length) return tags;
   const bytes = block.subarray(start);
-  const tiff = { bytes, view: viewOf(bytes), isLittle: latin1(bytes.subarray(0, 2)) === 'II' };
+  const tiff = { bytes, view: toDataView(bytes), isLittle: latin1(bytes.subarray(0, 2)) === 'II' };
   readDirectory(tiff, 4, MAIN_TAGS, tags, SUBDIRECTORIES);
   return tags;
 }

@@ -1,6 +1,6 @@
 // MP4 and QuickTime files are trees of boxes: a size, a four-letter type and a body. Walking them
 // by their sizes passes over the frames and the sample tables, however large those are.
-import { latin1, viewOf } from '../bytes.js';
+import { latin1, toDataView } from '../bytes.js';
 
 const MAX_BOXES = 2000;
 const MAX_BODY_BYTES = 256 * 1024;
@@ -10,7 +10,7 @@ export async function boxesIn(file, { start, end }, isLast = () => false) {
   const boxes = [];
   for (let at = start; at + 8 <= Math.min(end, file.size) && boxes.length < MAX_BOXES;) {
     const header = await file.read(at, 16);
-    const view = viewOf(header);
+    const view = toDataView(header);
     const isLarge = view.getUint32(0) === 1 && header.length === 16;
     const size = isLarge ? uint64(view, 8) : view.getUint32(0) || end - at;
     if (size < 8) break;
@@ -27,7 +27,7 @@ export const uint64 = (view, at) => view.getUint32(at) * 2 ** 32 + view.getUint3
 export const boxOfType = (boxes, ...types) => boxes.find(({ type }) => types.includes(type));
 
 /** A box's body, or its beginning if it is huge. Empty for a missing box. */
-export async function bodyOf(file, box) {
+export async function readBody(file, box) {
   if (!box) return new Uint8Array(0);
   return file.read(box.start, Math.min(box.end - box.start, MAX_BODY_BYTES));
 }

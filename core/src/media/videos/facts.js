@@ -1,9 +1,9 @@
-import { latin1, viewOf } from '../bytes.js';
+import { latin1, toDataView } from '../bytes.js';
 import { iso6709Fact } from '../coordinates.js';
 import { cameraFact, mergeFacts, positionFact, sizeFact, timeFact, utcFact } from '../facts.js';
 import { FAULTS } from '../faults.js';
-import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, xmpTagsOf } from '../xmp.js';
-import { bodyOf, boxesIn, boxOfType, uint64 } from './boxes.js';
+import { xmpDigitizedTime, xmpFacts, xmpOriginalTime, parseXmpTags } from '../xmp.js';
+import { readBody, boxesIn, boxOfType, uint64 } from './boxes.js';
 import { makerFacts } from './makers.js';
 import { textsIn } from './texts.js';
 
@@ -11,34 +11,34 @@ const QUICKTIME_EPOCH = Date.UTC(1904, 0, 1);
 const XMP_UUID = '\xbe\x7a\xcf\xcb';
 const FIXED_POINT = 0x10000;
 
-async function childrenOf(file, boxes, type) {
+async function readChildren(file, boxes, type) {
   const children = [];
   for (const box of boxes) if (box.type === type) children.push(...(await boxesIn(file, box)));
   return children;
 }
 
-async function outlineOf(file) {
+async function readOutline(file) {
   // A fragmented file goes on with thousands of boxes that hold only frames.
   const topLevel = await boxesIn(file, { start: 0, end: file.size }, (box) => box.type === 'moof');
   const movieBox = boxOfType(topLevel, 'moov');
   if (!movieBox || movieBox.end > file.size) throw new Error(FAULTS.cutShort);
   const movie = await boxesIn(file, movieBox);
-  const tracks = await childrenOf(file, movie, 'trak');
-  return { topLevel, movie, tracks, userData: await childrenOf(file, movie, 'udta') };
+  const tracks = await readChildren(file, movie, 'trak');
+  return { topLevel, movie, tracks, userData: await readChildren(file, movie, 'udta') };
 }
 
 // Some encoders count from 1970 in place of 1904.
 async function headerTime(file, movie) {
-  const body = await bodyOf(file, boxOfType(movie, 'mvhd'));
+  const body = await readBody(file, boxOfType(movie, 'mvhd'));
   if (body.length < 12) throw new Error(FAULTS.damaged);
-  const ms = 1000 * (body[0] === 1 ? uint64(viewOf(body), 4) : viewOf(body).getUint32(4));
+  const ms = 1000 * (body[0] === 1 ? uint64(toDataView(body), 4) : toDataView(body).getUint32(4));
   return utcFact(ms < -QUICKTIME_EPOCH ? ms : ms + QUICKTIME_EPOCH);
 }
 
 // A track's header ends with its matrix (36 bytes), its width and its height.
 async function frameSize(file, tracks) {
   for (const box of tracks.filter(({ type, start, end }) => type === 'tkhd' && end - start >= 44)) {
-    const view = viewOf(await file.read(box.end - 44, 44));
+    const view = toDataView(await file.read(box.end - 44, 44));
     if (view.byteLength < 44) throw new Error(FAULTS.damaged);
     const size = sizeFact(view.getUint16(36), view.getUint16(40), view.getInt32(0) === 0);
     if (size) return size;
@@ -50,28 +50,28 @@ async function frameSize(file, tracks) {
 function lociFact(body) {
   const at = body.indexOf(0, 6) + 2;
   if (at < 8 || at + 12 > body.length) return null;
-  const [lon, lat, altitude] = [0, 4, 8].map((step) => viewOf(body).getInt32(at + step));
+  const [lon, lat, altitude] = [0, 4, 8].map((step) => toDataView(body).getInt32(at + step));
   return positionFact(lat / FIXED_POINT, lon / FIXED_POINT, altitude / FIXED_POINT);
 }
 
-async function xmpOf(file, { topLevel, userData }) {
+async function findXmp(file, { topLevel, userData }) {
   let packet = boxOfType(userData, 'XMP_');
   for (const box of topLevel.filter(({ type }) => type === 'uuid')) {
     const isXmp = latin1(await file.read(box.start, 4)) === XMP_UUID;
     if (isXmp) packet = box;
   }
-  return xmpTagsOf(latin1(await bodyOf(file, packet)));
+  return parseXmpTags(latin1(await readBody(file, packet)));
 }
 
 /** A video's facts. The header's time comes late, because every export writes it anew. */
 export async function videoFacts(file) {
-  const outline = await outlineOf(file);
+  const outline = await readOutline(file);
   const { movie, tracks, userData } = outline;
   const header = await headerTime(file, movie);
   const texts = await textsIn(file, [...tracks, ...userData, ...movie]);
   const first = (factOf, ...names) => names.map((name) => factOf(texts.get(name))).find(Boolean);
   const text = (...names) => first((value) => value, ...names);
-  const xmp = await xmpOf(file, outline);
+  const xmp = await findXmp(file, outline);
   const { localTime, utcOffset, utcTime, ...maker } =
     (await makerFacts(file, outline, header)) ?? {};
 
@@ -84,7 +84,7 @@ export async function videoFacts(file) {
       first(timeFact, 'creation_time') ??
       xmpDigitizedTime(xmp),
     first(iso6709Fact, 'location.ISO6709', '©xyz', 'location'),
-    lociFact(await bodyOf(file, boxOfType(userData, 'loci'))),
+    lociFact(await readBody(file, boxOfType(userData, 'loci'))),
     cameraFact(
       text('make', '©mak', 'com.android.manufacturer'),
       text('model', '©mod', '©mdl', 'com.android.model'),

@@ -3,7 +3,7 @@
 import { latin1 } from '../bytes.js';
 import { cameraFact, mergeFacts, timeFact } from '../facts.js';
 import { photoFacts } from '../photos/facts.js';
-import { bodyOf, boxOfType } from './boxes.js';
+import { readBody, boxOfType } from './boxes.js';
 import { metaBoxes } from './texts.js';
 
 // Canon, Panasonic, Nikon, Fujifilm, Olympus, and Pentax or Kodak.
@@ -23,7 +23,7 @@ async function thumbnailFacts(file, start, end) {
 }
 
 async function cameraBoxFacts(file, box, header) {
-  const text = latin1(await bodyOf(file, box));
+  const text = latin1(await readBody(file, box));
   const jpegAt = text.indexOf(JPEG_WITH_EXIF);
   return mergeFacts(
     jpegAt >= 0 && (await thumbnailFacts(file, box.start + jpegAt, box.end)),
@@ -33,13 +33,13 @@ async function cameraBoxFacts(file, box, header) {
 
 // GoPros that know their zone (TZON) write UTC like a phone.
 async function goProFacts(file, userData, header) {
-  const settings = latin1(await bodyOf(file, boxOfType(userData, 'GPMF')));
+  const settings = latin1(await readBody(file, boxOfType(userData, 'GPMF')));
   const model = /MINF.{4}([ -~]+)/s.exec(settings)?.[1];
   return mergeFacts(cameraFact('GoPro', model), !settings.includes('TZON') && asWallClock(header));
 }
 
 async function sonyFacts(file, meta) {
-  const xml = latin1(await bodyOf(file, boxOfType(await metaBoxes(file, meta), 'xml ')));
+  const xml = latin1(await readBody(file, boxOfType(await metaBoxes(file, meta), 'xml ')));
   const attribute = (name) => new RegExp(`${name}="([^"]*)"`).exec(xml)?.[1];
   return mergeFacts(
     timeFact(attribute('CreationDate value')),

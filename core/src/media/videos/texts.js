@@ -1,5 +1,5 @@
-import { latin1, viewOf } from '../bytes.js';
-import { bodyOf, boxesIn, boxOfType } from './boxes.js';
+import { latin1, toDataView } from '../bytes.js';
+import { readBody, boxesIn, boxOfType } from './boxes.js';
 
 const MAX_TEXT_BYTES = 200;
 
@@ -8,7 +8,7 @@ async function textIn(file, box, skip) {
   return latin1(await file.read(box.start + skip, length)).split('\0')[0];
 }
 
-async function valueOf(file, item) {
+async function readValue(file, item) {
   const data = boxOfType(await boxesIn(file, item), 'data');
   return data && textIn(file, data, 8);
 }
@@ -26,9 +26,9 @@ async function listedTexts(file, meta) {
   const keyBoxes = keys ? await boxesIn(file, { ...keys, start: keys.start + 8 }) : [];
   const texts = [];
   for (const item of list ? await boxesIn(file, list) : []) {
-    const key = keyBoxes[viewOf(await file.read(item.start - 4, 4)).getUint32(0) - 1];
-    const name = key ? latin1(await bodyOf(file, key)) : item.type;
-    texts.push([name.replace('com.apple.quicktime.', ''), await valueOf(file, item)]);
+    const key = keyBoxes[toDataView(await file.read(item.start - 4, 4)).getUint32(0) - 1];
+    const name = key ? latin1(await readBody(file, key)) : item.type;
+    texts.push([name.replace('com.apple.quicktime.', ''), await readValue(file, item)]);
   }
   return texts;
 }
@@ -38,7 +38,7 @@ async function userText(file, box) {
   const [high, low] = await file.read(box.start, 2);
   const length = high * 256 + low;
   if (length > box.end - box.start) return textIn(file, box, 0);
-  return (await valueOf(file, box)) ?? (await textIn(file, box, 4)).slice(0, length);
+  return (await readValue(file, box)) ?? (await textIn(file, box, 4)).slice(0, length);
 }
 
 /** The named texts in a movie's `meta` and user data boxes, as a Map. */

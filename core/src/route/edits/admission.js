@@ -4,9 +4,9 @@ import { Refusal } from './refusal.js';
 import { write } from './tables.js';
 
 // Android numbers assets per phone, so an asset's id is only telling together with its time.
-export const assetOf = (item) => `${item.localAssetId}/${item.wallClock ?? item.utc}`;
+export const identifyAsset = (item) => `${item.localAssetId}/${item.wallClock ?? item.utc}`;
 
-const assetKey = (item) => `${item.addedBy}/${assetOf(item)}`;
+const assetKey = (item) => `${item.addedBy}/${identifyAsset(item)}`;
 
 /** The trip with those of the items whose assets it lacks. */
 export function admit(trip, items) {

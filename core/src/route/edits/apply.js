@@ -1,6 +1,6 @@
 import { createTrip } from '../trip.js';
 import { addItems, removeItems, setCover, setFavorite, shiftClock } from './itemEdits.js';
-import { holdNewcomers } from './keeping.js';
+import { assignNewcomers } from './keeping.js';
 import { moveItems, pinItems } from './placingEdits.js';
 import { Refusal } from './refusal.js';
 import { mergeStops, orderPhotos, renameStop, setMode, splitStop } from './stopEdits.js';
@@ -48,6 +48,6 @@ export function applyEdit(trip, edit, by) {
     throw new Refusal('OWNER_ONLY', 'Only the owner of the trip can make that change.');
   }
   if (isFinal) return apply(trip, edit, by);
-  const edited = apply(holdNewcomers(trip), edit, by);
+  const edited = apply(assignNewcomers(trip), edit, by);
   return edit.undoable ? logForUndo(trip, edited, edit, by) : edited;
 }

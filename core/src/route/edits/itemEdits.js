@@ -1,5 +1,5 @@
 import { distanceKm } from '../../geo/index.js';
-import { layoutOf } from '../layout.js';
+import { layOutTrip } from '../layout.js';
 import { STOP_RADIUS_KM } from '../rules.js';
 import { findStop } from '../stopRefs.js';
 import { cameraKey } from '../trip.js';
@@ -21,7 +21,7 @@ export function addItems(trip, { items }, by) {
 }
 
 export function removeItems(trip, { itemIds }) {
-  const edited = layoutOf(trip).stops.filter((stop) => trip.keptStops[stop.id]);
+  const edited = layOutTrip(trip).stops.filter((stop) => trip.keptStops[stop.id]);
   const removed = ['items', 'holds', 'favorites', 'landmarks'].reduce(
     (next, table) => erase(next, table, itemIds),
     keepRemains(trip, edited, itemIds),
@@ -44,10 +44,10 @@ export function shiftClock(trip, edit) {
   const key = cameraKey(edit);
   const itemIds = Object.keys(trip.holds).filter((id) => cameraKey(trip.items[id]) === key);
   const shifted = put(trip, 'clockShifts', key, edit.minutes || undefined);
-  const held = layoutOf(shifted);
-  const free = layoutOf(releaseGuesses(shifted, itemIds));
+  const assigned = layOutTrip(shifted);
+  const free = layOutTrip(releaseGuesses(shifted, itemIds));
   const leaving = itemIds.filter((id) => {
-    const [from, to] = [held, free].map((layout) => findStop(layout, [id]));
+    const [from, to] = [assigned, free].map((layout) => findStop(layout, [id]));
     return !to || distanceKm(from, to) > STOP_RADIUS_KM;
   });
   return releaseGuesses(shifted, leaving);

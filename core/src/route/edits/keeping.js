@@ -1,14 +1,14 @@
 // Stops are derived, so a decision about one needs something that lasts. To "keep" a stop is to
-// record it in `keptStops` and to hold its anchors there, whatever photos come or go later.
-import { layoutOf } from '../layout.js';
-import { isAnchor } from '../shots.js';
+// record it in `keptStops` and to hold its located there, whatever photos come or go later.
+import { layOutTrip } from '../layout.js';
+import { isLocated } from '../moments.js';
 import { findStop } from '../stopRefs.js';
 import { legEnds, legKey } from '../trip.js';
 import { Refusal } from './refusal.js';
 import { erase, write } from './tables.js';
 
 export function requireStop(trip, ref) {
-  const stop = findStop(layoutOf(trip), ref);
+  const stop = findStop(layOutTrip(trip), ref);
   if (!stop) throw new Refusal('STOP_GONE', 'That stop is no longer part of the trip.');
   return stop;
 }
@@ -20,30 +20,36 @@ export function requireNewStopId(trip, id) {
   }
 }
 
-const holdsFor = (trip, shots, stopId) =>
-  shots
-    .filter((shot) => trip.holds[shot.item.id]?.stopId !== stopId)
-    .map((shot) => [shot.item.id, { ...shot.hold, placement: shot.placement, stopId }]);
+const listAssignments = (trip, moments, stopId) =>
+  moments
+    .filter((moment) => trip.holds[moment.item.id]?.stopId !== stopId)
+    .map((moment) => [
+      moment.item.id,
+      { ...moment.assignment, placement: moment.placement, stopId },
+    ]);
 
-/** Holds shots in a stop. Each goes on showing how it was placed. */
-export const hold = (trip, shots, stopId) => write(trip, 'holds', holdsFor(trip, shots, stopId));
+/** Holds moments in a stop. Each goes on showing how it was placed. */
+export const assign = (trip, moments, stopId) =>
+  write(trip, 'holds', listAssignments(trip, moments, stopId));
 
-/** Holds the anchors that have joined kept stops since, so that the next edit cannot stir them. */
-export function holdNewcomers(trip) {
-  const holds = layoutOf(trip)
-    .shots.filter((shot) => !shot.hold && isAnchor(shot) && trip.keptStops[shot.stopId])
+/** Holds the located that have joined kept stops since, so that the next edit cannot stir them. */
+export function assignNewcomers(trip) {
+  const holds = layOutTrip(trip)
+    .moments.filter(
+      (moment) => !moment.assignment && isLocated(moment) && trip.keptStops[moment.stopId],
+    )
     .map(({ item, placement, stopId }) => [item.id, { placement, stopId }]);
   return write(trip, 'holds', holds);
 }
 
-/** Keeps each `stop` with its anchors and `others`, copying a table once however many there are. */
+/** Keeps each `stop` with its located and `others`, copying a table once however many there are. */
 function keepAll(trip, keepings) {
   const rows = keepings.map(({ stop: { id, lat, lon, timeZone, orderAt }, decisions }) => [
     id,
     { ...trip.keptStops[id], lat, lon, timeZone, orderAt, ...decisions },
   ]);
   const holds = keepings.flatMap(({ stop, others = [] }) =>
-    holdsFor(trip, [...stop.shots.filter(isAnchor), ...others], stop.id),
+    listAssignments(trip, [...stop.moments.filter(isLocated), ...others], stop.id),
   );
   return write(write(trip, 'keptStops', rows), 'holds', holds);
 }
@@ -55,9 +61,9 @@ export const keep = (trip, stop, decisions) => keepAll(trip, [{ stop, decisions 
 export function keepRemains(trip, stops, itemIds) {
   const leaving = new Set(itemIds);
   const keepings = stops.flatMap((stop) => {
-    const staying = stop.shots.filter((shot) => !leaving.has(shot.item.id));
-    if (staying.length === stop.shots.length) return [];
-    return { stop, others: staying.some(isAnchor) ? [] : staying };
+    const staying = stop.moments.filter((moment) => !leaving.has(moment.item.id));
+    if (staying.length === stop.moments.length) return [];
+    return { stop, others: staying.some(isLocated) ? [] : staying };
   });
   return keepAll(trip, keepings);
 }
@@ -69,9 +75,11 @@ export function keepRemains(trip, stops, itemIds) {
 export function releaseGuesses(trip, itemIds) {
   const guessed = itemIds.filter((id) => trip.holds[id]?.placement === 'timeNearest');
   if (guessed.length === 0) return trip;
-  const anchors = layoutOf(trip).shots.filter((shot) => shot.hold && isAnchor(shot));
-  const anchored = new Set(anchors.map((shot) => shot.stopId));
-  const freed = guessed.filter((id) => anchored.has(trip.holds[id].stopId));
+  const located = layOutTrip(trip).moments.filter(
+    (moment) => moment.assignment && isLocated(moment),
+  );
+  const stopsWithLocated = new Set(located.map((moment) => moment.stopId));
+  const freed = guessed.filter((id) => stopsWithLocated.has(trip.holds[id].stopId));
   return erase(trip, 'holds', freed);
 }
 
@@ -102,7 +110,7 @@ export function mendKeptStops(trip) {
     ...Object.values(trip.holds).map(({ stopId }) => stopId),
     ...Object.keys(trip.legModes).flatMap(legEnds),
   ]);
-  const keepings = layoutOf(trip)
+  const keepings = layOutTrip(trip)
     .stops.filter((stop) => needed.has(stop.id) && !trip.keptStops[stop.id])
     .map((stop) => ({ stop }));
   const mended = keepAll(trip, keepings);

@@ -1,28 +1,30 @@
 import pickBy from 'lodash/pickBy.js';
 import { HOUR_MS } from '../../time/index.js';
-import { layoutOf } from '../layout.js';
+import { layOutTrip } from '../layout.js';
 import { stopsNear } from '../queries.js';
 import { requireItem } from './itemEdits.js';
 import { dropEmptyStops, keep, keepRemains, requireNewStopId, requireStop } from './keeping.js';
 import { put, write } from './tables.js';
 
-function shotsToPlace(trip, itemIds) {
+function momentsToPlace(trip, itemIds) {
   const named = new Set(itemIds);
-  const shots = layoutOf(trip).shots.filter((shot) => named.has(shot.item.id));
-  if (shots.length === 0) requireItem(trip, itemIds[0]);
-  return shots;
+  const moments = layOutTrip(trip).moments.filter((moment) => named.has(moment.item.id));
+  if (moments.length === 0) requireItem(trip, itemIds[0]);
+  return moments;
 }
 
-/** Takes shots out of their `stops` and holds them by hand, as `hold` says. */
-function placeByHand(trip, stops, shots, hold) {
-  const itemIds = shots.map((shot) => shot.item.id);
-  const holds = itemIds.map((id) => [id, { ...hold, placement: 'manual' }]);
+/** Takes moments out of their `stops` and holds them by hand, as `hold` says. */
+function placeByHand(trip, stops, moments, assignment) {
+  const itemIds = moments.map((moment) => moment.item.id);
+  const holds = itemIds.map((id) => [id, { ...assignment, placement: 'manual' }]);
   return dropEmptyStops(write(keepRemains(trip, stops, itemIds), 'holds', holds));
 }
 
-function moveInto(trip, shots, stop) {
-  const others = layoutOf(trip).stops.filter((each) => each !== stop);
-  const outsiders = shots.filter((shot) => shot.stopId !== stop.id || shot.spot === null);
+function moveInto(trip, moments, stop) {
+  const others = layOutTrip(trip).stops.filter((each) => each !== stop);
+  const outsiders = moments.filter(
+    (moment) => moment.stopId !== stop.id || moment.position === null,
+  );
   return placeByHand(keep(trip, stop), others, outsiders, { stopId: stop.id });
 }
 
@@ -36,20 +38,20 @@ function orderAfter(stops, previous) {
 }
 
 export const moveItems = (trip, { itemIds, stop }) =>
-  moveInto(trip, shotsToPlace(trip, itemIds), requireStop(trip, stop));
+  moveInto(trip, momentsToPlace(trip, itemIds), requireStop(trip, stop));
 
 /**
  * Joins a stop within reach of the pin, or else makes one there, which takes the edit's id. One
  * that `ignoresTime` goes `after` another stop, whatever its photos' clock says.
  */
 export function pinItems(trip, { id, itemIds, pin, name, after, ignoresTime }) {
-  const { stops } = layoutOf(trip);
-  const shots = shotsToPlace(trip, itemIds);
-  const [near] = stopsNear(stops, pin, shots[0].takenAt);
-  if (near) return moveInto(trip, shots, near);
+  const { stops } = layOutTrip(trip);
+  const moments = momentsToPlace(trip, itemIds);
+  const [near] = stopsNear(stops, pin, moments[0].takenAt);
+  if (near) return moveInto(trip, moments, near);
 
   requireNewStopId(trip, id);
   const orderAt = orderAfter(stops, after ? requireStop(trip, after) : null);
   const pinned = put(trip, 'keptStops', id, { ...pin, orderAt, ...pickBy({ name, ignoresTime }) });
-  return placeByHand(pinned, stops, shots, ignoresTime ? { stopId: id } : { stopId: id, pin });
+  return placeByHand(pinned, stops, moments, ignoresTime ? { stopId: id } : { stopId: id, pin });
 }

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { layoutOf } from '../layout.js';
+import { layOutTrip } from '../layout.js';
 import { legEnds, legKey } from '../trip.js';
-import { dropEmptyStops, hold, keep, requireNewStopId, requireStop } from './keeping.js';
+import { dropEmptyStops, assign, keep, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { put } from './tables.js';
 
@@ -25,35 +25,39 @@ export const orderPhotos = (trip, { stop, itemIds }) =>
 export function mergeStops(trip, edit) {
   const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
   const kept = stops.map((stop) => trip.keptStops[stop.id] ?? {});
-  const shots = stops.flatMap((stop) => stop.shots);
+  const moments = stops.flatMap((stop) => stop.moments);
   const name = kept.find((each) => each.name)?.name;
   const isOrdered = kept.some((each) => each.photoOrder);
   const merged = keep(trip, stops[0], {
     ...(name && { name }),
-    ...(isOrdered && { photoOrder: shots.map((shot) => shot.item.id) }),
+    ...(isOrdered && { photoOrder: moments.map((moment) => moment.item.id) }),
   });
 
   const { id } = stops[0];
   const gone = new Set(stops.map((stop) => stop.id));
   const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
-  return dropEmptyStops(repointModes(hold(merged, shots, id), repoint));
+  return dropEmptyStops(repointModes(assign(merged, moments, id), repoint));
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
 export function splitStop(trip, { id, itemId }) {
   requireNewStopId(trip, id);
   const stop = requireStop(trip, [itemId]);
-  const at = stop.shots.findIndex((shot) => shot.item.id === itemId);
+  const at = stop.moments.findIndex((moment) => moment.item.id === itemId);
   if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That photo already starts its stop.');
 
   const { lat, lon, timeZone, orderAt } = stop;
   const inherited = pick(trip.keptStops[stop.id], 'photoOrder', 'ignoresTime');
   const second = { lat, lon, timeZone, orderAt: orderAt + 1, ...inherited };
   const both = put(keep(trip, stop), 'keptStops', id, second);
-  const split = hold(hold(both, stop.shots.slice(0, at), stop.id), stop.shots.slice(at), id);
+  const split = assign(
+    assign(both, stop.moments.slice(0, at), stop.id),
+    stop.moments.slice(at),
+    id,
+  );
 
   // With the photos in the user's order, the new stop can be the earlier one.
-  const [first, last] = layoutOf(split).stops.filter((each) => [id, stop.id].includes(each.id));
+  const [first, last] = layOutTrip(split).stops.filter((each) => [id, stop.id].includes(each.id));
   return repointModes(split, (from, to) => [
     from === stop.id ? last.id : from,
     to === stop.id ? first.id : to,
@@ -61,7 +65,7 @@ export function splitStop(trip, { id, itemId }) {
 }
 
 export function setMode(trip, edit) {
-  const { stops } = layoutOf(trip);
+  const { stops } = layOutTrip(trip);
   const from = requireStop(trip, edit.from);
   const to = requireStop(trip, edit.to);
   if (stops.indexOf(from) >= stops.indexOf(to)) {

@@ -18,7 +18,7 @@ function unpack(text) {
 export const readShippedVectors = async () => JSON.parse(await readFile(FILE));
 
 /** A vector for each text: the shipped one where this model made it, else a new one. */
-export async function vectorsOf(model, texts) {
+export async function loadVectors(model, texts) {
   const { format, fingerprint, vectors } = await readShippedVectors();
   const shipped = format === FORMAT && fingerprint === model.fingerprint ? vectors : {};
   const missing = texts.filter((text) => !shipped[text]);
@@ -27,7 +27,7 @@ export async function vectorsOf(model, texts) {
 }
 
 export async function shipVectors(model, texts) {
-  const packed = (await vectorsOf(model, texts)).map((vector, at) => [texts[at], pack(vector)]);
+  const packed = (await loadVectors(model, texts)).map((vector, at) => [texts[at], pack(vector)]);
   const vectors = Object.fromEntries(packed);
   const shipped = { format: FORMAT, fingerprint: model.fingerprint, vectors };
   await writeFile(FILE, `${JSON.stringify(shipped, null, 1)}\n`);

@@ -7,7 +7,7 @@ import { KINDS_OF_STRUCTURE, ORDINARY_THINGS } from './otherThings.js';
 // "A clock tower" is true of Big Ben too, so it counts against Big Ben only where it fits better.
 const STRUCTURE_PRIOR = -1.5;
 
-function promptOf(subject, { landmark = null, prior = 0 } = {}) {
+function makePrompt(subject, { landmark = null, prior = 0 } = {}) {
   return { text: deburr(`a photo of ${subject}.`), landmark, prior };
 }
 
@@ -23,8 +23,8 @@ const answerOf = (landmark) => (landmark.name.endsWith(' Beach') ? null : landma
 /** All that a picture is compared with. `prior` is added to the log-odds of the match. */
 export const PROMPTS = [
   ...LANDMARKS.map((landmark) =>
-    promptOf(`${landmark.name}, ${whereabouts(landmark)}`, { landmark: answerOf(landmark) }),
+    makePrompt(`${landmark.name}, ${whereabouts(landmark)}`, { landmark: answerOf(landmark) }),
   ),
-  ...uniq([...ORDINARY_THINGS, ...LANDMARKS.map(surroundings)]).map((thing) => promptOf(thing)),
-  ...KINDS_OF_STRUCTURE.map((kind) => promptOf(kind, { prior: STRUCTURE_PRIOR })),
+  ...uniq([...ORDINARY_THINGS, ...LANDMARKS.map(surroundings)]).map((thing) => makePrompt(thing)),
+  ...KINDS_OF_STRUCTURE.map((kind) => makePrompt(kind, { prior: STRUCTURE_PRIOR })),
 ];

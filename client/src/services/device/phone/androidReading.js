@@ -1,7 +1,7 @@
 import { kindOfFile, readingFromExif } from '#core/media';
 import {
+  fetchInfo,
   GONE,
-  infoOf,
   OutOfReach,
   readingAt,
   readLibraryFile,
@@ -30,7 +30,7 @@ export async function readOnAndroid(asset) {
   if (reading && (reading.lat !== null || asset.kind === 'video')) return reading;
 
   // Scoped storage can blank the position in the file, while the library still gives it.
-  const info = await infoOf(asset).catch((error) => {
+  const info = await fetchInfo(asset).catch((error) => {
     if (reading) return {};
     throw error;
   });

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { readingFromExif } from '#core/media';
-import { GONE, infoOf, readingAt, readLibraryFile, withLibraryInfo } from './systemInfo';
+import { orLog } from '../../../utils/errors';
+import { fetchInfo, GONE, readingAt, readLibraryFile, withLibraryInfo } from './systemInfo';
 
 // Formats that come from the camera, and not from a chat or a download.
 const CAMERA_FILE = /\.(heic|dng|mov)$/i;
@@ -30,7 +31,7 @@ function deleteCopies({ pairedVideoAsset, localUri }) {
 async function ownReading(asset, { exif, localUri }) {
   if (exif) return readingFromExif(flatTags(exif));
   if (!localUri || asset.subtypes.includes('highFrameRate')) return null;
-  return readLibraryFile(asset.name, localUri).catch(() => null);
+  return readLibraryFile(asset.name, localUri).catch(orLog('Reading a file', null));
 }
 
 /** Without the file, the library's time counts only for what a camera took: else it is a save time. */
@@ -40,7 +41,7 @@ function libraryReading(asset, { location }) {
 }
 
 export async function readOnIos(asset) {
-  const info = await infoOf(asset).catch((error) => {
+  const info = await fetchInfo(asset).catch((error) => {
     if (asset.subtypes.includes('highFrameRate')) return {};
     throw error;
   });

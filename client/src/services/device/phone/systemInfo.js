@@ -1,17 +1,18 @@
+import { toByteArray } from 'base64-js';
 import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { getAssetInfoAsync } from 'expo-media-library';
-import { toByteArray } from 'base64-js';
 import { isPosition } from '#core/geo';
 import { readingFromExif, readMedia } from '#core/media';
+import { ExpectedError } from '../../../utils/errors';
 
 export const GONE = 'It is no longer in the photo library.';
 
 /** The system would not hand over a file's bytes, which says nothing about the file. */
-export class OutOfReach extends Error {}
+export class OutOfReach extends ExpectedError {}
 
 /** What the library knows of an asset, or nothing once it is deleted. Downloads nothing. */
-export const infoOf = ({ localAssetId }) =>
+export const fetchInfo = ({ localAssetId }) =>
   getAssetInfoAsync(localAssetId, { shouldDownloadFromNetwork: false });
 
 /** Reads a file of the library with the same reader as the web build. */

@@ -1,7 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { kindOfFile, readMedia, withoutLiveClips } from '#core/media';
-import { captureOf } from '#core/route';
-import { deviceTimeOf } from '../../../utils/deviceTime';
+import { readCapture } from '#core/route';
+import { toDeviceTime } from '../../../utils/deviceTime';
+import { ExpectedError } from '../../../utils/errors';
 import { readEach } from '../readEach';
 import { addChosen, chosenAsset } from './chosenAssets';
 
@@ -27,17 +28,17 @@ function openDialog(folder) {
   }).finally(() => input.remove());
 }
 
-export async function bytesOf(blob) {
+export async function openBytes(blob) {
   try {
     return new Uint8Array(await blob.arrayBuffer());
-  } catch {
-    throw new Error('The file was moved or changed, or may not be opened.');
+  } catch (cause) {
+    throw new ExpectedError('The file was moved or changed, or may not be opened.', { cause });
   }
 }
 
 /** The same for a copy under any name. It hashes the file's size and two ends, not gigabytes. */
 async function contentId(file, head) {
-  const tail = await bytesOf(file.slice(-TAIL_BYTES));
+  const tail = await openBytes(file.slice(-TAIL_BYTES));
   const sample = new Uint8Array(head.length + tail.length);
   sample.set(head);
   sample.set(tail, head.length);
@@ -47,17 +48,17 @@ async function contentId(file, head) {
 
 /** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
 function shownTime(reading) {
-  const { wallClock, utc } = captureOf(reading, Date.now());
-  return wallClock === null ? utc : deviceTimeOf(wallClock);
+  const { wallClock, utc } = readCapture(reading, Date.now());
+  return wallClock === null ? utc : toDeviceTime(wallClock);
 }
 
-async function assetOf({ name, file }) {
+async function toAsset({ name, file }) {
   // Each read is a round trip to the browser's own process, so one serves the id and the reader.
-  const head = await bytesOf(file.slice(0, HEAD_BYTES));
+  const head = await openBytes(file.slice(0, HEAD_BYTES));
   const read = async (offset, length) =>
     offset + length <= head.length
       ? head.subarray(offset, offset + length)
-      : bytesOf(file.slice(offset, offset + length));
+      : openBytes(file.slice(offset, offset + length));
   const reading = await readMedia({ name, size: file.size, read });
   const localAssetId = await contentId(file, head);
   return {
@@ -88,7 +89,7 @@ export async function chooseFiles({ folder = false, checkCount, onProgress, sign
   const skipped = [];
   // Batches double, so that the first assets show soon and sorting them in stays cheap.
   for (let start = 0; start < named.length; start = 2 * start + FIRST_BATCH) {
-    const batch = await readEach(named.slice(start, 2 * start + FIRST_BATCH), assetOf, {
+    const batch = await readEach(named.slice(start, 2 * start + FIRST_BATCH), toAsset, {
       concurrency: READS_AT_ONCE,
       onProgress: (done) => onProgress?.(start + done, named.length),
       signal,

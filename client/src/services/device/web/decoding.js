@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
-import { orientationOf, readMedia } from '#core/media';
-import { bytesOf } from './chooseFiles';
+import { readMedia, readOrientation } from '#core/media';
+import { orLog } from '../../../utils/errors';
+import { openBytes } from './chooseFiles';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
@@ -15,19 +16,20 @@ const WEBP_HAS_EXIF = 0x08;
 
 const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
 
-async function sizeOf(file, reading) {
-  const read = (at, length) => bytesOf(file.slice(at, at + length));
+async function readSize(file, reading) {
+  const read = (at, length) => openBytes(file.slice(at, at + length));
   const { width, height } =
-    reading ?? (await readMedia({ name: '', size: file.size, read }).catch(() => ({})));
+    reading ??
+    (await readMedia({ name: '', size: file.size, read }).catch(orLog('Reading a size', {})));
   return width ? [width, height] : null;
 }
 
 /** Chromium ignores a WebP's orientation, so every browser gets it without, and the worker turns it. */
-async function sourceOf(file, reading) {
+async function toDecodable(file, reading) {
   if (!(await saysAt(file, 8, 'WEBPVP8X')))
-    return { source: file, size: await sizeOf(file, reading) };
+    return { source: file, size: await readSize(file, reading) };
   const bytes = new Uint8Array(await file.arrayBuffer());
-  const orientation = await orientationOf(bytes);
+  const orientation = await readOrientation(bytes);
   bytes[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
   return { source: new Blob([bytes]), orientation };
 }
@@ -45,7 +47,7 @@ export async function decode({ kind, file, reading }, request, signal) {
   }
   try {
     return await inBrowserDecoder(
-      async (send) => send({ ...request, ...(await sourceOf(file, reading)) }),
+      async (send) => send({ ...request, ...(await toDecodable(file, reading)) }),
       signal,
     );
   } catch (error) {

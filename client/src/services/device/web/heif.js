@@ -42,7 +42,7 @@ function smallestImage(context, maxSide, later) {
 }
 
 /** Rows are padded: the bitmap is cut from a view of the heap as wide as a whole row. */
-function bitmapOf(image) {
+function toBitmap(image) {
   const width = heif._heif_image_get_width(image, CHANNEL_INTERLEAVED);
   const height = heif._heif_image_get_height(image, CHANNEL_INTERLEAVED);
   const start = heif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, answerAt);
@@ -66,7 +66,7 @@ export async function heifBitmap({ source, maxSide, wasmUri }) {
     call('context_read_from_memory_without_copy', context, file, bytes.length, 0);
     const handle = smallestImage(context, maxSide, later);
     const image = call('decode_image', handle, answerAt, COLORSPACE_RGB, CHROMA_RGBA, 0);
-    return await bitmapOf(later(image, heif._heif_image_release));
+    return await toBitmap(later(image, heif._heif_image_release));
   } finally {
     releases.forEach((release) => release());
   }

@@ -1,5 +1,5 @@
 // The one worker script: Metro would move what two of them share into a bundle that neither loads.
-import { fitWithin, greyOf, JPEG_QUALITY } from '../pixels';
+import { fitWithin, JPEG_QUALITY, toGrey } from '../pixels';
 import { heifBitmap } from './heif';
 import { smallerJpeg, smallerSize } from './smallerJpeg';
 
@@ -31,7 +31,7 @@ function draw({ bitmap, orientation }, { maxSide, asGrey }) {
   context.drawImage(bitmap, -across / 2, -down / 2, across, down);
   bitmap.close();
   return asGrey
-    ? greyOf(context.getImageData(0, 0, width, height))
+    ? toGrey(context.getImageData(0, 0, width, height))
     : canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
@@ -48,9 +48,10 @@ async function decode(request) {
 self.onmessage = async ({ data: request }) => {
   try {
     self.postMessage({ result: await draw(await decode(request), request) });
-  } catch {
+  } catch (cause) {
     self.postMessage({
       error: 'The picture is damaged, or this browser cannot read its kind.',
+      cause: String(cause),
     });
   }
 };

@@ -5,21 +5,21 @@ const PATIENCE_MS = 10_000;
 const STILL_AT_SEC = 0.5;
 const TILE_SIDE = 720;
 
-const eventOf = (video, name) =>
+const waitForEvent = (video, name) =>
   new Promise((resolve, reject) => {
     video.addEventListener(name, resolve);
     video.addEventListener('error', reject);
     setTimeout(reject, PATIENCE_MS);
   });
 
-async function frameOf(file) {
+async function grabFrame(file) {
   const url = URL.createObjectURL(file);
   const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto' });
   try {
     video.src = url;
-    await eventOf(video, 'loadeddata');
+    await waitForEvent(video, 'loadeddata');
     video.currentTime = Math.min(STILL_AT_SEC, video.duration / 2);
-    await eventOf(video, 'seeked');
+    await waitForEvent(video, 'seeked');
     return await createImageBitmap(video);
   } finally {
     video.removeAttribute('src');
@@ -29,7 +29,7 @@ async function frameOf(file) {
 }
 
 /** A strip of film with a play mark, drawn on a square of 24. */
-function filmTile() {
+function drawVideoTile() {
   const canvas = new OffscreenCanvas(TILE_SIDE, TILE_SIDE);
   const context = canvas.getContext('2d');
   context.scale(TILE_SIDE / 24, TILE_SIDE / 24);
@@ -47,4 +47,4 @@ function filmTile() {
 }
 
 /** One upright frame, or a tile that says "video" where this browser lacks the codec. */
-export const videoStill = (file) => frameOf(file).catch(filmTile);
+export const videoStill = (file) => grabFrame(file).catch(drawVideoTile);

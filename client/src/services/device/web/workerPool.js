@@ -14,7 +14,7 @@ export function createWorkerPool({ start, size, idleMs }) {
       const worker = idle.pop() ?? start();
       worker.onmessage = ({ data }) => {
         idle.push(worker);
-        if (data.error) reject(new Error(data.error));
+        if (data.error) reject(new Error(data.error, { cause: data.cause }));
         else resolve(data.result);
       };
       worker.onerror = () => {

@@ -35,13 +35,13 @@ const OPSET = 20;
 const TENSOR_TYPES = { float32: 1, int32: 6, int64: 7 };
 const IN_ANOTHER_FILE = 1;
 
-function attributeOf([name, value]) {
+function encodeAttribute([name, value]) {
   if (Array.isArray(value)) return { name, ints: value, type: 7 };
   if (typeof value === 'string') return { name, s: value, type: 3 };
   return Number.isInteger(value) ? { name, i: value, type: 2 } : { name, f: value, type: 1 };
 }
 
-const valueOf = (name, type) => ({ name, type: { tensor: { type: TENSOR_TYPES[type] } } });
+const describeValue = (name, type) => ({ name, type: { tensor: { type: TENSOR_TYPES[type] } } });
 
 /** Builds an ONNX graph from `input` to `output`. Each call returns the name of what it adds. */
 export function createGraph(inputType) {
@@ -59,7 +59,7 @@ export function createGraph(inputType) {
       op: name,
       inputs,
       outputs: [output],
-      attributes: Object.entries(attributes).map(attributeOf),
+      attributes: Object.entries(attributes).map(encodeAttribute),
     });
     return output;
   }
@@ -81,8 +81,8 @@ export function createGraph(inputType) {
     toBytes(result) {
       op('Identity', [result], {}, 'output');
       const ends = {
-        inputs: [valueOf('input', inputType)],
-        outputs: [valueOf('output', 'float32')],
+        inputs: [describeValue('input', inputType)],
+        outputs: [describeValue('output', 'float32')],
       };
       return ModelProto.encode({
         irVersion: IR_VERSION,

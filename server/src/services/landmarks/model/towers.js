@@ -6,12 +6,12 @@ const DEFAULT_HEADS = 12;
 const DEFAULT_EPSILON = 1e-6;
 
 /** One of the three blocks of rows that make up a packed query, key and value projection. */
-function thirdOf({ offset, length, shape: [rows, ...rest], ...stored }, index) {
+function sliceThird({ offset, length, shape: [rows, ...rest], ...stored }, index) {
   const third = length / 3;
   return { ...stored, offset: offset + index * third, length: third, shape: [rows / 3, ...rest] };
 }
 
-function layersOf(graph, weights, tower, config = {}) {
+function buildLayers(graph, weights, tower, config = {}) {
   const { op, integers, number } = graph;
   const locate = (name) => weights.locate(`${tower}.${name}`);
   const weight = (name) => graph.stored(locate(name));
@@ -57,7 +57,7 @@ function layersOf(graph, weights, tower, config = {}) {
     const parts = [reshape(weight('head.probe'), 1, width), tokens, tokens].map((x, index) =>
       project(
         x,
-        packed.map((stored) => graph.stored(thirdOf(stored, index))),
+        packed.map((stored) => graph.stored(sliceThird(stored, index))),
       ),
     );
     const pooled = attend(parts, 'head.attention');
@@ -72,7 +72,7 @@ function layersOf(graph, weights, tower, config = {}) {
 /** Takes the `side` × `side` RGB pixels of a picture, from 0 to 255. */
 export function imageTower(weights, config) {
   const graph = createGraph('float32');
-  const layers = layersOf(graph, weights, 'vision_model', config.vision_config);
+  const layers = buildLayers(graph, weights, 'vision_model', config.vision_config);
   const [width, , patch] = layers.locate('embeddings.patch_embedding.weight').shape;
   const side = patch * Math.sqrt(layers.locate('embeddings.position_embedding.weight').shape[0]);
 
@@ -91,7 +91,7 @@ export function imageTower(weights, config) {
 /** Takes exactly `length` token ids. */
 export function textTower(weights, config) {
   const graph = createGraph('int32');
-  const layers = layersOf(graph, weights, 'text_model', config.text_config);
+  const layers = buildLayers(graph, weights, 'text_model', config.text_config);
   const [length] = layers.locate('embeddings.position_embedding.weight').shape;
 
   const words = graph.op('Gather', [layers.weight('embeddings.token_embedding.weight'), 'input']);

@@ -1,0 +1,37 @@
+import mapValues from 'lodash/mapValues';
+import { fitView, toScreen } from '#core/map';
+
+// Closer than this, the map's data runs thin.
+const LEAST_KM = 40;
+const AROUND_LONE_STOP_KM = 110;
+
+/**
+ * The view that shows `points` in a box, inside `margins` (a number, or top, right, bottom, left),
+ * and `at`, which takes a point of the world to the sheet. A `coarseness` of 2 draws half the detail.
+ */
+export function frameMap(points, box, { margins = 60, minKm, coarseness = 1 }) {
+  const [x, y, width, height] = box;
+  const [top, right = top, bottom = top, left = right] = [margins].flat();
+  const view = fitView(points, {
+    width: width / coarseness,
+    height: height / coarseness,
+    padding: mapValues({ top, right, bottom, left }, (side) => side / coarseness),
+    minKm: minKm ?? (points.length === 1 ? AROUND_LONE_STOP_KM : LEAST_KM),
+  });
+  return {
+    box,
+    view,
+    coarseness,
+    inner: [x + left, y + top, width - left - right, height - top - bottom],
+    at(point) {
+      const pixel = toScreen(view, point);
+      return [x + pixel.x * coarseness, y + pixel.y * coarseness];
+    },
+  };
+}
+
+export const overlap = ([ax, ay, aw, ah], [bx, by, bw, bh]) =>
+  ax < bx + bw && bx < ax + aw && ay < by + bh && by < ay + ah;
+
+export const holds = ([ax, ay, aw, ah], [bx, by, bw, bh]) =>
+  ax <= bx && ay <= by && bx + bw <= ax + aw && by + bh <= ay + ah;

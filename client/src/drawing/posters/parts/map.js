@@ -1,0 +1,128 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import { listPaints, placeLabels } from '#core/map';
+import { MAP_STYLES } from '../../map/styles';
+import { boxAround, circle, findMiddle, inset, rect } from '../outlines';
+import { fill, group, placed, stroke } from './basics';
+import { frameMap, holds } from './framing';
+import { routeDrawing } from './route';
+
+// How far names may reach into a map's margins.
+const NAME_BLEED = 42;
+const MOST_TOWNS = 22;
+
+/** One of the app's map styles by name, with some of its colours changed. */
+export function styled(name, colors) {
+  const style = MAP_STYLES.find((it) => it.name === name);
+  return { ...style, colors: { ...style.colors, ...colors } };
+}
+
+export async function loadTiles({ view }, atlas) {
+  await atlas.load(view);
+  const tiles = atlas.tilesIn(view);
+  if (tiles.length === 0) throw new Error('Its map is not on this device yet. Connect and retry.');
+  return tiles;
+}
+
+/** The land in a frame. Antarctica runs on below the edge of the projection. */
+export function terrain({ box: [x, y, w, h], view, coarseness, at }, tiles, style, washes = []) {
+  const thinner = clamp(view.zoom / 5, 0.3, 1);
+  const paints = [
+    ...washes.map((wash) => ({ ...wash, width: wash.width * thinner })),
+    ...listPaints(style, view.zoom),
+  ];
+  const [, edge] = at({ x: 0, y: 1 });
+  return [
+    placed(x, y, coarseness, { type: 'terrain', tiles, paints }),
+    edge < y + h && fill(rect([x, edge - 1, w, h]), style.colors.glacier ?? style.colors.land),
+  ];
+}
+
+/** The map's own names: those inside `bounds` that the route has neither said nor covered. */
+function townNames({ box: [x, y], view }, tiles, style, { taken, names }, bounds) {
+  const avoid = taken.map(([left, top, w, h]) => ({
+    left: left - x,
+    top: top - y,
+    right: left - x + w,
+    bottom: top - y + h,
+  }));
+  const said = names.map((name) => name.toUpperCase());
+  const labels = placeLabels(view, tiles, { avoid })
+    .filter(({ text }) => !said.includes(text.toUpperCase()))
+    .filter((it) =>
+      holds(bounds, boxAround(x + it.x, y + it.y, 0.55 * it.size * it.text.length, it.size)),
+    )
+    .slice(0, MOST_TOWNS)
+    .map((label) => ({ ...label, size: Math.min(9, 0.85 * label.size), isBold: false }));
+  const quiet = { ...style.colors, label: style.colors.minorLabel, route: style.colors.minorLabel };
+  return placed(x, y, 1, { type: 'labels', labels, mapStyle: { ...style, colors: quiet } });
+}
+
+/** The route in a style's colours. `names` is false, or changes to how stops' names are set. */
+export function routeOn(trace, frame, { colors }, { names, weight = 3.6, ...look }) {
+  return routeDrawing(trace, frame.at, {
+    line: colors.route,
+    casing: colors.routeCasing,
+    pin: colors.pin,
+    weight,
+    names: names !== false && {
+      font: 'strong',
+      size: 13,
+      color: colors.label,
+      halo: colors.halo,
+      ...names,
+    },
+    bounds: findBounds(frame),
+    ...look,
+  });
+}
+
+function findBounds({ box, inner }) {
+  const [[ax, ay, aw, ah], [bx, by, bw, bh]] = [inset(box, 8), inset(inner, -NAME_BLEED)];
+  const [x, y] = [Math.max(ax, bx), Math.max(ay, by)];
+  return [x, y, Math.min(ax + aw, bx + bw) - x, Math.min(ay + ah, by + bh) - y];
+}
+
+/**
+ * The route on a map, cut to `outline`. With `stop` it is a close-up of that stop. `decorate`
+ * draws between the land and the route, and `washes` are paints under the land.
+ */
+export const map = (box, style, options = {}) =>
+  async function drawMap({ trace, coarseness, atlas }) {
+    const {
+      outline = rect(box),
+      margins,
+      minKm,
+      stop,
+      hasTowns = true,
+      washes,
+      decorate,
+      ...look
+    } = options;
+    const shown = stop ? { stops: [stop], legs: [], points: [stop] } : trace;
+    const frame = frameMap(shown.points, box, { margins, minKm, coarseness });
+    const tiles = await loadTiles(frame, atlas);
+    const route = routeOn(shown, frame, style, look);
+    const hasLabels = hasTowns && look.names !== false && coarseness === 1;
+    return group(
+      { clip: outline },
+      fill(rect(box), style.colors.water),
+      terrain(frame, tiles, style, washes),
+      decorate?.(frame, tiles, route.taken),
+      hasLabels && townNames(frame, tiles, style, route, findBounds(frame)),
+      route.parts,
+    );
+  };
+
+/** The route alone, as large as its box allows. A lone stop gets rings to fill the room. */
+export const routeLine =
+  (box, colors, { margins, ...look }) =>
+  ({ trace }) => {
+    const frame = frameMap(trace.points, box, { margins, minKm: 1 });
+    const reach = Math.min(...frame.inner.slice(2)) / 2;
+    const rings = range(3, 9).map((ring) => circle(...findMiddle(frame.inner), (reach * ring) / 8));
+    return [
+      trace.stops.length === 1 && stroke(rings.join(''), colors.route, look.weight / 3),
+      routeOn(trace, frame, { colors }, look).parts,
+    ];
+  };

@@ -1,0 +1,85 @@
+import { FRAMES_PER_SEC } from '#core/video';
+import { orLog } from '../../../utils/errors';
+
+/** H.264 High, level 4: what phones and short-video apps all take. */
+const CODEC = 'avc1.640028';
+/** 16 Mbit/s at 1080 × 1920. Half of that smears the moving map. */
+const BITS_PER_PIXEL_SEC = 7.7;
+const CHUNK_BYTES = 2 ** 19;
+
+const bitrateOf = ({ width, height }) => Math.round(width * height * BITS_PER_PIXEL_SEC);
+
+/**
+ * A track's AAC packets, repeated for the length of a video. Many browsers cannot encode AAC, so
+ * they are copied as they are. The priming packet, which lies before time 0, goes in only once.
+ */
+async function buildSoundtrack(mediabunny, trackBytes, durationSec) {
+  const { BufferSource, EncodedPacketSink, Input, MP4 } = mediabunny;
+  const input = new Input({ source: new BufferSource(trackBytes), formats: [MP4] });
+  const track = await input.getPrimaryAudioTrack();
+  const all = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) all.push(packet);
+
+  const [priming, ...loop] = all;
+  const { duration } = loop[0];
+  // Rounded down, since the next packet would hold the first instant of one more beat.
+  const looped = Array.from({ length: Math.floor(durationSec / duration) - 1 }, (_, at) =>
+    loop[at % loop.length].clone({ timestamp: at * duration, duration }),
+  );
+  return {
+    decoderConfig: await track.getDecoderConfig(),
+    packets: [priming.clone({ timestamp: -duration, duration }), ...looped],
+  };
+}
+
+export async function requireEncoder(size) {
+  const wanted = { ...size, codec: CODEC, bitrate: bitrateOf(size) };
+  if ((await globalThis.VideoEncoder?.isConfigSupported(wanted))?.supported) return;
+  throw new Error(
+    globalThis.isSecureContext
+      ? 'This device has no video encoder. Export needs iOS 16.4 or later, or an up-to-date Android System WebView or browser.'
+      : 'There is no video encoder over plain http. Open the app over https or on localhost.',
+  );
+}
+
+/**
+ * Writes an MP4 piece by piece through `write(bytes, position)`, so that it is never in memory
+ * whole. `drawFrame(frame)` paints the canvas for each frame.
+ */
+export async function encodeVideo(mediabunny, job) {
+  const { canvas, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
+  const { CanvasSource, EncodedAudioPacketSource, Mp4OutputFormat, Output, StreamTarget } =
+    mediabunny;
+  const frameCount = Math.floor(durationSec * FRAMES_PER_SEC + 1e-6);
+  const { packets, decoderConfig } = await buildSoundtrack(mediabunny, trackBytes, durationSec);
+  const file = new WritableStream({ write: ({ data, position }) => write(data, position) });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    target: new StreamTarget(file, { chunked: true, chunkSize: CHUNK_BYTES }),
+  });
+  const video = new CanvasSource(canvas, {
+    codec: 'avc',
+    fullCodecString: CODEC,
+    bitrate: bitrateOf(canvas),
+  });
+  const audio = new EncodedAudioPacketSource('aac');
+  output.addVideoTrack(video, { frameRate: FRAMES_PER_SEC, maximumPacketCount: frameCount });
+  output.addAudioTrack(audio, { maximumPacketCount: packets.length });
+
+  try {
+    await output.start();
+    let sent = 0;
+    for (let frame = 0; frame < frameCount; frame += 1) {
+      signal.throwIfAborted();
+      await drawFrame(frame);
+      await video.add(frame / FRAMES_PER_SEC, 1 / FRAMES_PER_SEC);
+      const due = Math.ceil((packets.length * (frame + 1)) / frameCount);
+      for (; sent < due; sent += 1) await audio.add(packets[sent], { decoderConfig });
+      onFrame(frame, frameCount);
+    }
+    await output.finalize();
+  } catch (error) {
+    await output.cancel().catch(orLog('Cancelling the encoder'));
+    throw error;
+  }
+}

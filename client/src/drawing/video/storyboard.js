@@ -1,0 +1,33 @@
+import compact from 'lodash/compact';
+import pick from 'lodash/pick';
+import { buildTimeline } from '#core/video';
+import { listFigures } from '../../utils/figures';
+import { formatDateRange } from '../../utils/format';
+import { mapStyleById } from '../map/styles';
+
+function describeStop({ name, dayIndex, city, country }) {
+  const region = [city, country].find((place) => place && place !== name);
+  return compact([dayIndex && `Day ${dayIndex}`, region]).join(' · ');
+}
+
+/** All that the renderer needs to know of a trip, small enough to send to a WebView. */
+export function buildStoryboard(
+  route,
+  { aspect, mapStyle, pace, photosPerStop },
+  track,
+  missingIds,
+) {
+  return {
+    aspect,
+    style: mapStyleById(mapStyle),
+    timeline: buildTimeline(route, { pace, photosPerStop, track, missingIds }),
+    title: route.title,
+    dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
+    figures: listFigures(route),
+    stops: route.stops.map((stop) => ({
+      ...pick(stop, 'order', 'name', 'lat', 'lon'),
+      detail: describeStop(stop),
+    })),
+    legs: route.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight')),
+  };
+}

@@ -1,4 +1,0 @@
-import { createAtlas } from '#core/map';
-import { readMapPack } from './packs';
-
-export const atlas = createAtlas(readMapPack);

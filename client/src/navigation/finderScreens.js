@@ -1,3 +1,0 @@
-import { FinderScreen } from '../screens/FinderScreen';
-
-export const finderScreens = { Finder: FinderScreen };

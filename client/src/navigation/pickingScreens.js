@@ -1,3 +1,0 @@
-import { PhotoPickerScreen } from '../screens/PhotoPickerScreen';
-
-export const pickingScreens = { PhotoPicker: PhotoPickerScreen };

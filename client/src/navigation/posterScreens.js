@@ -1,3 +1,0 @@
-import { PosterMakerScreen } from '../screens/PosterMakerScreen';
-
-export const posterScreens = { PosterMaker: PosterMakerScreen };

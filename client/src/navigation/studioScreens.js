@@ -1,3 +1,0 @@
-import { VideoMakerScreen } from '../screens/VideoMakerScreen';
-
-export const studioScreens = { VideoMaker: VideoMakerScreen };

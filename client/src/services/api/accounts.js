@@ -1,0 +1,17 @@
+import { API_URL } from '../../config';
+import { api } from './request';
+
+const DELETION_MS = 120_000;
+
+export const PROVIDER_RETURN_URL = `${API_URL}/api/auth/provider/return`;
+
+export const signUp = (body) => api('/auth/sign-up', { method: 'POST', body });
+export const signIn = (body) => api('/auth/sign-in', { method: 'POST', body });
+export const signOut = (body) => api('/auth/sign-out', { method: 'POST', body });
+export const fetchProvider = (options) => api('/auth/provider', options);
+export const signInWithCode = (body) => api('/auth/provider', { method: 'POST', body });
+
+export const fetchAccount = () => api('/me');
+export const saveProfile = (body) => api('/me', { method: 'PUT', body });
+export const saveAvatar = (jpeg) => api('/me/avatar', { method: 'PUT', body: { jpeg } });
+export const deleteAccount = () => api('/me', { method: 'DELETE', timeoutMs: DELETION_MS });

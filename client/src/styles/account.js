@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { colors, fonts, radius, space } from '../theme';
+
+export const avatarStyles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    backgroundColor: colors.badgeBorder,
+    borderRadius: 999,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  initial: { color: colors.primaryDark, fontFamily: fonts.bold },
+  picture: StyleSheet.absoluteFillObject,
+});
+
+export const formErrorStyles = StyleSheet.create({
+  box: {
+    alignItems: 'center',
+    backgroundColor: colors.badge,
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+  },
+  message: { color: colors.error, flex: 1 },
+});
+
+export const profileFormStyles = StyleSheet.create({
+  picture: { alignItems: 'center', alignSelf: 'center', gap: space.sm },
+  link: { color: colors.primary },
+  onPrimary: { color: colors.onPrimary },
+});
+
+export const welcomePageStyles = StyleSheet.create({
+  page: { backgroundColor: colors.primary, flex: 1 },
+  centre: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  column: { gap: space.lg, maxWidth: 400, width: '100%' },
+  words: { gap: space.xs, marginBottom: space.xs },
+  lead: { color: colors.onPrimaryMuted },
+});

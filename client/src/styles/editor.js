@@ -1,0 +1,162 @@
+import { StyleSheet } from 'react-native';
+import { card, colors, fonts, radius, space, text, TOUCH_SIZE } from '../theme';
+
+export const actionBarStyles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  action: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: 56,
+    flexShrink: 1,
+  },
+  label: { ...text.label, fontSize: 12 },
+  disabled: { opacity: 0.4 },
+});
+
+export const clockSheetStyles = StyleSheet.create({
+  camera: {
+    borderTopColor: colors.hairline,
+    borderTopWidth: 1,
+    gap: 6,
+    paddingVertical: space.md,
+  },
+  line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  name: { flex: 1 },
+});
+
+export const draggableRowStyles = StyleSheet.create({
+  row: { borderRadius: radius.chip, flexDirection: 'row' },
+  lifted: { backgroundColor: colors.badge },
+  handle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_SIZE + 8 },
+});
+
+export const drawerStyles = StyleSheet.create({
+  drawer: {
+    ...card,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    bottom: 0,
+    left: 0,
+    position: 'absolute',
+    right: 0,
+  },
+  head: { paddingBottom: space.sm, paddingHorizontal: space.lg },
+  grip: {
+    alignSelf: 'center',
+    backgroundColor: colors.outline,
+    borderRadius: 2,
+    height: 4,
+    marginTop: space.sm,
+    width: 36,
+  },
+});
+
+export const editorStyles = StyleSheet.create({
+  editor: { flex: 1, overflow: 'hidden' },
+  overlay: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});
+
+export const editorControlsStyles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    gap: space.sm,
+    left: space.md,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: space.md,
+  },
+  gap: { flex: 1, pointerEvents: 'none' },
+});
+
+export const photoRowStyles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: space.md },
+  photo: { borderRadius: radius.chip, height: 60, overflow: 'hidden', width: 60 },
+  words: { flex: 1, gap: 2 },
+});
+
+export const photoViewerStyles = StyleSheet.create({
+  viewer: { backgroundColor: colors.viewer, flex: 1 },
+  bar: { alignItems: 'center', flexDirection: 'row', padding: space.sm },
+  title: { ...text.heading, color: colors.onPrimary, flex: 1 },
+  stage: { flex: 1 },
+  photo: { backgroundColor: colors.viewer, flex: 1 },
+  caption: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  placement: { ...text.heading, color: colors.onPrimary },
+  detail: { ...text.secondary, color: colors.outline },
+});
+
+export const pinPromptStyles = StyleSheet.create({
+  prompt: {
+    ...card,
+    gap: space.md,
+    left: space.lg,
+    padding: space.lg,
+    position: 'absolute',
+    right: space.lg,
+  },
+  head: { flexDirection: 'row', gap: space.md },
+  photo: { borderRadius: radius.chip, height: 72, overflow: 'hidden', width: 72 },
+  words: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1 },
+});
+
+export const routeListStyles = StyleSheet.create({
+  list: { flex: 1, overflow: 'hidden' },
+  header: { gap: space.sm, paddingHorizontal: space.lg },
+  empty: { ...text.body, color: colors.secondary, padding: space.lg, textAlign: 'center' },
+  actions: { borderTopColor: colors.border, borderTopWidth: 1 },
+});
+
+export const trayBannerStyles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.warningSurface,
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  count: { color: colors.warning },
+  photo: { borderRadius: 8, height: 38, overflow: 'hidden', width: 38 },
+});
+
+export const traySheetStyles = StyleSheet.create({
+  head: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginBottom: -4,
+    marginTop: -12,
+    minHeight: TOUCH_SIZE,
+  },
+  hint: { flex: 1 },
+});
+
+export const trayTileStyles = StyleSheet.create({
+  tile: { gap: 2, padding: space.xs, width: '33.33%' },
+  photo: { aspectRatio: 1, borderRadius: radius.chip, overflow: 'hidden', width: '100%' },
+  check: { position: 'absolute', right: 10, top: 10 },
+  caption: { ...text.secondary, fontSize: 12, textAlign: 'center' },
+});
+
+export const tripHeadingStyles = StyleSheet.create({
+  heading: { alignItems: 'center', flexDirection: 'row', marginRight: -space.sm, marginTop: 6 },
+  words: { flex: 1, justifyContent: 'center', minHeight: TOUCH_SIZE },
+  titleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  mark: { color: colors.primary, fontFamily: fonts.semibold },
+  title: { flexShrink: 1 },
+});
+
+export const uploadStatusStyles = StyleSheet.create({
+  status: { gap: space.xs },
+  progress: { gap: space.xs, paddingVertical: space.xs },
+  bar: { borderRadius: 2, height: 4, overflow: 'hidden' },
+  failure: { alignItems: 'center', flexDirection: 'row' },
+  failureText: { ...text.label, color: colors.error, flex: 1 },
+});

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
-
-export const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg },
-});

@@ -1,0 +1,140 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space, text, TOUCH_SIZE } from '../theme';
+
+export const buildProgressStyles = StyleSheet.create({
+  page: {
+    alignItems: 'center',
+    backgroundColor: colors.primary,
+    flex: 1,
+    gap: space.lg,
+    justifyContent: 'center',
+    padding: space.xl,
+  },
+  centred: { textAlign: 'center' },
+  track: {
+    alignSelf: 'stretch',
+    backgroundColor: colors.primaryDark,
+    borderRadius: 4,
+    height: 8,
+    overflow: 'hidden',
+  },
+  bar: { backgroundColor: colors.onPrimary, flex: 1 },
+  step: { ...text.body, color: colors.onPrimary, fontVariant: ['tabular-nums'] },
+  cancel: { height: 48, marginTop: space.lg },
+});
+
+export const leftOutStyles = StyleSheet.create({
+  list: { padding: space.lg },
+});
+
+export const assetTileStyles = StyleSheet.create({
+  tile: { flex: 1 },
+  selected: { backgroundColor: colors.badge, padding: space.xs },
+  photo: { flex: 1 },
+  selectedPhoto: { borderRadius: radius.chip },
+  check: { position: 'absolute', right: space.sm, top: space.sm },
+  video: {
+    alignItems: 'center',
+    backgroundColor: colors.title,
+    borderRadius: radius.chip,
+    bottom: space.sm,
+    flexDirection: 'row',
+    gap: space.xs,
+    left: space.sm,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    position: 'absolute',
+  },
+  length: { color: colors.onPrimary, fontSize: 11 },
+  favorite: {
+    height: TOUCH_SIZE,
+    left: 0,
+    padding: space.sm,
+    position: 'absolute',
+    top: 0,
+    width: TOUCH_SIZE,
+  },
+  heart: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: 12,
+    height: 24,
+    justifyContent: 'center',
+    width: 24,
+  },
+});
+
+export const bannerStyles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.warningSurface,
+    flexDirection: 'row',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+  },
+  message: { color: colors.warning, flex: 1 },
+});
+
+export const checkMarkStyles = StyleSheet.create({
+  ring: {
+    alignItems: 'center',
+    borderColor: colors.secondary,
+    borderRadius: 12,
+    borderWidth: 2,
+    height: 24,
+    justifyContent: 'center',
+    width: 24,
+  },
+  checked: { backgroundColor: colors.primary, borderColor: colors.primary },
+  onPhoto: { borderColor: colors.onPrimary, boxShadow: `0 0 3px ${colors.scrim}` },
+});
+
+export const confirmPickSheetStyles = StyleSheet.create({
+  buttons: { gap: space.xs },
+});
+
+export const dayHeadingStyles = StyleSheet.create({
+  heading: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  day: { flex: 1 },
+});
+
+export const libraryPickerStyles = StyleSheet.create({
+  loading: { flex: 1 },
+});
+
+export const GAP = 2;
+
+export const photoGridStyles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+});
+
+export const pickerBarStyles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    borderBottomColor: colors.hairline,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  count: { flex: 1 },
+});
+
+export const readingProgressStyles = StyleSheet.create({
+  centre: {
+    alignItems: 'center',
+    flex: 1,
+    gap: space.md,
+    justifyContent: 'center',
+    padding: space.xl,
+  },
+  track: { alignSelf: 'stretch', height: 6 },
+  bar: { borderRadius: 3, height: 6 },
+});

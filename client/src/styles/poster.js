@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { colors, fonts, radius, shadow, space } from '../theme';
+
+export const fittedPosterStyles = StyleSheet.create({
+  room: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.chip,
+  },
+  sheet: {
+    position: 'absolute',
+    aspectRatio: 3 / 4,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    ...shadow,
+  },
+});
+
+export const THUMBNAIL_WIDTH = 72;
+export const CELL_WIDTH = 100;
+
+export const galleryStyles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: space.xs, paddingVertical: space.sm },
+  cell: { width: CELL_WIDTH, alignItems: 'center', gap: 2 },
+  ring: { padding: 3, borderRadius: radius.chip, borderWidth: 2, borderColor: colors.surface },
+  chosenRing: { borderColor: colors.primary },
+  chosenName: { color: colors.primary, fontFamily: fonts.semibold },
+  picture: {
+    width: THUMBNAIL_WIDTH,
+    aspectRatio: 3 / 4,
+    borderRadius: space.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.chip,
+  },
+});
+
+export const posterExportStyles = StyleSheet.create({
+  layer: { flex: 1, overflow: 'hidden' },
+  sheet: { position: 'absolute', top: 0, left: 0 },
+  cover: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    backgroundColor: colors.chip,
+  },
+});
+
+export const posterMakerStyles = StyleSheet.create({
+  field: { paddingHorizontal: space.lg, paddingBottom: space.md, paddingTop: space.xs },
+  failure: { color: colors.error },
+  finished: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { card, colors, radius, space } from '../theme';
+
+export const shareButtonsStyles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});
+
+export const studioTileStyles = StyleSheet.create({
+  tile: { ...card, alignItems: 'center', flexDirection: 'row', gap: space.md, padding: space.md },
+  art: { backgroundColor: colors.badge, borderRadius: radius.button, padding: space.xs },
+  words: { flex: 1, gap: space.xs },
+});
+
+export const tripChooserStyles = StyleSheet.create({
+  cover: { borderRadius: radius.chip, height: 52, overflow: 'hidden', width: 52 },
+});
+
+export const tripGateStyles = StyleSheet.create({
+  waiting: { flex: 1 },
+});

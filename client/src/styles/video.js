@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space, TOUCH_SIZE } from '../theme';
+
+export const exportControlsStyles = StyleSheet.create({
+  track: { borderRadius: 4, height: 8 },
+  failure: { color: colors.error },
+});
+
+export const finishedVideoStyles = StyleSheet.create({
+  video: { height: '100%', width: '100%' },
+});
+
+export const playBarStyles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.chip,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
+  },
+  slider: { flex: 1, height: TOUCH_SIZE },
+  clock: { fontVariant: ['tabular-nums'] },
+});
+
+export const previewStyles = StyleSheet.create({
+  notes: { backgroundColor: colors.chip, paddingBottom: space.sm, paddingHorizontal: space.lg },
+});
+
+export const screeningStyles = StyleSheet.create({
+  hall: { backgroundColor: colors.chip, flex: 1, minHeight: 180, padding: space.sm },
+  room: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  frame: {
+    backgroundColor: colors.viewer,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    position: 'absolute',
+  },
+});
+
+export const videoOptionsStyles = StyleSheet.create({
+  panel: { flexGrow: 0, maxHeight: '42%' },
+  rows: { gap: space.sm, paddingVertical: space.sm },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  title: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.sm, width: 96 },
+  choices: { gap: space.sm, paddingRight: space.lg },
+});

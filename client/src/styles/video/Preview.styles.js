@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { colors, space } from '../../theme';
-
-export const styles = StyleSheet.create({
-  notes: { backgroundColor: colors.chip, paddingBottom: space.sm, paddingHorizontal: space.lg },
-});

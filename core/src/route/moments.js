@@ -1,0 +1,70 @@
+import { MINUTE_MS } from '../time/index.js';
+import { impossibleFixes } from './fixes.js';
+import { borrowZones, ownInstant } from './instants.js';
+import { byInstant, putInOrder } from './sorted.js';
+import { cameraKey } from './trip.js';
+
+// A copy, because the items of a large trip lie all over memory and a position is read many times.
+const copyFix = ({ lat, lon, timeZone, altitudeM }) => ({ lat, lon, timeZone, altitudeM });
+
+/** Sets where a moment was taken (`position`), on what evidence (`placement`), and from that when. */
+function locate(moment, trip, trustGps) {
+  const { item, assignment } = moment;
+  const gps = trustGps && item.lat !== null ? copyFix(item) : null;
+  const landmark = trip.landmarks[item.id] ?? null;
+  if (assignment) {
+    moment.placement = assignment.placement;
+    moment.position = { gps, landmark, manual: assignment.pin }[assignment.placement] ?? null;
+  } else {
+    moment.placement = gps ? 'gps' : landmark && 'landmark';
+    moment.position = gps ?? landmark;
+  }
+  // Moving a photo to another stop does not change the zone in which it was taken.
+  moment.takenAt = ownInstant(moment.position || !gps ? moment : { ...moment, position: gps });
+}
+
+function makeMoment(item, trip) {
+  const shift = (trip.clockShifts[cameraKey(item)] ?? 0) * MINUTE_MS;
+  const assignment = trip.holds[item.id];
+  const moment = {
+    item,
+    assignment: assignment && trip.keptStops[assignment.stopId] ? assignment : null,
+    wallClock: item.wallClock === null ? null : item.wallClock + shift,
+    utc: item.utc === null ? null : item.utc + shift,
+    takenAt: null,
+    position: null,
+    placement: null,
+    stopId: null,
+  };
+  locate(moment, trip, assignment?.placement !== 'timeNearest');
+  return moment;
+}
+
+const roughOrders = new WeakMap();
+
+/** Items by the clocks that they state, which in one zone is their final order too. */
+function inRoughOrder(items) {
+  if (!roughOrders.has(items)) {
+    const rough = Object.values(items).map((item) => ({
+      item,
+      takenAt: item.wallClock ?? item.utc,
+    }));
+    roughOrders.set(
+      items,
+      rough.sort(byInstant).map(({ item }) => item),
+    );
+  }
+  return roughOrders.get(items);
+}
+
+/** The trip's items in time order, each as a "moment": a working record of its instant and position. */
+export function orderMoments(trip) {
+  const moments = inRoughOrder(trip.items).map((item) => makeMoment(item, trip));
+  for (const moment of impossibleFixes(moments))
+    if (!moment.assignment) locate(moment, trip, false);
+  borrowZones(moments);
+  return putInOrder(moments, byInstant);
+}
+
+/** Located moments have both a position and an instant. They alone give a stop its position and its times. */
+export const isLocated = (moment) => moment.position !== null && moment.takenAt !== null;

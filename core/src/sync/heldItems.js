@@ -1,5 +1,0 @@
-import { undoableItemIds } from '../route/index.js';
-
-/** The items whose pictures must be kept: those in the trip, and those that Undo can bring back. */
-export const heldItemIds = (trip) =>
-  new Set([...Object.keys(trip.items), ...undoableItemIds(trip)]);

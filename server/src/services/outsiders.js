@@ -1,0 +1,18 @@
+// The one place that decides what someone outside a trip gets of it.
+import { buildRoute } from '#core/route';
+import { buildOutsiderRoute, summarize } from '#core/sharing';
+import { toAccess } from './tripAccess.js';
+
+/** The `route` of the trip's page, the `summary` for lists, and whether an item's picture shows. */
+export function viewFromOutside(trip) {
+  const route = buildOutsiderRoute(buildRoute(trip));
+  return { route, summary: summarize(route), showsItem: (itemId) => itemId in route.items };
+}
+
+export const SUMMARY_COLUMNS = ['summary', 'outsider_summary'];
+
+/** The summary that a viewer may see, or null, of a row with these and the access columns. */
+export function readSummary(row) {
+  const text = { member: row.summary, outsider: row.outsider_summary }[toAccess(row)];
+  return text ? JSON.parse(text) : null;
+}
