@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { openGazetteer } from '../core/src/places/index.js';
 
-const readPacked = (file) => readFileSync(new URL(`../../../${file}.bin`, import.meta.url));
+const readPacked = (file) => readFileSync(new URL(`../${file}.bin`, import.meta.url));
 const countries = readPacked('core/data/countries');
 
 export const onDevice = openGazetteer({ countries, towns: readPacked('core/data/towns') });
