@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, space } from '../theme';
+import { centred, colors, fonts, radius, row, space } from '../theme';
 
 export const avatarStyles = StyleSheet.create({
   circle: {
-    alignItems: 'center',
+    ...centred,
     backgroundColor: colors.badgeBorder,
     borderRadius: 999,
-    justifyContent: 'center',
     overflow: 'hidden',
   },
   initial: { color: colors.primaryDark, fontFamily: fonts.bold },
@@ -15,10 +14,9 @@ export const avatarStyles = StyleSheet.create({
 
 export const formErrorStyles = StyleSheet.create({
   box: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.badge,
     borderRadius: radius.button,
-    flexDirection: 'row',
     gap: space.sm,
     padding: space.md,
   },
@@ -33,7 +31,7 @@ export const profileFormStyles = StyleSheet.create({
 
 export const welcomePageStyles = StyleSheet.create({
   page: { backgroundColor: colors.primary, flex: 1 },
-  centre: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  centre: { ...centred, flexGrow: 1, padding: space.xl },
   column: { gap: space.lg, maxWidth: 400, width: '100%' },
   words: { gap: space.xs, marginBottom: space.xs },
   lead: { color: colors.onPrimaryMuted },

@@ -1,5 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, fonts, radius, shadow, space, TOUCH_SIZE } from '../theme';
+import {
+  bottomCard,
+  card,
+  centred,
+  colors,
+  disc,
+  fonts,
+  radius,
+  row,
+  shadow,
+  space,
+  TOUCH_SIZE,
+} from '../theme';
 
 export const loadingScreenStyles = StyleSheet.create({
   page: { backgroundColor: colors.primary, flex: 1, justifyContent: 'center' },
@@ -13,11 +25,10 @@ export const buttonStyles = StyleSheet.create({
 
 export const chipStyles = StyleSheet.create({
   chip: {
-    alignItems: 'center',
+    ...row,
     alignSelf: 'flex-start',
     backgroundColor: colors.chip,
     borderRadius: radius.chip,
-    flexDirection: 'row',
     gap: 6,
     justifyContent: 'center',
     maxWidth: '100%',
@@ -31,23 +42,16 @@ export const chipStyles = StyleSheet.create({
 
 export const iconBadgeStyles = StyleSheet.create({
   badge: {
-    alignItems: 'center',
+    ...centred,
     backgroundColor: colors.badge,
     borderColor: colors.badgeBorder,
     borderRadius: 999,
     borderWidth: 1,
-    justifyContent: 'center',
   },
 });
 
 export const iconButtonStyles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    borderRadius: TOUCH_SIZE / 2,
-    height: TOUCH_SIZE,
-    justifyContent: 'center',
-    width: TOUCH_SIZE,
-  },
+  button: disc(TOUCH_SIZE),
   floating: { backgroundColor: colors.surface, ...shadow },
   disabled: { opacity: 0.4 },
 });
@@ -58,10 +62,9 @@ export const layerStyles = StyleSheet.create({
 
 export const listRowStyles = StyleSheet.create({
   row: {
-    alignItems: 'center',
+    ...row,
     borderBottomColor: colors.hairline,
     borderBottomWidth: 1,
-    flexDirection: 'row',
     gap: space.md,
     minHeight: 56,
     paddingVertical: space.sm,
@@ -70,7 +73,7 @@ export const listRowStyles = StyleSheet.create({
 });
 
 export const messageCardStyles = StyleSheet.create({
-  centre: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  centre: { ...centred, flexGrow: 1, padding: space.xl },
   above: { marginBottom: space.sm, maxWidth: 400, width: '100%' },
   card: {
     ...card,
@@ -93,9 +96,8 @@ export const noticeBarStyles = StyleSheet.create({
 export const pageStyles = StyleSheet.create({
   page: { backgroundColor: colors.surface, flex: 1 },
   header: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.primary,
-    flexDirection: 'row',
     gap: space.xs,
     paddingBottom: space.md,
     paddingHorizontal: space.sm,
@@ -120,9 +122,7 @@ export const sheetStyles = StyleSheet.create({
   layer: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
   sheet: {
-    ...card,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
+    ...bottomCard,
     flexShrink: 1,
     gap: space.md,
     paddingHorizontal: space.lg,
@@ -130,7 +130,7 @@ export const sheetStyles = StyleSheet.create({
   },
   tall: { flex: 1 },
   shield: StyleSheet.absoluteFillObject,
-  head: { alignItems: 'center', flexDirection: 'row', marginRight: -space.sm },
+  head: { ...row, marginRight: -space.sm },
   title: { flex: 1 },
 });
 
@@ -153,11 +153,6 @@ export const textFieldStyles = StyleSheet.create({
 });
 
 export const photoStyles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.chip,
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  frame: { ...centred, backgroundColor: colors.chip, overflow: 'hidden' },
   clear: { backgroundColor: 'transparent' },
 });

@@ -1,47 +1,38 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, fonts, radius, space, text, TOUCH_SIZE } from '../theme';
+import {
+  bottomCard,
+  card,
+  centred,
+  colors,
+  fonts,
+  radius,
+  row,
+  space,
+  text,
+  TOUCH_SIZE,
+} from '../theme';
 
 export const actionBarStyles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  action: {
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: 2,
-    justifyContent: 'center',
-    minHeight: 56,
-    flexShrink: 1,
-  },
+  action: { ...centred, flexGrow: 1, gap: 2, minHeight: 56, flexShrink: 1 },
   label: { ...text.label, fontSize: 12 },
   disabled: { opacity: 0.4 },
 });
 
 export const clockSheetStyles = StyleSheet.create({
-  camera: {
-    borderTopColor: colors.hairline,
-    borderTopWidth: 1,
-    gap: 6,
-    paddingVertical: space.md,
-  },
-  line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  camera: { borderTopColor: colors.hairline, borderTopWidth: 1, gap: 6, paddingVertical: space.md },
+  line: { ...row, flexWrap: 'wrap', gap: space.sm },
   name: { flex: 1 },
 });
 
 export const draggableRowStyles = StyleSheet.create({
   row: { borderRadius: radius.chip, flexDirection: 'row' },
   lifted: { backgroundColor: colors.badge },
-  handle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_SIZE + 8 },
+  handle: { ...centred, width: TOUCH_SIZE + 8 },
 });
 
 export const drawerStyles = StyleSheet.create({
-  drawer: {
-    ...card,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    bottom: 0,
-    left: 0,
-    position: 'absolute',
-    right: 0,
-  },
+  drawer: { ...bottomCard, bottom: 0, left: 0, position: 'absolute', right: 0 },
   head: { paddingBottom: space.sm, paddingHorizontal: space.lg },
   grip: {
     alignSelf: 'center',
@@ -72,14 +63,14 @@ export const editorControlsStyles = StyleSheet.create({
 });
 
 export const photoRowStyles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: space.md },
+  row: { ...row, flexGrow: 1, flexShrink: 1, gap: space.md },
   photo: { borderRadius: radius.chip, height: 60, overflow: 'hidden', width: 60 },
   words: { flex: 1, gap: 2 },
 });
 
 export const photoViewerStyles = StyleSheet.create({
   viewer: { backgroundColor: colors.viewer, flex: 1 },
-  bar: { alignItems: 'center', flexDirection: 'row', padding: space.sm },
+  bar: { ...row, padding: space.sm },
   title: { ...text.heading, color: colors.onPrimary, flex: 1 },
   stage: { flex: 1 },
   photo: { backgroundColor: colors.viewer, flex: 1 },
@@ -113,10 +104,9 @@ export const routeListStyles = StyleSheet.create({
 
 export const trayBannerStyles = StyleSheet.create({
   banner: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.warningSurface,
     borderRadius: radius.button,
-    flexDirection: 'row',
     gap: space.xs,
     paddingLeft: space.md,
     paddingRight: space.sm,
@@ -128,13 +118,7 @@ export const trayBannerStyles = StyleSheet.create({
 });
 
 export const traySheetStyles = StyleSheet.create({
-  head: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    marginBottom: -4,
-    marginTop: -12,
-    minHeight: TOUCH_SIZE,
-  },
+  head: { ...row, marginBottom: -4, marginTop: -12, minHeight: TOUCH_SIZE },
   hint: { flex: 1 },
 });
 
@@ -146,9 +130,9 @@ export const trayTileStyles = StyleSheet.create({
 });
 
 export const tripHeadingStyles = StyleSheet.create({
-  heading: { alignItems: 'center', flexDirection: 'row', marginRight: -space.sm, marginTop: 6 },
+  heading: { ...row, marginRight: -space.sm, marginTop: 6 },
   words: { flex: 1, justifyContent: 'center', minHeight: TOUCH_SIZE },
-  titleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  titleLine: { ...row, gap: 6 },
   mark: { color: colors.primary, fontFamily: fonts.semibold },
   title: { flexShrink: 1 },
 });
@@ -157,6 +141,6 @@ export const uploadStatusStyles = StyleSheet.create({
   status: { gap: space.xs },
   progress: { gap: space.xs, paddingVertical: space.xs },
   bar: { borderRadius: 2, height: 4, overflow: 'hidden' },
-  failure: { alignItems: 'center', flexDirection: 'row' },
+  failure: row,
   failureText: { ...text.label, color: colors.error, flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, fonts, radius, space, text, TOUCH_SIZE } from '../theme';
+import { card, centred, colors, fonts, radius, row, space, text, TOUCH_SIZE } from '../theme';
 import { pageStyles as page, textFieldStyles as textField } from './common';
 
 export const finderScreenStyles = StyleSheet.create({
@@ -8,12 +8,7 @@ export const finderScreenStyles = StyleSheet.create({
 });
 
 export const calendarDayStyles = StyleSheet.create({
-  day: {
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    minHeight: TOUCH_SIZE,
-  },
+  day: { ...centred, alignSelf: 'stretch', minHeight: TOUCH_SIZE },
   inside: { backgroundColor: colors.badgeBorder },
   end: { backgroundColor: colors.primary, borderRadius: radius.chip },
   endText: { color: colors.onPrimary, fontFamily: fonts.bold },
@@ -22,7 +17,7 @@ export const calendarDayStyles = StyleSheet.create({
 
 export const candidateCardStyles = StyleSheet.create({
   card: { ...card, gap: space.md, padding: space.md },
-  head: { alignItems: 'center', flexDirection: 'row', paddingLeft: space.xs },
+  head: { ...row, paddingLeft: space.xs },
   words: { flex: 1, gap: 2 },
   strip: { flexDirection: 'row', gap: '2%' },
   photo: { aspectRatio: 1, borderRadius: radius.chip, width: '23.5%' },
@@ -30,21 +25,8 @@ export const candidateCardStyles = StyleSheet.create({
 
 export const datesFieldStyles = StyleSheet.create({
   field: textField.field,
-  box: {
-    ...textField.input,
-    alignItems: 'center',
-    flexDirection: 'row',
-    paddingLeft: 0,
-    paddingRight: space.xs,
-  },
-  opener: {
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    flex: 1,
-    flexDirection: 'row',
-    paddingLeft: space.lg,
-    paddingRight: space.md,
-  },
+  box: { ...textField.input, ...row, paddingLeft: 0, paddingRight: space.xs },
+  opener: { ...row, alignSelf: 'stretch', flex: 1, paddingLeft: space.lg, paddingRight: space.md },
   value: { ...text.body, flex: 1, fontSize: textField.input.fontSize },
   unset: { color: colors.secondary },
 });
@@ -52,7 +34,7 @@ export const datesFieldStyles = StyleSheet.create({
 export const datesSheetStyles = StyleSheet.create({
   content: { gap: space.xs },
   chips: { flexDirection: 'row', gap: space.sm },
-  monthBar: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  monthBar: { ...row, justifyContent: 'space-between' },
   // Room for six weeks, so that the arrows stay put from month to month.
   calendar: { minHeight: 6 * TOUCH_SIZE + 36, paddingLeft: 0, paddingRight: 0 },
   hidden: { display: 'none' },
@@ -101,7 +83,7 @@ export const tripSearchStyles = StyleSheet.create({
 });
 
 export const workBarStyles = StyleSheet.create({
-  bar: { ...page.footer, alignItems: 'center', flexDirection: 'row' },
+  bar: { ...page.footer, ...row },
   words: { flex: 1, gap: space.sm },
   track: { height: 6 },
   progress: { borderRadius: 3, height: 6 },

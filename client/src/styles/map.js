@@ -1,5 +1,16 @@
 import { Platform, StyleSheet } from 'react-native';
-import { card, colors, fonts, radius, shadow, space, text, TOUCH_SIZE } from '../theme';
+import {
+  card,
+  centred,
+  colors,
+  disc,
+  fonts,
+  radius,
+  shadow,
+  space,
+  text,
+  TOUCH_SIZE,
+} from '../theme';
 
 export const mapControlsStyles = StyleSheet.create({
   area: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'box-none' },
@@ -62,9 +73,7 @@ export const ownMapStyles = StyleSheet.create({
   calloutText: text.label,
 });
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
 const lift = { boxShadow: `0 1px 3px ${colors.scrim}` };
-const disc = (size) => ({ ...centred, borderRadius: size / 2, height: size, width: size });
 
 export const pinStyles = StyleSheet.create({
   frame: { ...centred, height: TOUCH_SIZE, width: TOUCH_SIZE },

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, shadow, space } from '../theme';
+import { centred, colors, fonts, radius, row, shadow, space } from '../theme';
 
 export const exploreScreenStyles = StyleSheet.create({
   search: { padding: space.lg },
@@ -28,7 +28,7 @@ export const fridgeDoorStyles = StyleSheet.create({
     top: '22%',
     width: 6,
   },
-  top: { alignItems: 'center', flexDirection: 'row', gap: space.xs },
+  top: { ...row, gap: space.xs },
   title: { flex: 1 },
   magnets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });
@@ -58,7 +58,7 @@ export const profileStyles = StyleSheet.create({
 });
 
 export const profileHeadingStyles = StyleSheet.create({
-  person: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
+  person: { ...row, gap: space.lg },
   words: { flex: 1, gap: 2 },
   counts: { marginTop: space.xs },
 });
@@ -67,11 +67,10 @@ export const tripGridStyles = StyleSheet.create({
   row: { paddingBottom: space.lg, paddingHorizontal: 10 },
   tile: { gap: 2, paddingHorizontal: 6, width: '50%' },
   cover: {
-    alignItems: 'center',
+    ...centred,
     aspectRatio: 1.15,
     backgroundColor: colors.badge,
     borderRadius: radius.input,
-    justifyContent: 'center',
     marginBottom: space.xs,
     overflow: 'hidden',
   },

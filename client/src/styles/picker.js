@@ -1,15 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, text, TOUCH_SIZE } from '../theme';
+import { centred, colors, disc, radius, row, space, text, TOUCH_SIZE } from '../theme';
 
 export const buildProgressStyles = StyleSheet.create({
-  page: {
-    alignItems: 'center',
-    backgroundColor: colors.primary,
-    flex: 1,
-    gap: space.lg,
-    justifyContent: 'center',
-    padding: space.xl,
-  },
+  page: { ...centred, backgroundColor: colors.primary, flex: 1, gap: space.lg, padding: space.xl },
   centred: { textAlign: 'center' },
   track: {
     alignSelf: 'stretch',
@@ -34,11 +27,10 @@ export const assetTileStyles = StyleSheet.create({
   selectedPhoto: { borderRadius: radius.chip },
   check: { position: 'absolute', right: space.sm, top: space.sm },
   video: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.title,
     borderRadius: radius.chip,
     bottom: space.sm,
-    flexDirection: 'row',
     gap: space.xs,
     left: space.sm,
     paddingHorizontal: 6,
@@ -54,21 +46,13 @@ export const assetTileStyles = StyleSheet.create({
     top: 0,
     width: TOUCH_SIZE,
   },
-  heart: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderRadius: 12,
-    height: 24,
-    justifyContent: 'center',
-    width: 24,
-  },
+  heart: { ...disc(24), backgroundColor: colors.surface },
 });
 
 export const bannerStyles = StyleSheet.create({
   banner: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.warningSurface,
-    flexDirection: 'row',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: space.xs,
@@ -77,15 +61,7 @@ export const bannerStyles = StyleSheet.create({
 });
 
 export const checkMarkStyles = StyleSheet.create({
-  ring: {
-    alignItems: 'center',
-    borderColor: colors.secondary,
-    borderRadius: 12,
-    borderWidth: 2,
-    height: 24,
-    justifyContent: 'center',
-    width: 24,
-  },
+  ring: { ...disc(24), borderColor: colors.secondary, borderWidth: 2 },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },
   onPhoto: { borderColor: colors.onPrimary, boxShadow: `0 0 3px ${colors.scrim}` },
 });
@@ -95,12 +71,7 @@ export const confirmPickSheetStyles = StyleSheet.create({
 });
 
 export const dayHeadingStyles = StyleSheet.create({
-  heading: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-  },
+  heading: { ...row, gap: space.sm, paddingHorizontal: space.lg },
   day: { flex: 1 },
 });
 
@@ -116,10 +87,9 @@ export const photoGridStyles = StyleSheet.create({
 
 export const pickerBarStyles = StyleSheet.create({
   bar: {
-    alignItems: 'center',
+    ...row,
     borderBottomColor: colors.hairline,
     borderBottomWidth: 1,
-    flexDirection: 'row',
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
@@ -128,13 +98,7 @@ export const pickerBarStyles = StyleSheet.create({
 });
 
 export const readingProgressStyles = StyleSheet.create({
-  centre: {
-    alignItems: 'center',
-    flex: 1,
-    gap: space.md,
-    justifyContent: 'center',
-    padding: space.xl,
-  },
+  centre: { ...centred, flex: 1, gap: space.md, padding: space.xl },
   track: { alignSelf: 'stretch', height: 6 },
   bar: { borderRadius: 3, height: 6 },
 });

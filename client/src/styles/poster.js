@@ -1,14 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, shadow, space } from '../theme';
+import { centred, colors, fonts, radius, shadow, space } from '../theme';
 
 export const fittedPosterStyles = StyleSheet.create({
-  room: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.chip,
-  },
+  room: { ...centred, flex: 1, overflow: 'hidden', backgroundColor: colors.chip },
   sheet: {
     position: 'absolute',
     aspectRatio: 3 / 4,
@@ -40,13 +34,7 @@ export const galleryStyles = StyleSheet.create({
 export const posterExportStyles = StyleSheet.create({
   layer: { flex: 1, overflow: 'hidden' },
   sheet: { position: 'absolute', top: 0, left: 0 },
-  cover: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    backgroundColor: colors.chip,
-  },
+  cover: { ...centred, flex: 1, gap: space.lg, backgroundColor: colors.chip },
 });
 
 export const posterMakerStyles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, pressed, radius, space } from '../theme';
+import { colors, pressed, radius, row, space } from '../theme';
 
 export const inviteListStyles = StyleSheet.create({
   card: {
@@ -11,7 +11,7 @@ export const inviteListStyles = StyleSheet.create({
     marginVertical: space.xs,
     padding: space.lg,
   },
-  row: { alignItems: 'center', flexDirection: 'row', gap: space.md },
+  row: { ...row, gap: space.md },
   grow: { flex: 1 },
 });
 

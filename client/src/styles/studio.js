@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, radius, space } from '../theme';
+import { card, colors, radius, row, space } from '../theme';
 
 export const shareButtonsStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
@@ -7,7 +7,7 @@ export const shareButtonsStyles = StyleSheet.create({
 });
 
 export const studioTileStyles = StyleSheet.create({
-  tile: { ...card, alignItems: 'center', flexDirection: 'row', gap: space.md, padding: space.md },
+  tile: { ...card, ...row, gap: space.md, padding: space.md },
   art: { backgroundColor: colors.badge, borderRadius: radius.button, padding: space.xs },
   words: { flex: 1, gap: space.xs },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, fonts, radius, space, text } from '../theme';
+import { centred, colors, fonts, radius, row, space, text } from '../theme';
 import { iconBadgeStyles as iconBadge } from './common';
 
 export const tripsScreenStyles = StyleSheet.create({
@@ -24,20 +24,14 @@ export const figuresStyles = StyleSheet.create({
 });
 
 export const headingRowsStyles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flex: 1,
-    flexDirection: 'row',
-    gap: space.sm,
-    marginHorizontal: space.lg,
-  },
+  row: { ...row, flex: 1, gap: space.sm, marginHorizontal: space.lg },
   day: { borderTopColor: colors.hairline, borderTopWidth: 1, marginTop: space.sm },
   dayName: { ...text.heading, color: colors.primary },
   cityName: { ...text.label, flex: 1 },
 });
 
 export const legRowStyles = StyleSheet.create({
-  row: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 6, paddingHorizontal: space.lg },
+  row: { ...row, flex: 1, gap: 6, paddingHorizontal: space.lg },
   track: { alignItems: 'center', alignSelf: 'stretch', gap: 2, marginRight: 6, width: 34 },
   line: { backgroundColor: colors.badgeBorder, flex: 1, width: 2 },
 });
@@ -45,12 +39,11 @@ export const legRowStyles = StyleSheet.create({
 export const photoStripStyles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: space.xs },
   slot: {
-    alignItems: 'center',
+    ...centred,
     backgroundColor: colors.chip,
     borderRadius: radius.chip,
     flexShrink: 1,
     height: 56,
-    justifyContent: 'center',
     overflow: 'hidden',
     width: 56,
   },
@@ -68,7 +61,7 @@ export const stopBadgeStyles = StyleSheet.create({
 export const stopRowStyles = StyleSheet.create({
   row: { flex: 1, paddingBottom: space.sm, paddingHorizontal: space.lg },
   selected: { backgroundColor: colors.badge },
-  head: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.md },
+  head: { ...row, flex: 1, gap: space.md },
   words: { flex: 1 },
   photos: { marginLeft: 34 + space.md },
 });
@@ -76,12 +69,11 @@ export const stopRowStyles = StyleSheet.create({
 export const tripCardStyles = StyleSheet.create({
   card,
   cover: {
-    alignItems: 'center',
+    ...centred,
     backgroundColor: colors.badge,
     borderTopLeftRadius: radius.sheet - 1,
     borderTopRightRadius: radius.sheet - 1,
     height: 170,
-    justifyContent: 'center',
     overflow: 'hidden',
   },
   photo: { height: '100%', width: '100%' },

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { card, colors, radius, space, TOUCH_SIZE } from '../theme';
+import { bottomCard, colors, radius, row, space, TOUCH_SIZE } from '../theme';
 
 export const photoSheetStyles = StyleSheet.create({
   photo: { borderRadius: radius.button, flexShrink: 1, height: 440 },
-  steps: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  steps: { ...row, justifyContent: 'space-between' },
 });
 
 export const photoWallStyles = StyleSheet.create({
@@ -14,13 +14,7 @@ export const photoWallStyles = StyleSheet.create({
 
 export const tripBylineStyles = StyleSheet.create({
   people: { columnGap: space.lg, flexDirection: 'row', flexWrap: 'wrap', minHeight: TOUCH_SIZE },
-  person: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: space.sm,
-    maxWidth: '100%',
-    minHeight: TOUCH_SIZE,
-  },
+  person: { ...row, gap: space.sm, maxWidth: '100%', minHeight: TOUCH_SIZE },
   name: { flexShrink: 1 },
 });
 
@@ -29,14 +23,7 @@ export const SHEET_OVERLAP = radius.sheet;
 export const tripPageStyles = StyleSheet.create({
   page: { backgroundColor: colors.surface, flex: 1 },
   map: { height: '38%', overflow: 'hidden' },
-  sheet: {
-    ...card,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    flex: 1,
-    marginTop: -SHEET_OVERLAP,
-    overflow: 'hidden',
-  },
+  sheet: { ...bottomCard, flex: 1, marginTop: -SHEET_OVERLAP, overflow: 'hidden' },
   header: { gap: space.xs, padding: space.lg, paddingBottom: space.sm },
   views: { flexDirection: 'row', gap: space.sm },
 });

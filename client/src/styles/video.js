@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE } from '../theme';
+import { centred, colors, radius, row, space, TOUCH_SIZE } from '../theme';
 
 export const exportControlsStyles = StyleSheet.create({
   track: { borderRadius: 4, height: 8 },
@@ -12,9 +12,8 @@ export const finishedVideoStyles = StyleSheet.create({
 
 export const playBarStyles = StyleSheet.create({
   bar: {
-    alignItems: 'center',
+    ...row,
     backgroundColor: colors.chip,
-    flexDirection: 'row',
     gap: space.sm,
     paddingLeft: space.sm,
     paddingRight: space.lg,
@@ -29,7 +28,7 @@ export const previewStyles = StyleSheet.create({
 
 export const screeningStyles = StyleSheet.create({
   hall: { backgroundColor: colors.chip, flex: 1, minHeight: 180, padding: space.sm },
-  room: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  room: { ...centred, flex: 1 },
   frame: {
     backgroundColor: colors.viewer,
     borderRadius: radius.button,
@@ -41,7 +40,7 @@ export const screeningStyles = StyleSheet.create({
 export const videoOptionsStyles = StyleSheet.create({
   panel: { flexGrow: 0, maxHeight: '42%' },
   rows: { gap: space.sm, paddingVertical: space.sm },
-  row: { alignItems: 'center', flexDirection: 'row' },
+  row: row,
   title: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.sm, width: 96 },
   choices: { gap: space.sm, paddingRight: space.lg },
 });

@@ -34,3 +34,8 @@ export const card = {
   borderWidth: 1,
   ...shadow,
 };
+export const bottomCard = { ...card, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
+
+export const row = { alignItems: 'center', flexDirection: 'row' };
+export const centred = { alignItems: 'center', justifyContent: 'center' };
+export const disc = (size) => ({ ...centred, borderRadius: size / 2, height: size, width: size });
