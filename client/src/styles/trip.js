@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centred, colors, fonts, radius, row, space, text } from '../theme';
+import { card, centred, colors, fonts, radius, row, space, text } from '../theme';
 import { iconBadgeStyles as iconBadge } from './common';
 
 export const tripsScreenStyles = StyleSheet.create({
