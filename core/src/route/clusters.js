@@ -2,7 +2,10 @@ import { createCentroid, distanceKm } from '../geo/index.js';
 import { STOP_GAP_MS, STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
 import { nearestBy } from './sorted.js';
 
-/** Cuts located, in time order, wherever one is too far from the running centroid or too late. */
+/**
+ * Groups located moments, given in time order, into clusters. A new cluster starts at a moment that
+ * is too far from the centroid so far, or too long after the moment before it.
+ */
 export function cluster(located) {
   const clusters = [];
   let centroid;
@@ -22,8 +25,8 @@ export function cluster(located) {
 }
 
 /**
- * Gives each anchor its `stopId`. One that is held stays in its kept stop, and draws the free
- * located of its cluster along: that is how new photos join a stop that the user has edited.
+ * Gives each located moment its `stopId`. A moment that is assigned to a kept stop stays there, and
+ * the rest of its cluster joins it. That is how new photos join a stop that the user has edited.
  */
 export function clusterLocated(located) {
   const begun = new Set();
@@ -42,7 +45,8 @@ export function clusterLocated(located) {
     if (assigned.some(({ stopId }) => !begun.has(stopId))) stretches.push([]);
     for (const { stopId } of assigned) begun.add(stopId);
   }
-  // Only the start of a kept stop parts the others: its later photos may be a buddy's, elsewhere.
+  // The other moments are clustered again, with a break only where a kept stop begins. Its later
+  // photos cause no break, since they may be a buddy's, taken elsewhere.
   const free = begun.size ? stretches.flatMap((each) => cluster(each.flat())) : stretches[0];
   for (const moments of free) for (const moment of moments) moment.stopId = moments[0].item.id;
 }

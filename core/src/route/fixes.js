@@ -9,7 +9,7 @@ function withinReach(a, b, clock) {
   return km <= STOP_RADIUS_KM || km <= (Math.abs(b[clock] - a[clock]) / HOUR_MS) * TOP_SPEED_KMH;
 }
 
-/** The moments that leap away from two neighbours which agree with each other. */
+/** The moments that are out of reach of both neighbours, while those are in reach of each other. */
 function loneLeaps(track, clock) {
   const leaps = new Set();
   let before = track[0];
@@ -27,13 +27,13 @@ function loneLeaps(track, clock) {
 }
 
 /**
- * A bad fix in another zone also gives a bad instant, which carries the moment away from its true
- * neighbours. The wall clock still shows it between them.
+ * A bad GPS fix in another time zone also gives a wrong instant, which sorts the moment away from
+ * its real neighbours. This finds such fixes by wall clock order, which is still right.
  */
 function leapsAcrossZones(track) {
   const clocked = track.filter((moment) => moment.wallClock !== null);
   const suspects = loneLeaps(putInOrder(clocked, byWallClock), 'wallClock');
-  // A fault that repeats carries its moments away together, and they cannot vouch for each other.
+  // Several fixes can be wrong in the same way, so one suspect must not confirm another.
   const trusted = track.filter((moment) => !suspects.has(moment));
   return [...suspects].filter((moment) => {
     const at = countUpTo(trusted, 'takenAt', moment.takenAt);
@@ -46,7 +46,9 @@ function leapsAcrossZones(track) {
   });
 }
 
-/** The GPS moments whose position the member who took them could not have reached and left again. */
+/**
+ * The moments whose GPS position the photographer could not have reached and left again in time.
+ */
 export function impossibleFixes(moments) {
   const fixes = moments.filter((moment) => moment.placement === 'gps' && moment.takenAt !== null);
   return Object.values(groupBy(fixes, (moment) => moment.item.addedBy)).flatMap((track) => {

@@ -1,7 +1,7 @@
 import { instantAt, MINUTE_MS, wallClockAt } from '../time/index.js';
 import { byInstant, byWallClock, nearestBy, putInOrder } from './sorted.js';
 
-/** The instant that a moment's own facts give, or null where it needs a neighbour's zone. */
+/** A moment's instant from its own data, or null if it has no time or no known time zone. */
 export function ownInstant({ wallClock, utc, item, position }) {
   if (wallClock === null) return utc;
   if (item.offsetMinutes !== null) return wallClock - item.offsetMinutes * MINUTE_MS;
@@ -20,7 +20,9 @@ function zoneWitnesses(moments) {
   return putInOrder(clocks, byWallClock);
 }
 
-/** Dates each moment that has only a wall clock, in the zone of the moment nearest by wall clock. */
+/**
+ * Dates each moment that has only a wall clock, using the zone of the one nearest by wall clock.
+ */
 export function borrowZones(moments) {
   const zoneless = moments.filter((moment) => moment.takenAt === null && moment.wallClock !== null);
   if (zoneless.length === 0) return;

@@ -11,7 +11,12 @@ function believable(timestamp, now) {
   return instant >= EARLIEST_CAPTURE && instant <= now + DAY_MS ? timestamp : null;
 }
 
-/** When and where a reading says that it was taken, less whatever cannot be true. */
+/**
+ * When and where a photo or video was taken. A time or position that cannot be true becomes null.
+ * @param {object} reading What the file or the photo library says: `localTime`, `utcOffset`,
+ *   `utcTime`, `lat` and `lon`.
+ * @param {number} now The current instant, in ms.
+ */
 export function readCapture(reading, now) {
   const stated = parseTimestamp(reading.localTime);
   const offsetMinutes = parseOffset(reading.utcOffset) ?? stated?.offsetMinutes;
@@ -28,8 +33,11 @@ export function readCapture(reading, now) {
 }
 
 /**
- * Turns what a file or the photo library says into the item that an `addItems` edit carries. The
- * clock and the zone are read here, once, so that every device and the server derive one route.
+ * Turns a reading into the item that an `addItems` edit carries. The current time and the time zone
+ * are looked at here, once, so that every device and the server build the same route.
+ * @param {object} reading What the file or the photo library says.
+ * @param {{ id: string, deviceId: string, now: number, zoneAt: Function }} context `zoneAt` gives
+ *   the time zone of a position.
  */
 export function createItem(reading, { id, deviceId, now, zoneAt }) {
   const capture = readCapture(reading, now);

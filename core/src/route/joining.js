@@ -6,7 +6,7 @@ import { countUpTo } from './sorted.js';
 export const timeFromStop = (stop, instant) =>
   Math.max(0, stop.arriveAt - instant, instant - stop.departAt);
 
-/** A search for the stop nearest to an instant, among dated stops in travel order. */
+/** Returns a function that finds the stop nearest to an instant. Takes dated stops, in order. */
 function indexByTime(stops) {
   // A merged stop can outlast the ones after it, so track the latest departure so far.
   const lastToLeave = [];

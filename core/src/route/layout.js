@@ -22,8 +22,8 @@ function groupByStop(moments) {
 const wasAloft = ({ position }) => position.altitudeM >= FLIGHT_ALTITUDE_M;
 
 /**
- * A merged stop lies at the largest part in its most photographed city, for nobody may have been at
- * its middle.
+ * The moments that set a merged stop's position: the largest cluster in its most photographed city.
+ * The middle of all its photos could be a place where nobody has been.
  */
 function findMainPart(located) {
   const clusters = cluster(located);
@@ -38,7 +38,7 @@ function findMainPart(located) {
   return maxBy(largestFirst, (part) => sumBy(nearby(part, CITY_KM), 'weight')).moments;
 }
 
-/** Where and when a stop is. A kept stop that has no located stays where the user left it. */
+/** Where and when a stop is. A kept stop with no located moments stays where the user left it. */
 function makeStop(id, moments, kept) {
   const located = moments.filter(isLocated);
   const isDated = (moment) => moment.takenAt !== null && !kept.ignoresTime;
@@ -58,7 +58,7 @@ function makeStop(id, moments, kept) {
   };
 }
 
-/** The user's order first, then the photos that came since, by time. */
+/** Photos in the order that the user set, followed by those added since, by time. */
 function inPhotoOrder(moments, photoOrder) {
   if (!photoOrder) return moments;
   const ranks = new Map(photoOrder.map((id, rank) => [id, rank]));
@@ -86,7 +86,9 @@ function layOut(trip) {
 const INPUTS = ['holds', 'keptStops', 'clockShifts', 'landmarks'];
 const lastLayouts = new WeakMap();
 
-/** Which moment lies in which stop, in travel order. Remembered until a table that it reads changes. */
+/**
+ * The trip's moments and its stops, in travel order. Cached until a table that it reads changes.
+ */
 export function layOutTrip(trip) {
   const last = lastLayouts.get(trip.items);
   if (last && INPUTS.every((table) => last.trip[table] === trip[table])) return last.layout;

@@ -24,8 +24,9 @@ function spansNight(from, to) {
 }
 
 /**
- * The user's mode for each leg. A choice covers all the way between its two stops, so it survives
- * a photo from the train window making a stop in between. The narrowest choice wins.
+ * The mode that the user chose for each leg, or null. If Paris to Nice is set to train and photos
+ * from Lyon are added later, both new legs are train. Where choices overlap, the one that spans the
+ * fewest legs wins.
  */
 function chosenModes(stops, legModes) {
   const orderOf = new Map(stops.map((stop, order) => [stop.id, order]));

@@ -5,8 +5,9 @@ import { LANDMARK_CONFIDENCE } from './rules.js';
 import { placeKey } from './trip.js';
 
 /**
- * The trip with a place for every stop: `describe({ lat, lon })` answers for those that have none,
- * and answers for positions where no stop lies any more are dropped.
+ * The trip with a place looked up for every stop. Places that no stop uses any more are dropped.
+ * @param {Trip} trip
+ * @param {Function} describe Gives the place at `{ lat, lon }`. Called only for stops without one.
  */
 export function withPlaces(trip, describe) {
   const places = {};
@@ -17,7 +18,13 @@ export function withPlaces(trip, describe) {
   return { ...trip, places };
 }
 
-/** The trip with a recognized `{ name, lat, lon, timeZone, confidence }`, if it can be used. */
+/**
+ * The trip with a landmark recognized in an item. The trip is unchanged if the item has no time or
+ * the confidence is too low.
+ * @param {Trip} trip
+ * @param {string} itemId
+ * @param {{ name, lat, lon, timeZone, confidence }} landmark
+ */
 export function withLandmark(trip, itemId, landmark) {
   const item = trip.items[itemId];
   const hasTime = item && (item.wallClock !== null || item.utc !== null);

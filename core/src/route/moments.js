@@ -4,10 +4,10 @@ import { borrowZones, ownInstant } from './instants.js';
 import { byInstant, putInOrder } from './sorted.js';
 import { cameraKey } from './trip.js';
 
-// A copy, because the items of a large trip lie all over memory and a position is read many times.
+// Copied for speed: positions are read often, and a large trip's items are scattered in memory.
 const copyFix = ({ lat, lon, timeZone, altitudeM }) => ({ lat, lon, timeZone, altitudeM });
 
-/** Sets where a moment was taken (`position`), on what evidence (`placement`), and from that when. */
+/** Sets a moment's `position`, how it was found (`placement`), and its instant (`takenAt`). */
 function locate(moment, trip, trustGps) {
   const { item, assignment } = moment;
   const gps = trustGps && item.lat !== null ? copyFix(item) : null;
@@ -42,7 +42,7 @@ function makeMoment(item, trip) {
 
 const roughOrders = new WeakMap();
 
-/** Items by the clocks that they state, which in one zone is their final order too. */
+/** Items sorted by their own clocks. Within one time zone, that is already the final order. */
 function inRoughOrder(items) {
   if (!roughOrders.has(items)) {
     const rough = Object.values(items).map((item) => ({
@@ -57,7 +57,7 @@ function inRoughOrder(items) {
   return roughOrders.get(items);
 }
 
-/** The trip's items in time order, each as a "moment": a working record of its instant and position. */
+/** The trip's items as moments, in time order. A moment is an item while it is being placed. */
 export function orderMoments(trip) {
   const moments = inRoughOrder(trip.items).map((item) => makeMoment(item, trip));
   for (const moment of impossibleFixes(moments))
@@ -66,5 +66,5 @@ export function orderMoments(trip) {
   return putInOrder(moments, byInstant);
 }
 
-/** Located moments have both a position and an instant. They alone give a stop its position and its times. */
+/** A located moment has a position and an instant. Only these set a stop's position and times. */
 export const isLocated = (moment) => moment.position !== null && moment.takenAt !== null;

@@ -21,7 +21,7 @@ function exploredCities(stops, places) {
   return explored;
 }
 
-/** Each stop's name, city, country and landmass. The user's name wins over any answer. */
+/** Each stop's name, city, country and landmass. The user's name wins over a looked-up one. */
 export function nameStops(stops, trip) {
   const places = stops.map((stop, order) => {
     if (stop.isInFlight) return IN_FLIGHT;
@@ -41,7 +41,7 @@ function inWords(names) {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${last}` : last;
 }
 
-/** Up to three countries in travel order. Of more, the two with most stops stand for the rest. */
+/** Up to three countries in travel order, or the two with most stops and "3 more countries". */
 function listCountries(stops) {
   const stopCounts = countBy(stops, 'country');
   const all = Object.keys(stopCounts);

@@ -8,22 +8,39 @@ import { cameraKey } from './trip.js';
 
 const timeFrom = (instant) => (stop) => (stop.isDated ? timeFromStop(stop, instant) : Infinity);
 
-/** The stops, nearest to an instant first. Without an instant they keep their order. */
+/**
+ * The stops, nearest to an instant first.
+ * @param {Stop[]} stops
+ * @param {?number} instant In ms. With null, the stops keep their order.
+ */
 export function stopsByTime(stops, instant) {
   if (instant === null) return stops;
   return sortBy(stops, timeFrom(instant));
 }
 
+/**
+ * The stop whose stay is nearest to an instant.
+ * @param {Stop[]} stops
+ * @param {number} instant In ms.
+ */
 export const nearestStopInTime = (stops, instant) => minBy(stops, timeFrom(instant));
 
-/** The stops that a pin would join, best first: a place can be visited on several days. */
+/**
+ * The stops that a pin could join, best first. A place visited on several days has several.
+ * @param {Stop[]} stops
+ * @param {{ lat: number, lon: number }} pin
+ * @param {?number} instant When the pinned item was taken, if known.
+ */
 export function stopsNear(stops, pin, instant) {
   const near = stops.filter((stop) => distanceKm(stop, pin) <= STOP_RADIUS_KM + TOLERANCE_KM);
   const byDistance = sortBy(near, (stop) => distanceKm(stop, pin));
   return stopsByTime(byDistance, instant);
 }
 
-/** Each camera that took dated items, as `{ key, addedBy, camera, itemIds, shiftMinutes }`. */
+/**
+ * Each camera that took dated items, as `{ key, addedBy, camera, itemIds, shiftMinutes }`.
+ * @param {Trip} trip
+ */
 export function listCameras(trip) {
   const dated = Object.values(trip.items).filter((item) => (item.wallClock ?? item.utc) !== null);
   return Object.entries(groupBy(dated, cameraKey)).map(([key, items]) => ({

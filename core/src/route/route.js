@@ -83,7 +83,11 @@ function deriveRoute(trip) {
 
 const routes = new WeakMap();
 
-/** All that screens show of a trip: stops, legs, placed items and figures. Instants are in ms. */
+/**
+ * Works out all that screens show of a trip. The same trip object always gives the same route.
+ * @param {Trip} trip
+ * @returns {Route}
+ */
 export function buildRoute(trip) {
   if (!routes.has(trip)) routes.set(trip, deriveRoute(trip));
   return routes.get(trip);

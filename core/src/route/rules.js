@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../time/index.js';
 
-// A value exactly on a limit falls inside it, whatever floating point makes of the last digits.
+// Allows for rounding errors, so that a distance exactly on a limit counts as inside it.
 export const TOLERANCE_KM = 1e-5;
 
 export const STOP_RADIUS_KM = 2;

@@ -3,8 +3,8 @@ import maxBy from 'lodash/maxBy.js';
 const SAMPLE_SIZE = 5;
 
 /**
- * How an edit names a stop: by a few of its items. A stop's id and its place in the list change as
- * photos come and go on other devices; most of its items stay.
+ * How an edit refers to a stop: by the ids of a few of its items. A stop's id and order can change
+ * when another device adds or removes photos, but most of its items stay.
  */
 export function makeStopRef({ moments }) {
   const size = Math.min(SAMPLE_SIZE, moments.length);
@@ -14,7 +14,7 @@ export function makeStopRef({ moments }) {
 
 const indexes = new WeakMap();
 
-/** Each item's stop, by its place in the layout. A merge asks for up to a thousand. */
+/** Maps each item id to its stop's order. Cached, since one merge can look up a thousand stops. */
 function ordersByItem(layout) {
   if (!indexes.has(layout)) {
     const orders = new Map();
@@ -26,7 +26,7 @@ function ordersByItem(layout) {
   return indexes.get(layout);
 }
 
-/** The stop of the layout that holds most of the items in `ref`, if any does; the first on a tie. */
+/** The stop that has most of the items in `ref`, if any has one; the first on a tie. */
 export function findStop(layout, ref) {
   const orders = ordersByItem(layout);
   const votes = [...new Set(ref)]

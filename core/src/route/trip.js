@@ -1,8 +1,9 @@
 const TRIP_FORMAT = 1;
 
 /**
- * A trip as it is stored: facts, the user's decisions and looked-up answers, each in a table of its
- * own. Stops, legs and figures are never stored; `buildRoute` derives them.
+ * An empty trip.
+ * @param {{ id: string, ownerId: string, status?: 'draft' | 'live' }} fields
+ * @returns {Trip}
  */
 export function createTrip({ id, ownerId, status = 'draft' }) {
   return {

@@ -1,14 +1,18 @@
-// What lets an item into a trip, whether it is added or an Undo brings it back.
+// Decides which items may enter a trip, whether they are added or brought back by Undo.
 import { MAX_TRIP_ITEMS } from '../rules.js';
 import { Refusal } from './refusal.js';
 import { write } from './tables.js';
 
-// Android numbers assets per phone, so an asset's id is only telling together with its time.
+/**
+ * A key that tells one photo or video from another. It includes the time, because two Android
+ * phones can use the same asset id.
+ * @param {Item} item
+ */
 export const identifyAsset = (item) => `${item.localAssetId}/${item.wallClock ?? item.utc}`;
 
 const assetKey = (item) => `${item.addedBy}/${identifyAsset(item)}`;
 
-/** The trip with those of the items whose assets it lacks. */
+/** The trip with `items` added, except those that it has already. Refuses to go over the limit. */
 export function admit(trip, items) {
   const assets = new Set(Object.values(trip.items).map(assetKey));
   const added = [];

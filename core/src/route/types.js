@@ -1,0 +1,99 @@
+// The main shapes of data, for readers: nothing checks them. Instants are ms since 1970 UTC, and
+// dates are local, as 'YYYY-MM-DD'.
+
+/**
+ * A trip as it is stored: its items, the user's decisions and looked-up answers, each in a table of
+ * its own. `createTrip` lists the tables. Stops, legs and figures are never stored.
+ * @typedef {object} Trip
+ * @property {number} format The version of this shape.
+ * @property {string} id
+ * @property {string} ownerId
+ * @property {'draft' | 'live' | 'published'} status
+ * @property {'private' | 'followers' | 'public'} visibility
+ * @property {Object<string, Item>} items By id.
+ * @property {Object<string, object>} keptStops By stop id. A kept stop is one that the user has
+ *   edited: its items stay in it when photos are added or removed.
+ */
+
+/**
+ * One photo or video of a trip, as its file describes it.
+ * @typedef {object} Item
+ * @property {string} id
+ * @property {'photo' | 'video'} kind
+ * @property {string} addedBy The member who added it.
+ * @property {string} deviceId The device that has the original.
+ * @property {string} localAssetId Its id in that device's photo library.
+ * @property {?string} camera
+ * @property {boolean} isFavorite
+ * @property {?number} wallClock What the camera's clock showed, in ms as if it were UTC.
+ * @property {?number} offsetMinutes How far that clock was ahead of UTC.
+ * @property {?number} utc The instant, if the file states one.
+ * @property {?number} lat
+ * @property {?number} lon
+ * @property {?number} altitudeM
+ * @property {?string} timeZone The time zone at its position.
+ */
+
+/**
+ * All that screens show of a trip. `buildRoute` works it out. It also repeats the trip's `id`,
+ * `ownerId`, `status` and `visibility`.
+ * @typedef {object} Route
+ * @property {string} title
+ * @property {?string} coverItemId
+ * @property {?string} startDate
+ * @property {?string} endDate Null while the trip is live.
+ * @property {number} distanceKm
+ * @property {number} stopCount
+ * @property {number} countryCount
+ * @property {number} dayCount
+ * @property {Stop[]} stops In travel order.
+ * @property {Leg[]} legs `legs[n]` leads from `stops[n]` to `stops[n + 1]`.
+ * @property {Object<string, object>} items By id, each with its `takenAt`, `stopId` and `placement`
+ *   ('gps', 'landmark', 'timeNearest', 'manual' or 'unplaced').
+ * @property {string[]} trayItemIds The items that are in no stop.
+ */
+
+/**
+ * One stay in one place.
+ * @typedef {object} Stop
+ * @property {string} id Can change as photos are added or removed.
+ * @property {string[]} ref A few of its item ids, by which an edit refers to it.
+ * @property {number} order Its index in the route's stops.
+ * @property {string} name
+ * @property {?string} city
+ * @property {?string} cityId
+ * @property {?string} country
+ * @property {?string} countryCode
+ * @property {?string} landmass Tells which other stops can be reached over land.
+ * @property {number} lat
+ * @property {number} lon
+ * @property {string} timeZone
+ * @property {boolean} isDated Whether `arriveAt` and `departAt` are known.
+ * @property {?number} arriveAt
+ * @property {?number} departAt
+ * @property {?string} date
+ * @property {number} dayIndex 1 on the trip's first day.
+ * @property {boolean} isInFlight Whether its photos were taken from a plane.
+ * @property {string[]} itemIds In the order in which they are shown.
+ */
+
+/**
+ * The way from one stop to the next.
+ * @typedef {object} Leg
+ * @property {string} id
+ * @property {string} fromStopId
+ * @property {string} toStopId
+ * @property {string} mode One of `MODES`: the user's choice, or else the default.
+ * @property {number} distanceKm Along the great circle.
+ * @property {boolean} crossesSea Whether no land route joins its stops.
+ * @property {boolean} isOvernight Whether it is only a night spent in one place.
+ */
+
+/**
+ * One change to a trip, which the device and the server both make with `applyEdit`. Each type has
+ * further fields, as in `{ id, type: 'renameStop', stop: stop.ref, name: 'Lyon' }`.
+ * @typedef {object} Edit
+ * @property {string} id The server applies each id only once.
+ * @property {string} type One of those in `editSchema`.
+ * @property {boolean} [undoable] Whether Undo can take it back.
+ */
