@@ -11,8 +11,10 @@ const MIN_PHOTOS = 20;
 const CLEAR_LEAD = 0.8;
 
 /**
- * The shift, in minutes, that lays one of `listCameras` most closely over the photos with GPS. Null
- * unless it is clearly better than every other, the present one included.
+ * The clock shift, in minutes, that best lines up a camera's photos with other cameras' GPS photos.
+ * Null unless it is clearly better than every other shift, the current one included.
+ * @param {Route} route
+ * @param {{ itemIds: string[], shiftMinutes: number }} camera One of `listCameras`.
  */
 export function likelyShift(route, { itemIds, shiftMinutes }) {
   const own = new Set(itemIds);

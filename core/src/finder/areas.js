@@ -3,7 +3,7 @@ import { distanceKm, indexNearby } from '../geo/index.js';
 const HOME_RADIUS_KM = 50;
 const AREA_CELL_DEGREES = 0.1;
 
-/** Located moments in lists by the cell of a grid that they lie in, in order of first visit. */
+/** Groups the moments that have a position by grid cell, in order of first visit. */
 export function groupIntoCells(moments, degrees) {
   const cells = new Map();
   for (const moment of moments) {
@@ -19,8 +19,8 @@ export function groupIntoCells(moments, degrees) {
 const distinctDays = (days) => [...new Set(days)].sort((a, b) => a - b);
 
 /**
- * The parts of the world that a timeline visits, as `{ lat, lon, days }`. Each lies around a position
- * that was visited on more days than any other near it.
+ * The areas that a timeline visits, as `{ lat, lon, days }`. Each is centred on the position in it
+ * that was visited on the most days.
  */
 export function findAreas(timeline) {
   const cells = groupIntoCells(timeline, AREA_CELL_DEGREES)

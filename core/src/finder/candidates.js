@@ -3,7 +3,7 @@ import { listMoments } from './entries.js';
 import { passesThrough } from './places.js';
 import { tripsIn } from './trips.js';
 
-// One photo far from home is as often a friend's, or a bad fix, as a trip.
+// A single photo far from home is often a friend's or a bad GPS fix, and not a trip.
 const MIN_UNASKED_PHOTOS = 2;
 // It takes months of photos to tell home from away.
 const UNSETTLED_MS = 90 * DAY_MS;
@@ -24,7 +24,7 @@ function makeCandidate(moments, isAllDates = false) {
 
 const surveys = new WeakMap();
 
-/** The dear part, which another place or range does not change. */
+/** Finds all trips in a library. This is slow and the same for every search, so it is cached. */
 function surveyLibrary(entries) {
   if (!surveys.has(entries)) {
     const timeline = listMoments(entries);
@@ -40,12 +40,15 @@ function rangeFilter(range) {
 }
 
 /**
- * The trips among a library's entries, newest first, as `{ id, startDate, endDate, moments }`.
- *
- * `place` (a search result) keeps whole trips that pass through it. `range` (`{ startDate,
- * endDate }`) cuts them to those local dates, and adds a candidate with `isAllDates` if the trips
- * leave any of its photos over. During a scan, `readBackTo` is the oldest instant read so far, and
- * holds back the trips that the rest could still change.
+ * The trips in a photo library, newest first, as `{ id, startDate, endDate, moments }`.
+ * @param {object[]} entries From `createEntry`.
+ * @param {object} [search]
+ * @param {object} [search.place] A search result. Keeps the whole trips that pass through it.
+ * @param {{ startDate, endDate }} [search.range] Cuts trips to these local dates. If some photos of
+ *   those dates are in no trip, a last candidate, marked `isAllDates`, has all photos of the dates.
+ * @param {number} [search.readBackTo] During a scan, the oldest instant read so far. Trips that
+ *   older photos could still change are left out.
+ * @param {object} [search.gazetteer] Needed with `place`.
  */
 export function findCandidates(entries, { place, range, readBackTo, gazetteer } = {}) {
   const { timeline, allTrips } = surveyLibrary(entries);

@@ -4,8 +4,11 @@ import { createTrip } from '../route/trip.js';
 import { DAY_MS, localDay } from '../time/index.js';
 
 /**
- * What the Finder keeps of a reading: a trip's item, and `flaw` ('screenshot' or 'undated') for
- * what is no travel photo. Without a capture time, `savedAt` lets it be shown among its days.
+ * What the Finder keeps of a photo or video: an Item with a `flaw`, which is 'screenshot',
+ * 'undated' or null.
+ * @param {object} reading What the file or the photo library says.
+ * @param {{ savedAt: ?number, now: number, zoneAt: Function }} context `savedAt` stands in for a
+ *   missing capture time, so that the entry is listed with the days around it.
  */
 export function createEntry(reading, { savedAt, now, zoneAt }) {
   const { deviceId, ...item } = createItem(reading, { id: reading.localAssetId, now, zoneAt });
@@ -18,11 +21,11 @@ export function createEntry(reading, { savedAt, now, zoneAt }) {
 }
 
 /**
- * Entries in time order as moments: `{ entry, takenAt, day, position }`. Their instants, and which
- * fixes to believe, follow the route's own rules.
+ * Entries in time order as moments: `{ entry, takenAt, day, position }`. Instants are worked out,
+ * and bad GPS fixes dropped, by the same rules as in a route.
  */
 export function listMoments(entries) {
-  // An asset's id is any text, so positions serve as keys.
+  // An asset's id can be any text, so the entries are keyed by their index in the list.
   const moments = orderMoments({ ...createTrip({}), items: entries }).filter(
     (s) => s.takenAt !== null,
   );

@@ -3,9 +3,9 @@ import uniqBy from 'lodash/uniqBy.js';
 import { countUpTo } from '../route/sorted.js';
 import { findAreas, isWithin } from './areas.js';
 
-// A place can be home if photos come back to it in five weeks of a half year, over two months.
+// A place can be home if it has photos in five weeks of a half year, spread over two months.
 const HOME = { weeks: 5, withinDays: 183, overDays: 56 };
-// A move must explain this many weeks of photos. A holiday would need two moves, and so ten.
+// Moving home takes this many weeks of photos as evidence. A holiday, there and back, needs ten.
 const MOVE_COST_WEEKS = 5;
 const MOVING_DAYS = 2;
 // Six day visits in four months are a commute, however far it goes.
@@ -28,7 +28,7 @@ function visitsTo(area) {
   return area.days.map((day) => ({ area, day, weight: 1 / daysInWeek[weekOf(day)] }));
 }
 
-/** The run of homes that explains the most weeks with the fewest moves (Viterbi's algorithm). */
+/** Where home was when: the fewest moves that explain the most weeks (Viterbi's algorithm). */
 function findEras(areas) {
   const bestEndingIn = new Map(areas.map((area) => [area, { score: 0, area, from: -Infinity }]));
   let best = null;
@@ -60,7 +60,9 @@ function commuteDays(area, homeOn) {
   });
 }
 
-/** Learns where the owner of a timeline lived and worked when, and tells if a moment was there. */
+/**
+ * Learns where the user lived and worked over time. Returns a test of whether a moment is there.
+ */
 export function learnHomes(timeline) {
   const areas = findAreas(timeline).filter(couldBeHome);
   const eras = findEras(areas);

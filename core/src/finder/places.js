@@ -10,7 +10,7 @@ const BORDER_CELL_DEGREES = 0.02;
 const TOWN_CELL_DEGREES = 0.1;
 const MIN_PLACE_RADIUS_KM = 5;
 const MAX_NAMED_SPOTS = 12;
-// With this many to name, the positions between them would only be noise.
+// With this many cities to list, the places outside cities are left out.
 const ENOUGH_CITIES = 3;
 
 const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM < FLIGHT_ALTITUDE_M);
@@ -25,12 +25,16 @@ export function passesThrough(moments, place, { countryCodeAt }) {
   );
 }
 
-/** A candidate's `title` and the `names` of its most photographed places, in travel order. */
+/**
+ * A candidate's `title` and the `names` of its most photographed places, in travel order.
+ * @param {object} candidate From `findCandidates`.
+ * @param {object} gazetteer
+ */
 export function placesVisited({ moments }, { describe, countryCodeAt }) {
   const cells = groupIntoCells(onTheGround(moments), TOWN_CELL_DEGREES);
   const middlePosition = (cell) => cell[cell.length >> 1].position;
   const busiestFirst = sortBy(cells, (cell) => -cell.length);
-  // Every country gets a position, or the title would leave some out.
+  // Name at least one place in each country, or the title would leave some countries out.
   const named = new Set([
     ...busiestFirst.slice(0, MAX_NAMED_SPOTS),
     ...uniqBy(busiestFirst, (cell) => countryCodeAt(middlePosition(cell))),

@@ -4,7 +4,7 @@ import partition from 'lodash/partition.js';
 const REPEAT_WITHIN_MS = 2000;
 const MIN_BURST_FRAMES = 3;
 
-/** Chains of photos that one camera took at most 2 s apart. No system reports a burst as such. */
+/** Chains of photos that one camera took at most 2 s apart, which is how bursts are recognized. */
 function repeatsIn(moments) {
   const openChains = new Map();
   const chains = [];
@@ -23,7 +23,10 @@ function contendersIn(frames) {
   return favorites.length > 0 ? favorites : frames;
 }
 
-/** The only entries whose sharpness decides anything. */
+/**
+ * The entries whose sharpness `preselect` needs, to choose among bursts and near-duplicates.
+ * @param {object} candidate From `findCandidates`.
+ */
 export const findRivals = ({ moments }) =>
   repeatsIn(moments)
     .map(contendersIn)
@@ -31,8 +34,10 @@ export const findRivals = ({ moments }) =>
     .flat();
 
 /**
- * A candidate's `chosen` entries, favorites first, and those `leftOut` as `{ entry, reason }`, with
- * the reason 'screenshot', 'undated', 'burst' or 'duplicate'. `sharpness` is a Map by entry id.
+ * A candidate's `chosen` entries, favorites first, and those `leftOut` as `{ entry, reason }`. The
+ * reason is 'screenshot', 'undated', 'burst' or 'duplicate'.
+ * @param {object} candidate From `findCandidates`.
+ * @param {Map<string, number>} [sharpness] Scores from `scoreSharpness`, by entry id.
  */
 export function preselect({ moments }, sharpness = new Map()) {
   const reasons = new Map();

@@ -1,6 +1,7 @@
 /**
- * The mean squared Laplacian of a grey picture, which blur and shake lower. It only compares
- * pictures of one scene at one size.
+ * How sharp a picture is, as its mean squared Laplacian: blur and shake lower it. Scores are only
+ * comparable between pictures of the same scene and size.
+ * @param {{ pixels, width, height }} picture One grey value for each pixel, row by row.
  */
 export function scoreSharpness({ pixels, width, height }) {
   let sum = 0;

@@ -1,10 +1,10 @@
 import { learnHomes } from './homes.js';
 
 const ENDING_SILENCE_DAYS = 3;
-// A camera without GPS can carry a trip across a silence of the phone's, but not for ever.
+// Photos without GPS keep a trip going between two photos with GPS, but only for this long.
 const MAX_DAYS_BETWEEN_FIXES = 14;
 
-/** Runs of fixes away from home, as the places in the timeline of their `first` and `last`. */
+/** Runs of GPS photos away from home, each as its `first` and `last` index in the timeline. */
 function runsAway(timeline) {
   const isHome = learnHomes(timeline);
   const runs = [];
@@ -25,7 +25,7 @@ function runsAway(timeline) {
   return runs;
 }
 
-/** The trips in a timeline, each a list of moments. What has no GPS joins on the trip's days. */
+/** The trips in a timeline, as lists of moments. Photos without GPS join the trip of their day. */
 export function tripsIn(timeline) {
   let taken = 0;
   return runsAway(timeline).map(({ first, last }) => {

@@ -6,7 +6,7 @@ import { POSITION_DECIMALS } from './outsiderRoute.js';
 export const MAGNET_MIN_PHOTOS = 10;
 
 function placesAt({ city, cityId, country, countryCode, lat, lon }) {
-  // A magnet is seen outside the trip, so it knows its position no better than an outsider does.
+  // People outside the trip see magnets, so the position is rounded as it is for them.
   const position = {
     country,
     countryCode,
@@ -20,8 +20,11 @@ function placesAt({ city, cityId, country, countryCode, lat, lon }) {
 }
 
 /**
- * What a trip earns: each of `earnerIds` gets a magnet for each of `places`, unless they have it.
- * Only uploaded photos count, and `photoCount` is their number. Videos count for nothing.
+ * The magnets that a trip earns: each of `earnerIds` gets one for each of `places`, unless they
+ * have it already. `photoCount` is the number of uploaded photos; videos do not count.
+ * @param {Route} route
+ * @param {{ uploadedIds: string[], memberIds: string[] }} ids The uploaded items, and the trip's
+ *   members.
  */
 export function listMagnets(route, { uploadedIds, memberIds }) {
   const photos = uploadedIds.map((id) => route.items[id]).filter((item) => item?.kind === 'photo');

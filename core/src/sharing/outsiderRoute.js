@@ -1,4 +1,4 @@
-// An allow-list: a field that is added to a route stays with its members until it is named here.
+// An allow-list: only members see a new field of a route until it is named here.
 import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 import { legKey } from '../route/trip.js';
@@ -9,7 +9,7 @@ const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'title', 'startDat
 const FIGURES = ['stopCount', 'countryCount', 'dayCount'];
 const PLACE_FIELDS = ['name', 'city', 'cityId', 'country', 'countryCode', 'isInFlight'];
 
-// A stop's own id is that of an item, which may since have been removed.
+// A stop's real id is an item's id, and could reveal an item that has since been removed.
 const stopIdAt = (order) => `stop-${order}`;
 
 const outsiderStop = (stop) => ({
@@ -31,8 +31,9 @@ const outsiderLeg = (leg, order) => ({
 });
 
 /**
- * A route as those outside the trip get it, in the shape that the map and the itinerary show: stops
- * to about a kilometre, dates without times, and of the photos only which stop they are in.
+ * The route that non-members get: stops to about a kilometre, dates without times, and for each
+ * item only its kind and its stop. The map and the itinerary show it like any other route.
+ * @param {Route} route
  */
 export function buildOutsiderRoute(route) {
   const stops = route.stops.map(outsiderStop);

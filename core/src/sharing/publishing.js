@@ -1,6 +1,9 @@
 export const VISIBILITIES = ['private', 'followers', 'public'];
 
-/** Why a trip cannot be published as it stands, or null. A route always has a title. */
+/**
+ * Why a trip cannot be published yet, or null. The title needs no check: every route has one.
+ * @param {Route} route
+ */
 export function publishObstacle({ status, stopCount }) {
   if (status === 'live') return 'Finish this Live Trip before you publish it.';
   if (stopCount === 0)

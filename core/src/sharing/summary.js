@@ -1,6 +1,9 @@
 import pick from 'lodash/pick.js';
 
-/** What a list shows of a route. Give it an outsider's route, and it tells no more than that. */
+/**
+ * What a list of trips shows of a route.
+ * @param {Route} route For a non-member, pass the one from `buildOutsiderRoute`.
+ */
 export function summarize(route) {
   const cover = route.items[route.coverItemId];
   return {

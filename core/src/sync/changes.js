@@ -1,12 +1,14 @@
-// Edits share whatever they leave alone, so comparing by identity finds what they changed.
+// An edit reuses every object that it does not change, so `===` is enough to find what changed.
 import isPlainObject from 'lodash/isPlainObject.js';
 import { write } from '../route/edits/tables.js';
 import { differences } from '../route/edits/undo.js';
 
 /**
- * What turns one version of a trip into the next, or null if they are the same: `fields` that have
- * a new value, `rows` of tables as `[key, value or null]`, and the `undoLog` with only the edit's
- * id for each step that it had before.
+ * The differences between two versions of a trip, or null if there are none. `fields` has the new
+ * plain values, and `rows` has each table's changed rows as `[key, value or null]`. `undoLog` is
+ * the new log, with each step that `before` already had shortened to its edit's id.
+ * @param {Trip} before
+ * @param {Trip} after
  */
 export function changesBetween(before, after) {
   const changes = {};
@@ -25,7 +27,11 @@ export function changesBetween(before, after) {
   return Object.keys(changes).length > 0 ? changes : null;
 }
 
-/** The trip after the `changes` that were found from that very version of it. */
+/**
+ * The trip with changes applied.
+ * @param {Trip} trip The version that `changesBetween` was given as `before`.
+ * @param {object} changes What it returned.
+ */
 export function withChanges(trip, { fields, rows = {}, undoLog }) {
   const stepOf = (step) => trip.undoLog.find((each) => each.editId === step) ?? step;
   const writeRows = (next, [table, entries]) =>
