@@ -14,6 +14,7 @@ export const FLY_ABOVE_KM = 400;
 export const SAME_PLACE_KM = 0.5;
 
 export const MAX_TRIP_ITEMS = 20_000;
+export const MAX_BATCH_EDITS = 500;
 export const MAX_NAME_LENGTH = 80;
 /** A name of only zero-width characters would look blank. */
 export const SHOWS_SOMETHING = /[\p{L}\p{N}\p{P}\p{S}]/u;

@@ -1,31 +1,47 @@
-const TRIP_FORMAT = 1;
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+
+/** Goes up, with a step in `upgrades.js`, in any release that changes a table or an edit. */
+export const TRIP_FORMAT = 2;
 
 /**
- * An empty trip.
+ * A trip's tables. Each holds facts from the files, the members' decisions, or answers that the
+ * server looked up. A row `byItem` has an item's id as its key, and leaves the trip with that item.
+ * No row is null or undefined.
+ */
+export const TABLES = {
+  items: { kind: 'fact', byItem: true },
+
+  // title, coverItemId
+  details: { kind: 'decision' },
+  // boolean
+  favorites: { kind: 'decision', byItem: true },
+  // { stopId, placement, pin }: the kept stop that the item stays in
+  holds: { kind: 'decision', byItem: true },
+  // stop id → { lat, lon, timeZone, orderAt, name, photoOrder, ignoresTime }
+  keptStops: { kind: 'decision' },
+  // `${stop id}>${stop id}` → mode
+  legModes: { kind: 'decision' },
+  // camera key → minutes
+  clockShifts: { kind: 'decision' },
+
+  // { name, lat, lon, timeZone, confidence }
+  landmarks: { kind: 'answer', byItem: true },
+  // rounded position → { name, city, cityId, country, countryCode, landmass }
+  places: { kind: 'answer' },
+};
+
+export const ITEM_TABLES = Object.keys(pickBy(TABLES, 'byItem'));
+
+export const createTables = () => mapValues(TABLES, () => ({}));
+
+/**
+ * A trip as it is stored. Stops, legs and figures never are; `buildRoute` derives them.
  * @param {{ id: string, ownerId: string, status?: 'draft' | 'live' }} fields
- * @returns {Trip}
  */
 export function createTrip({ id, ownerId, status = 'draft' }) {
-  return {
-    format: TRIP_FORMAT,
-    id,
-    ownerId,
-    status,
-    visibility: 'private',
-
-    items: {},
-
-    details: {}, // title, coverItemId
-    favorites: {}, // item id → boolean
-    holds: {}, // item id → { stopId, placement, pin }: the kept stop that the item stays in
-    keptStops: {}, // stop id → { lat, lon, timeZone, orderAt, name, photoOrder, ignoresTime }
-    legModes: {}, // `${stop id}>${stop id}` → mode
-    clockShifts: {}, // camera key → minutes
-    undoLog: [],
-
-    landmarks: {}, // item id → { name, lat, lon, timeZone, confidence }
-    places: {}, // rounded position → { name, city, cityId, country, countryCode, landmass }
-  };
+  const fields = { format: TRIP_FORMAT, id, ownerId, status, visibility: 'private' };
+  return { ...fields, ...createTables(), undoLog: [] };
 }
 
 /** Two members may own the same model of camera, and their clocks differ. */

@@ -7,6 +7,7 @@ import { listMagnets } from '#core/sharing';
 import { drawMagnetArt } from './landShapes.js';
 import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
 import { accessColumns } from './tripAccess.js';
+import { loadTrip } from './tripStore.js';
 
 const ROWS_AT_ONCE = 500;
 const GATHER_MS = 1000;
@@ -57,8 +58,8 @@ export async function awardAfterUpload({ db }, { tripId }) {
   await setTimeout(GATHER_MS);
   gathering.delete(tripId);
   await db.transaction(async (trx) => {
-    const row = await published(trx).forUpdate().first('document');
-    if (row) await awardMagnets(trx, JSON.parse(row.document));
+    const row = await published(trx).forUpdate().first('id');
+    if (row) await awardMagnets(trx, await loadTrip(trx, tripId));
   });
 }
 

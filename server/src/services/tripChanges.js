@@ -10,6 +10,7 @@ import { alignMedia } from './mediaRows.js';
 import { viewFromOutside } from './outsiders.js';
 import { loadGazetteer } from './places.js';
 import { NO_CHANGES, withRecentChange } from './recentChanges.js';
+import { loadTrip } from './tripStore.js';
 
 /**
  * A trip as its row. A version is a random name and no count, so that a database restored from a
@@ -41,7 +42,7 @@ async function lockTrip(trx, tripId) {
 
 async function rewrite(trx, tripId, change, { describe }, { isQuiet, isErasure }) {
   const before = await lockTrip(trx, tripId);
-  const stored = JSON.parse(before.document);
+  const stored = await loadTrip(trx, tripId);
   const trip = withPlaces(await change(stored, trx), describe);
   const changes = changesBetween(stored, trip);
   if (!changes && !isErasure) return { trip, changes, before, after: before };

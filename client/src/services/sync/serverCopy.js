@@ -1,5 +1,6 @@
 // The server's last word on a trip. On disk it is a snapshot and the changes since, so that a small
 // edit is a small write.
+import { upgradeTrip } from '#core/route';
 import { withChanges } from '#core/sync';
 import { writeText } from '../device/files';
 import { encodeRecord, readRecord, recordKey, writeRecord } from './records';
@@ -31,7 +32,7 @@ export function createServerCopy(userId, tripId) {
       const since = await readRecord(recentKey);
       const latest = since?.from === snapshot.version ? since : { ...snapshot, changes: [] };
       const { version, updatedAt, uploadedCount, changes, answeredIds } = latest;
-      const trip = changes.reduce(withChanges, snapshot.trip);
+      const trip = upgradeTrip(changes.reduce(withChanges, snapshot.trip));
       copy.current = { trip, version, updatedAt, uploadedCount };
       recent = { from: snapshot.version, changes };
       return answeredIds;
@@ -41,7 +42,7 @@ export function createServerCopy(userId, tripId) {
     take({ trip, changes, version, updatedAt, uploadedCount }) {
       isSaved &&= version === copy.current?.version;
       recent = changes && recent && { ...recent, changes: [...recent.changes, ...changes] };
-      const next = trip ?? changes.reduce(withChanges, copy.current.trip);
+      const next = upgradeTrip(trip ?? changes.reduce(withChanges, copy.current.trip));
       copy.current = { trip: next, version, updatedAt, uploadedCount };
     },
 

@@ -1,11 +1,14 @@
+import * as z from 'zod';
 import { distanceKm } from '../../geo/index.js';
 import { layOutTrip } from '../layout.js';
-import { STOP_RADIUS_KM } from '../rules.js';
+import { MAX_SHIFT_MINUTES, MAX_TRIP_ITEMS, STOP_RADIUS_KM } from '../rules.js';
 import { findStop } from '../stopRefs.js';
-import { cameraKey } from '../trip.js';
+import { cameraKey, ITEM_TABLES } from '../trip.js';
 import { admit } from './admission.js';
+import * as field from './fields.js';
 import { dropEmptyStops, keepRemains, releaseGuesses } from './keeping.js';
 import { Refusal } from './refusal.js';
+import { always, toOwnCamera, toOwnItems } from './rights.js';
 import { erase, put } from './tables.js';
 import { closeUndo } from './undo.js';
 
@@ -13,34 +16,29 @@ export function requireItem(trip, itemId) {
   if (!trip.items[itemId]) throw new Refusal('ITEM_GONE', 'That photo is no longer in the trip.');
 }
 
-export function addItems(trip, { items }, by) {
+function addItems(trip, { items }, by) {
   // A spread would give each item a shape of its own in V8, which halves the route's speed.
   const added = items.map((item) => Object.assign({}, item, { addedBy: by }));
   // The sender's earlier edits were made for other stops than those that the new photos give.
   return closeUndo(admit(trip, added), null, by);
 }
 
-export function removeItems(trip, { itemIds }) {
+function removeItems(trip, { itemIds }) {
   const edited = layOutTrip(trip).stops.filter((stop) => trip.keptStops[stop.id]);
-  const removed = ['items', 'holds', 'favorites', 'landmarks'].reduce(
+  const removed = ITEM_TABLES.reduce(
     (next, table) => erase(next, table, itemIds),
     keepRemains(trip, edited, itemIds),
   );
   return dropEmptyStops(removed);
 }
 
-export function setFavorite(trip, { itemId, isFavorite }) {
+function setFavorite(trip, { itemId, isFavorite }) {
   requireItem(trip, itemId);
   return put(trip, 'favorites', itemId, isFavorite);
 }
 
-export function setCover(trip, { itemId }) {
-  requireItem(trip, itemId);
-  return put(trip, 'details', 'coverItemId', itemId);
-}
-
 /** Photos placed by time follow the clock to another place, but not across a split within one. */
-export function shiftClock(trip, edit) {
+function shiftClock(trip, edit) {
   const key = cameraKey(edit);
   const itemIds = Object.keys(trip.holds).filter((id) => cameraKey(trip.items[id]) === key);
   const shifted = put(trip, 'clockShifts', key, edit.minutes || undefined);
@@ -52,3 +50,27 @@ export function shiftClock(trip, edit) {
   });
   return releaseGuesses(shifted, leaving);
 }
+
+export const ITEM_EDITS = {
+  addItems: {
+    fields: { items: z.array(field.item).min(1).max(MAX_TRIP_ITEMS) },
+    buddyMay: always,
+    apply: addItems,
+    isFinal: true,
+  },
+  removeItems: { fields: { itemIds: field.itemIds }, buddyMay: toOwnItems, apply: removeItems },
+  setFavorite: {
+    fields: { itemId: field.id, isFavorite: z.boolean() },
+    buddyMay: toOwnItems,
+    apply: setFavorite,
+  },
+  shiftClock: {
+    fields: {
+      addedBy: field.id,
+      camera: field.camera,
+      minutes: z.int().min(-MAX_SHIFT_MINUTES).max(MAX_SHIFT_MINUTES),
+    },
+    buddyMay: toOwnCamera,
+    apply: shiftClock,
+  },
+};

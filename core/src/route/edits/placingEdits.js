@@ -1,9 +1,12 @@
 import pickBy from 'lodash/pickBy.js';
+import * as z from 'zod';
 import { HOUR_MS } from '../../time/index.js';
 import { layOutTrip } from '../layout.js';
 import { stopsNear } from '../queries.js';
+import * as field from './fields.js';
 import { requireItem } from './itemEdits.js';
 import { dropEmptyStops, keep, keepRemains, requireNewStopId, requireStop } from './keeping.js';
+import { toOwnItems } from './rights.js';
 import { put, write } from './tables.js';
 
 function momentsToPlace(trip, itemIds) {
@@ -37,14 +40,14 @@ function orderAfter(stops, previous) {
   return ((left < next.orderAt ? left : previous.orderAt) + next.orderAt) / 2;
 }
 
-export const moveItems = (trip, { itemIds, stop }) =>
+const moveItems = (trip, { itemIds, stop }) =>
   moveInto(trip, momentsToPlace(trip, itemIds), requireStop(trip, stop));
 
 /**
  * Joins a stop within reach of the pin, or else makes one there, which takes the edit's id. One
  * that `ignoresTime` goes `after` another stop, whatever its photos' clock says.
  */
-export function pinItems(trip, { id, itemIds, pin, name, after, ignoresTime }) {
+function pinItems(trip, { id, itemIds, pin, name, after, ignoresTime }) {
   const { stops } = layOutTrip(trip);
   const moments = momentsToPlace(trip, itemIds);
   const [near] = stopsNear(stops, pin, moments[0].takenAt);
@@ -55,3 +58,22 @@ export function pinItems(trip, { id, itemIds, pin, name, after, ignoresTime }) {
   const pinned = put(trip, 'keptStops', id, { ...pin, orderAt, ...pickBy({ name, ignoresTime }) });
   return placeByHand(pinned, stops, moments, ignoresTime ? { stopId: id } : { stopId: id, pin });
 }
+
+export const PLACING_EDITS = {
+  moveItems: {
+    fields: { itemIds: field.itemIds, stop: field.stopRef },
+    buddyMay: toOwnItems,
+    apply: moveItems,
+  },
+  pinItems: {
+    fields: {
+      itemIds: field.itemIds,
+      pin: z.object({ lat: field.lat, lon: field.lon, timeZone: field.timeZone }),
+      name: field.stopNameSchema.optional(),
+      after: field.stopRef.nullish(),
+      ignoresTime: z.boolean().optional(),
+    },
+    buddyMay: toOwnItems,
+    apply: pinItems,
+  },
+};

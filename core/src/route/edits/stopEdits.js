@@ -1,10 +1,14 @@
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
+import * as z from 'zod';
 import { layOutTrip } from '../layout.js';
+import { MODES } from '../rules.js';
 import { legEnds, legKey } from '../trip.js';
+import * as field from './fields.js';
 import { dropEmptyStops, assign, keep, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
+import { always, never } from './rights.js';
 import { put } from './tables.js';
 
 /** Points the user's modes at other stops, after those that they named were merged or split. */
@@ -16,13 +20,13 @@ function repointModes(trip, repoint) {
   return { ...trip, legModes: Object.fromEntries(modes) };
 }
 
-export const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip, stop), { name });
+const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip, stop), { name });
 
-export const orderPhotos = (trip, { stop, itemIds }) =>
+const orderPhotos = (trip, { stop, itemIds }) =>
   keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
 
 /** The earliest stop takes in the others, with the first name that the user gave to any. */
-export function mergeStops(trip, edit) {
+function mergeStops(trip, edit) {
   const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
   const kept = stops.map((stop) => trip.keptStops[stop.id] ?? {});
   const moments = stops.flatMap((stop) => stop.moments);
@@ -40,7 +44,7 @@ export function mergeStops(trip, edit) {
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
-export function splitStop(trip, { id, itemId }) {
+function splitStop(trip, { id, itemId }) {
   requireNewStopId(trip, id);
   const stop = requireStop(trip, [itemId]);
   const at = stop.moments.findIndex((moment) => moment.item.id === itemId);
@@ -64,7 +68,7 @@ export function splitStop(trip, { id, itemId }) {
   ]);
 }
 
-export function setMode(trip, edit) {
+function setMode(trip, edit) {
   const { stops } = layOutTrip(trip);
   const from = requireStop(trip, edit.from);
   const to = requireStop(trip, edit.to);
@@ -73,3 +77,27 @@ export function setMode(trip, edit) {
   }
   return put(keep(keep(trip, from), to), 'legModes', legKey(from.id, to.id), edit.mode);
 }
+
+export const STOP_EDITS = {
+  renameStop: {
+    fields: { stop: field.stopRef, name: field.stopNameSchema },
+    buddyMay: never,
+    apply: renameStop,
+  },
+  orderPhotos: {
+    fields: { stop: field.stopRef, itemIds: field.itemIds },
+    buddyMay: never,
+    apply: orderPhotos,
+  },
+  mergeStops: {
+    fields: { stops: z.array(field.stopRef).min(2).max(1000) },
+    buddyMay: never,
+    apply: mergeStops,
+  },
+  splitStop: { fields: { itemId: field.id }, buddyMay: never, apply: splitStop },
+  setMode: {
+    fields: { from: field.stopRef, to: field.stopRef, mode: z.enum(MODES) },
+    buddyMay: always,
+    apply: setMode,
+  },
+};

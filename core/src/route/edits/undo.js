@@ -1,22 +1,15 @@
 // The undo log is part of the trip, so that the server undoes an edit just as the device does.
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
+import { TABLES } from '../trip.js';
 import { admit } from './admission.js';
+import * as field from './fields.js';
 import { mendKeptStops } from './keeping.js';
 import { Refusal } from './refusal.js';
+import { always } from './rights.js';
 import { write } from './tables.js';
 
 const STEPS_KEPT = 30;
-const TABLES = [
-  'items',
-  'details',
-  'favorites',
-  'holds',
-  'keptStops',
-  'legModes',
-  'clockShifts',
-  'landmarks',
-];
 
 /** `[key, before, after]` for each entry that differs, with null for one that is absent. */
 export function differences(before, after) {
@@ -28,10 +21,9 @@ export function differences(before, after) {
 
 /** `after`, with a record of how to get back to `before`. */
 export function logForUndo(before, after, edit, by) {
-  const changes = TABLES.filter((table) => before[table] !== after[table]).map((table) => [
-    table,
-    differences(before[table], after[table]),
-  ]);
+  const changes = Object.keys(TABLES)
+    .filter((table) => before[table] !== after[table])
+    .map((table) => [table, differences(before[table], after[table])]);
   const step = { editId: edit.id, type: edit.type, by, changes };
   return { ...after, undoLog: [...after.undoLog, step].slice(-STEPS_KEPT) };
 }
@@ -64,7 +56,7 @@ function stopsBuiltOn(trip, { type, changes }) {
 }
 
 /** Takes back one of the sender's edits. What another member has changed since stays. */
-export function undo(trip, { editId }, by) {
+function undo(trip, { editId }, by) {
   const step = trip.undoLog.find((each) => each.editId === editId && each.by === by);
   if (!step) throw new Refusal('UNDO_GONE', 'That change can no longer be undone.');
   const builtOn = stopsBuiltOn(trip, step);
@@ -100,3 +92,8 @@ export const undoableItemIds = (trip) =>
   trip.undoLog
     .flatMap((step) => step.changes.filter(([table]) => table === 'items'))
     .flatMap(([, entries]) => entries.map(([itemId]) => itemId));
+
+export const UNDO_EDITS = {
+  undo: { fields: { editId: field.id }, buddyMay: always, apply: undo, isFinal: true },
+  closeUndo: { fields: {}, buddyMay: always, apply: closeUndo, isFinal: true },
+};

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '#core/time';
 import { readPicture } from '../mediaFiles.js';
 import { loadGazetteer } from '../places.js';
 import { changeTrip } from '../tripChanges.js';
+import { loadTrip } from '../tripStore.js';
 import { RecognitionUnavailable } from './recognizer.js';
 
 export const RETRY_MS = 15 * MINUTE_MS;
@@ -73,11 +74,10 @@ const withAnswers = (trip, answers) =>
 export async function lookUpNext(context, recognize) {
   const { db } = context;
   const batch = await claim(db);
-  const row = batch && (await db('trips').where({ id: batch.tripId }).first('document'));
-  if (!row) return Boolean(batch);
+  const trip = batch && (await loadTrip(db, batch.tripId));
+  if (!trip) return Boolean(batch);
 
   const { tripId, itemIds } = batch;
-  const trip = JSON.parse(row.document);
   const unplaced = itemIds.filter((itemId) => needsLandmark(trip, itemId));
   const apply = async (answers, answeredIds) => {
     const change = (latest) => withAnswers(latest, answers);
