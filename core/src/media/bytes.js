@@ -12,7 +12,7 @@ export function latin1(bytes) {
 
 export const toDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
-/** Wraps a file so that many small reads close together cost one, and none passes its end. */
+/** Wraps a file so that small reads close together share one read, and none passes its end. */
 export function buffered({ size, read }) {
   let start = 0;
   let held = new Uint8Array(0);

@@ -2,8 +2,8 @@ import { positionFact } from './facts.js';
 
 const ISO_6709 = /^\s*([+-][\d.]+)\s*([+-][\d.]+)\s*([+-][\d.]+)?/;
 
-// All bits set, over 1 or over itself, is like 0/0 how cameras write what they do not know. Over
-// another number it is the finest fraction that fits.
+// Cameras write an unknown value as 0/0, or as one of these numbers over 1 or over itself. In any
+// other fraction, these are ordinary numbers.
 const ALL_BITS = [2 ** 31 - 1, 2 ** 32 - 1];
 const isUnknown = (top, bottom) =>
   top === 0 || bottom === 0 || (ALL_BITS.includes(top) && [1, -1, top].includes(bottom));
@@ -14,7 +14,7 @@ function parseNumber(value) {
   return isUnknown(top, bottom) ? 0 : top / bottom;
 }
 
-/** The parts of "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number in the first's unit. */
+/** Reads "38/1,41/1,5834/100", "50,5.3752N" or "21:15:33" as one number of degrees or hours. */
 export function parseSexagesimal(value) {
   const parts = String(value).match(/[\d.]+(e[+-]?\d+)?(\/-?\d+)?/g) ?? [NaN];
   return parts.slice(0, 3).reduce((sum, part, at) => sum + parseNumber(part) / 60 ** at, 0);

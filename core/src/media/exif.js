@@ -3,10 +3,10 @@ import { driftBetween } from './clocks.js';
 import { gpsFact, parseSexagesimal } from './coordinates.js';
 import { cameraFact, readMarks, mergeFacts, toReading, timeFact, utcFact } from './facts.js';
 
-// A GPS time that matches the camera's clock in no zone is that of an earlier fix.
+// A GPS time that is further than this from the camera's clock, in every zone, is from an old fix.
 const MAX_GPS_LAG_MS = 2 * MINUTE_MS;
 
-/** `OffsetTime` belongs to the last edit, so it counts only while the file has had none. */
+/** The capture time. `OffsetTime` is that of the last edit, so it counts only if there was none. */
 export function exifOriginalTime(tags) {
   const sameMoment = (time, offset) => (time === tags.DateTimeOriginal ? offset : undefined);
   return timeFact(tags.DateTimeOriginal, {
@@ -32,7 +32,7 @@ function gpsTime({ GPSDateStamp, GPSTimeStamp }, captureTime) {
   return instant === midnight || lag > MAX_GPS_LAG_MS ? null : utcFact(instant);
 }
 
-/** All that flat EXIF tags say, given the capture time chosen from them or from elsewhere. */
+/** The facts in EXIF tags, with a capture time that the caller has chosen. */
 export const exifFacts = (tags, captureTime) =>
   mergeFacts(
     captureTime,
@@ -43,8 +43,9 @@ export const exifFacts = (tags, captureTime) =>
   );
 
 /**
- * A reading from EXIF tags by their standard names, as the phone's library gives them. Numbers may
- * be numbers or text such as "38/1,41/1,5834/100". `DateTime` is a save time, and is never used.
+ * A reading from EXIF tags, as the phone's library gives them. `DateTime` is a save time, and is
+ * never taken as the capture time.
+ * @param {?object} flatTags By standard name. A number may be text, such as "38/1,41/1,5834/100".
  */
 export function readingFromExif(flatTags) {
   const tags = {};

@@ -1,5 +1,6 @@
-// Each kind of metadata (EXIF, XMP, a video's header) gives facts: any of a reading's fields. The
-// helpers here give a whole fact or nothing, so that facts from two sources never get mixed.
+// A reading is all that a file says about itself. A fact is a group of its fields that belong
+// together, such as a time and its offset. Each helper gives a whole fact or nothing, so that a
+// time from EXIF is never paired with an offset from XMP.
 import { isPosition } from '../geo/index.js';
 import { EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
 import { looksLikeScreenshot } from './fileNames.js';
@@ -77,19 +78,19 @@ export function cameraFact(make = '', model = '') {
   return camera.trim() ? { camera: camera.trim() } : null;
 }
 
-/** Apple comments on its screenshots, and a file's five stars are a library's heart. */
+/** Apple marks screenshots in the comment tag. A five-star rating counts as a favorite. */
 export const readMarks = ({ UserComment, Rating }) => ({
   ...(looksLikeScreenshot(UserComment) && { isScreenshot: true }),
   ...(Number(Rating) >= TOP_RATING && { isFavorite: true }),
 });
 
-/** The size as it is shown, after the turn that the file asks for. */
+/** The size as it is shown, after the rotation that the file asks for. */
 export function sizeFact(width, height, isSideways) {
   if (!(width > 0 && height > 0)) return null;
   return isSideways ? { width: height, height: width } : { width, height };
 }
 
-/** One set of facts from many, the most trusted first. */
+/** Merges facts, given with the most trusted first. */
 export const mergeFacts = (...facts) => Object.assign({}, ...facts.reverse());
 
 export const toReading = (...facts) => mergeFacts(...facts, BLANK_READING);

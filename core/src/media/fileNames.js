@@ -5,13 +5,19 @@ const VIDEO_ENDING = /\.(mp4|m4v|mov|3gp)$/i;
 const SCREEN_CAPTURE =
   /screen[ _-]?(shot|record|capture)|bildschirm(foto|aufnahme)|capture d.[eé]cran|captura de (pantalla|tela|ecr)|schermata|schermafbeelding|sk[aä]rmavbild|zrzut ekranu|снимок экрана|スクリーンショット|스크린샷|截屏|截图|截圖/i;
 
-/** What a file's ending promises: 'photo', 'video' or null. Hidden files ("._IMG.JPG") are none. */
+/**
+ * 'photo', 'video' or null, going by a file's extension. Hidden files ("._IMG.JPG") give null.
+ * @param {string} path
+ */
 export function kindOfFile(path) {
   if (/(^|\/)\.[^/]*$/.test(path)) return null;
   if (PHOTO_ENDING.test(path)) return 'photo';
   return VIDEO_ENDING.test(path) ? 'video' : null;
 }
 
-/** Whether a file's name, its album's name or its comment marks it as a screen capture. */
+/**
+ * Whether a text marks a file as a screen capture.
+ * @param {?string} text The file's name, its album's name or its comment.
+ */
 export const looksLikeScreenshot = (text) =>
   Boolean(text) && SCREEN_CAPTURE.test(text.normalize('NFC'));

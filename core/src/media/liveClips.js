@@ -16,8 +16,9 @@ function couldBeOneMoment(still, clip) {
 }
 
 /**
- * Drops the clip of each Live Photo from `[{ name, reading? }]`, where `name` is a path: a video
- * named like a photo of its folder, unless their readings show that they were taken apart.
+ * Drops the clip of each Live Photo. A clip is a video with the same name as a photo in its folder,
+ * unless their readings show that they were taken at different times.
+ * @param {{ name: string, reading?: object }[]} files Each `name` is a path.
  */
 export function withoutLiveClips(files) {
   if (!files.some((file) => kindOf(file) === 'video')) return files;

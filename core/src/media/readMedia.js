@@ -10,7 +10,7 @@ const PHOTO_SIGNATURE = /^(\xff\xd8|\x89PNG|GIF8|RIFF....WEBP)/s;
 const PHOTO_BRAND = /^(....)*?(hei[cmsx]|hevc|mif1|msf1|avi[fs])/s;
 const FIRST_VIDEO_BOX = /^....(ftyp|moov|mdat|wide|free|skip|pnot)/s;
 
-/** Endings lie (a HEIC saved as .jpg, an error page saved as .mp4), so the first bytes decide. */
+/** The first bytes decide a file's type, since its extension can be wrong (HEIC saved as .jpg). */
 function factsReaderFor(head) {
   const text = latin1(head);
   if (PHOTO_SIGNATURE.test(text)) return photoFacts;
@@ -20,9 +20,10 @@ function factsReaderFor(head) {
 }
 
 /**
- * What a photo or video says about when, where and with what it was taken. `read(offset, length)`
- * gives the file's bytes, and is asked only for the parts that hold metadata. If the file cannot be
- * read, the error's message says why.
+ * Reads when, where and with which camera a photo or video was taken. If the file cannot be read,
+ * the error's message says why.
+ * @param {{ name?: string, size: number, read: Function }} file `read(offset, length)` gives its
+ *   bytes. Only the parts with metadata are asked for.
  */
 export async function readMedia({ name, size, read }) {
   if (size === 0) throw new Error(FAULTS.empty);

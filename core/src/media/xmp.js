@@ -3,7 +3,7 @@ import { cameraFact, readMarks, mergeFacts, timeFact, utcTextFact } from './fact
 
 const NAMES =
   'DateTimeOriginal|DateTimeDigitized|DateCreated|CreateDate|GPS\\w+|Gps\\w+|AbsoluteAltitude|Make|Model|UserComment|Rating';
-// A property is an attribute, or an element whose text may lie in a list.
+// A property is an attribute, or an element whose text may be inside a list.
 const PROPERTY = new RegExp(
   `:(${NAMES})(?:\\s*=\\s*["']([^"']*)|>(?:\\s*<rdf:[^<>]*>)*([^<]*))`,
   'g',
@@ -37,7 +37,7 @@ const droneFix = (tags) =>
     GPSAltitude: tags.AbsoluteAltitude,
   });
 
-/** All that flat XMP properties say, but for the capture time. */
+/** The facts in XMP properties, except the capture time. */
 export const xmpFacts = (tags) =>
   mergeFacts(
     gpsFact(tags) ?? droneFix(tags),

@@ -5,7 +5,7 @@ export const ALIGNMENT = 8;
 const ARRAY_TYPES = { Uint8Array, Uint16Array, Uint32Array, Int32Array };
 
 /**
- * Opens a packed table without copying or parsing its rows. The file holds the length of a JSON
+ * Opens a packed table without copying or parsing its rows. The file has the length of a JSON
  * header, that header, and then one typed array for each column.
  */
 export function openColumns(packed) {
@@ -23,7 +23,7 @@ export function openColumns(packed) {
   return { ...values, ...Object.fromEntries(columns) };
 }
 
-/** Reads the nth of many texts, stored back to back as UTF-8. */
+/** Returns a function that reads the nth of many texts, stored back to back as UTF-8. */
 export function textReader(bytes, starts) {
   const decoder = new TextDecoder();
   return (at) => decoder.decode(bytes.subarray(starts[at], starts[at + 1]));

@@ -8,7 +8,7 @@ export function openCountries(columns) {
   return {
     countries,
     countryOf: (code) => countryByCode.get(code),
-    // Each country has two regions: first its patches to the border, and later its whole outline.
+    // Each country has two regions: its border corrections come first, and its whole outline later.
     countryAt(position) {
       const region = regionAt(position);
       return region === null ? null : countries[region % countries.length];

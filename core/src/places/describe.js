@@ -10,9 +10,9 @@ const NEIGHBOURS = { most: 16, withinKm: 150 };
 const FAR_NEIGHBOURS = { most: 16, withinKm: 500 };
 const LARGE_CITIES = { most: Infinity, withinKm: MAX_REACH_KM, minPopulation: 50_000 };
 const DISTRICT_KM = 2;
-// Inside a park or at a lone monument, a town's name holds only in the town itself.
+// In a park or at a lone monument, a town's name is used only this close to the town.
 const IN_TOWN_KM = 1.2;
-// A landmark names its city in words, and that city's centre can be this far off.
+// A landmark gives its city only by name. The city is looked for within this distance.
 const LANDMARK_CITY_KM = 50;
 // Of towns about equally near, the largest is the one that people have heard of.
 const ABOUT_AS_NEAR = 1.3;
@@ -21,7 +21,7 @@ const AT_SEA = { name: 'At sea', city: null, cityId: null, country: null, countr
 
 const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
 
-/** Where a city lists no districts, the compass tells its stops apart: "Rome, south-east". */
+/** In a city without known districts, a direction tells stops apart: "Rome, south-east". */
 function nameByCompass(city, position) {
   if (distanceKm(city, position) <= DISTRICT_KM) return city.name;
   const east = (position.lon - city.lon) * Math.cos(city.lat * RADIANS);
@@ -29,7 +29,7 @@ function nameByCompass(city, position) {
   return `${city.name}, ${COMPASS[(eighths + 8) % 8]}`;
 }
 
-/** Names a position: `{ name, city, cityId, country, countryCode, landmass }`. */
+/** Makes `describe(position)`: `{ name, city, cityId, country, countryCode, landmass }`. */
 export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, coast }) {
   const { townAt, townsNear, nameOf } = towns;
   const cityOf = ({ cityRow }) => ({ ...townAt(cityRow), name: nameOf(cityRow) });

@@ -11,8 +11,9 @@ import { openZones } from './zones.js';
 const UNKNOWN_COAST = { landmassAt: () => null, waterKmBetween: () => 0 };
 
 /**
- * Answers questions about places from the bytes of the packed `towns`, `countries` and
- * `landmasses`. Without the last, every landmass is unknown.
+ * Opens the offline place data, as `{ describe, countryCodeAt, zoneAt, search }`.
+ * @param {{ towns, countries, landmasses }} tables The bytes of each packed table. `landmasses` may
+ *   be left out, and every landmass is then unknown.
  */
 export function openGazetteer(tables) {
   const columns = openColumns(tables.towns);

@@ -7,7 +7,7 @@ import { LANDMARKS } from './landmarks/index.js';
 const WIDEST_KM = maxBy(LANDMARKS, 'radiusKm').radiusKm;
 const landmarkIndex = once(() => indexNearby(LANDMARKS));
 
-/** The landmark that a position lies at. One inside another is the better name. */
+/** The landmark at a position. Where one lies inside another, the inner one is preferred. */
 export function landmarkAt(position) {
   const around = landmarkIndex()(position, WIDEST_KM);
   const holders = around.filter((landmark) => distanceKm(landmark, position) <= landmark.radiusKm);

@@ -9,10 +9,10 @@ export const SNAP_KM = 3;
 
 // The coastline's map ends here, and the land goes on to the pole.
 const SOUTHERN_EDGE = -85;
-// Closer together than a river that parts two cities is wide.
+// Water is checked for at steps this long, less than the width of a river between two cities.
 const SOUNDING_KM = 0.25;
 
-/** Questions about the coast. All the land that bridges and tunnels join goes by one name. */
+/** Looks up land and water. Lands that are joined by a bridge or a tunnel are one landmass. */
 export function openLandmasses(columns) {
   const { regionAt, regionNear } = openOutlines(columns);
   const nameOf = textReader(columns.names, columns.nameStarts);

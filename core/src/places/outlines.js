@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
 export const UNITS_PER_DEGREE = 1e5;
 const KM_PER_UNIT = (EARTH_RADIUS_KM * RADIANS) / UNITS_PER_DEGREE;
 
-/** Which of `bandCount` bands of latitude, counted from the South Pole, holds `y`. */
+/** Which of `bandCount` bands of latitude, counted from the South Pole, contains `y`. */
 export function findBand(y, bandCount) {
   const band = Math.floor(((y / UNITS_PER_DEGREE + 90) / 180) * bandCount);
   return Math.max(0, Math.min(bandCount - 1, band));
@@ -18,13 +18,13 @@ function distanceFromOrigin(x1, y1, x2, y2) {
 
 /**
  * Numbered regions (countries, landmasses) given by their outlines. Edge `n` runs from vertex `n`
- * to the next. Each band of latitude lists the edges that cross it, region by region, so a
- * question looks at a few hundred edges however long the coast is.
+ * to the next. Each band of latitude lists the edges that cross it, region by region, so a lookup
+ * checks a few hundred edges however long the coast is.
  */
 export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
   const bandCount = bandStarts.length - 1;
 
-  /** The region that holds a position, or null. */
+  /** The region that contains a position, or null. */
   function regionAt({ lat, lon }) {
     // Outlines are cut at the 180th meridian, so a position right on it is taken on one side.
     const x = (lon === 180 ? -180 : lon) * UNITS_PER_DEGREE;

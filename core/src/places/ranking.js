@@ -1,12 +1,12 @@
 import { MATCH } from './townNames.js';
 
-// What a match is worth, as [when the text is the whole key, when it is only its start].
+// What each kind of match is worth: [if the text is the whole key, if it is only its start].
 const WORTH = { [MATCH.name]: [40, 1], [MATCH.tail]: [1, 0.1], [MATCH.alias]: [2, 0.02] };
 
-/** `weight` says how well known the place is: about its people, and more if the world talks of it. */
+/** `weight` is how well known the place is: roughly its population, and more if it is famous. */
 export const scoreMatch = (weight, match, isWhole) => weight * WORTH[match][isWhole ? 0 : 1];
 
-/** Keeps the best few of very many, each once. One letter can match 20,000 keys. */
+/** Keeps only the best few matches, without repeats. One letter can match 20,000 keys. */
 export function createShortlist(limit) {
   const entries = [];
   return {

@@ -6,18 +6,20 @@ const AIRPORT_KM = { airport: 3.5, airfield: 1.5 };
 
 // A terminal at the edge of the runways can lie nearer to a village than to the airport's centre.
 const AIRPORT_ADVANTAGE = 2;
-// Where no name reaches, a town of this size, whose centre is often misplaced, gets this much more.
+// If no town reaches a position, large ones reach this much further: their centres are often off.
 const OUTSKIRTS = { km: 1.5, population: 20_000 };
-// A bay or a tidal river usually parts two cities, so its width counts this many times more.
+// A bay or a tidal river usually separates two cities, so its width is added this many times.
 const WATER_PENALTY = 10;
-// A district stands for its city, so it pulls at least as this share of the city's people would.
+// A district counts as having at least this share of its city's population.
 const DISTRICT_SHARE = 0.03;
-// Beyond this a city is known by its districts, and its centre must not outpull the next county.
+// Population counts only up to this, or a huge city would claim the towns around it.
 const MOST_PULL = 2e6;
 
 export const isAirport = ({ kind }) => kind in AIRPORT_KM;
 
-/** How far a place's name reaches, unless that is stated: 3 km for a village, 13 for a million. */
+/**
+ * How far a place's name applies. By default, 3 km for a village and 13 km for a million people.
+ */
 export function reachKm({ kind, population, radiusKm }) {
   return (
     radiusKm ||
@@ -26,14 +28,14 @@ export function reachKm({ kind, population, radiusKm }) {
   );
 }
 
-/** A larger place spreads wider, so it wins a position against a smaller one that is as close. */
+/** A town's distance, scaled down by its size, since larger towns spread wider. The lowest wins. */
 export function remoteness(town, position, waterKm = 0) {
   const people = Math.max(town.population, DISTRICT_SHARE * (town.cityPopulation ?? 0));
   const km = distanceKm(town, position) + WATER_PENALTY * waterKm;
   return (km + 0.1) / (Math.min(people, MOST_PULL) + 500) ** 0.4;
 }
 
-/** Sounding the water is slow, so it is done only for towns that could still win. */
+/** Measuring the water in between is slow, so it is done only for towns that could still win. */
 function leastRemote(towns, position, waterKmBetween) {
   const ranked = sortBy(towns, (town) => remoteness(town, position));
   if (ranked.every((town) => town.cityRow === ranked[0].cityRow)) return ranked[0];
@@ -46,7 +48,7 @@ function leastRemote(towns, position, waterKmBetween) {
   return best;
 }
 
-/** Of the towns whose name reaches a position, the one with the best claim. They come nearest first. */
+/** The town that a position belongs to, if any reaches it. `towns` must be nearest first. */
 export function claimant(towns, position, waterKmBetween = () => 0) {
   const kmTo = (town) => distanceKm(town, position);
   const inReach = towns.filter((town) => kmTo(town) <= reachKm(town));

@@ -25,7 +25,7 @@ const landmarkEntries = once(() =>
 const isSamePlace = (a, b) =>
   a.type !== b.type && distanceKm(a, b) < SAME_PLACE_KM && searchKey(a.name) === searchKey(b.name);
 
-/** Whether the words are the start of some of the keys, one after another: "texas", "usa". */
+/** Whether words such as "texas", "usa" say where a place is: each, or each run, starts a key. */
 function isQualifiedBy(words, keys) {
   const fits = (count) =>
     keys.some((key) => key.startsWith(words.slice(0, count).join(''))) &&
@@ -39,7 +39,7 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
   const results = createResults({ towns, countryOf, zoneAt });
   const countryKeys = (code) => [code.toLowerCase(), ...countryOf(code).keys.map(([key]) => key)];
 
-  /** The best of what is named by `key` and lies where the `qualifiers` say. */
+  /** The best places whose name starts with `key` and that lie where the `qualifiers` say. */
   function find(key, qualifiers, limit) {
     const shortlist = createShortlist(limit);
     const areaFits = [];

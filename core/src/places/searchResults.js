@@ -1,7 +1,9 @@
 import uniq from 'lodash/uniq.js';
 import { isAirport, reachKm } from './reach.js';
 
-/** Turns table entries into `{ id, type, name, detail, countryCode, lat, lon, radiusKm, timeZone }`. */
+/**
+ * Makes search results: `{ id, type, name, detail, countryCode, lat, lon, radiusKm, timeZone }`.
+ */
 export function createResults({ towns, countryOf, zoneAt }) {
   function result(type, { id, name, countryCode, lat, lon, radiusKm }, within) {
     const wider = type === 'country' ? ['Country'] : [...within, countryOf(countryCode).name];

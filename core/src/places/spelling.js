@@ -10,5 +10,5 @@ export function plainWords(text) {
   return deburr(letters).replace(APOSTROPHES, '').split(SEPARATORS).filter(Boolean);
 }
 
-/** What names are compared by. Spaces go too, so that "Ha Noi" is "Hanoi". */
+/** The form in which names are compared. It has no spaces, so "Ha Noi" matches "Hanoi". */
 export const searchKey = (text) => plainWords(text).join('');

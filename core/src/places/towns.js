@@ -33,7 +33,7 @@ export function openTowns(columns) {
     };
   }
 
-  /** The towns around a position, nearest first, if need be only those of some size. */
+  /** The towns around a position, nearest first. */
   function townsNear({ lat, lon }, { most, withinKm, minPopulation = 0 }) {
     const counts = (row) => populations[row] >= minPopulation && kinds[row] !== REGION;
     return around(index, lon, lat, most, withinKm, counts).map(townAt);

@@ -1,4 +1,4 @@
-/** In a zone tree, a lower number names a zone, and one from here on a square split in four. */
+/** In a zone tree, numbers below this are time zones. The others are squares split in four. */
 export const FIRST_NODE = 512;
 export const WORLD = { west: -180, south: -180, size: 360 };
 
@@ -7,13 +7,13 @@ export function cutQuarter({ west, south, size }, quarter) {
   return { west: west + (quarter % 2) * half, south: south + (quarter >> 1) * half, size: half };
 }
 
-/** A ship's zone. The signs of these names are the reverse of their offsets. */
+/** The time zone at sea. These names have their sign reversed: "Etc/GMT-2" is UTC+2. */
 function nauticalZone(lon) {
   const hours = Math.round(lon / 15);
   return hours === 0 ? 'Etc/GMT' : `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
 }
 
-/** Finds a position's time zone: its country's, or where that has several, by the country's tree. */
+/** Finds a position's time zone from its country, with a quadtree if the country has several. */
 export function openZones({ zoneNames, zoneRoots, zoneNodes }, countryAt) {
   return function zoneAt(position) {
     const country = countryAt(position);

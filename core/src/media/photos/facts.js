@@ -7,7 +7,7 @@ import { loadIptcTime, loadTags } from './tags.js';
 const MAX_HEAD_BYTES = 128 * 1024 * 1024;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
 
-/** Loads tags from ever more of the file, until they are all in. Most files need one read. */
+/** Reads more and more of the file until it has all the tags. Most files need one read. */
 async function readTags(file) {
   const most = Math.min(file.size, MAX_HEAD_BYTES);
   for (let length = file.windowBytes; ;) {
@@ -31,7 +31,7 @@ export async function photoFacts(file) {
     (tags.hasIptc ? timeFact(await loadIptcTime(head)) : null) ??
     xmpDigitizedTime(xmp) ??
     timeFact(tags.pngTime);
-  // HEIF states its turn twice, and viewers follow the container's.
+  // HEIF states its rotation in both EXIF and the container, and viewers follow the container.
   const isSideways =
     turn === undefined ? exif.Orientation >= FIRST_SIDEWAYS_ORIENTATION : turn % 180 !== 0;
   return mergeFacts(
@@ -41,6 +41,9 @@ export async function photoFacts(file) {
   );
 }
 
-/** The EXIF orientation in a photo's bytes, from 1 (upright) to 8. */
+/**
+ * A photo's EXIF orientation, from 1 (upright) to 8.
+ * @param {Uint8Array} bytes
+ */
 export const readOrientation = async (bytes) =>
   Number((await loadTags(bytes)).exif?.Orientation ?? 1);

@@ -1,5 +1,5 @@
-// Most photos are JPEGs, and exifreader would take half of the route command's time over them. It
-// also stops at stray bytes between segments, which viewers pass over.
+// JPEGs, the commonest photos, are read without exifreader. It would take half of the route
+// command's time, and it stops at stray bytes between segments, which viewers ignore.
 import { latin1 } from '../bytes.js';
 import { addExifTags } from './tiff.js';
 

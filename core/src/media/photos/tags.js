@@ -36,7 +36,9 @@ function rawProfile(text = '') {
   return Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
 }
 
-/** EXIF that exifreader finds but cannot read, as it has or lacks JPEG's label against the rule. */
+/**
+ * EXIF blocks that exifreader finds but cannot read, as their label is wrongly there or missing.
+ */
 function unreadExifBlocks({ png: texts, metadataRange }, bytes) {
   const selectBlocks = (wanted) =>
     (metadataRange?.blocks ?? [])
@@ -87,7 +89,7 @@ export async function loadTags(head) {
   };
 }
 
-/** A JPEG's IPTC time, less its offset, which is that of the editor's computer. */
+/** A JPEG's IPTC time without its offset, which is that of the computer it was edited on. */
 export async function loadIptcTime(head) {
   const tags = (await iptcReader.load(head).catch(() => null))?.iptc ?? {};
   return `${tags['Date Created']?.description} ${tags['Time Created']?.description.slice(0, 8)}`;

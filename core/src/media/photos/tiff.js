@@ -54,7 +54,7 @@ function readValue({ bytes, view, isLittle }, entry) {
   if (!type) return '';
   const start = type.size * count <= 4 ? entry + 8 : view.getUint32(entry + 8, isLittle);
   if (start + type.size * count > bytes.length) return '';
-  // A lone byte below the letters is a number, such as 1 for "below sea level".
+  // A single unprintable byte is a number, such as 1 for "below sea level".
   if (!type.get && count === 1 && bytes[start] < 32) return String(bytes[start] || '');
   if (!type.get) return latin1(bytes.subarray(start, start + Math.min(count, MAX_TEXT_BYTES)));
 

@@ -1,5 +1,5 @@
-// MP4 and QuickTime files are trees of boxes: a size, a four-letter type and a body. Walking them
-// by their sizes passes over the frames and the sample tables, however large those are.
+// MP4 and QuickTime files are trees of boxes, each with a size, a four-letter type and a body. The
+// sizes let us skip the frames and the sample tables without reading them.
 import { latin1, toDataView } from '../bytes.js';
 
 const MAX_BOXES = 2000;

@@ -18,7 +18,7 @@ async function readChildren(file, boxes, type) {
 }
 
 async function readOutline(file) {
-  // A fragmented file goes on with thousands of boxes that hold only frames.
+  // Stop at the first fragment: thousands more follow, with nothing but frames.
   const topLevel = await boxesIn(file, { start: 0, end: file.size }, (box) => box.type === 'moof');
   const movieBox = boxOfType(topLevel, 'moov');
   if (!movieBox || movieBox.end > file.size) throw new Error(FAULTS.cutShort);
@@ -63,7 +63,7 @@ async function findXmp(file, { topLevel, userData }) {
   return parseXmpTags(latin1(await readBody(file, packet)));
 }
 
-/** A video's facts. The header's time comes late, because every export writes it anew. */
+/** A video's facts. The header's time is trusted little, because every export overwrites it. */
 export async function videoFacts(file) {
   const outline = await readOutline(file);
   const { movie, tracks, userData } = outline;

@@ -19,7 +19,7 @@ export async function metaBoxes(file, meta) {
   return boxesIn(file, { ...meta, start: meta.start + (hasVersion ? 4 : 0) });
 }
 
-// An item is typed by a name such as "©day", or by its number in the table of keys.
+// An entry's type is a name such as "©day", or its number in the table of keys.
 async function listedTexts(file, meta) {
   const boxes = await metaBoxes(file, meta);
   const [keys, list] = [boxOfType(boxes, 'keys'), boxOfType(boxes, 'ilst')];
