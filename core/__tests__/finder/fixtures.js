@@ -17,7 +17,7 @@ export function entry(day, { time = '12:00:00', savedAt = null, zone, ...reading
   lastId += 1;
   return createEntry(
     { localAssetId: `a${lastId}`, localTime: `${date(day)}T${time}`, ...reading },
-    { savedAt, now: Date.UTC(2030, 0), zoneAt: () => zone ?? 'Europe/Berlin' },
+    { savedAt, zoneAt: () => zone ?? 'Europe/Berlin' },
   );
 }
 

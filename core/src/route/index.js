@@ -4,6 +4,7 @@ export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';
 export { stopNameSchema, titleSchema } from './edits/fields.js';
 export { editSchema } from './edits/schema.js';
+export { checkAgainstClock } from './futureTimes.js';
 export { readCapture, createItem } from './items.js';
 export { withLandmark, withPlaces } from './lookups.js';
 export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';

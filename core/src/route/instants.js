@@ -12,7 +12,8 @@ export function ownInstant({ wallClock, utc, item, position }) {
 function zoneWitnesses(moments) {
   const dated = moments.filter((moment) => moment.takenAt !== null);
   const located = dated.filter((moment) => moment.position);
-  const witnesses = located.length ? located : dated.filter((s) => s.item.offsetMinutes !== null);
+  const hasOffset = ({ wallClock, item }) => wallClock !== null && item.offsetMinutes !== null;
+  const witnesses = located.length ? located : dated.filter(hasOffset);
   const clocks = putInOrder(witnesses, byInstant).map((moment) => ({
     moment,
     wallClock: moment.wallClock ?? wallClockAt(moment.takenAt, moment.position.timeZone),

@@ -1,27 +1,33 @@
 import { isPosition } from '../geo/index.js';
-import { DAY_MS, EARLIEST_CAPTURE, MINUTE_MS, parseOffset, parseTimestamp } from '../time/index.js';
+import {
+  EARLIEST_CAPTURE,
+  LATEST_CAPTURE,
+  MINUTE_MS,
+  parseOffset,
+  parseTimestamp,
+} from '../time/index.js';
+import { checkAgainstClock } from './futureTimes.js';
 
 const MAX_CAMERA_LENGTH = 100;
 
 const toInstant = ({ wallClock, offsetMinutes }) => wallClock - (offsetMinutes ?? 0) * MINUTE_MS;
 
-function believable(timestamp, now) {
+function believable(timestamp) {
   if (!timestamp) return null;
   const instant = toInstant(timestamp);
-  return instant >= EARLIEST_CAPTURE && instant <= now + DAY_MS ? timestamp : null;
+  return instant >= EARLIEST_CAPTURE && instant < LATEST_CAPTURE ? timestamp : null;
 }
 
 /**
  * When and where a photo or video was taken. A time or position that cannot be true becomes null.
  * @param {object} reading What the file or the photo library says: `localTime`, `utcOffset`,
  *   `utcTime`, `lat` and `lon`.
- * @param {number} now The current instant, in ms.
  */
-export function readCapture(reading, now) {
+export function readCapture(reading) {
   const stated = parseTimestamp(reading.localTime);
   const offsetMinutes = parseOffset(reading.utcOffset) ?? stated?.offsetMinutes;
-  const local = believable(stated && { wallClock: stated.wallClock, offsetMinutes }, now);
-  const utc = believable(parseTimestamp(reading.utcTime), now);
+  const local = believable(stated && { wallClock: stated.wallClock, offsetMinutes });
+  const utc = believable(parseTimestamp(reading.utcTime));
   const located = isPosition(reading);
   return {
     wallClock: local?.wallClock ?? null,
@@ -40,8 +46,8 @@ export function readCapture(reading, now) {
  *   the time zone of a position.
  */
 export function createItem(reading, { id, deviceId, now, zoneAt }) {
-  const capture = readCapture(reading, now);
-  return {
+  const capture = readCapture(reading);
+  const item = {
     id,
     deviceId,
     localAssetId: reading.localAssetId,
@@ -52,4 +58,5 @@ export function createItem(reading, { id, deviceId, now, zoneAt }) {
     timeZone: capture.lat === null ? null : zoneAt(capture),
     ...capture,
   };
+  return checkAgainstClock(item, now);
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../time/index.js';
 import { impossibleFixes } from './fixes.js';
+import { ignoreFutureTimes } from './futureTimes.js';
 import { borrowZones, ownInstant } from './instants.js';
 import { byInstant, putInOrder } from './sorted.js';
 import { cameraKey } from './trip.js';
@@ -36,6 +37,7 @@ function makeMoment(item, trip) {
     placement: null,
     stopId: null,
   };
+  if (item.doubtedAt !== undefined) ignoreFutureTimes(moment);
   locate(moment, trip, assignment?.placement !== 'timeNearest');
   return moment;
 }

@@ -28,6 +28,7 @@
  * @property {?number} wallClock What the camera's clock showed, in ms as if it were UTC.
  * @property {?number} offsetMinutes How far that clock was ahead of UTC.
  * @property {?number} utc The instant, if the file states one.
+ * @property {number} [doubtedAt] When it was added, if a time of its own then lay in the future.
  * @property {?number} lat
  * @property {?number} lon
  * @property {?number} altitudeM

@@ -6,3 +6,6 @@ export {
 
 /** Cameras whose clock was never set count from 1904, 1970 or 1980. */
 export const EARLIEST_CAPTURE = Date.UTC(1990, 0, 1);
+
+/** No clock is asked about a time after this. It is wrong whatever the day is. */
+export const LATEST_CAPTURE = Date.UTC(2199, 0, 1);

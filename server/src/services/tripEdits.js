@@ -1,7 +1,7 @@
 import size from 'lodash/size.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { applyEdit, editSchema, Refusal, undoableItemIds } from '#core/route';
+import { applyEdit, checkAgainstClock, editSchema, Refusal, undoableItemIds } from '#core/route';
 import { retainedItemIds } from '#core/sync';
 import { countUploaded } from './mediaRows.js';
 import { changesSince } from './recentChanges.js';
@@ -41,6 +41,7 @@ function tryEdit(stored, trip, sent, userId) {
     const { data: edit, error } = editSchema.safeParse(sent);
     if (error) refuseInvalid(error);
     if (edit.items) refuseReusedIds(stored, trip, edit.items);
+    edit.items &&= edit.items.map((item) => checkAgainstClock(item, Date.now()));
     return { trip: applyEdit(trip, edit, userId) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

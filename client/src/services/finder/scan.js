@@ -26,7 +26,7 @@ async function readNew(page, cache, { signal, onRead }) {
   });
   for (const reading of readings) {
     const asset = fresh.get(reading.localAssetId);
-    cache.put(asset, createEntry(reading, { savedAt: asset.createdAt, now: Date.now(), zoneAt }));
+    cache.put(asset, createEntry(reading, { savedAt: asset.createdAt, zoneAt }));
   }
   return skipped;
 }

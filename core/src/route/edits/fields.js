@@ -40,6 +40,7 @@ export const item = z
     wallClock: time.nullable(),
     offsetMinutes: z.int().min(-840).max(840).nullable(),
     utc: time.nullable(),
+    doubtedAt: z.number().optional(),
     lat: lat.nullable(),
     lon: lon.nullable(),
     timeZone: timeZone.nullable(),

@@ -48,7 +48,7 @@ async function contentId(file, head) {
 
 /** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
 function shownTime(reading) {
-  const { wallClock, utc } = readCapture(reading, Date.now());
+  const { wallClock, utc } = readCapture(reading);
   return wallClock === null ? utc : toDeviceTime(wallClock);
 }
 
