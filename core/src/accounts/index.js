@@ -25,7 +25,10 @@ export const signUpSchema = z.object({
   password: password.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
 });
 
-/** " @Ana_B" and "ana_b" are one handle. */
+/**
+ * A handle as it is stored: " @Ana_B" becomes "ana_b".
+ * @param {string} typed
+ */
 export const cleanHandle = (typed) => typed.trim().replace(/^@/, '').toLowerCase();
 
 export const handleSchema = z

@@ -1,7 +1,10 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-/** Indexes `{ lat, lon }` points. The returned search gives those within reach, nearest first. */
+/**
+ * Returns `search(position, withinKm, most)`, which gives the points in reach, nearest first.
+ * @param {{ lat: number, lon: number }[]} points
+ */
 export function indexNearby(points) {
   const index = new KDBush(points.length);
   for (const { lat, lon } of points) index.add(lon, lat);

@@ -1,13 +1,20 @@
 export const EARTH_RADIUS_KM = 6371;
 export const RADIANS = Math.PI / 180;
 
-/** Whether a camera's coordinates name a place. 0,0 is what cameras write without a fix. */
+/**
+ * Whether coordinates are a real position. Cameras write 0,0 when they have no GPS fix.
+ * @param {{ lat, lon }} coordinates
+ */
 export function isPosition({ lat, lon }) {
   if (!Number.isFinite(lat) || !Number.isFinite(lon)) return false;
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 }
 
-/** The great-circle distance between two `{ lat, lon }`, by the haversine formula. */
+/**
+ * The great-circle distance between two positions, by the haversine formula.
+ * @param {{ lat: number, lon: number }} a
+ * @param {{ lat: number, lon: number }} b
+ */
 export function distanceKm(a, b) {
   const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
   const east = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
@@ -15,7 +22,7 @@ export function distanceKm(a, b) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** A running mean of positions, taken in space so that it holds across the 180th meridian. */
+/** A running mean of positions, taken in 3D so that it works across the 180th meridian. */
 export function createCentroid() {
   let x = 0;
   let y = 0;
@@ -34,7 +41,10 @@ export function createCentroid() {
   };
 }
 
-/** The spherical centroid, to a centimetre, so that every JavaScript engine gives the same. */
+/**
+ * The spherical centroid, rounded to a centimetre so that all JavaScript engines agree.
+ * @param {{ lat: number, lon: number }[]} positions
+ */
 export function findCentroid(positions) {
   const centroid = createCentroid();
   for (const position of positions) centroid.add(position);

@@ -12,10 +12,12 @@ const liesWithin = (part, whole) =>
   part === whole || (part.radiusKm < whole.radiusKm && distanceKm(part, whole) <= whole.radiusKm);
 
 /**
- * Turns a picture's `{ landmark, logOdds }` for every prompt (`landmark` is null for other things)
- * into its likeliest `{ landmark, confidence }`. Confidence is a share of all prompts, reachable or
- * not, so that ruling a landmark out never promotes its look-alike. A photo of Half Dome counts
- * for Yosemite Valley too, and the smallest landmark that is sure enough wins.
+ * The likeliest landmark in a picture, as `{ landmark, confidence }`; `landmark` is null if none is
+ * sure enough. Confidence is a share of all prompts, even of landmarks out of reach, so that ruling
+ * one out never promotes its look-alike. A photo of Half Dome counts for Yosemite Valley too, and
+ * the smallest landmark that is sure enough wins.
+ * @param {{ landmark: ?object, logOdds: number }[]} matches One for each prompt. `landmark` is null
+ *   for prompts that describe other things.
  */
 export function likeliestLandmark(matches) {
   const top = Math.max(UNDESCRIBED_LOG_ODDS, ...matches.map(({ logOdds }) => logOdds));

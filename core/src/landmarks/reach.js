@@ -15,16 +15,23 @@ const hoursToCover = (km) => Math.min(km / TRAIN_KMH, AIRPORTS_HOURS + km / PLAN
 const findMoment = (trip, itemId) =>
   layOutTrip(trip).moments.find(({ item }) => item.id === itemId);
 
-/** Whether recognition could place an item: it has a time, and no position that can be trusted. */
+/**
+ * Whether recognition could place an item: it has a time, but no trusted GPS position.
+ * @param {Trip} trip
+ * @param {string} itemId
+ */
 export function needsLandmark(trip, itemId) {
   const moment = findMoment(trip, itemId);
   return Boolean(moment) && moment.takenAt !== null && moment.placement !== 'gps';
 }
 
 /**
- * Whether whoever took an item could have been at `{ lat, lon, timeZone, radiusKm }` then, going by
- * their located photos just before and after it, or by the others' where they have none. A replica
- * or a postcard is usually out of reach.
+ * Whether the photographer could have been at a landmark when an item was taken. It goes by their
+ * located photos just before and after, or by other members' if they have none. This rules out most
+ * replicas and postcards.
+ * @param {Trip} trip
+ * @param {string} itemId
+ * @param {{ lat, lon, timeZone, radiusKm }} landmark
  */
 export function isWithinReach(trip, itemId, landmark) {
   const moment = findMoment(trip, itemId);
@@ -44,7 +51,10 @@ export function isWithinReach(trip, itemId, landmark) {
   );
 }
 
-/** The trip without the recognized landmarks that photos added since have put out of reach. */
+/**
+ * The trip without those recognized landmarks that its other photos now show to be out of reach.
+ * @param {Trip} trip
+ */
 export function withoutUnreachable(trip) {
   const answers = Object.entries(trip.landmarks);
   const kept = answers.filter(

@@ -2,7 +2,7 @@ import { clipPolyline } from 'lineclip';
 import { pixelLines } from './paths.js';
 import { toScreen } from './projection.js';
 
-/** How each kind of label is set, and the zoom past which it is too vague to show. */
+/** How each kind of label looks, and the zoom above which it is hidden. */
 export const LABEL_KINDS = {
   country: { size: 11, isBold: true, isUpperCase: true, color: 'minorLabel', maxZoom: 6.5 },
   region: { size: 10, isUpperCase: true, color: 'minorLabel', maxZoom: 7.5 },
@@ -14,9 +14,13 @@ export const LABEL_KINDS = {
   stop: { size: 12, isBold: true, hasDot: true, color: 'label' },
 };
 
+/**
+ * @param {object} style A map style.
+ * @param {string} kind A key of `LABEL_KINDS`.
+ */
 export const labelColor = (style, kind) => style.colors[LABEL_KINDS[kind].color];
 
-// Inter's mean advance in ems: fonts cannot be measured here.
+// The mean width of a letter of Inter, in ems. Core cannot measure text.
 const LETTER_WIDTH = { upper: 0.7, mixed: 0.58 };
 const CLEARANCE_PX = 5;
 const DOT_GAP_PX = 6;
@@ -68,9 +72,16 @@ function candidatesIn({ zoom }, tiles) {
 }
 
 /**
- * Chooses and places the tiles' labels, the most important first, so that none touches another,
- * a box in `avoid` or the view's edge. Only a city, or a place under such a box, may lie across
- * one of `lines`. The latter also keeps out of the view's `margin` where it can.
+ * Chooses and places the tiles' labels, the most important first, so that none touches another or
+ * the view's edge.
+ * @param {View} view
+ * @param {object[]} tiles From the atlas.
+ * @param {object} [options]
+ * @param {object[]} [options.avoid] Boxes in pixels, such as pins, that no label may touch.
+ * @param {Point[][]} [options.lines] Only the label of a city, or of a place under a box to avoid,
+ *   may cross these.
+ * @param {number} [options.margin] The label of a place under such a box stays this far from the
+ *   view's edge if it can.
  */
 export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } = {}) {
   const strokes = lines.flatMap((points) => pixelLines(view, points));

@@ -20,10 +20,14 @@ const PAINTS = [
   { id: 'border', layer: 'border', width: [0.7, 1.8] },
 ];
 
-// Deserts and ranges are rough outlines, so they melt into the land before that shows.
+// Deserts and highlands have rough outlines, so they fade into the land as the map zooms in.
 const ROUGH_FADES = { from: 4.5, to: 8.5 };
 
-/** What to draw at a zoom, in order. A style leaves a paint out by giving it no colour. */
+/**
+ * What to draw at a zoom, in order.
+ * @param {object} style A map style. A paint that it gives no colour is left out.
+ * @param {number} zoom
+ */
 export function listPaints(style, zoom) {
   const closeness = clamp((zoom - 3) / 9, 0, 1);
   const thinning = clamp(zoom / 3, 0.4, 1);

@@ -24,5 +24,9 @@ export function pixelLines(view, points) {
   return clipPolyline(pixels, box).map((line) => line.map(toTenths));
 }
 
-/** SVG path data, in the view's pixels, for as much of a line of points as the view shows. */
+/**
+ * SVG path data, in the view's pixels, for the visible part of a line.
+ * @param {View} view
+ * @param {Point[]} points
+ */
 export const linePath = (view, points) => pathData(pixelLines(view, points));

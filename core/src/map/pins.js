@@ -7,8 +7,10 @@ export const PIN_SPACING_PX = 40;
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /**
- * Gathers traced stops whose pins would overlap. A cluster stands on its first stop, so it is on
- * the route's line, and it depends on the zoom alone, so panning never reshuffles pins.
+ * Groups stops whose pins would overlap. A cluster sits at its first stop, so it is on the route's
+ * line. Only the zoom matters, so panning never regroups pins.
+ * @param {View} view
+ * @param {object[]} stops From `traceRoute`.
  */
 export function clusterPins({ zoom }, stops) {
   const reach = PIN_SPACING_PX / worldPixels(zoom);
@@ -34,13 +36,23 @@ export function clusterPins({ zoom }, stops) {
   return clusters;
 }
 
-/** For each stop that zooming can part from `point`, the least zoom that does so. */
+/**
+ * For each stop, the lowest zoom at which its pin is clear of `point`. Stops that no zoom separates
+ * are left out.
+ * @param {Point} point
+ * @param {object[]} stops From `traceRoute`.
+ */
 export const partingZooms = (point, stops) =>
   stops
     .map((stop) => zoomForWorldPixels((PIN_SPACING_PX + 1) / gap(point, stop)))
     .filter((zoom) => zoom <= MAX_ZOOM);
 
-/** The legs whose middle has room for an icon beside the pins. Longer legs come first. */
+/**
+ * The legs whose middle has room for an icon beside the pins. Longer legs come first.
+ * @param {View} view
+ * @param {object[]} legs From `traceRoute`.
+ * @param {object[]} clusters From `clusterPins`.
+ */
 export function legsWithRoom({ zoom }, legs, clusters) {
   const reach = (PIN_SPACING_PX * 0.8) / worldPixels(zoom);
   const taken = [...clusters];

@@ -36,8 +36,10 @@ function greatCircle(from, to) {
 }
 
 /**
- * Lays a route out on the world. Its legs take the short way round, and x runs on past the date
- * line, so that the route is one unbroken line. Both stops of an overnight get one point.
+ * Projects a route onto the map, as a trace: `{ stops, legs, points }`. Legs take the short way
+ * round, and x runs on past the date line, so that the line is unbroken. The two stops of an
+ * overnight share one point.
+ * @param {Route} route
  */
 export function traceRoute(route) {
   const stops = [];
@@ -56,7 +58,7 @@ export function traceRoute(route) {
   return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
 }
 
-// A trip once round the world still reads best unrolled, with home at both ends.
+// A trip once round the world is not folded: it looks best with home at both ends.
 const MOST_WORLDS = 1.1;
 
 /** The x in the middle of the widest stretch of the world that has no stop. */
@@ -68,8 +70,9 @@ function emptiestMeridian(stops) {
 }
 
 /**
- * A trace that circles the world again and again, folded into one world. A leg over the fold
- * leaves by one side and, as its `echo`, comes in by the other.
+ * Folds a trace that circles the world more than once into a single world. A leg that leaves by one
+ * edge gets an `echo`: the same line, coming in by the other edge.
+ * @param {object} trace From `traceRoute`.
  */
 export function foldTrace(trace) {
   const xs = trace.stops.map(({ x }) => x);

@@ -29,20 +29,34 @@ function findBounds(points) {
   return bounds;
 }
 
-/** The view, moved so that `point` lies under `pixel`. */
+/**
+ * The view, moved so that `point` lies under `pixel`.
+ * @param {View} view
+ * @param {Point} point
+ * @param {{ x: number, y: number }} pixel
+ */
 export function alignView(view, point, pixel) {
   const under = toWorld(view, pixel);
   return { ...view, x: view.x + point.x - under.x, y: view.y + point.y - under.y };
 }
 
-/** The view with `point` in the middle of what its padding leaves free. */
+/**
+ * The view with `point` in the middle of what its padding leaves free.
+ * @param {View} view
+ * @param {Point} point
+ * @param {number | object} padding In pixels: one number, or any of `{ top, right, bottom, left }`.
+ */
 export function centreView(view, point, padding) {
   const { top, right, bottom, left } = sidesOf(padding);
   const middle = { x: (view.width + left - right) / 2, y: (view.height + top - bottom) / 2 };
   return alignView(view, point, middle);
 }
 
-/** The closest view that has all points inside its padding and is at least `minKm` across. */
+/**
+ * The closest view that has all points inside its padding and is at least `minKm` across.
+ * @param {Point[]} points With none, the view shows the inhabited world.
+ * @param {{ width, height, padding, minKm }} frame
+ */
 export function fitView(points, { width, height, padding = 0, minKm = 0 }) {
   const { top, right, bottom, left } = sidesOf(padding);
   const bounds = findBounds(points.length > 0 ? points : INHABITED_WORLD);
@@ -56,18 +70,26 @@ export function fitView(points, { width, height, padding = 0, minKm = 0 }) {
   return centreView({ ...centre, zoom, width, height }, centre, padding);
 }
 
-/** The view at another zoom, no farther out than `minZoom`, with `pixel` still on its place. */
+/**
+ * The view at another zoom.
+ * @param {View} view
+ * @param {number} zoom
+ * @param {{ x: number, y: number }} pixel The place under this pixel stays under it.
+ * @param {number} minZoom
+ */
 export function zoomView(view, zoom, pixel, minZoom) {
   return alignView({ ...view, zoom: clamp(zoom, minZoom, MAX_ZOOM) }, toWorld(view, pixel), pixel);
 }
 
 /**
- * The smooth way from one view to another: out, across and in again. `length` grows with the
- * time that it should take; 1 is about a second.
+ * A smooth move between views, which zooms out, pans and zooms in: `{ length, at(progress) }`.
+ * `length` is roughly how many seconds it should take.
+ * @param {View} from
+ * @param {View} to
  */
 export function flightBetween(from, to) {
   const asCircle = ({ x, y, zoom, width }) => [x, y, width / worldPixels(zoom)];
-  // In pixels of the closest zoom, because d3 takes any distance under a millionth for none.
+  // Scaled to pixels at the closest zoom, because d3 treats distances under a millionth as zero.
   const unit = worldPixels(MAX_ZOOM);
   const path = interpolateZoom(...[from, to].map((view) => asCircle(view).map((n) => n * unit)));
   return {
@@ -80,7 +102,11 @@ export function flightBetween(from, to) {
   };
 }
 
-/** The longest round distance that spans at most `mostPixels` in the view. */
+/**
+ * The longest round distance that spans at most `mostPixels` in the view.
+ * @param {View} view
+ * @param {number} mostPixels
+ */
 export function measureScaleBar(view, mostPixels) {
   const mostKm = kmPerPixel(view) * mostPixels;
   const power = 10 ** Math.floor(Math.log10(mostKm));

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-// ISO 8601 as cameras and people bend it: "2024:04:06 09:15:26", "2024/4/6 9:15 +0200".
+// ISO 8601 and its common variants: "2024:04:06 09:15:26", "2024/4/6 9:15 +0200".
 const TIMESTAMP =
   /^(\d{4})[-:/.](\d\d?)[-:/.](\d\d?)[t\s]+(\d\d?):(\d\d(?::\d\d(?:[.,]\d+)?)?)\s*(\S*)$/i;
 const OFFSET = /^(?:z|(?:utc|gmt)?(?:([+-])(\d\d?):?([0-5]\d)?)?)$/i;
@@ -8,7 +8,10 @@ const MAX_OFFSET_MINUTES = 14 * 60;
 
 const twoDigits = (digits) => digits.padStart(2, '0');
 
-/** "+05:45", "-0400" or "Z" as minutes east of UTC, or null if it is none of them. */
+/**
+ * A UTC offset in minutes east, or null if the text is not one.
+ * @param {?string} text Such as "+05:45", "-0400" or "Z".
+ */
 export function parseOffset(text) {
   const match = text?.trim() ? OFFSET.exec(text.trim()) : null;
   if (!match) return null;
@@ -18,7 +21,10 @@ export function parseOffset(text) {
   return sign === '-' ? 0 - size : size;
 }
 
-/** A date with a time as `{ wallClock, offsetMinutes }`, or null. The offset may be null. */
+/**
+ * A date with a time as `{ wallClock, offsetMinutes }`, or null. The offset may be null.
+ * @param {?string} text
+ */
 export function parseTimestamp(text) {
   const match = TIMESTAMP.exec(text?.trim() ?? '');
   if (!match) return null;

@@ -14,7 +14,7 @@ import {
 import { easeInOut, mix, mixPoints, ramp } from './motion.js';
 import { buildTrail } from './trail.js';
 
-/** How wide a stop is seen: a few times its shortest hop, within what the map has detail for. */
+/** How many km the view spans at a stop: a few times its shortest hop, within these limits. */
 const SPAN_KM = { least: 12, most: 240, alone: 60, perHop: 3 };
 const EDGE_POINTS = 48;
 /** The Earth's radius in points as the dive begins, and how far it is tipped away and rolled. */
@@ -56,8 +56,11 @@ function frameOverview({ points }, { width, height, overviews }, hasTravel) {
 }
 
 /**
- * Where the camera is at each moment of a timeline. A pose has the `view`, how many legs are
- * `done`, and the `head` of the line while it draws itself or the `globe` while it shows.
+ * The video's camera. `poseAt` takes a result of `momentAt`, and gives the `view`, how many legs
+ * are `done`, and the `head` of the line while it is being drawn or the `globe` during the dive.
+ * @param {Route} route
+ * @param {object} timeline From `buildTimeline`.
+ * @param {object} frame From `layOutFrame`.
  */
 export function createCamera(route, { scenes }, frame) {
   const trace = traceRoute(route);
@@ -86,7 +89,7 @@ export function createCamera(route, { scenes }, frame) {
     return { view: alignView({ ...view, zoom }, stop, pixel), done: 0, globe };
   }
 
-  /** The flight is worked out along the line, straightened, so that a round trip rises too. */
+  /** The zoom follows the distance along the line, so that a round trip zooms out too. */
   function travel({ index, scene, progress }) {
     const [from, to] = [rests[index - 1], rests[index]];
     const [start, end] = [scene.from, scene.to].map((order) => trail.stopDistances[order]);

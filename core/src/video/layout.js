@@ -42,7 +42,10 @@ const LAYOUTS = {
   },
 };
 
-/** A format's size in points, and where things stand in it. */
+/**
+ * A format's size in points, and where things stand in it.
+ * @param {string} aspect A key of `VIDEO_FORMATS`.
+ */
 export function layOutFrame(aspect) {
   const { width, height } = VIDEO_FORMATS[aspect];
   const scale = SHORT_SIDE / Math.min(width, height);

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 const SAME_PLACE_KM = 0.05;
-/** A name cannot be read in less. */
+/** The fewest beats in which a stop's name can be read. */
 const NAME_BEATS = 2;
 const SHORTEST = { travel: 3, photo: 2 };
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
@@ -49,7 +49,7 @@ function byImportance(visits) {
   ]);
 }
 
-/** Ever shorter plans: shorter holds, then fewer photos, then minor stops without a pause. */
+/** Ever shorter plans: shorter scenes, then fewer photos, then minor stops without a pause. */
 function* plansFrom(wish, mostBeats) {
   let plan = wish;
   yield plan;
@@ -69,7 +69,7 @@ function* plansFrom(wish, mostBeats) {
   }
 }
 
-/** Spreads the beats that a short trip lacks over all of its scenes, the photos first. */
+/** Lengthens a script that is too short, a beat for each scene in turn, the photos first. */
 function stretched(scenes, fewestBeats) {
   const turns = sortBy(scenes, (scene) => scene.kind !== 'stop');
   const lacking = fewestBeats - sumBy(scenes, 'beats');

@@ -18,9 +18,12 @@ function beatGrid({ beatTimesSec, durationSec }) {
 }
 
 /**
- * The scenes of a route's video, each from one beat of the track to a later one:
- * `dive`, `travel` { from, to }, `stop` { order, itemIds, turn } (one a photo), and `finale`.
- * `photosPerStop` and `pausedStopCount` in the result say what was given up to fit.
+ * The scenes of a route's video, each starting and ending on a beat of the music: `dive`, `travel`
+ * { from, to }, `stop` { order, itemIds, turn } (one for each photo) and `finale`. The result's
+ * `photosPerStop` and `pausedStopCount` say how much fitted.
+ * @param {Route} route
+ * @param {{ pace, photosPerStop, track, missingIds }} options `missingIds` is a Set of items to
+ *   skip.
  */
 export function buildTimeline(route, { pace, photosPerStop, track, missingIds = new Set() }) {
   if (route.stops.length === 0) throw new Error('A video needs at least one stop.');
@@ -42,7 +45,11 @@ export function buildTimeline(route, { pace, photosPerStop, track, missingIds = 
   };
 }
 
-/** The scene at a time, the seconds since it began, and its progress from 0 to 1. */
+/**
+ * The scene at a time, the seconds since it began, and its progress from 0 to 1.
+ * @param {object} timeline
+ * @param {number} timeSec
+ */
 export function momentAt({ scenes, durationSec }, timeSec) {
   const startSec = clamp(timeSec, 0, durationSec);
   const index = sortedLastIndexBy(scenes, { startSec }, 'startSec') - 1;
@@ -51,6 +58,9 @@ export function momentAt({ scenes, durationSec }, timeSec) {
   return { index, scene, elapsedSec, progress: elapsedSec / (scene.endSec - scene.startSec) };
 }
 
-/** The photos that a timeline shows, in order. */
+/**
+ * The photos that a timeline shows, in order.
+ * @param {object} timeline
+ */
 export const listPhotoIds = ({ scenes }) =>
   scenes.flatMap((scene) => (scene.turn === 0 ? scene.itemIds : []));

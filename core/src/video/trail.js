@@ -19,7 +19,7 @@ export function buildTrail({ stops, legs }) {
     legEnds.push(points.length - 1);
   }
 
-  /** The place `distance` along, on leg `order` at the furthest, and that leg's line up to it. */
+  /** The point `distance` along the route, no further than leg `lastOrder`, and its leg so far. */
   function headAt(distance, lastOrder) {
     const order = Math.min(sortedLastIndex(stopDistances, distance) - 1, lastOrder);
     const next = Math.min(sortedLastIndex(distances, distance), legEnds[order + 1]);

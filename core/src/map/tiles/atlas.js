@@ -12,8 +12,9 @@ function remember(cache, key, make) {
 }
 
 /**
- * The world's tiles, loaded as views need them. `readPack(name)` resolves to a pack's bytes, or to
- * null where there is only sea. A pack that fails to load is asked for again by the next `load`.
+ * The world's tiles, loaded as views need them. The next `load` retries a pack that failed.
+ * @param {Function} readPack Takes a pack's name and resolves to its bytes, or to null for open
+ *   sea.
  */
 export function createAtlas(readPack) {
   const packs = new Map();

@@ -19,26 +19,40 @@ export const DATA_MARGIN = 1 / 64;
 
 const TILES_ACROSS_PACK = 16;
 
+/** @ {{ z, x, y }} address */
 export const tileKey = ({ z, x, y }) => `${z}-${x}-${y}`;
 
-/** The name of the file that holds a data tile. */
+/**
+ * The name of the pack (the file) that contains a data tile.
+ * @param {{ z, x, y }} address
+ */
 export const findPack = ({ z, x, y }) =>
   tileKey({ z, x: Math.floor(x / TILES_ACROSS_PACK), y: Math.floor(y / TILES_ACROSS_PACK) });
 
-/** The tile on level `z` that holds a point. */
+/**
+ * The tile that contains a point.
+ * @param {Point} point
+ * @param {number} z The tile's level.
+ */
 export function tileAt({ x, y }, z) {
   const count = 2 ** z;
   const row = clamp(Math.floor(y * count), 0, count - 1);
   return { z, x: Math.floor((x - Math.floor(x)) * count), y: row };
 }
 
-/** The data tiles that a tile can be cut from, the finest first. */
+/**
+ * The data tiles that a tile can be cut from, the finest first.
+ * @param {{ z, x, y }} address
+ */
 export const listSources = ({ z, x, y }) =>
   DATA_LEVELS.filter((level) => level.z <= z)
     .map((level) => ({ ...level, x: x >> (z - level.z), y: y >> (z - level.z) }))
     .reverse();
 
-/** The tiles that cover a view, about 512 px each. `copy` tells the world's repeats apart. */
+/**
+ * The tiles that cover a view, about 512 px each. `copy` tells the world's repeats apart.
+ * @param {View} view
+ */
 export function tilesCovering(view) {
   const z = Math.max(0, Math.round(view.zoom) - 1);
   const count = 2 ** z;
@@ -55,7 +69,10 @@ export function tilesCovering(view) {
   );
 }
 
-/** The packs that hold the points and a tile's width around them, the coarsest first. */
+/**
+ * The packs that cover the points and a tile's width around them, the coarsest first.
+ * @param {Point[]} points
+ */
 export function packsAround(points) {
   const names = new Set();
   for (const { z } of DATA_LEVELS) {

@@ -46,6 +46,10 @@ function encodeTile({ shapes, labels }) {
   return writer.finish();
 }
 
+/**
+ * A tile's `{ shapes, labels }`.
+ * @param {Uint8Array} bytes From `openPack`.
+ */
 export function decodeTile(bytes) {
   const reader = new PbfReader(bytes);
   let [x, y] = [0, 0];
@@ -63,7 +67,10 @@ export function decodeTile(bytes) {
   };
 }
 
-/** Packs `[key, tile]` pairs. */
+/**
+ * The bytes of a pack.
+ * @param {Array} tiles Pairs of `[key, { shapes, labels }]`.
+ */
 export function encodePack(tiles) {
   const writer = new PbfWriter();
   writer.writeVarint(FORMAT);
@@ -74,7 +81,10 @@ export function encodePack(tiles) {
   return writer.finish();
 }
 
-/** A map from each tile's key to its bytes, which stay undecoded until they are drawn. */
+/**
+ * A map from each tile's key to its bytes, which stay undecoded until they are drawn.
+ * @param {Uint8Array} bytes
+ */
 export function openPack(bytes) {
   const reader = new PbfReader(bytes);
   const format = reader.readVarint();
