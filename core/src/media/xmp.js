@@ -12,8 +12,8 @@ const PROPERTY = new RegExp(
 const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
 
 /**
- * The simple properties in an XMP packet, by name. No XML parser is used: Hermes has none and cannot
- * load xmldom, and cameras write packets that are not well formed.
+ * The simple properties in an XMP packet, by name. No XML parser is used: Hermes has none and
+ * cannot load xmldom, and cameras write packets that are not well formed.
  */
 export function parseXmpTags(packet) {
   const tags = {};
