@@ -20,7 +20,7 @@ function waitForAddress(child) {
 }
 
 /** The real server as a process of its own, on a free port and an empty data folder. */
-export async function startBackend(env = {}) {
+export async function startBackend(env = {}, root = ROOT) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'trip-route-'));
   let child;
 
@@ -36,7 +36,7 @@ export async function startBackend(env = {}) {
       const place = { HOST: '127.0.0.1', PORT, DATA_DIR: dataDir };
       // Left to itself, the server would download the landmark model.
       place.LANDMARK_MODEL_DIR = path.join(dataDir, 'landmark-model');
-      child = spawn(process.execPath, [path.join(ROOT, 'server/src/index.js')], {
+      child = spawn(process.execPath, [path.join(root, 'server/src/index.js')], {
         env: { ...process.env, ...BLANK, ...place, ...env, ...more },
         stdio: ['ignore', 'pipe', 'inherit'],
       });
