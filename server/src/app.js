@@ -13,7 +13,7 @@ const visitorJson = express.json({ limit: '16kb' });
 const userJson = express.json({ limit: '8mb' });
 const readJson = (request, ...rest) => (request.user ? userJson : visitorJson)(request, ...rest);
 
-// Answers are compressed anew each time. A trip comes out 3% larger so, for a third of the work.
+// Every answer is compressed on the fly. This level is 3% larger for a third of the work.
 const QUICKLY = { level: 1, brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } } };
 
 /** Logs the path alone: headers hold tokens, queries hold search text, bodies hold positions. */

@@ -23,14 +23,14 @@ const sqlite = (filename) => ({
       // A device forgets an edit once it is acknowledged, so a commit must outlast a power cut.
       connection.pragma('synchronous = FULL');
       connection.pragma('foreign_keys = ON');
-      // FAST would leave the text of a long trip on the pages that it frees.
+      // secure_delete = FAST would leave a long trip's text on the pages that it frees.
       connection.pragma('secure_delete = ON');
       done(null, connection);
     },
   },
 });
 
-/** Knex's own lock fails a second server where this one makes it wait its turn. */
+/** Makes a second server wait for the migrations. With Knex's own lock it would fail instead. */
 const migrate = (db, isPostgres) =>
   db.transaction(async (trx) => {
     if (isPostgres) await trx.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);

@@ -7,7 +7,7 @@ export class HttpError extends Error {
   }
 }
 
-/** What is hidden and what is missing answer alike. */
+/** Hidden and missing things get the same answer, so that nobody can tell them apart. */
 export const notAvailable = () => new HttpError(404, 'not_available', 'This is not available.');
 
 export const forbidden = (message) => new HttpError(403, 'forbidden', message);

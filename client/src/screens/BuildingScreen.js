@@ -19,7 +19,7 @@ export function BuildingScreen({ navigation }) {
   const leaveFor = useCallback(
     (tripId) => {
       if (!tripId) return goBack(navigation);
-      // A state that keeps its key lets a browser's history shrink with it.
+      // Keeping the state's key lets the browser drop the removed screens from its history.
       const state = navigation.getState();
       const [tabs] = state.routes;
       return navigation.reset({

@@ -3,7 +3,7 @@ import { orLog } from '../utils/errors';
 import { findPlaces } from './api/catalogs';
 import { readAsset } from './device/assets';
 
-// Someone is typing, so a slow backend counts as one that is away.
+// The user is typing, so a slow backend is treated as unreachable.
 const SEARCH_PATIENCE_MS = 1500;
 
 let loading = null;

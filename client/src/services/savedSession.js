@@ -13,7 +13,7 @@ export async function loadSavedSession() {
 export const saveSession = ({ token, user }) =>
   writeSecret(KEY, JSON.stringify({ format: FORMAT, token, user }));
 
-/** Leaves a session that another browser tab has saved since. */
+/** Does not remove a newer session that another browser tab has saved. */
 export async function forgetSession(token) {
   const saved = await loadSavedSession().catch(orLog('Reading the session', null));
   if (!saved || saved.token === token) await removeSecret(KEY);

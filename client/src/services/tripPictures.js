@@ -6,7 +6,7 @@ import { loadDeviceId } from './device/deviceId';
 import { pictureJpeg, pictureUri } from './device/pictures';
 import { remotePictureJpeg, remotePictureUri, viewerId } from './remotePictures';
 
-// A buddy's item could name any device and asset, and must not open this library.
+// A buddy's item could claim any device and asset id, so it is never read from this library.
 const isFromHere = async ({ addedBy, deviceId }) =>
   Boolean(addedBy) && addedBy === viewerId() && deviceId === (await loadDeviceId());
 
@@ -20,7 +20,7 @@ export async function tripPictureJpeg(tripId, item, maxSide) {
   const uploaded = () =>
     remotePictureJpeg(tripId, item.id, maxSide > PICTURE_SIDES.thumb ? 'full' : 'thumb');
   if (!(await isFromHere(item))) return uploaded();
-  // A failure is no deletion: access may be withdrawn, or iCloud out of reach.
+  // A failure does not mean it was deleted: access may be withdrawn, or iCloud unreachable.
   return pictureJpeg(item.localAssetId, maxSide).catch((error) => {
     logError('Reading a photo', error);
     return uploaded();

@@ -13,7 +13,7 @@ export async function signInWithProvider(provider) {
   if (session) await beginSession(session);
 }
 
-/** The picture goes first: a saved handle ends the set-up, and its errors could not be shown. */
+/** Saves the picture first: saving the handle closes the set-up screen, which shows any error. */
 export async function saveProfile(profile, avatarJpeg) {
   if (avatarJpeg) await accounts.saveAvatar(avatarJpeg);
   const { user } = await accounts.saveProfile(profile);

@@ -19,7 +19,7 @@ function setOnline(isOnline) {
 
 listenToApi({ onReach: setOnline });
 
-/** Keeps `isOnline` true to life between requests, until the function that it returns is called. */
+/** Keeps `isOnline` up to date between requests. Returns a function that stops it. */
 export function watchNetwork() {
   const subscription = addNetworkStateListener(({ isConnected }) => {
     if (isConnected) probeBackend();

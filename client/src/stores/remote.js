@@ -23,7 +23,7 @@ const useKey = (key) => [...key, useSession((state) => state.user?.id)];
 
 export const isRefusal = (error) => [400, 403, 404].includes(error?.status);
 
-/** An older answer stays through a failure, but not through a refusal. */
+/** Keeps showing the last answer when a request fails, but not when the server refuses it. */
 function useRemote([name, ...args], fetcher, options) {
   const queryFn = ({ signal }) => fetcher(...args, { signal });
   const queryKey = useKey([name, ...args]);

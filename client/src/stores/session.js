@@ -34,7 +34,7 @@ export async function endSession() {
   await forgetSession(token);
 }
 
-/** Takes the server's newer word on the user, unless they have signed out meanwhile. */
+/** Stores the server's newer copy of the user, unless they have signed out meanwhile. */
 export async function updateUser(user) {
   const { token, user: current } = useSession.getState();
   if (current?.id !== user.id || isEqual(current, user)) return;

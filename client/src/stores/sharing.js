@@ -1,4 +1,4 @@
-// Changes to who sees a trip. They must apply at once for everyone, so none waits on the device.
+// Changes to who sees a trip. They must apply at once for everyone, so they are never queued.
 import * as sharing from '../services/api/sharing';
 import { refreshRemote } from './remote';
 import { forgetTrip, refreshTrips, syncTrip } from './trips';

@@ -47,7 +47,7 @@ export function startTrip({ status = 'draft' } = {}) {
 export const addConfirmedItems = async (tripId, items) =>
   items.length > 0 ? currentWorkspace().addConfirmed(tripId, items) : 0;
 
-/** Resolves once the server has answered or is found away. */
+/** Resolves once the server has answered or has proved unreachable. */
 export const syncTrip = async (tripId) => currentWorkspace()?.sync(tripId);
 
 export const refreshTrips = async () => currentWorkspace()?.refresh();

@@ -1,5 +1,5 @@
 const MAX_CHARACTERS = 50;
-// Control and direction marks, and what a file system or a file's address gives a meaning.
+// Control and direction marks, and characters that are special in file names or URIs.
 // eslint-disable-next-line no-control-regex
 const UNSAFE = /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#^`[\]{}\s]+/g;
 const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;

@@ -16,7 +16,7 @@ export function requireUser(request, _response, next) {
   next();
 }
 
-/** For what other travellers see, which needs a name to show them. */
+/** Guards actions that other travellers see, which need a profile with a name. */
 export function requireProfile(request, _response, next) {
   if (!request.user) throw signedOut();
   if (!request.user.handle) throw forbidden('Set up your profile first.');

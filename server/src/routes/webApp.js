@@ -8,7 +8,7 @@ function setHeaders(response, file) {
   response.set('Cache-Control', isForever ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 
-/** The built web app. An address that names no file is one of its screens. */
+/** Serves the web app. A path that is not a file gets the app's page, which picks the screen. */
 export function webAppRoutes({ config }) {
   const router = Router();
   router.use(express.static(config.webDir, { setHeaders, redirect: false }));

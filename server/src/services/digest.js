@@ -1,4 +1,4 @@
 import { createHash } from 'node:crypto';
 
-/** What is stored in place of a value that only needs to be recognized again. */
+/** A hash, stored instead of a value that is only ever compared, such as a token. */
 export const hashText = (text) => createHash('sha256').update(text).digest('base64url');

@@ -41,7 +41,7 @@ export async function awardMagnets(db, trip) {
   );
 
   const added = [];
-  // Always in one order, so that two awards never wait for each other.
+  // Rows are inserted in a fixed order, so that two awards cannot deadlock.
   for (const some of chunk(sortBy(rows, 'user_id', 'place_key'), ROWS_AT_ONCE)) {
     added.push(...(await db('magnets').insert(some).onConflict().ignore().returning('*')));
   }
@@ -50,7 +50,7 @@ export async function awardMagnets(db, trip) {
 
 const gathering = new Set();
 
-/** A published trip that gains a photo may earn more. Uploads come in runs, which share an award. */
+/** New photos in a published trip may earn magnets. Uploads close together share one check. */
 export async function awardAfterUpload({ db }, { tripId }) {
   const published = (from) => from('trips').where({ id: tripId, status: 'published' });
   if (!(await published(db).first('id')) || gathering.has(tripId)) return;

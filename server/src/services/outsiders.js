@@ -11,7 +11,7 @@ export function viewFromOutside(trip) {
 
 export const SUMMARY_COLUMNS = ['summary', 'outsider_summary'];
 
-/** The summary that a viewer may see, or null, of a row with these and the access columns. */
+/** The summary that a viewer may see, or null. The row needs the summary and access columns. */
 export function readSummary(row) {
   const text = { member: row.summary, outsider: row.outsider_summary }[toAccess(row)];
   return text ? JSON.parse(text) : null;

@@ -13,7 +13,7 @@ export async function personWithHandle(db, handle) {
   return toPerson(row);
 }
 
-/** Those whose handle starts with `start`, which holds only a handle's characters. */
+/** People whose handle begins with `start`, which may contain only a handle's characters. */
 export async function findPeople(db, start) {
   const rows = await db('users')
     .whereRaw('substr(handle, 1, ?) = ?', [start.length, start])

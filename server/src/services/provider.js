@@ -39,7 +39,7 @@ export function connectProvider({ issuer, clientId, clientSecret, name }) {
       return { name, clientId, authorizationEndpoint: document.authorization_endpoint };
     },
 
-    /** Who the provider says that a code was given to, as "issuer subject". */
+    /** Redeems a code with the provider, and gives the user's identity as "issuer subject". */
     async identityOf({ code, codeVerifier, redirectUri, nonce }) {
       const { document, keys } = await discover();
       const body = new URLSearchParams({

@@ -5,14 +5,14 @@ import { awardMagnets, toMagnet } from './magnets.js';
 import { countAwaited } from './mediaRows.js';
 import { changeTrip } from './tripChanges.js';
 
-/** The device knows only of its own uploads. A buddy's are not the owner's to finish. */
+/** A device knows only its own uploads, so the server checks the owner's. Buddies' can wait. */
 async function uploadObstacle(trx, { id, ownerId }) {
   const count = await countAwaited(trx, id, ownerId);
   if (count === 0) return null;
   return `${count} of your photos ${count === 1 ? 'is' : 'are'} not uploaded yet. Open this trip on the device that added them, pick them again here, or remove them.`;
 }
 
-/** Resolves to the owner's new `magnets`, and the `photoCount` that explains their absence. */
+/** Resolves to the owner's new `magnets`, and `photoCount` to explain why there may be none. */
 export async function publishTrip(context, tripId) {
   let answer;
   await changeTrip(context, tripId, async (trip, trx) => {

@@ -48,9 +48,9 @@ async function rewrite(trx, tripId, change, { describe }, { isQuiet, isErasure }
   if (!changes && !isErasure) return { trip, changes, before, after: before };
 
   const hasLostItems = await alignMedia(trx, stored, trip);
-  // A magnet is for ever, so a photo that is placed later earns only once Undo is over.
+  // Magnets are permanent, so a photo placed later earns one only when Undo cannot move it.
   if (stored.status === 'published' && trip.undoLog.length === 0) await awardMagnets(trx, trip);
-  // What is removed for good must not live on among the earlier changes.
+  // Earlier changes are dropped too, since they still contain what was permanently removed.
   const earlier = hasLostItems ? NO_CHANGES : before.recent_changes;
   const after = {
     ...toColumns(trip),

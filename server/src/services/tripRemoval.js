@@ -19,7 +19,7 @@ function withoutTraveller(trip, userId) {
   return {
     ...applyEdit(trip, { type: 'removeItems', itemIds }, trip.ownerId),
     clockShifts: omitBy(trip.clockShifts, (_, camera) => camera.startsWith(userId)),
-    // The other members keep their Undo, unless it could bring something of the traveller's back.
+    // Other members keep their Undo, unless it could restore the deleted user's data.
     undoLog:
       itemIds.length > 0 || JSON.stringify(trip.undoLog).includes(userId) ? [] : trip.undoLog,
   };

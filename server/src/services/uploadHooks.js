@@ -4,7 +4,7 @@ import { wakeLookups } from './landmarks/queue.js';
 /** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
 const AFTER_UPLOAD = [wakeLookups, awardAfterUpload];
 
-/** A function that sets off the hooks for an item. The context waits for them before it closes. */
+/** Returns a function that runs the hooks for an item. Shutdown waits for them to finish. */
 export function getUploadHooks(context) {
   const running = new Set();
   context.onClose(() => Promise.all(running));

@@ -19,7 +19,7 @@ const SHOWN_MS = 6000;
 
 function NoticeBar() {
   const notice = useNotices((state) => state.notice);
-  // A Snackbar is a live region, which iOS does not have.
+  // A Snackbar is announced as a live region, which iOS does not support.
   useAnnouncement(Platform.OS === 'ios' && notice?.message);
   if (!notice) return null;
   return (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
 const RISE_PX = 48;
-// As long as the gap in a double tap.
+// Lasts as long as the gap between the two taps of a double tap.
 const RISE_MS = 300;
 
 /** The `style` that lifts a new sheet into place, and whether it is still on its way. */

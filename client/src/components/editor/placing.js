@@ -5,7 +5,7 @@ import { isFarFromTrip } from '../../utils/routeWords';
 export const photosWord = (itemIds) =>
   itemIds.length === 1 ? 'this photo' : `these ${formatCount(itemIds.length, 'photo')}`;
 
-/** The instant that stands for some items: the first that any of them has. */
+/** One time to represent several items: the first that any of them has. */
 export const firstInstant = (route, itemIds) =>
   itemIds.map((id) => route.items[id]?.takenAt ?? null).find((instant) => instant !== null) ?? null;
 

@@ -22,7 +22,7 @@ const NAMES = {
   splitStop: 'splitting a stop',
 };
 
-/** Says what Undo took back, which may lie far from the rows in sight. */
+/** Says what Undo took back, since the change may be off screen. */
 const undoneWords = ({ type }) => `Undone: ${NAMES[type]}.`;
 
 /** An offer to undo is about one edit, so it ends with the next one, and with the editor. */

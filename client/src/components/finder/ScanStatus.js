@@ -55,7 +55,7 @@ function describeScan(props) {
   return isAnswered ? null : nothingFound(props);
 }
 
-/** What the search has come to, and what to do next. */
+/** The state of the search, and what the user can do next. */
 export function ScanStatus({ status, isReading, tripCount, hasResults, place, range }) {
   const note = describeScan({ status, isReading, tripCount, hasResults, place, range });
   const soFar = status !== 'done' || isReading ? ' so far' : '';

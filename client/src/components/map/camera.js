@@ -10,7 +10,7 @@ export function createCamera(view) {
   return createStore((set, get) => {
     function withinLimits(next) {
       const { west, east } = get().limits;
-      // A small world may be lifted clear of a sheet that covers the middle of the view.
+      // When zoomed far out, the map may be shifted up to clear a sheet that covers the middle.
       const slack = next.height / 3 / worldPixels(next.zoom);
       return { ...next, x: clamp(next.x, west, east), y: clamp(next.y, -slack, 1 + slack) };
     }
@@ -23,7 +23,7 @@ export function createCamera(view) {
       isOnRoute: true,
       limits: { minZoom: 0, west: -Infinity, east: Infinity },
 
-      /** The user's hand takes over from any flight. */
+      /** A gesture cancels any camera flight that is under way. */
       moveTo: (next) => set({ view: withinLimits(next), destination: null, isOnRoute: false }),
       zoomBy: (by, pixel) => get().moveTo(zoomed(get().view, by, pixel)),
       flyTo: (destination, isOnRoute = false) => set({ destination, isOnRoute }),

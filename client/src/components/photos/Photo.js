@@ -19,7 +19,7 @@ export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, t
   const occasion = `${reconnections} ${retryKey}`;
   const isWanted = uri === undefined || (uri === null && found.occasion !== occasion);
 
-  // The occasion is that of the request, so that a change while it is under way brings another.
+  // Records the state when the request began, so that a change during it triggers another try.
   const latest = useRef(occasion);
   latest.current = occasion;
   useEffect(() => {

@@ -21,7 +21,7 @@ export function useSelection({ assets, total, loadUntil }) {
   const add = useCallback((added) => mark(added, () => true), [mark]);
   const toggle = useCallback((asset) => mark([asset], (old) => !old.has(idOf(asset))), [mark]);
 
-  /** Selects all that match, once the pages that may hold any are in. Part of a day would mislead. */
+  /** Selects all matching assets, after loading their pages, so that a day is never half picked. */
   async function addWhere(matches) {
     setLoading(true);
     const list = await loadUntil((sofar) => !matches(sofar.assets[sofar.assets.length - 1]));

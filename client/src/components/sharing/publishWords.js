@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import { MAGNET_MIN_PHOTOS, publishObstacle } from '#core/sharing';
 import { formatCount } from '../../utils/format';
 
-/** Why Publish is disabled, or null. A photo in the tray is not published, so its failure is none. */
+/** Why Publish is disabled, or null. Failed photos in the tray are ignored, being unpublished. */
 export function whyNotPublish(route, uploads, isOnline) {
   if (!isOnline) return 'You are offline. Publish when you are back online.';
   const { total, done, failedItemIds } = uploads;

@@ -10,7 +10,7 @@ import { CityRow, DayRow } from './HeadingRows';
 import { LegRow } from './LegRow';
 import { StopRow } from './StopRow';
 
-// Each edit gives a whole new route. Of that a row shows its own stop, and the trip's length.
+// Each edit makes a new route, but a row depends only on its own stop and the trip's length.
 const shownBy = ({ route, ...own }) => [own, route.dayCount];
 const steady = (Row) => memo(Row, (before, now) => isEqual(shownBy(before), shownBy(now)));
 

@@ -14,7 +14,7 @@ function describeLeg({ mode, distanceKm }) {
   return { icon, words: `${label} · ${formatKm(distanceKm)}`, testID: `leg-icon-${mode}` };
 }
 
-/** The way to `stop`: a leg, or without one a night spent in the same place. */
+/** The row before `stop`: its leg or, if there is none, a night spent in the same place. */
 export function LegRow({ leg, stop, onLegPress }) {
   const { icon, words, testID } = leg ? describeLeg(leg) : NIGHT;
   const onPress = leg && onLegPress && (() => onLegPress(leg));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { VIDEO_FORMATS } from '#core/video';
 import { screeningStyles as styles } from '../../styles/video';
 
-/** Takes the room that is left, and holds its children in the largest frame of a format that fits. */
+/** Fills the free space, and shows its children in the largest frame of the format that fits. */
 export function Screening({ aspect, children, testID }) {
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const { width, height } = VIDEO_FORMATS[aspect];

@@ -14,7 +14,7 @@ async function whileAwake(work) {
   );
 }
 
-/** Runs exports, and records how they end. One that is left behind stays "rendering": cut off. */
+/** Runs exports and records how they end. An interrupted one stays saved as "rendering". */
 export function useExport({ change, ...subject }) {
   const [state, setState] = useState(NOT_BEGUN);
   const controller = useRef(null);

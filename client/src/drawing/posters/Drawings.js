@@ -19,7 +19,7 @@ const { array, number, string } = PropTypes;
 export const TitleContext = createContext('');
 export const PictureLoadContext = createContext();
 
-// React's ids hold marks that have no place in a `url(#…)`.
+// React's ids contain characters that are not valid in a `url(#…)`.
 const useSvgId = () => useId().replace(/\W/g, '');
 
 function Shape({ d, fill = 'none', stroke, width, dash, cap = 'round', join = 'round', opacity }) {

@@ -6,7 +6,7 @@ import { ExpectedError, orLog } from '../../utils/errors';
 
 const TIMEOUT_MS = 20_000;
 const READ_RETRIES = { retries: 2, minTimeout: 300 };
-// No answer at all, or a proxy's word that the backend gave none.
+// No answer at all, or a proxy's report that the backend did not answer.
 const AWAY = [0, 502, 504];
 
 class ApiError extends ExpectedError {
@@ -65,7 +65,7 @@ async function sendOnce(url, { signal, timeoutMs = TIMEOUT_MS, ...init }, read) 
 const mayPass = ({ status, code }) => code !== 'cancelled' && (status === 0 || status >= 500);
 
 async function send(path, { method = 'GET', headers, ...rest }, read) {
-  // Held for all tries, so that a request never goes out as whoever signs in meanwhile.
+  // Retries reuse this token, so that a request is never sent as a user who signed in later.
   const sentToken = token;
   const options = { ...rest, method, headers: { ...bearer(sentToken), ...headers } };
   const tryOnce = () => sendOnce(`${API_URL}/api${path}`, options, read);

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-/** `bytes()` on iOS asks for the right to write, which the app's bundle denies. A copy is a cheap clone. */
+/** On iOS `bytes()` needs write access, which the app's bundle denies, so read a cheap copy. */
 function bytesOfCopy(file) {
   const copy = new File(Paths.cache, randomUUID());
   file.copy(copy);

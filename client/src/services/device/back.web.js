@@ -2,7 +2,7 @@ import pull from 'lodash/pull';
 
 const listeners = [];
 
-// While capturing, because a text field keeps its keys from bubbling.
+// Listens in the capture phase, because a text field stops its key events from bubbling.
 document.addEventListener(
   'keydown',
   ({ key, isComposing }) => {

@@ -17,7 +17,7 @@ const toAccess = ({ granted, accessPrivileges }) => (granted ? accessPrivileges 
 export const checkAccess = async () =>
   toAccess(await MediaLibrary.getPermissionsAsync(false, KINDS));
 
-/** Asks only without access: under limited access Android would ask again on every visit. */
+/** Prompts only if there is no access. With limited access, Android would prompt every time. */
 export async function requestAccess() {
   const access = await checkAccess();
   if (access !== 'none') return access;
@@ -57,7 +57,7 @@ function toAsset({ id, filename, uri, mediaType, mediaSubtypes = [], duration, .
   };
 }
 
-/** One page, newest first. `from` and `to` are instants, both inside; they drop undated assets. */
+/** One page, newest first. `from` and `to` are inclusive instants, and exclude undated assets. */
 export async function listAssets({ after, from, to, limit = PAGE_SIZE } = {}) {
   const page = await MediaLibrary.getAssetsAsync({
     after: after ?? undefined,

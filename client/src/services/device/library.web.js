@@ -18,7 +18,7 @@ export const CHOOSES_FILES = true;
 export const checkAccess = async () => 'all';
 export const requestAccess = checkAccess;
 
-/** The chosen files, newest first. `from` and `to` are instants, both inside. */
+/** The chosen files, newest first. `from` and `to` are inclusive instants. */
 export async function listAssets({ after, from, to, limit = Infinity } = {}) {
   const isInRange = ({ createdAt }) =>
     (!Number.isFinite(from) && !Number.isFinite(to)) ||

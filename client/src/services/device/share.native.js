@@ -21,13 +21,13 @@ async function namedCopy({ uri, title, extension }, purpose) {
   return copy.uri;
 }
 
-/** Opens the share sheet. On iOS the promise may never settle, so wait on nothing behind it. */
+/** Opens the share sheet. On iOS the promise may never settle, so nothing should wait for it. */
 export async function shareFile(file) {
   const options = { ...FILE_KINDS[file.extension], dialogTitle: file.title };
   await shareAsync(await namedCopy(file, 'shared'), options);
 }
 
-/** From Android 13 saving needs no permission, and asking would be for the right to read. */
+/** From Android 13 saving needs no permission, and a prompt would ask for read access instead. */
 async function maySave() {
   if (Platform.OS === 'android' && Platform.Version >= ANDROID_13) return true;
   return (await requestPermissionsAsync(true, ['photo', 'video'])).granted;

@@ -5,7 +5,7 @@ import { DiskFull } from './diskFull';
 const addresses = {};
 const folderName = (userId) => `videos-${userId}`;
 
-/** One address lives for each kind of file, since an address keeps its content alive. */
+/** Keeps one object URL for each kind of file, since each URL keeps its content in memory. */
 function createAddress(kind, blob) {
   URL.revokeObjectURL(addresses[kind]);
   addresses[kind] = URL.createObjectURL(blob);

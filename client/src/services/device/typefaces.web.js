@@ -16,7 +16,7 @@ async function load({ family, file }) {
 /** Makes `{ family, file }` typefaces ready to draw with, from now on also offline. */
 export const loadTypefaces = (typefaces) => Promise.all(typefaces.map(load));
 
-/** CSS that carries the loaded typefaces which `markup` names: a picture can fetch nothing. */
+/** CSS that embeds the loaded typefaces used in `markup`, since an SVG image cannot fetch. */
 export const fontFacesFor = (markup) =>
   [...loaded]
     .filter(([family]) => markup.includes(family))

@@ -5,7 +5,7 @@ import { loadDevicePlaces } from '../places';
 import { openCache } from './cache';
 
 const PAGE_SIZE = 200;
-// Finding trips takes all entries so far. Reporting at growing steps keeps the total linear.
+// Each report goes over all entries so far. Ever longer gaps between them keep the total linear.
 const REPORT_GROWTH = 1.5;
 // A range is in the local dates of the trip, and the library's times are instants.
 const WIDEST_ZONE_MS = 14 * HOUR_MS;
@@ -16,7 +16,7 @@ const toInstants = (range) =>
     to: Date.parse(range.endDate) + DAY_MS + WIDEST_ZONE_MS,
   };
 
-/** Reads those of a page that the cache lacks into it, and resolves to what could not be read. */
+/** Reads a page's uncached assets into the cache, and resolves to those that were unreadable. */
 async function readNew(page, cache, { signal, onRead }) {
   const { zoneAt } = await loadDevicePlaces();
   const fresh = new Map(page.filter((a) => !cache.entryOf(a)).map((a) => [a.localAssetId, a]));

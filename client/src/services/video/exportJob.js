@@ -12,7 +12,7 @@ const CHECKS_AT_ONCE = 3;
 /** The share of the progress bar that checking the photos takes. */
 const CHECKING = 0.05;
 
-/** A photo that is gone gives its turn to the next, which must then be checked as well. */
+/** A missing photo is replaced by the next one, which must then be checked as well. */
 async function buildUsableStoryboard({ route, project, track, signal, onProgress }) {
   const limit = pLimit(CHECKS_AT_ONCE);
   const checked = new Set();
@@ -56,7 +56,7 @@ export async function runExport(job) {
         if (!bytes) throw new Error('A photo went missing during the export.');
         return asText(bytes);
       },
-      // A WebView whose process dies is loaded again without a word, and so begins a second time.
+      // A WebView whose process dies reloads silently, and would start the export a second time.
       onReady() {
         if (hasBegun) reject(new Error(CUT_OFF));
         hasBegun = true;

@@ -25,7 +25,7 @@ export async function countWaiting(db, tripId) {
 
 export const makeAllDue = (db) => waiting(db).update({ lookup_due_at: 0 });
 
-/** Takes some of one trip's due pictures. Unless they are finished, they fall due again. */
+/** Claims some of one trip's due pictures. If the lookup never finishes, they are due again. */
 async function claim(db) {
   const due = () => waiting(db).where('lookup_due_at', '<=', Date.now());
   const first = await due().orderBy('lookup_due_at').first('trip_id');

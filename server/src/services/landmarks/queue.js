@@ -3,7 +3,7 @@ import { MINUTE_MS } from '#core/time';
 import { lookUpNext, makeAllDue, RETRY_MS } from './lookups.js';
 import { createRecognizer, RecognitionUnavailable } from './recognizer.js';
 
-// Uploads come in runs, and each round reads the whole trip.
+// Each round reads the whole trip, so wait a little and handle several uploads together.
 const GATHER_MS = 1000;
 
 const queues = new WeakMap();
@@ -40,7 +40,7 @@ export function startLookups(context) {
     while (!isClosed && (await lookUpNext(context, recognize).catch(skipIfUnavailable)));
   }
 
-  // A restart may have brought a model, so nothing waits out its time.
+  // A model may have been installed before the restart, so waiting lookups are retried now.
   let work = makeAllDue(context.db).then(drain).catch(logFailure);
   queue.wake = throttle(() => (work = work.then(drain).catch(logFailure)), GATHER_MS, {
     leading: false,

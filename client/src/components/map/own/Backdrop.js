@@ -7,7 +7,7 @@ import { Terrain } from '../../../drawing/map/Terrain';
 import { useTiles } from '../useTiles';
 import { Following } from './Following';
 
-/** Rough land four times as wide as the drawing, seen where a quick move outruns that. */
+/** Coarse land, four times as wide as the drawing. It shows when a fast pan outruns the drawing. */
 export const Backdrop = memo(function Backdrop({ camera, around, mapStyle }) {
   const wide = useMemo(
     () => ({

@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { toWorld, unproject } from '#core/map';
 
-// A map let go of glides as far as it would travel in this time.
+// After release, the map glides as far as it would travel in this time.
 const GLIDE_SECONDS = 0.16;
 const LEAST_GLIDE_SPEED = 250;
 const REST_MS = 100;

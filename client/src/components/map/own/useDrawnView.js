@@ -24,7 +24,7 @@ function hasOutrun(view, drawn) {
   return drift > MARGIN_PX / 2 || Math.abs(view.zoom - drawn.zoom) > MOST_ZOOM_DRIFT;
 }
 
-/** The view to draw. It trails the camera: now and then while that moves, exactly once it rests. */
+/** The view to draw. It updates now and then while the camera moves, and again when it stops. */
 export function useDrawnView(camera) {
   const [drawnView, setDrawnView] = useState(() => withMargin(camera.getState().view));
 

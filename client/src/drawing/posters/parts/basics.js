@@ -35,7 +35,7 @@ export const tilted = (degrees, box, ...children) =>
 export const placed = (x, y, scale, ...children) =>
   group({ transform: `translate(${x} ${y}) scale(${scale})` }, children);
 
-/** In steps, since the phone's SVG blurs slowly and only at the screen's resolution. */
+/** A shadow made of layers, since the phone's SVG blur is slow and only at screen resolution. */
 export const shadow = (box, radius = 0) =>
   [1, 2, 3, 4, 5, 6].map((step) => ({
     ...stroke(rect(shifted(box, step / 3, step * 0.9), radius), '#000000', step * 1.6),

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { fitView, toScreen } from '#core/map';
 
-// Closer than this, the map's data runs thin.
+// Zoomed in further than this, the map has too little detail.
 const LEAST_KM = 40;
 const AROUND_LONE_STOP_KM = 110;
 

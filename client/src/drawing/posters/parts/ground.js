@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
-// The most particular first. Every one lies on land.
+// Land layers, the most specific first.
 const LAYERS = ['glacier', 'urban', 'highland', 'desert', 'land'];
 
 /** Each ring of path data as x, y, x, y…, closed. */

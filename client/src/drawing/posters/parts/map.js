@@ -38,7 +38,7 @@ export function terrain({ box: [x, y, w, h], view, coarseness, at }, tiles, styl
   ];
 }
 
-/** The map's own names: those inside `bounds` that the route has neither said nor covered. */
+/** The base map's labels inside `bounds`, except those that the route repeats or covers. */
 function townNames({ box: [x, y], view }, tiles, style, { taken, names }, bounds) {
   const avoid = taken.map(([left, top, w, h]) => ({
     left: left - x,

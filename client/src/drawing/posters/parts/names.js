@@ -25,7 +25,7 @@ const SIDES = [
   [0.8, 0.9],
 ];
 
-/** The ends, then the stops with the most photos, towns before the wild. */
+/** The first and last stops, then those with the most photos. Stops in towns are preferred. */
 function byImportance(stops) {
   const isEnd = ({ order }) => order === 0 || order === stops.length - 1;
   const ranked = sortBy(

@@ -10,7 +10,7 @@ const BOW_STEPS = 16;
 const CELL = 7;
 const MANY_STOPS = 40;
 
-/** A short great circle looks ruled, so it bends a little, and the way back bends the other way. */
+/** Bends short legs, which would look too straight. A return leg bends the other way. */
 function plotCourse({ points, distanceKm }, at, isDense) {
   if (isDense || distanceKm >= BOWED_BELOW_KM) return points.map(at);
   const [[x, y], [toX, toY]] = [points[0], points[points.length - 1]].map(at);

@@ -29,7 +29,7 @@ export function createPhotoShelf({ scenes }, { readPhoto, box, scale }) {
   function request(id, turn) {
     if (!shelf.has(id)) {
       shelf.set(id, loadPrint(id, turn));
-      // A failure is met by the frame that needs this print.
+      // A failure is handled later, by the frame that needs this print.
       shelf.get(id).catch(orLog('Preloading a photo'));
     }
     return shelf.get(id);

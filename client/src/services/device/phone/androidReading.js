@@ -10,7 +10,7 @@ import {
 
 const SCHEME = 'file://';
 
-/** The library puts a bare path behind the scheme, whatever characters it holds. */
+/** The library's URI is the scheme plus the raw path, with no characters escaped. */
 const encoded = (uri) =>
   SCHEME + uri.slice(SCHEME.length).split('/').map(encodeURIComponent).join('/');
 
@@ -24,7 +24,7 @@ async function fileReading({ name, uri }) {
   }
 }
 
-/** Android's own details lack the offset, the altitude and a video's position, so the file leads. */
+/** Reads the file first: Android's details lack the offset, altitude and a video's position. */
 export async function readOnAndroid(asset) {
   const reading = await fileReading(asset);
   if (reading && (reading.lat !== null || asset.kind === 'video')) return reading;

@@ -34,7 +34,7 @@ async function ownReading(asset, { exif, localUri }) {
   return readLibraryFile(asset.name, localUri).catch(orLog('Reading a file', null));
 }
 
-/** Without the file, the library's time counts only for what a camera took: else it is a save time. */
+/** Without the file, trust the library's time only for camera shots. Others have a save time. */
 function libraryReading(asset, { location }) {
   const isFromCamera = location || asset.subtypes.length > 0 || CAMERA_FILE.test(asset.name);
   return readingAt(isFromCamera ? asset.createdAt : null);

@@ -36,7 +36,7 @@ export async function openBytes(blob) {
   }
 }
 
-/** The same for a copy under any name. It hashes the file's size and two ends, not gigabytes. */
+/** An id that a renamed copy shares. For speed it hashes only the file's size, start and end. */
 async function contentId(file, head) {
   const tail = await openBytes(file.slice(-TAIL_BYTES));
   const sample = new Uint8Array(head.length + tail.length);

@@ -24,7 +24,7 @@ async function readSize(file, reading) {
   return width ? [width, height] : null;
 }
 
-/** Chromium ignores a WebP's orientation, so every browser gets it without, and the worker turns it. */
+/** Chromium ignores a WebP's orientation, so it is removed and the worker rotates the picture. */
 async function toDecodable(file, reading) {
   if (!(await saysAt(file, 8, 'WEBPVP8X')))
     return { source: file, size: await readSize(file, reading) };

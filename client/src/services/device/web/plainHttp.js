@@ -1,4 +1,4 @@
-// Opened over plain http from another machine, a browser withholds two functions that the app uses.
+// Supplies two functions that browsers omit when the page comes over plain http from another host.
 import { sha256 } from '@noble/hashes/sha2.js';
 import { v4 } from 'uuid';
 

@@ -9,7 +9,7 @@ async function download(url, file) {
   });
   if (!response.ok) throw new Error(`Could not download ${url}: status ${response.status}.`);
   await mkdir(path.dirname(file), { recursive: true });
-  // Under its own name a file is always whole, also where two servers share the folder.
+  // A file gets its final name only when complete, even if two servers share the folder.
   const partial = `${file}.${process.pid}.partial`;
   process.once('exit', () => rmSync(partial, { force: true }));
   await pipeline(response.body, createWriteStream(partial)).catch((error) => {

@@ -14,7 +14,7 @@ const NAME_CARD = { below: 42, height: 50 };
 const bold = (size, maxWidth) => ({ font: fonts.bold, size, maxWidth });
 const plain = (size, maxWidth) => ({ font: fonts.semibold, size, maxWidth });
 
-/** A long title, broken at the space nearest to its middle, or there where it has none. */
+/** Breaks a long title at the space nearest its middle, or at the middle if it has no space. */
 function breakLines(title) {
   const letters = Array.from(title);
   if (letters.length <= LETTERS_PER_LINE) return [title];

@@ -8,7 +8,7 @@ const LEAST_SHRINK = 0.62;
 
 const fontOf = (family, size) => `${size}px "${family}", sans-serif`;
 
-/** A canvas draws in a fallback face, without a word, until a font has arrived. */
+/** Until a font has loaded, a canvas silently draws with a fallback font. */
 export const loadFonts = () =>
   Promise.all(
     [...Object.values(fonts), ICON_FONT].map((family) => document.fonts.load(fontOf(family, 12))),
@@ -22,7 +22,7 @@ export function createLayer(width, height, options) {
 /** WebKit counts a canvas's memory until it is emptied. */
 export const releaseLayer = ({ canvas }) => Object.assign(canvas, { width: 0, height: 0 });
 
-/** Draws with the context's state put back afterwards, and at all only if it would show. */
+/** Draws, then restores the context's state. Skips the drawing if it would be invisible. */
 export function withOpacity(ctx, opacity, draw) {
   if (opacity <= 0) return;
   ctx.save();
