@@ -73,7 +73,7 @@ test('fault: the app is closed in mid-upload', async ({ page, context, backend }
 });
 
 test('fault: the server is killed in mid-write', async ({ page, backend }) => {
-  const NODE_OPTIONS = `--import=${new URL('support/crash.js', import.meta.url)}`;
+  const NODE_OPTIONS = `--import=${new URL('../test-support/flows/crash.js', import.meta.url)}`;
   async function crashAt(CRASH_AT, act) {
     await backend.stop();
     await backend.start({ NODE_OPTIONS, CRASH_AT });

@@ -48,7 +48,7 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
   }
 
   function inFlight(moment) {
-    const { view } = camera.shotAt({ ...moment, progress: 0.5 });
+    const { view } = camera.poseAt({ ...moment, progress: 0.5 });
     return setFor(moment.scene, view, { avoid: [findChipBox(frame)] });
   }
 
