@@ -129,6 +129,24 @@ export default [
     },
   },
   {
+    files: ['client/src/**'],
+    ignores: ['client/src/services/sync/uploadGate.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/api/trips'],
+              importNames: ['putPicture'],
+              message: 'Only the upload gate sends a photo, and only a confirmed one.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: [...IN_BROWSER, '{e2e,test-support/flows}/**', 'scripts/bench/**'],
     languageOptions: { globals: globals.browser },
   },
