@@ -1,3 +1,4 @@
+export { findCoverId } from './cover.js';
 export { identifyAsset } from './edits/admission.js';
 export { applyEdit } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
@@ -6,6 +7,7 @@ export { stopNameSchema, titleSchema } from './edits/fields.js';
 export { editSchema } from './edits/schema.js';
 export { checkAgainstClock } from './futureTimes.js';
 export { readCapture, createItem } from './items.js';
+export { layOutTrip } from './layout.js';
 export { withLandmark, withPlaces } from './lookups.js';
 export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
 export { buildRoute } from './route.js';

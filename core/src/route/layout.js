@@ -96,3 +96,12 @@ export function layOutTrip(trip) {
   lastLayouts.set(trip.items, { trip, layout });
   return layout;
 }
+
+/**
+ * Gives `edited` the layout of `trip`, after a change that is known to move nothing. A moment's
+ * `assignment` may then be out of date, so code that is handed a layout reads `holds` instead.
+ */
+export function reuseLayout(trip, edited) {
+  lastLayouts.set(edited.items, { trip: edited, layout: layOutTrip(trip) });
+  return edited;
+}

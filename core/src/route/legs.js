@@ -28,7 +28,7 @@ function spansNight(from, to) {
  * from Lyon are added later, both new legs are train. Where choices overlap, the one that spans the
  * fewest legs wins.
  */
-function chosenModes(stops, legModes) {
+export function chosenModes(stops, legModes) {
   const orderOf = new Map(stops.map((stop, order) => [stop.id, order]));
   const modes = new Array(Math.max(0, stops.length - 1)).fill(null);
   Object.entries(legModes)

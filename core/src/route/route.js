@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { findCoverId } from './cover.js';
 import { buildCalendar } from './days.js';
 import { layOutTrip } from './layout.js';
 import { buildLegs } from './legs.js';
@@ -43,16 +44,6 @@ function placedStop(stop, order, place, day) {
   };
 }
 
-/** The user's choice, else a favorite, else the first photo on the route. */
-function chooseCover(trip, items, ordered) {
-  const cover =
-    items[trip.details.coverItemId] ??
-    ordered.find((item) => item.stopId && item.isFavorite) ??
-    ordered.find((item) => item.stopId) ??
-    ordered[0];
-  return cover?.id ?? null;
-}
-
 function deriveRoute(trip) {
   const layout = layOutTrip(trip);
   const places = nameStops(layout.stops, trip);
@@ -67,7 +58,7 @@ function deriveRoute(trip) {
     status: trip.status,
     visibility: trip.visibility,
     title: trip.details.title ?? defaultTitle(stops),
-    coverItemId: chooseCover(trip, items, ordered),
+    coverItemId: findCoverId(trip),
     startDate,
     endDate: trip.status === 'live' ? null : endDate,
     distanceKm: sumBy(legs, 'distanceKm'),
