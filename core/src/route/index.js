@@ -1,3 +1,4 @@
+export { createAssetLookup } from './assets.js';
 export { findCoverId } from './cover.js';
 export { identifyAsset } from './edits/admission.js';
 export { applyEdit } from './edits/apply.js';

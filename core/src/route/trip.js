@@ -24,6 +24,8 @@ export const TABLES = {
   legModes: { kind: 'decision' },
   // camera key → minutes
   clockShifts: { kind: 'decision' },
+  // hash of an asset → true: photos that were taken out, which the picker then leaves unticked
+  removedAssets: { kind: 'decision' },
 
   // { name, lat, lon, timeZone, confidence }
   landmarks: { kind: 'answer', byItem: true },

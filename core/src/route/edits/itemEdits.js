@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { distanceKm } from '../../geo/index.js';
+import { hashAsset } from '../assets.js';
 import { layOutTrip } from '../layout.js';
 import { MAX_SHIFT_MINUTES, MAX_TRIP_ITEMS, STOP_RADIUS_KM } from '../rules.js';
 import { findStop } from '../stopRefs.js';
@@ -9,7 +10,7 @@ import * as field from './fields.js';
 import { dropEmptyStops, keepRemains, releaseGuesses } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always, toOwnCamera, toOwnItems } from './rights.js';
-import { erase, put } from './tables.js';
+import { erase, put, write } from './tables.js';
 import { closeUndo } from './undo.js';
 
 export function requireItem(trip, itemId) {
@@ -29,7 +30,10 @@ function removeItems(trip, { itemIds }) {
     (next, table) => erase(next, table, itemIds),
     keepRemains(trip, edited, itemIds),
   );
-  return dropEmptyStops(removed);
+  const marks = itemIds
+    .filter((id) => trip.items[id])
+    .map((id) => [hashAsset(trip.items[id]), true]);
+  return dropEmptyStops(write(removed, 'removedAssets', marks));
 }
 
 function setFavorite(trip, { itemId, isFavorite }) {

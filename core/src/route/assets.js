@@ -1,0 +1,27 @@
+// Recognizes a library's asset in a trip by its id alone, since the picker has read nothing else.
+import fnv from 'fnv-plus';
+
+// Android numbers assets per phone, so such an id counts only with its device.
+const qualifyId = ({ localAssetId, deviceId }) =>
+  /^\d+$/.test(localAssetId) ? `${deviceId}/${localAssetId}` : localAssetId;
+
+/**
+ * All that a trip keeps of a removed photo: 64 bits, by which a device that has the photo knows it.
+ * @param {{ localAssetId: string, deviceId: string }} asset
+ */
+export const hashAsset = (asset) => fnv.fast1a64utf(qualifyId(asset));
+
+/**
+ * A function that says of an asset's id whether it is 'present' in a trip or was 'removed' from it,
+ * and otherwise gives null.
+ * @param {object} trip
+ * @param {string} deviceId The device whose library the ids are from.
+ */
+export function createAssetLookup(trip, deviceId) {
+  const present = new Set(Object.values(trip.items).map(qualifyId));
+  return (localAssetId) => {
+    const asset = { localAssetId, deviceId };
+    if (present.has(qualifyId(asset))) return 'present';
+    return trip.removedAssets[hashAsset(asset)] ? 'removed' : null;
+  };
+}
