@@ -40,6 +40,10 @@ export const chipStyles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
+export const doubleTapStyles = StyleSheet.create({
+  shield: { height: TOUCH_SIZE, position: 'absolute', width: TOUCH_SIZE },
+});
+
 export const iconBadgeStyles = StyleSheet.create({
   badge: {
     ...centred,
@@ -129,7 +133,6 @@ export const sheetStyles = StyleSheet.create({
     paddingTop: space.sm,
   },
   tall: { flex: 1 },
-  shield: StyleSheet.absoluteFillObject,
   head: { ...row, marginRight: -space.sm },
   title: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { Button as PaperButton } from 'react-native-paper';
 import { buttonStyles as styles } from '../../styles/common';
 import { colors } from '../../theme';
+import { guardPress } from './doubleTap';
 
 const KINDS = {
   filled: { mode: 'contained' },
@@ -11,7 +12,15 @@ const KINDS = {
   onPrimary: { mode: 'contained', buttonColor: colors.surface, textColor: colors.primary },
 };
 
-export function Button({ label, kind = 'filled', busy = false, disabled, style, ...rest }) {
+export function Button({
+  label,
+  kind = 'filled',
+  busy = false,
+  disabled,
+  style,
+  onPress,
+  ...rest
+}) {
   return (
     <PaperButton
       {...KINDS[kind]}
@@ -20,6 +29,7 @@ export function Button({ label, kind = 'filled', busy = false, disabled, style, 
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}
+      onPress={guardPress(onPress)}
       {...rest}
     >
       {label}
@@ -33,4 +43,5 @@ Button.propTypes = {
   busy: PropTypes.bool,
   disabled: PropTypes.bool,
   style: PropTypes.any,
+  onPress: PropTypes.func,
 };

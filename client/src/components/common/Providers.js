@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { dismissNotice, useNotices } from '../../stores/notices';
 import { noticeBarStyles as styles } from '../../styles/common';
 import { paperTheme } from '../../theme/libraryThemes';
+import { DoubleTapShield } from './doubleTap';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Icon } from './Icon';
 import { Layer } from './Layer';
@@ -49,6 +50,7 @@ export function Providers({ children }) {
             <NoticeBar />
           </PaperProvider>
         </ErrorBoundary>
+        <DoubleTapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

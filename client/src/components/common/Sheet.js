@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Pressable, Text, View } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sheetStyles as styles } from '../../styles/common';
 import { space, text } from '../../theme';
+import { guardPress } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useRise } from './useRise';
@@ -18,7 +19,7 @@ export function Sheet({ title, isTall, onClose, children, testID }) {
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <Pressable aria-hidden style={styles.scrim} onPress={onClose} />
+        <Pressable aria-hidden style={styles.scrim} onPress={guardPress(onClose)} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -26,7 +27,7 @@ export function Sheet({ title, isTall, onClose, children, testID }) {
           style={[
             styles.sheet,
             isTall && styles.tall,
-            rise.style,
+            rise,
             { marginTop: insets.top + 48, paddingBottom: insets.bottom + space.lg },
           ]}
           testID={testID}
@@ -39,8 +40,6 @@ export function Sheet({ title, isTall, onClose, children, testID }) {
           </View>
           {children}
         </Animated.View>
-        {/* The second tap of a double tap must not choose what has just come under the finger. */}
-        {rise.isRising ? <View collapsable={false} style={styles.shield} /> : null}
       </KeyboardAvoidingView>
     </Overlay>
   );

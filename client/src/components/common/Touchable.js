@@ -1,10 +1,26 @@
 import PropTypes from 'prop-types';
 import { Pressable } from 'react-native';
 import { pressed } from '../../theme';
+import { guardPress } from './doubleTap';
 
-/** A button without a look of its own, which dims while it is pressed. */
-export function Touchable({ style, ...rest }) {
-  return <Pressable role="button" style={(state) => [style, state.pressed && pressed]} {...rest} />;
+/**
+ * A button without a look of its own, which dims while it is pressed. A double tap presses it once,
+ * unless it is a checkbox or `repeats`, as Next and Zoom in do.
+ */
+export function Touchable({ style, onPress, role = 'button', repeats, ...rest }) {
+  return (
+    <Pressable
+      role={role}
+      style={(state) => [style, state.pressed && pressed]}
+      onPress={guardPress(onPress, repeats || role === 'checkbox')}
+      {...rest}
+    />
+  );
 }
 
-Touchable.propTypes = { style: PropTypes.any };
+Touchable.propTypes = {
+  style: PropTypes.any,
+  onPress: PropTypes.func,
+  role: PropTypes.string,
+  repeats: PropTypes.bool,
+};

@@ -47,6 +47,7 @@ function CameraClock({ editor, clock }) {
         {STEPS.map(({ minutes, label }) => (
           <Chip
             key={label}
+            repeats
             label={label}
             aria-label={`${name}: ${shiftWords(minutes)}`}
             disabled={Math.abs(shiftMinutes + minutes) > MAX_SHIFT_MINUTES}

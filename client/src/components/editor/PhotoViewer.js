@@ -34,7 +34,11 @@ export function PhotoViewer({ editor, itemId }) {
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
     .onEnd((event) => step(-Math.sign(event.translationX)));
   const button = (icon, label, onPress, disabled) => (
-    <IconButton {...{ icon, label, onPress, disabled }} color={colors.onPrimary} />
+    <IconButton
+      {...{ icon, label, onPress, disabled }}
+      color={colors.onPrimary}
+      repeats={icon !== 'close'}
+    />
   );
 
   return (

@@ -10,6 +10,7 @@ export function CalendarDay({ date, marking, state, onPress }) {
   const isDisabled = state === 'disabled';
   return (
     <Touchable
+      repeats
       aria-label={formatDate(date.dateString, 'd MMMM yyyy')}
       aria-selected={Boolean(marking)}
       disabled={isDisabled}

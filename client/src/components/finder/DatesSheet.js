@@ -80,12 +80,14 @@ export function DatesSheet({ range: given, onChoose, onClose }) {
         </ScrollView>
         <View style={styles.monthBar}>
           <IconButton
+            repeats
             icon="chevron-back"
             label="Previous month"
             onPress={() => turnTo(addMonths(month, -1))}
           />
           <Text style={text.heading}>{format(month, 'MMMM yyyy')}</Text>
           <IconButton
+            repeats
             icon="chevron-forward"
             label="Next month"
             disabled={addMonths(month, 1) > today}

@@ -27,9 +27,16 @@ export function MapControls({ camera, mapStyle, insets, credit, onZoom, onShowRo
           onPress={onShowRoute}
         />
         <View style={styles.zoom}>
-          <IconButton icon="add" label="Zoom in" testID="map-zoom-in" onPress={() => onZoom(1)} />
+          <IconButton
+            repeats
+            icon="add"
+            label="Zoom in"
+            testID="map-zoom-in"
+            onPress={() => onZoom(1)}
+          />
           <View style={styles.divider} />
           <IconButton
+            repeats
             icon="remove"
             label="Zoom out"
             testID="map-zoom-out"
