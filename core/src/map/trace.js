@@ -1,38 +1,29 @@
 import max from 'lodash/max.js';
 import maxBy from 'lodash/maxBy.js';
 import min from 'lodash/min.js';
-import { distanceKm, EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
-import { nearestCopy, project } from './projection.js';
+import sum from 'lodash/sum.js';
+import { distanceKm } from '../geo/index.js';
+import { drawLeg } from '../paths/line.js';
+import { nearestCopy, project, unproject } from './projection.js';
 
-const STEP_KM = 100;
-
-/** The position `fraction` of the way along the great circle between two positions. */
-function along(from, to, fraction) {
-  const [lat, toLat, east] = [from.lat, to.lat, to.lon - from.lon].map((deg) => deg * RADIANS);
-  const { sin, cos } = Math;
-  const bearing = Math.atan2(
-    sin(east) * cos(toLat),
-    cos(lat) * sin(toLat) - sin(lat) * cos(toLat) * cos(east),
-  );
-  const arc = (distanceKm(from, to) / EARTH_RADIUS_KM) * fraction;
-  const x = cos(lat) * cos(arc) - sin(lat) * sin(arc) * cos(bearing);
-  const y = sin(arc) * sin(bearing);
-  const z = sin(lat) * cos(arc) + cos(lat) * sin(arc) * cos(bearing);
-  return {
-    lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS,
-    lon: from.lon + Math.atan2(y, x) / RADIANS,
-  };
-}
-
-/** An odd number of points along a great circle, so that one of them is its middle. */
-function greatCircle(from, to) {
-  const steps = 2 * Math.max(1, Math.ceil(distanceKm(from, to) / STEP_KM / 2));
+/** A leg's line as points, which go on from the point of the stop that it leaves. */
+function projectLeg(leg, from, to) {
   const points = [{ x: from.x, y: from.y }];
-  for (let step = 1; step <= steps; step++) {
-    const { x, y } = project(step === steps ? to : along(from, to, step / steps));
-    points.push({ x: nearestCopy(x, points[step - 1].x), y });
+  for (const { x, y } of drawLeg(leg, from, to).slice(1).map(project)) {
+    points.push({ x: nearestCopy(x, points[points.length - 1].x), y });
   }
   return points;
+}
+
+/** The point that is half of a line's kilometres along it. */
+function findMiddle(points) {
+  const positions = points.map(unproject);
+  const steps = positions.slice(1).map((position, at) => distanceKm(positions[at], position));
+  let left = sum(steps) / 2;
+  let at = 0;
+  while (left > steps[at]) left -= steps[at++];
+  const [from, to, share] = [points[at], points[at + 1], left / steps[at] || 0];
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
 /**
@@ -51,9 +42,9 @@ export function traceRoute(route) {
     }
     const [from, leg] = [stops[order - 1], route.legs[order - 1]];
     const bed = { x: from.x, y: from.y };
-    const points = leg.isOvernight ? [bed, bed, bed] : greatCircle(from, stop);
+    const points = leg.isOvernight ? [bed, bed, bed] : projectLeg(leg, from, stop);
     stops.push({ ...stop, ...points[points.length - 1] });
-    legs.push({ ...leg, points, middle: points[(points.length - 1) / 2] });
+    legs.push({ ...leg, points, middle: findMiddle(points) });
   });
   return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
 }

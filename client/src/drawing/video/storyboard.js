@@ -28,6 +28,6 @@ export function buildStoryboard(
       ...pick(stop, 'order', 'name', 'lat', 'lon'),
       detail: describeStop(stop),
     })),
-    legs: route.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight')),
+    legs: route.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight', 'path')),
   };
 }

@@ -23,6 +23,7 @@ export function GoogleRoute(props) {
     () => markersAt(view.zoom, trace, selectedStopId),
     [view.zoom, trace, selectedStopId],
   );
+  const lines = useMemo(() => trace.legs.map(({ points }) => points.map(toCoordinate)), [trace]);
   const pinOfStop = new Map(pins.flatMap((pin) => pin.stops.map(({ id }) => [id, pin])));
   const iconOfLeg = new Map(legIcons.map((legIcon) => [legIcon.leg.id, legIcon]));
   const { route, routeCasing } = mapStyle.colors;
@@ -33,7 +34,7 @@ export function GoogleRoute(props) {
       <Polyline
         key={order}
         testID={isCasing ? undefined : `map-line-${leg.mode}`}
-        coordinates={trace.stops.slice(order, order + 2).map(toCoordinate)}
+        coordinates={lines[order]}
         geodesic
         zIndex={isCasing ? 1 : 2}
         strokeColor={isCasing ? routeCasing : route}

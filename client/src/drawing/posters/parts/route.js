@@ -10,9 +10,9 @@ const BOW_STEPS = 16;
 const CELL = 7;
 const MANY_STOPS = 40;
 
-/** Bends short legs, which would look too straight. A return leg bends the other way. */
-function plotCourse({ points, distanceKm }, at, isDense) {
-  if (isDense || distanceKm >= BOWED_BELOW_KM) return points.map(at);
+/** Bends short legs without a path, which would look too straight. A return leg bends the other way. */
+function plotCourse({ points, path, distanceKm }, at, isDense) {
+  if (path || isDense || distanceKm >= BOWED_BELOW_KM) return points.map(at);
   const [[x, y], [toX, toY]] = [points[0], points[points.length - 1]].map(at);
   return range(BOW_STEPS + 1).map((step) => {
     const along = step / BOW_STEPS;
