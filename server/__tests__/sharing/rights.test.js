@@ -38,6 +38,8 @@ const LISTS = {
   'GET /invites': ({ who }) => who === 'invitee',
 };
 
+const firstItem = (_cast, { itemId }) => ({ itemIds: [itemId] });
+
 /** A visitor gets 401, and anyone not named 404. The owner goes last, and deletes last. */
 const GUARDED = {
   [`GET ${TRIP}/landmarks`]: { owner: 200, buddy: 200 },
@@ -45,6 +47,8 @@ const GUARDED = {
   [`POST ${ITEM}/slot`]: { owner: 200, buddy: 403 },
   [`PUT ${ITEM}`]: { owner: 204, buddy: 403, body: () => jpeg },
   [`POST ${ITEM}/uploaded`]: { owner: 204, buddy: 403 },
+  [`POST ${TRIP}/media/slots`]: { owner: 200, buddy: 403, body: firstItem },
+  [`POST ${TRIP}/media/uploaded`]: { owner: 200, buddy: 403, body: firstItem },
   [`POST ${TRIP}/people`]: {
     owner: 204,
     buddy: 403,
@@ -61,7 +65,7 @@ const GUARDED = {
 const NEED_AN_ACCOUNT = [
   ...['GET /me', 'PUT /me', 'DELETE /me', 'PUT /me/avatar', 'POST /auth/sign-out'],
   ...['GET /people', 'PUT /people/:handle/follow', 'DELETE /people/:handle/follow'],
-  ...['GET /trips', 'GET /invites'],
+  ...['GET /trips', 'GET /invites', 'GET /uploads/wanted', `POST ${TRIP}/standing`],
 ];
 const ABOUT_NO_TRIP = /^\w+ \/(auth|avatars|places|music)\b/;
 
@@ -114,7 +118,7 @@ test.each(SEEN_BY)('a %s, %s trip', async (status, visibility, seers) => {
 
   for (const [route, rule] of Object.entries(GUARDED)) {
     for (const who of [...CALLERS].reverse()) {
-      const answer = await call(cast[who], route, params, rule.body?.(cast));
+      const answer = await call(cast[who], route, params, rule.body?.(cast, params));
       record(`${who} ${route}`, answer.status, rule[who] ?? (who === 'visitor' ? 401 : 404));
     }
   }
@@ -124,14 +128,16 @@ test.each(SEEN_BY)('a %s, %s trip', async (status, visibility, seers) => {
 test('a hidden trip answers just as a missing one', async () => {
   const { cast, params } = await setScene('published', 'private');
   for (const route of [...READS, ...Object.keys(GUARDED)]) {
-    const ask = (ids) => call(cast.stranger, route, ids, GUARDED[route]?.body?.(cast));
+    const ask = (ids) => call(cast.stranger, route, ids, GUARDED[route]?.body?.(cast, ids));
     const [hidden, missing] = [await ask(params), await ask({ ...params, tripId: randomUUID() })];
     expect([route, hidden.status, hidden.text]).toEqual([route, missing.status, missing.text]);
   }
 });
 
 test.each(NEED_AN_ACCOUNT)('%s needs an account', async (route) => {
-  expect((await call(server.visitor, route, { handle: 'ana' })).status).toBe(401);
+  expect((await call(server.visitor, route, { handle: 'ana', tripId: randomUUID() })).status).toBe(
+    401,
+  );
 });
 
 test('no route is missing from these tables', () => {

@@ -3,7 +3,7 @@ import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import { jest } from '@jest/globals';
 import sharp from 'sharp';
-import { storePicture } from '../../src/services/media.js';
+import { storePicture } from '../../src/services/uploads.js';
 import { serveForTests } from '../../../test-support/server/server.js';
 import {
   addBuddy,

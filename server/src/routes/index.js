@@ -7,6 +7,7 @@ import { mediaRoutes } from './media.js';
 import { peopleRoutes } from './people.js';
 import { placeRoutes } from './places.js';
 import { providerRoutes } from './provider.js';
+import { restoringRoutes } from './restoring.js';
 import { sharingRoutes } from './sharing.js';
 import { tripRoutes } from './trips.js';
 
@@ -17,6 +18,7 @@ export const API_ROUTES = [
   meRoutes,
   musicRoutes,
   avatarRoutes,
+  restoringRoutes,
   tripRoutes,
   mediaRoutes,
   sharingRoutes,

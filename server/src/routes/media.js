@@ -1,21 +1,26 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { PICTURE_SIDES } from '#core/sync';
-import { HttpError } from '../errors.js';
+import { MAX_SLOTS_PER_CALL, PICTURE_SIDES } from '#core/sync';
+import { HttpError, notAvailable } from '../errors.js';
 import { requireUser } from '../middleware/auth.js';
-import {
-  markUploaded,
-  openSlot,
-  pictureFor,
-  requireOwnItem,
-  storePicture,
-} from '../services/media.js';
+import { pictureFor } from '../services/media.js';
 import { getUploadHooks } from '../services/uploadHooks.js';
+import {
+  hasArrived,
+  listWanted,
+  markUploaded,
+  openSlots,
+  requireOwnRows,
+  storePicture,
+} from '../services/uploads.js';
 import { requireId } from './ids.js';
 
-const ITEM = '/trips/:tripId/media/:itemId';
+const MEDIA = '/trips/:tripId/media';
+const ITEM = `${MEDIA}/:itemId`;
 const MAX_BYTES = 20 * 2 ** 20;
 
+const itemsSchema = z.object({ itemIds: z.array(z.uuid()).min(1).max(MAX_SLOTS_PER_CALL) });
+const wantedSchema = z.object({ check: z.uuid().optional() });
 const pictureSchema = z.object({ size: z.enum(Object.keys(PICTURE_SIDES)).default('full') });
 const readBytes = express.raw({ type: () => true, limit: MAX_BYTES, inflate: false });
 
@@ -23,7 +28,7 @@ const outOfTurn = (message) => new HttpError(409, 'out_of_turn', message);
 
 /** Refuses before any of the body is read. */
 function requireSlot(request, response, next) {
-  if (response.locals.state === 'local') throw outOfTurn('Ask for an upload slot first.');
+  if (response.locals.rows[0].state === 'local') throw outOfTurn('Ask for an upload slot first.');
   if (Number(request.get('content-length')) > MAX_BYTES) {
     throw new HttpError(413, 'too_large', 'A picture can be up to 20 MB.');
   }
@@ -35,30 +40,48 @@ export function mediaRoutes(context) {
   const router = Router().param('tripId', requireId).param('itemId', requireId);
   const afterUpload = getUploadHooks(context);
 
-  async function findOwnItem({ params, user }, response, next) {
-    response.locals.state = await requireOwnItem(db, params, user);
+  /** Finds the rows of the item in the path, or of those in the body. */
+  async function findOwnRows({ params: { tripId, itemId }, body, user }, response, next) {
+    const itemIds = itemId ? [itemId] : itemsSchema.parse(body).itemIds;
+    response.locals.rows = await requireOwnRows(context, tripId, itemIds, user);
+    if (itemId && response.locals.rows.length === 0) throw notAvailable();
     next();
   }
-  const asUploader = [requireUser, findOwnItem];
+  const asUploader = [requireUser, findOwnRows];
+
+  async function finish(tripId, rows) {
+    const { uploadedIds, newIds } = await markUploaded(db, tripId, rows);
+    for (const itemId of newIds) afterUpload({ tripId, itemId });
+    return uploadedIds;
+  }
+
+  router.post(`${MEDIA}/slots`, asUploader, async ({ params }, response) => {
+    response.json({ wantedIds: await openSlots(db, params.tripId, response.locals.rows) });
+  });
 
   router.post(`${ITEM}/slot`, asUploader, async ({ params }, response) => {
-    await openSlot(db, params);
-    response.json({ isUploaded: response.locals.state === 'uploaded' });
+    await openSlots(db, params.tripId, response.locals.rows);
+    response.json({ isUploaded: response.locals.rows[0].state === 'uploaded' });
   });
 
   router.put(ITEM, asUploader, requireSlot, readBytes, async ({ params, body }, response) => {
     // Devices keep what they have fetched, so a picture never changes once it is uploaded.
-    if (response.locals.state !== 'uploaded') await storePicture(context, params, body);
+    if (response.locals.rows[0].state !== 'uploaded') await storePicture(context, params, body);
     response.status(204).end();
   });
 
+  router.post(`${MEDIA}/uploaded`, asUploader, async ({ params }, response) => {
+    response.json({ uploadedIds: await finish(params.tripId, response.locals.rows) });
+  });
+
   router.post(`${ITEM}/uploaded`, asUploader, async ({ params }, response) => {
-    if (!['stored', 'uploaded'].includes(response.locals.state)) {
-      throw outOfTurn('Send the picture first.');
-    }
-    const isNew = await markUploaded(db, params);
+    if (!hasArrived(response.locals.rows[0])) throw outOfTurn('Send the picture first.');
+    await finish(params.tripId, response.locals.rows);
     response.status(204).end();
-    if (isNew) afterUpload({ ...params });
+  });
+
+  router.get('/uploads/wanted', requireUser, async ({ query, user }, response) => {
+    response.json({ wanted: await listWanted(context, user, wantedSchema.parse(query).check) });
   });
 
   router.get(ITEM, async ({ params, query, user }, response) => {

@@ -70,7 +70,11 @@ export function removeBuddy(context, tripId, userId) {
     if (trip.ownerId === userId) {
       throw refusal('owner_stays', 'The owner cannot leave a trip, only delete it.');
     }
-    await trx('trip_members').where({ trip_id: tripId, user_id: userId }).delete();
+    const member = { trip_id: tripId, user_id: userId };
+    // The note lets their devices tell this from a server that has lost the trip.
+    if (await trx('trip_members').where(member).delete()) {
+      await trx('former_members').insert(member).onConflict().ignore();
+    }
     return lastUndoable(trip, userId) ? applyEdit(trip, { type: 'closeUndo' }, userId) : trip;
   }
   return changeTrip(context, tripId, leave, { isQuiet: true });

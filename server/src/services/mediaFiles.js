@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { PICTURE_SIDES } from '#core/sync';
 
 const FOLDERS_AT_ONCE = 500;
 
@@ -11,6 +12,14 @@ const pathOf = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...p
 
 export const readPicture = (context, tripId, itemId, size) =>
   fs.readFile(pathOf(context, tripId, itemId, `${size}.jpg`));
+
+export async function hasPictures(context, tripId, itemId) {
+  const names = await fs.readdir(pathOf(context, tripId, itemId)).catch((error) => {
+    if (error.code !== 'ENOENT') throw error;
+    return [];
+  });
+  return Object.keys(PICTURE_SIDES).every((size) => names.includes(`${size}.jpg`));
+}
 
 /** Each file appears whole or not at all, and is on the disk before the database hears of it. */
 export async function writePictures(context, tripId, itemId, jpegsBySize) {

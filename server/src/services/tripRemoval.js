@@ -3,12 +3,15 @@ import union from 'lodash/union.js';
 import { applyEdit } from '#core/route';
 import { discardFolders, mediaFolder, removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
+import { hashOwnership } from './tripStanding.js';
 
 /** Deletes a trip with its files. Its id is remembered, so that no late edit creates it again. */
 export async function deleteTrip(context, tripId) {
   await context.db.transaction(async (trx) => {
+    const row = await trx('trips').where({ id: tripId }).first('owner_id');
     await trx('trips').where({ id: tripId }).delete();
-    await trx('deleted_trips').insert({ id: tripId }).onConflict().ignore();
+    const deleted = { id: tripId, owner_digest: hashOwnership(tripId, row?.owner_id) };
+    await trx('deleted_trips').insert(deleted).onConflict().ignore();
     await discardFolders(trx, [mediaFolder(tripId)]);
   });
   await removeDiscardedFolders(context);

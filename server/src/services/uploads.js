@@ -1,0 +1,108 @@
+// An item's picture is 'local', then 'uploading' with a slot, 'stored' once sent, and 'uploaded'.
+// One whose files have gone from the disk is 'missing', until it is sent again or they are back.
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import { MAX_SLOTS_PER_CALL } from '#core/sync';
+import { forbidden, HttpError, notAvailable } from '../errors.js';
+import {
+  discardFolders,
+  hasPictures,
+  mediaFolder,
+  removeDiscardedFolders,
+  writePictures,
+} from './mediaFiles.js';
+import { picturesFrom } from './pictures.js';
+import { requireMember } from './tripAccess.js';
+
+const ARRIVED = ['stored', 'uploaded'];
+
+const selectRows = (db, tripId, itemIds) =>
+  db('media').where({ trip_id: tripId }).whereIn('item_id', itemIds);
+
+const pluckIds = (rows) => rows.map((row) => row.item_id);
+
+/** Resolves to the ids of the items that were in one of the states `from`. */
+async function advance(db, tripId, itemIds, from, to) {
+  if (itemIds.length === 0) return [];
+  const rows = selectRows(db, tripId, itemIds).whereIn('state', from);
+  return pluckIds(await rows.update({ state: to }, ['item_id']));
+}
+
+/** Brings the states of `rows` in line with the disk, and resolves to the rows as they then are. */
+export async function checkFiles(context, tripId, rows) {
+  async function check(row) {
+    if (![...ARRIVED, 'missing'].includes(row.state)) return row;
+    const isThere = await hasPictures(context, tripId, row.item_id);
+    if (isThere === ARRIVED.includes(row.state)) return row;
+    const state = isThere ? 'uploaded' : 'missing';
+    await advance(context.db, tripId, [row.item_id], [row.state], state);
+    return { ...row, state };
+  }
+  const checked = [];
+  for (const some of chunk(rows, MAX_SLOTS_PER_CALL)) {
+    checked.push(...(await Promise.all(some.map(check))));
+  }
+  return checked;
+}
+
+/** The rows of those items that are in the trip. Only who added an item may send its picture. */
+export async function requireOwnRows(context, tripId, itemIds, user) {
+  await requireMember(context.db, tripId, user);
+  const rows = await selectRows(context.db, tripId, itemIds).whereNot({ audience: 'nobody' });
+  if (rows.some((row) => row.added_by !== user.id)) {
+    throw forbidden('Only who added a photo can upload it.');
+  }
+  return checkFiles(context, tripId, rows);
+}
+
+export const hasArrived = (row) => ARRIVED.includes(row.state);
+
+/** Resolves to the ids of the items whose pictures are to be sent. */
+export async function openSlots(db, tripId, rows) {
+  const wantedIds = pluckIds(rows.filter((row) => !hasArrived(row)));
+  await advance(db, tripId, wantedIds, ['local', 'missing'], 'uploading');
+  return wantedIds;
+}
+
+function refuseOnFullDisk(error) {
+  if (!['ENOSPC', 'EDQUOT'].includes(error.code)) throw error;
+  throw new HttpError(507, 'storage_full', 'The server has no storage left. Try again later.');
+}
+
+export async function storePicture(context, { tripId, itemId }, bytes) {
+  const { db } = context;
+  await writePictures(context, tripId, itemId, await picturesFrom(bytes)).catch(refuseOnFullDisk);
+  const stored = await advance(db, tripId, [itemId], ['uploading', 'missing'], 'stored');
+  if (stored.length > 0 || (await selectRows(db, tripId, [itemId]).first('state'))) return;
+
+  // The item or its whole trip was deleted while the picture was on its way.
+  const hasTrip = await db('trips').where({ id: tripId }).first('id');
+  await discardFolders(db, [hasTrip ? mediaFolder(tripId, itemId) : mediaFolder(tripId)]);
+  await removeDiscardedFolders(context);
+  throw notAvailable();
+}
+
+/** Resolves to the items that are now uploaded, and to those of them that were not before. */
+export async function markUploaded(db, tripId, rows) {
+  const uploadedIds = pluckIds(rows.filter(hasArrived));
+  return { uploadedIds, newIds: await advance(db, tripId, uploadedIds, ['stored'], 'uploaded') };
+}
+
+/**
+ * By trip, the user's items that lack a picture. The disk is looked at for `checkedTripId` alone,
+ * since that takes a call for each picture.
+ */
+export async function listWanted(context, user, checkedTripId) {
+  const own = () =>
+    context
+      .db('media')
+      .join('trip_members', 'trip_members.trip_id', 'media.trip_id')
+      .where({ added_by: user.id, user_id: user.id, invite_state: 'accepted' })
+      .whereNot({ audience: 'nobody' })
+      .select('media.trip_id', 'item_id', 'state');
+  if (checkedTripId) {
+    await checkFiles(context, checkedTripId, await own().where('media.trip_id', checkedTripId));
+  }
+  return mapValues(groupBy(await own().whereNot({ state: 'uploaded' }), 'trip_id'), pluckIds);
+}
