@@ -23,7 +23,7 @@ function assembleTrip(items, { zoneAt, describe }) {
     const member = addedBy ?? OWNER;
     if (!byMember.has(member)) byMember.set(member, []);
     const context = { id: tripItemId, deviceId: member, now, zoneAt };
-    byMember.get(member).push(createItem({ ...reading, localAssetId: id }, context));
+    byMember.get(member).push(createItem({ ...reading, localAssetId: id, name: id }, context));
   }
   let trip = applyEdit(null, { type: 'createTrip', tripId: 'trip', status: 'draft' }, OWNER);
   for (const [member, added] of byMember) {
@@ -55,11 +55,15 @@ function printer(part) {
 export async function routeItems(items) {
   const given = numbered(items);
   const route = buildRoute(assembleTrip(given, await loadGazetteer()));
+  const printItem = printer('item');
   return {
     trip: printer('trip')(route),
     stops: route.stops.map(printer('stop')),
     legs: route.legs.map(printer('leg')),
-    items: Object.values(route.items).map(printer('item')),
+    items: Object.values(route.items).map((item) => ({
+      ...printItem(item),
+      ...(item.sameShotAs && { sameShotAs: route.items[item.sameShotAs].localAssetId }),
+    })),
     repeats: given
       .filter(({ tripItemId }) => !route.items[tripItemId])
       .map(({ id }) => ({ file: id, reason: 'It is listed twice.' })),

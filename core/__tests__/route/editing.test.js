@@ -103,7 +103,7 @@ describe('what the user decided outlasts new and removed photos', () => {
       hours.map((when, at) => photo(`${at}`, when, NAPLES)),
       BUDDY,
     );
-    expect(trip.stops('name')).toEqual(['Our flat', 'Naples', 'Florence', 'Naples']);
+    expect(trip.stops('name')).toEqual(['Naples', 'Our flat', 'Florence', 'Naples']);
   });
 
   test('the order of photos, with new ones last', () => {

@@ -165,7 +165,10 @@ describe('impossible fixes', () => {
 describe('time', () => {
   test.each([
     ['its offset', ROME, { utcOffset: '-04:00', utcTime: '2026-05-01T01:00:00Z' }, '14:00'],
-    ['the zone at its position', LISBON, { utcTime: '2026-05-01T01:00:00Z' }, '09:00'],
+    ['a GPS time that fits a zone', LISBON, { utcTime: '2026-05-01T01:00:04Z' }, '01:00'],
+    ["a GPS time that fits Nepal's zone", LISBON, { utcTime: '2026-05-01T04:14:58Z' }, '04:15'],
+    ['the zone at its position', LISBON, { utcTime: '2026-05-01T08:45:00Z' }, '09:00'],
+    ['that zone, if its fix is old', LISBON, { utcTime: '2026-05-01T07:59:10Z' }, '09:00'],
     ['its UTC time', null, { utcTime: '2026-05-01T01:00:00Z' }, '01:00'],
     ['the zone of the photo nearest by wall clock', null, {}, '02:00'],
   ])('an instant comes from %s', (_, position, more, time) => {

@@ -21,3 +21,18 @@ export function kindOfFile(path) {
  */
 export const looksLikeScreenshot = (text) =>
   Boolean(text) && SCREEN_CAPTURE.test(text.normalize('NFC'));
+
+/**
+ * A path as its `folder`, which is '' or ends in a slash, and its `fileName`.
+ * @param {string} path
+ */
+export function splitPath(path) {
+  const at = path.lastIndexOf('/') + 1;
+  return { folder: path.slice(0, at), fileName: path.slice(at) };
+}
+
+export const isRawFile = (path) => /\.dng$/i.test(path);
+
+/** What Google Photos, in its most used languages, and other editors add to an edit's name. */
+export const EDIT_WORDS =
+  'edited|edit|effects|cropped|crop|enhanced(?:-nr)?|bearbeitet|bewerkt|modifié|modificato|editado|ha editado|editat|edytowane|redigerad|redigeret|redigert|muokattu|upraveno|szerkesztett|düzenlendi|измененный|изменено|編集済み|수정됨|已修改|已编辑';

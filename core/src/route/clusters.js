@@ -3,7 +3,7 @@ import { STOP_GAP_MS, STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
 import { nearestBy } from './sorted.js';
 
 /**
- * Groups located moments, given in time order, into clusters. A new cluster starts at a moment that
+ * Groups located moments, given in travel order, into clusters. A new cluster starts at a moment that
  * is too far from the centroid so far, or too long after the moment before it.
  */
 export function cluster(located) {
@@ -12,7 +12,7 @@ export function cluster(located) {
   located.forEach((moment, at) => {
     const startsStop =
       at === 0 ||
-      moment.takenAt - located[at - 1].takenAt > STOP_GAP_MS ||
+      Math.abs(moment.takenAt - located[at - 1].takenAt) > STOP_GAP_MS ||
       distanceKm(centroid.position(), moment.position) > STOP_RADIUS_KM + TOLERANCE_KM;
     if (startsStop) {
       clusters.push([]);

@@ -1,6 +1,7 @@
 export { createAssetLookup } from './assets.js';
 export { findCoverId } from './cover.js';
 export { identifyAsset } from './edits/admission.js';
+export { choosePhotos, inShowingOrder } from './bestPhotos.js';
 export { applyEdit } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';
@@ -11,6 +12,7 @@ export { readCapture, createItem } from './items.js';
 export { layOutTrip } from './layout.js';
 export { withLandmark, withPlaces } from './lookups.js';
 export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
+export { withLooks } from './looks.js';
 export { buildRoute } from './route.js';
 export * from './rules.js';
 export { createTrip, TABLES, TRIP_FORMAT } from './trip.js';

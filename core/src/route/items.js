@@ -1,4 +1,6 @@
 import { isPosition } from '../geo/index.js';
+import { splitPath } from '../media/fileNames.js';
+import { readNamedTime } from '../media/namedTimes.js';
 import {
   EARLIEST_CAPTURE,
   LATEST_CAPTURE,
@@ -7,6 +9,7 @@ import {
   parseTimestamp,
 } from '../time/index.js';
 import { checkAgainstClock } from './futureTimes.js';
+import { MAX_FILE_NAME_LENGTH } from './rules.js';
 
 const MAX_CAMERA_LENGTH = 100;
 
@@ -18,25 +21,38 @@ function believable(timestamp) {
   return instant >= EARLIEST_CAPTURE && instant < LATEST_CAPTURE ? timestamp : null;
 }
 
-/**
- * When and where a photo or video was taken. A time or position that cannot be true becomes null.
- * @param {object} reading What the file or the photo library says: `localTime`, `utcOffset`,
- *   `utcTime`, `lat` and `lon`.
- */
-export function readCapture(reading) {
-  const stated = parseTimestamp(reading.localTime);
-  const offsetMinutes = parseOffset(reading.utcOffset) ?? stated?.offsetMinutes;
+function readTimes({ localTime, utcOffset, utcTime }) {
+  const stated = parseTimestamp(localTime);
+  const offsetMinutes = parseOffset(utcOffset) ?? stated?.offsetMinutes;
   const local = believable(stated && { wallClock: stated.wallClock, offsetMinutes });
-  const utc = believable(parseTimestamp(reading.utcTime));
-  const located = isPosition(reading);
+  const utc = believable(parseTimestamp(utcTime));
   return {
     wallClock: local?.wallClock ?? null,
     offsetMinutes: local?.offsetMinutes ?? null,
     utc: utc && toInstant(utc),
+  };
+}
+
+/**
+ * When and where a photo or video was taken. A time or position that cannot be true becomes null.
+ * Without a time the file's name is asked, which may give one, or only a `namedDay`.
+ * @param {object} reading What the file or the photo library says: `localTime`, `utcOffset`,
+ *   `utcTime`, `lat`, `lon`, and `name`, the file's path.
+ */
+export function readCapture(reading) {
+  const stated = readTimes(reading);
+  const isDated = stated.wallClock !== null || stated.utc !== null;
+  const named = isDated ? null : readNamedTime(splitPath(reading.name ?? '').fileName);
+  const located = isPosition(reading);
+  return {
+    ...(named ? readTimes(named) : stated),
+    namedDay: named?.day ?? null,
     lat: located ? reading.lat : null,
     lon: located ? reading.lon : null,
   };
 }
+
+const shortened = (name) => name.slice(-MAX_FILE_NAME_LENGTH) || null;
 
 /**
  * Turns a reading into the item that an `addItems` edit carries. The current time and the time zone
@@ -47,10 +63,14 @@ export function readCapture(reading) {
  */
 export function createItem(reading, { id, deviceId, now, zoneAt }) {
   const capture = readCapture(reading);
+  const { folder, fileName } = splitPath(reading.name ?? '');
   const item = {
     id,
     deviceId,
     localAssetId: reading.localAssetId,
+    fileName: shortened(fileName),
+    folder: shortened(folder),
+    pixelCount: Math.round(reading.width * reading.height) || null,
     kind: reading.kind ?? 'photo',
     camera: reading.camera?.trim().slice(0, MAX_CAMERA_LENGTH) || null,
     isFavorite: reading.isFavorite ?? false,

@@ -3,9 +3,12 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { findCentroid, indexNearby } from '../geo/index.js';
 import { cluster, clusterLocated } from './clusters.js';
+import { orderExcursions } from './excursions.js';
 import { joinNearestStops } from './joining.js';
 import { FLIGHT_ALTITUDE_M } from './rules.js';
 import { isLocated, orderMoments } from './moments.js';
+import { byInstant, putInOrder } from './sorted.js';
+import { followOriginals, matchCopies, stackMoments } from './stacks/copies.js';
 
 const CITY_KM = 20;
 
@@ -54,7 +57,7 @@ function makeStop(id, moments, kept) {
     isInFlight: located.length > 0 && located.every(wasAloft),
     arriveAt: dated[0]?.takenAt ?? null,
     departAt: dated[dated.length - 1]?.takenAt ?? null,
-    orderAt: dated[0]?.takenAt ?? kept.orderAt,
+    orderAt: dated[0]?.orderAt ?? dated[0]?.takenAt ?? kept.orderAt,
   };
 }
 
@@ -68,26 +71,33 @@ function inPhotoOrder(moments, photoOrder) {
 
 function layOut(trip) {
   const moments = orderMoments(trip);
+  const stacks = stackMoments(trip, moments);
+  const originals = matchCopies(stacks);
+  if (stacks.length > 0) putInOrder(moments, byInstant);
   for (const moment of moments) moment.stopId = moment.assignment?.stopId ?? null;
-  clusterLocated(moments.filter(isLocated));
+  const located = moments.filter(isLocated);
+  const splits = orderExcursions(located);
+  clusterLocated(located);
 
   const stops = Array.from(groupByStop(moments), ([id, members]) =>
     makeStop(id, members, trip.keptStops[id]),
   ).sort((a, b) => a.orderAt - b.orderAt);
 
-  joinNearestStops(moments, stops);
+  joinNearestStops(moments, stops, splits);
+  followOriginals(originals);
   const members = groupByStop(moments);
   for (const stop of stops) {
     stop.moments = inPhotoOrder(members.get(stop.id), trip.keptStops[stop.id]?.photoOrder);
   }
-  return { moments, stops };
+  return { moments, stops, stacks };
 }
 
-const INPUTS = ['holds', 'keptStops', 'clockShifts', 'landmarks'];
+const INPUTS = ['holds', 'keptStops', 'clockShifts', 'unstacked', 'landmarks', 'looks'];
 const lastLayouts = new WeakMap();
 
 /**
- * The trip's moments and its stops, in travel order. Cached until a table that it reads changes.
+ * The trip's moments, its stops in travel order, and its stacks. Cached until a table that it reads
+ * changes.
  */
 export function layOutTrip(trip) {
   const last = lastLayouts.get(trip.items);

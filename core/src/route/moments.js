@@ -33,6 +33,7 @@ function makeMoment(item, trip) {
     wallClock: item.wallClock === null ? null : item.wallClock + shift,
     utc: item.utc === null ? null : item.utc + shift,
     takenAt: null,
+    orderAt: null,
     position: null,
     placement: null,
     stopId: null,

@@ -1,11 +1,15 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { choosePhotos } from './bestPhotos.js';
 import { findCoverId } from './cover.js';
 import { buildCalendar } from './days.js';
 import { layOutTrip } from './layout.js';
 import { buildLegs } from './legs.js';
 import { defaultTitle, nameStops } from './names.js';
+import { MAX_BEST_PHOTOS } from './rules.js';
+import { rankStacks } from './stacks/ranking.js';
 import { makeStopRef } from './stopRefs.js';
+import { isFavorite } from './trip.js';
 
 function placedItem({ item, position, takenAt, placement, stopId }, trip) {
   return {
@@ -14,18 +18,32 @@ function placedItem({ item, position, takenAt, placement, stopId }, trip) {
     addedBy: item.addedBy,
     deviceId: item.deviceId,
     localAssetId: item.localAssetId,
+    fileName: item.fileName ?? null,
+    namedDay: item.namedDay ?? null,
     camera: item.camera,
-    isFavorite: trip.favorites[item.id] ?? item.isFavorite,
+    isFavorite: isFavorite(trip, item),
     takenAt,
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,
     placement,
     landmark: placement === 'landmark' ? position.name : null,
     stopId,
+    look: trip.looks[item.id] ?? null,
+    sameShotAs: null,
+    stackIds: null,
   };
 }
 
-function placedStop(stop, order, place, day) {
+function listPhotos({ id, moments }, trip, items) {
+  const all = moments.map(({ item }) => items[item.id]);
+  const shots = all.filter((item) => item.sameShotAs === null);
+  const hasOwnOrder = Boolean(trip.keptStops[id]?.photoOrder);
+  const best = choosePhotos(shots, MAX_BEST_PHOTOS, hasOwnOrder);
+  const [itemIds, shotIds, bestIds] = [all, shots, best].map((list) => list.map((item) => item.id));
+  return { itemIds, hasOwnOrder, shotIds, bestIds };
+}
+
+function placedStop(stop, order, place, day, photos) {
   const { id, lat, lon, timeZone, arriveAt, departAt, isDated, isInFlight } = stop;
   return {
     id,
@@ -40,7 +58,7 @@ function placedStop(stop, order, place, day) {
     ...place,
     ...day,
     ref: makeStopRef(stop),
-    itemIds: stop.moments.map((moment) => moment.item.id),
+    ...photos,
   };
 }
 
@@ -48,10 +66,16 @@ function deriveRoute(trip) {
   const layout = layOutTrip(trip);
   const places = nameStops(layout.stops, trip);
   const { days, startDate, endDate, dayCount } = buildCalendar(layout.stops);
-  const stops = layout.stops.map((stop, at) => placedStop(stop, at, places[at], days[at]));
-  const legs = buildLegs(stops, trip.legModes);
   const ordered = layout.moments.map((moment) => placedItem(moment, trip));
   const items = keyBy(ordered, 'id');
+  for (const stackIds of rankStacks(layout.stacks, trip)) {
+    items[stackIds[0]].stackIds = stackIds;
+    for (const id of stackIds.slice(1)) items[id].sameShotAs = stackIds[0];
+  }
+  const stops = layout.stops.map((stop, at) =>
+    placedStop(stop, at, places[at], days[at], listPhotos(stop, trip, items)),
+  );
+  const legs = buildLegs(stops, trip.legModes);
   return {
     id: trip.id,
     ownerId: trip.ownerId,

@@ -13,9 +13,12 @@ export const WALK_BELOW_KM = 2;
 export const FLY_ABOVE_KM = 400;
 export const SAME_PLACE_KM = 0.5;
 
+/** As many as a strip or a video shows of one stop. */
+export const MAX_BEST_PHOTOS = 5;
 export const MAX_TRIP_ITEMS = 20_000;
 export const MAX_BATCH_EDITS = 500;
 export const MAX_NAME_LENGTH = 80;
+export const MAX_FILE_NAME_LENGTH = 255;
 /** A name of only zero-width characters would look blank. */
 export const SHOWS_SOMETHING = /[\p{L}\p{N}\p{P}\p{S}]/u;
 export const MAX_SHIFT_MINUTES = 48 * 60;

@@ -26,9 +26,13 @@ export const TABLES = {
   clockShifts: { kind: 'decision' },
   // hash of an asset → true: photos that were taken out, which the picker then leaves unticked
   removedAssets: { kind: 'decision' },
+  // true: the item is a shot of its own, whatever it resembles
+  unstacked: { kind: 'decision', byItem: true },
 
   // { name, lat, lon, timeZone, confidence }
   landmarks: { kind: 'answer', byItem: true },
+  // { fingerprint, quality } of the uploaded picture
+  looks: { kind: 'answer', byItem: true },
   // rounded position → { name, city, cityId, country, countryCode, landmass }
   places: { kind: 'answer' },
 };
@@ -45,6 +49,8 @@ export function createTrip({ id, ownerId, status = 'draft' }) {
   const fields = { format: TRIP_FORMAT, id, ownerId, status, visibility: 'private' };
   return { ...fields, ...createTables(), undoLog: [] };
 }
+
+export const isFavorite = (trip, item) => trip.favorites[item.id] ?? item.isFavorite;
 
 /** Two members may own the same model of camera, and their clocks differ. */
 export const cameraKey = ({ addedBy, camera }) => `${addedBy}/${camera ?? ''}`;

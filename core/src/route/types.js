@@ -23,6 +23,10 @@
  * @property {string} addedBy The member who added it.
  * @property {string} deviceId The device that has the original.
  * @property {string} localAssetId Its id in that device's photo library.
+ * @property {?string} [fileName] This and the next three are absent from the first release's items.
+ * @property {?string} [folder] Where the file lay, if it was picked with its folder.
+ * @property {?number} [pixelCount]
+ * @property {?string} [namedDay] The date in a chat picture's name, if it has no time.
  * @property {?string} camera
  * @property {boolean} isFavorite
  * @property {?number} wallClock What the camera's clock showed, in ms as if it were UTC.
@@ -47,10 +51,12 @@
  * @property {number} stopCount
  * @property {number} countryCount
  * @property {number} dayCount
- * @property {Stop[]} stops In travel order.
+ * @property {Stop[]} stops In travel order. Where members split up, one's stops follow the other's,
+ *   so times can go back.
  * @property {Leg[]} legs `legs[n]` leads from `stops[n]` to `stops[n + 1]`.
  * @property {Object<string, object>} items By id, each with its `takenAt`, `stopId` and `placement`
- *   ('gps', 'landmark', 'timeNearest', 'manual' or 'unplaced').
+ *   ('gps', 'landmark', 'timeNearest', 'manual' or 'unplaced'). The best file of a stack lists all
+ *   its files in `stackIds`, itself first, and the others name it in `sameShotAs`.
  * @property {string[]} trayItemIds The items that are in no stop.
  */
 
@@ -76,6 +82,9 @@
  * @property {number} dayIndex 1 on the trip's first day.
  * @property {boolean} isInFlight Whether its photos were taken from a plane.
  * @property {string[]} itemIds In the order in which they are shown.
+ * @property {boolean} hasOwnOrder Whether the user set that order.
+ * @property {string[]} shotIds The same, with only the best file of each stack.
+ * @property {string[]} bestIds Up to five of those, the best first.
  */
 
 /**

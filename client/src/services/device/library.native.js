@@ -76,9 +76,11 @@ export async function listAssets({ after, from, to, limit = PAGE_SIZE } = {}) {
 }
 
 async function readAsset(asset) {
+  if (asset.reading) return asset.reading;
   const reading = await (Platform.OS === 'ios' ? readOnIos(asset) : readOnAndroid(asset));
   const isScreenshot = asset.isScreenshot || reading.isScreenshot;
-  return { ...reading, localAssetId: asset.localAssetId, kind: asset.kind, isScreenshot };
+  const { localAssetId, name, kind } = asset;
+  return { ...reading, localAssetId, name, kind, isScreenshot };
 }
 
 export async function readAssets(assets, { onProgress, signal } = {}) {

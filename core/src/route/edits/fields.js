@@ -1,7 +1,12 @@
 // What the fields of edits are made of.
 import * as z from 'zod';
 import { isTimeZone } from '../../time/index.js';
-import { MAX_NAME_LENGTH, MAX_TRIP_ITEMS, SHOWS_SOMETHING } from '../rules.js';
+import {
+  MAX_FILE_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TRIP_ITEMS,
+  SHOWS_SOMETHING,
+} from '../rules.js';
 
 /** One line of the user's text, however it was typed or pasted. */
 const line = (what) =>
@@ -33,6 +38,10 @@ export const item = z
     id,
     deviceId: z.string().max(100),
     localAssetId: z.string().min(1).max(500),
+    fileName: z.string().max(MAX_FILE_NAME_LENGTH).nullish(),
+    folder: z.string().max(MAX_FILE_NAME_LENGTH).nullish(),
+    pixelCount: z.number().nullish(),
+    namedDay: z.iso.date().nullish(),
     kind: z.enum(['photo', 'video']),
     camera,
     isFavorite: z.boolean(),

@@ -41,6 +41,12 @@ function setFavorite(trip, { itemId, isFavorite }) {
   return put(trip, 'favorites', itemId, isFavorite);
 }
 
+function unstackItems(trip, { itemIds }) {
+  const rows = itemIds.filter((id) => trip.items[id]).map((id) => [id, true]);
+  if (rows.length === 0) requireItem(trip, itemIds[0]);
+  return write(trip, 'unstacked', rows);
+}
+
 /** Photos placed by time follow the clock to another place, but not across a split within one. */
 function shiftClock(trip, edit) {
   const key = cameraKey(edit);
@@ -68,6 +74,7 @@ export const ITEM_EDITS = {
     buddyMay: toOwnItems,
     apply: setFavorite,
   },
+  unstackItems: { fields: { itemIds: field.itemIds }, buddyMay: toOwnItems, apply: unstackItems },
   shiftClock: {
     fields: {
       addedBy: field.id,

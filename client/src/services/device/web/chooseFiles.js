@@ -65,9 +65,9 @@ async function toAsset({ name, file }) {
     localAssetId,
     kind: reading.kind,
     name,
-    createdAt: shownTime(reading),
+    createdAt: shownTime({ ...reading, name }),
     isScreenshot: reading.isScreenshot,
-    reading: { ...reading, localAssetId },
+    reading: { ...reading, localAssetId, name },
     file,
   };
 }
