@@ -1,2 +1,4 @@
-export * from './line.js';
-export * from './table.js';
+export { writeGpx } from './gpx.js';
+export { drawLeg, encodePath } from './line.js';
+export { dropStalePaths, listMissingPaths } from './lookups.js';
+export { listPathKeys, pathKey, readPathKey, withLegPaths } from './table.js';

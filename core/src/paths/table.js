@@ -1,5 +1,6 @@
 // A trip's `paths` table. A key names a network and two positions, and its row depends on nothing
 // else. So a path that is looked up for the stops that non-members see tells them nothing more.
+import round from 'lodash/round.js';
 import { distanceKm } from '../geo/index.js';
 
 const NETWORKS = { car: 'road', bus: 'road', bike: 'road', train: 'rail', boat: 'water' };
@@ -8,7 +9,14 @@ const NETWORKS = { car: 'road', bus: 'road', bike: 'road', train: 'rail', boat: 
 const LEAST_KM = { road: 5, rail: 5, water: 2 };
 
 // About a kilometre: a path outlasts the small moves of a stop that gains photos.
-const round = (degrees) => Math.round(degrees * 100) / 100;
+const coarsen = ({ lat, lon }) => ({ lat: round(lat, 2), lon: round(lon, 2) });
+
+/** The part of a key that is the same for every mode. */
+export const namePathEnds = (from, to) =>
+  [from, to]
+    .map(coarsen)
+    .map(({ lat, lon }) => `${lat},${lon}`)
+    .join(' ');
 
 /**
  * The key of the path between two stops, or null if the leg is to be a great circle.
@@ -19,9 +27,8 @@ const round = (degrees) => Math.round(degrees * 100) / 100;
 export function pathKey(mode, from, to) {
   const network = NETWORKS[mode];
   if (!network || from.isInFlight || to.isInFlight) return null;
-  const ends = [from, to].map(({ lat, lon }) => ({ lat: round(lat), lon: round(lon) }));
-  if (distanceKm(...ends) < LEAST_KM[network]) return null;
-  return [network, ...ends.map(({ lat, lon }) => `${lat},${lon}`)].join(' ');
+  if (distanceKm(coarsen(from), coarsen(to)) < LEAST_KM[network]) return null;
+  return `${network} ${namePathEnds(from, to)}`;
 }
 
 /**

@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk.js';
+import map from 'lodash/map.js';
 import { EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
 
 export const UNITS_PER_DEGREE = 1e5;
@@ -24,6 +26,10 @@ function distanceFromOrigin(x1, y1, x2, y2) {
 export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
   const bandCount = bandStarts.length - 1;
 
+  /** The x at which an edge passes `y`. */
+  const findCrossing = (edge, y) =>
+    xs[edge] + (y - ys[edge]) * ((xs[edge + 1] - xs[edge]) / (ys[edge + 1] - ys[edge]));
+
   /** The region that contains a position, or null. */
   function regionAt({ lat, lon }) {
     // Outlines are cut at the 180th meridian, so a position right on it is taken on one side.
@@ -35,8 +41,7 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
       const edge = bandEdges[at];
       if (inside !== null && regions[edge] !== inside) break;
       if (ys[edge] > y === ys[edge + 1] > y) continue;
-      const slope = (xs[edge + 1] - xs[edge]) / (ys[edge + 1] - ys[edge]);
-      if (x < xs[edge] + (y - ys[edge]) * slope) inside = inside === null ? regions[edge] : null;
+      if (x < findCrossing(edge, y)) inside = inside === null ? regions[edge] : null;
     }
     return inside;
   }
@@ -60,5 +65,19 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
     return nearest;
   }
 
-  return { regionAt, regionNear };
+  /** The stretches of a parallel that lie in a region, each as its `[west, east]` longitudes. */
+  function listSpans(lat) {
+    const y = lat * UNITS_PER_DEGREE;
+    const band = findBand(y, bandCount);
+    const crossings = [];
+    for (let at = bandStarts[band], end = bandStarts[band + 1]; at < end; at++) {
+      const edge = bandEdges[at];
+      if (ys[edge] > y === ys[edge + 1] > y) continue;
+      crossings.push({ region: regions[edge], lon: findCrossing(edge, y) / UNITS_PER_DEGREE });
+    }
+    crossings.sort((a, b) => a.region - b.region || a.lon - b.lon);
+    return chunk(map(crossings, 'lon'), 2);
+  }
+
+  return { regionAt, regionNear, listSpans };
 }
