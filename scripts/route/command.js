@@ -30,15 +30,15 @@ async function listedItems(lists) {
 
 const itemOf = ({ name, reading }) => ({ id: name, ...reading });
 
-async function readInputs({ files, listed, skipped }) {
-  const { read, unread } = await readFiles(files);
+async function readInputs({ files, sidecars, listed, skipped }) {
+  const { read, unread } = await readFiles(files, sidecars);
   return { items: [...read.map(itemOf), ...listed], skipped: [...skipped, ...unread] };
 }
 
-async function routeInputs({ files, listed, skipped }) {
+async function routeInputs({ files, sidecars, listed, skipped }) {
   const { requireRoomFor, routeItems } = await import('./trip.js');
   requireRoomFor(withoutLiveClips(files).length + listed.length);
-  const { read, unread } = await readFiles(files);
+  const { read, unread } = await readFiles(files, sidecars);
   const { originals, copies } = withoutCopies(read);
   const { repeats, ...route } = await routeItems([...originals.map(itemOf), ...listed]);
   return { ...route, skipped: [...skipped, ...unread, ...copies, ...repeats] };

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { kindOfFile } from '#core/media';
+import { indexSidecars, isMediaFile, isSidecar } from '#core/media';
 import { describeCause, InputError } from './inputError.js';
 
 // Hidden folders, and those where archivers, NAS boxes and Windows keep thumbnails and deleted files.
@@ -27,26 +27,49 @@ function searchFolder(found, given, folder, below) {
       const realPath = entry.isSymbolicLink() ? fs.realpathSync(joined) : joined;
       const target = entry.isSymbolicLink() ? fs.statSync(realPath) : entry;
       if (target.isDirectory()) searchFolder(found, given, realPath, `${name}/`);
-      else if (target.isFile() && kindOfFile(name) && isFirstVisit(found, realPath)) {
-        found.files.push({ name, realPath, folder: given });
+      else if (!target.isFile()) continue;
+      else if (isSidecar(name)) found.sidecars.push({ name: withSlashes(joined) });
+      else if (isMediaFile(name) && isFirstVisit(found, realPath)) {
+        found.files.push({ name, path: withSlashes(joined), folder: given });
       }
     } catch (error) {
-      if (entry.isDirectory() || kindOfFile(name)) {
+      if (entry.isDirectory() || isMediaFile(name)) {
         found.skipped.push({ file: name, reason: describeCause(error) });
       }
     }
   }
 }
 
+function addFile(found, given, realPath) {
+  const folder = path.dirname(realPath);
+  if (!found.listed.has(folder)) {
+    found.listed.add(folder);
+    for (const name of fs.readdirSync(folder).filter(isSidecar)) {
+      found.sidecars.push({ name: withSlashes(path.join(folder, name)) });
+    }
+  }
+  found.files.push({
+    name: path.basename(given),
+    path: withSlashes(realPath),
+    folder: path.dirname(given),
+  });
+}
+
 function addPath(found, given) {
   const stats = fs.statSync(given);
-  const isList = /\.json$/i.test(given);
   if (!stats.isDirectory() && !stats.isFile()) throw new Error('It is not a file or a folder.');
   const realPath = fs.realpathSync(given);
   if (stats.isDirectory()) searchFolder(found, given, realPath, '');
-  else if (!isFirstVisit(found, realPath)) return;
-  else if (isList) found.lists.push(given);
-  else found.files.push({ name: path.basename(given), realPath, folder: path.dirname(given) });
+  else if (!isFirstVisit(found, realPath) || /\.xmp$/i.test(given)) return;
+  else if (/\.json$/i.test(given)) found.lists.push({ given, name: withSlashes(realPath) });
+  else addFile(found, given, realPath);
+}
+
+/** A shell's `*` names a photo's JSON too, which is then no list. */
+function withoutSidecars(lists, files) {
+  const findSidecars = indexSidecars(lists);
+  const sidecars = new Set(files.flatMap((file) => findSidecars(file.path)));
+  return lists.filter((list) => !sidecars.has(list)).map(({ given }) => given);
 }
 
 /** Cameras repeat their names, so files of one name in two folders given get their whole paths. */
@@ -57,14 +80,24 @@ function withUniqueNames(files) {
   // A Live Photo's two files must go on sharing their name.
   const repeated = new Set(files.filter((file) => uses.get(file.name) > 1).map(stemOf));
   return files.map((file) => ({
-    realPath: file.realPath,
+    path: file.path,
     name: repeated.has(stemOf(file)) ? withSlashes(path.join(file.folder, file.name)) : file.name,
   }));
 }
 
-/** What the paths hold: `files` as `{ name, realPath }`, JSON `lists`, and what was `skipped`. */
+/**
+ * What the paths hold: `files` as `{ name, path }`, the `sidecars` beside them, each named by its
+ * whole path, JSON `lists`, and what was `skipped`.
+ */
 export function findInputs(paths) {
-  const found = { files: [], lists: [], skipped: [], seen: new Set() };
+  const found = {
+    files: [],
+    sidecars: [],
+    lists: [],
+    skipped: [],
+    seen: new Set(),
+    listed: new Set(),
+  };
   for (const given of paths) {
     try {
       addPath(found, given);
@@ -72,5 +105,6 @@ export function findInputs(paths) {
       throw new InputError(`${given}: ${describeCause(error)}`);
     }
   }
-  return { files: withUniqueNames(found.files), lists: found.lists, skipped: found.skipped };
+  const { files, sidecars, lists, skipped } = found;
+  return { files: withUniqueNames(files), sidecars, lists: withoutSidecars(lists, files), skipped };
 }

@@ -148,7 +148,7 @@ test.each([
 
 test.each([
   ['', 'The file is empty.'],
-  ['<html>Not found</html>', 'The file is not a JPEG, HEIC, PNG, WebP, AVIF, MP4 or MOV.'],
+  ['<html>Not found</html>', 'The file is not a JPEG, HEIC, PNG, WebP, AVIF, DNG, MP4 or MOV.'],
 ])('%j is refused with its cause', async (text, cause) => {
   await expect(readBytes(Buffer.from(text), 'photo.jpg')).rejects.toThrow(cause);
 });

@@ -4,5 +4,6 @@ export const FAULTS = {
   cutShort: 'The file is cut short.',
   damaged: 'The file is damaged.',
   soundOnly: 'The file holds no picture.',
-  unknown: 'The file is not a JPEG, HEIC, PNG, WebP, AVIF, MP4 or MOV.',
+  otherRaw: 'The file is in a RAW format other than DNG. Use its JPEG, or export one.',
+  unknown: 'The file is not a JPEG, HEIC, PNG, WebP, AVIF, DNG, MP4 or MOV.',
 };

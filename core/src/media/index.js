@@ -1,5 +1,7 @@
 export { readingFromExif } from './exif.js';
-export { kindOfFile, looksLikeScreenshot } from './fileNames.js';
+export { isMediaFile, kindOfFile, looksLikeScreenshot } from './fileNames.js';
 export { withoutLiveClips } from './liveClips.js';
-export { readOrientation } from './photos/facts.js';
+export { findRawPreview, readOrientation } from './photos/facts.js';
 export { readMedia } from './readMedia.js';
+export { indexSidecars, isSidecar } from './sidecars/names.js';
+export { openSidecars } from './sidecars/sidecars.js';

@@ -1,3 +1,4 @@
+import { buffered } from '../bytes.js';
 import { exifDigitizedTime, exifFacts, exifOriginalTime } from '../exif.js';
 import { mergeFacts, sizeFact, timeFact } from '../facts.js';
 import { FAULTS } from '../faults.js';
@@ -47,3 +48,12 @@ export async function photoFacts(file) {
  */
 export const readOrientation = async (bytes) =>
   Number((await loadTags(bytes)).exif?.Orientation ?? 1);
+
+/**
+ * Where a DNG keeps its largest JPEG, as `{ start, length, orientation }`, or null if it has none.
+ * @param {{ size: number, read: Function }} file As for `readMedia`.
+ */
+export async function findRawPreview(file) {
+  const { preview, exif } = (await readTags(buffered(file))).tags;
+  return preview ? { ...preview, orientation: Number(exif.Orientation ?? 1) } : null;
+}

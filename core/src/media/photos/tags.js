@@ -5,6 +5,7 @@ import { iptc, xmp } from 'exifreader/groups';
 import * as exifTags from 'exifreader/tags/exif';
 import { inflate } from 'pako';
 import { latin1, toDataView } from '../bytes.js';
+import { dngTags, isTiff } from './dng.js';
 import { isJpeg, jpegTags } from './jpeg.js';
 import { addExifTags, EXIF_TAG_NAMES } from './tiff.js';
 
@@ -74,6 +75,7 @@ const isWholeSimpleWebp = (bytes) =>
  */
 export async function loadTags(head) {
   if (isJpeg(head)) return jpegTags(head);
+  if (isTiff(head)) return dngTags(head);
   const tags = await reader.load(head, { includeOffsets: true });
   const frame = { ...tags.file, ...tags.png, ...tags.riff, ...tags.gif };
   const width = (frame['Image Width'] ?? frame.ImageWidth)?.value;

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
-import { kindOfFile, readMedia, withoutLiveClips } from '#core/media';
+import partition from 'lodash/partition';
+import { isMediaFile, isSidecar, openSidecars, readMedia, withoutLiveClips } from '#core/media';
 import { readCapture } from '#core/route';
 import { toDeviceTime } from '../../../utils/deviceTime';
 import { ExpectedError } from '../../../utils/errors';
@@ -28,11 +29,13 @@ function openDialog(folder) {
   }).finally(() => input.remove());
 }
 
+const UNREACHABLE = 'The file was moved or changed, or may not be opened.';
+
 export async function openBytes(blob) {
   try {
     return new Uint8Array(await blob.arrayBuffer());
   } catch (cause) {
-    throw new ExpectedError('The file was moved or changed, or may not be opened.', { cause });
+    throw new ExpectedError(UNREACHABLE, { cause });
   }
 }
 
@@ -52,14 +55,23 @@ function shownTime(reading) {
   return wallClock === null ? utc : toDeviceTime(wallClock);
 }
 
-async function toAsset({ name, file }) {
+// Unlike `file.text()`, a FileReader also decodes the UTF-16 that Windows programs save.
+const readText = ({ file }, maxBytes) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(new ExpectedError(UNREACHABLE, { cause: reader.error }));
+    reader.readAsText(file.slice(0, maxBytes));
+  });
+
+async function toAsset({ name, file }, sidecars) {
   // Each read is a round trip to the browser's own process, so one serves the id and the reader.
   const head = await openBytes(file.slice(0, HEAD_BYTES));
   const read = async (offset, length) =>
     offset + length <= head.length
       ? head.subarray(offset, offset + length)
       : openBytes(file.slice(offset, offset + length));
-  const reading = await readMedia({ name, size: file.size, read });
+  const reading = await sidecars.complete(name, await readMedia({ name, size: file.size, read }));
   const localAssetId = await contentId(file, head);
   return {
     localAssetId,
@@ -80,16 +92,20 @@ async function toAsset({ name, file }) {
 export async function chooseFiles({ folder = false, checkCount, onProgress, signal } = {}) {
   const files = await openDialog(folder);
   if (!files) return null;
-  const named = files
-    .map((file) => ({ name: file.webkitRelativePath || file.name, file }))
-    .filter(({ name }) => !folder || kindOfFile(name));
+  const [beside, others] = partition(
+    files.map((file) => ({ name: file.webkitRelativePath || file.name, file })),
+    ({ name }) => isSidecar(name),
+  );
+  const named = others.filter(({ name }) => !folder || isMediaFile(name));
+  const sidecars = openSidecars(beside, readText);
+  const read = (source) => toAsset(source, sidecars);
   checkCount?.(withoutLiveClips(named).length);
 
   const results = [];
   const skipped = [];
   // Batches double, so that the first assets show soon and sorting them in stays cheap.
   for (let start = 0; start < named.length; start = 2 * start + FIRST_BATCH) {
-    const batch = await readEach(named.slice(start, 2 * start + FIRST_BATCH), toAsset, {
+    const batch = await readEach(named.slice(start, 2 * start + FIRST_BATCH), read, {
       concurrency: READS_AT_ONCE,
       onProgress: (done) => onProgress?.(start + done, named.length),
       signal,
@@ -99,5 +115,8 @@ export async function chooseFiles({ folder = false, checkCount, onProgress, sign
     batch.skipped.forEach((file) => skipped.push(file));
   }
   const ids = new Set(results.map((asset) => asset.localAssetId));
-  return { assets: [...ids].map(chosenAsset).filter(Boolean), skipped };
+  return {
+    assets: [...ids].map(chosenAsset).filter(Boolean),
+    skipped: [...skipped, ...sidecars.skipped],
+  };
 }

@@ -1,5 +1,6 @@
 // The browser's stand-in for a photo library: the files chosen so far, held only in memory.
 import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 import { withoutLiveClips } from '#core/media';
 
 const watchers = new Set();
@@ -9,13 +10,14 @@ export const chosenAsset = (localAssetId) => chosen.get(localAssetId) ?? null;
 export const chosenAssets = () => [...chosen.values()];
 
 export function addChosen(assets) {
-  const all = withoutLiveClips([...chosen.values(), ...assets]);
+  const all = withoutLiveClips([...assets, ...chosen.values()]);
   const newestFirst = orderBy(
     all,
     [(each) => each.createdAt ?? -Infinity, 'name'],
     ['desc', 'asc'],
   );
-  chosen = new Map(newestFirst.map((asset) => [asset.localAssetId, asset]));
+  // Of a file's copies the first stays, which is one with a time if a sidecar or a name gave any.
+  chosen = new Map(uniqBy(newestFirst, 'localAssetId').map((asset) => [asset.localAssetId, asset]));
   watchers.forEach((onChange) => onChange());
 }
 

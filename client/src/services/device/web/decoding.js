@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { readMedia, readOrientation } from '#core/media';
+import { findRawPreview, readMedia, readOrientation } from '#core/media';
 import { orLog } from '../../../utils/errors';
 import { openBytes } from './chooseFiles';
 import { videoStill } from './videoStill';
@@ -11,21 +11,35 @@ const inHeifDecoder = createWorkerPool({ start, size: 1, idleMs: 5000 });
 
 const wasmUri = Asset.fromModule(require('libheif-js/libheif-wasm/libheif.wasm')).uri;
 
+const TIFF_START = /^(II\*|MM.\*)/;
 const WEBP_FLAGS_AT = 20;
 const WEBP_HAS_EXIF = 0x08;
 
 const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
 
+const toSource = (file) => ({
+  size: file.size,
+  read: (at, length) => openBytes(file.slice(at, at + length)),
+});
+
+/** Browsers cannot develop a DNG, so they get the JPEG inside it. One with its own EXIF turns itself. */
+async function toRawPreview(file) {
+  const preview = await findRawPreview(toSource(file));
+  if (!preview) return { source: file };
+  const source = file.slice(preview.start, preview.start + preview.length);
+  const turnsItself = (await readOrientation(await openBytes(source))) !== 1;
+  return { source, orientation: turnsItself ? 1 : preview.orientation };
+}
+
 async function readSize(file, reading) {
-  const read = (at, length) => openBytes(file.slice(at, at + length));
   const { width, height } =
-    reading ??
-    (await readMedia({ name: '', size: file.size, read }).catch(orLog('Reading a size', {})));
+    reading ?? (await readMedia(toSource(file)).catch(orLog('Reading a size', {})));
   return width ? [width, height] : null;
 }
 
 /** Chromium ignores a WebP's orientation, so it is removed and the worker rotates the picture. */
 async function toDecodable(file, reading) {
+  if (TIFF_START.test(await file.slice(0, 4).text())) return toRawPreview(file);
   if (!(await saysAt(file, 8, 'WEBPVP8X')))
     return { source: file, size: await readSize(file, reading) };
   const bytes = new Uint8Array(await file.arrayBuffer());
