@@ -40,6 +40,7 @@ test('from its root and offline, the app turns library photos into a route, a pa
   await press('Pick photos');
   for (const tile of await screen.findAllByTestId('asset-tile')) await pressElement(tile);
   await press('Use 2 photos');
+  await screen.findByTestId('pick-outlook');
   await press('Confirm');
 
   await screen.findByTestId('trip-editor');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { BuildingScreen } from '../../src/screens/BuildingScreen';
 import { TripsScreen } from '../../src/screens/TripsScreen';
-import { listAssets } from '../../src/services/device/library';
+import { listAssets, readAssets } from '../../src/services/device/library';
 import * as places from '../../src/services/places';
 import { useNetwork } from '../../src/stores/network';
 import { dismissNotice } from '../../src/stores/notices';
@@ -14,6 +14,11 @@ import { FLORENCE, PATIENTLY, pressText, ROME } from './support';
 jest.mock('../../src/services/places', () => {
   const real = require('../support/devicePlaces');
   return { ...real, loadDevicePlaces: jest.fn(real.loadDevicePlaces) };
+});
+
+jest.mock('../../src/services/device/library', () => {
+  const actual = jest.requireActual('../../src/services/device/library');
+  return { ...actual, readAssets: jest.fn(actual.readAssets) };
 });
 
 const shows = (words) => screen.findByText(words, {}, PATIENTLY);
@@ -30,10 +35,10 @@ function shoot({ lat, lon }, day, fields) {
 }
 
 async function confirmAll(tripId) {
-  confirmPick({ assets: (await listAssets({ limit: 10 })).assets, tripId });
+  confirmPick({ parts: [(await listAssets({ limit: 10 })).assets], tripId });
 }
 
-const build = () => renderScreen(BuildingScreen, { leadsTo: ['TripEditor'] });
+const build = () => renderScreen(BuildingScreen, { leadsTo: ['TripEditor', 'Tabs'] });
 
 beforeEach(() => {
   library.reset();
@@ -87,6 +92,23 @@ test('a failure names its cause, and the pick can be tried again', async () => {
   await shows('The disk is busy.');
   await pressText('Try again');
   expect(await shows(/TripEditor/)).toBeOnTheScreen();
+});
+
+test('several trips are built in turn, and a failure repeats none of them', async () => {
+  shoot(FLORENCE, 2);
+  const { assets } = await listAssets();
+  confirmPick({ parts: assets.map((asset) => [asset]) });
+  readAssets
+    .mockImplementationOnce(readAssets.getMockImplementation())
+    .mockRejectedValueOnce(new Error('The disk is busy.'));
+  build();
+  await shows('Only 1 of 2 trips could be built');
+  await pressText('Try again');
+  await shows('["Tabs",{"screen":"Trips"}]');
+
+  renderScreen(TripsScreen);
+  await shows('Rome');
+  expect(screen.getAllByTestId('trip-card')).toHaveLength(2);
 });
 
 test('without trips, the list offers both ways to start one', async () => {

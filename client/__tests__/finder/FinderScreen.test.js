@@ -2,9 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disk } from '../../__mocks__/expo-file-system/disk';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { FinderScreen } from '../../src/screens/FinderScreen';
+import { loadDeviceId } from '../../src/services/device/deviceId';
 import { listAssets } from '../../src/services/device/library';
-import { takeConfirmedPick } from '../../src/stores/picks';
+import { useNetwork } from '../../src/stores/network';
+import { takeConfirmedPicks } from '../../src/stores/picks';
 import { renderScreen } from '../support/render';
+import { actAsNewUser, itemOf, tripWith } from '../support/trips';
 import { MUNICH, PARIS, ROME, takePhoto, takePhotos } from './camera';
 
 jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
@@ -94,10 +97,11 @@ test('a review keeps the sharpest frame, lets a screenshot back in, and ends in 
   expect(screen.getAllByText('Repeat in a burst')).toHaveLength(2);
   await press('Screenshot');
   await press('Use 2 photos');
-  expect(takeConfirmedPick()).toBeNull();
+  expect(takeConfirmedPicks()).toBeNull();
+  await screen.findByTestId('pick-outlook', {}, PATIENT);
   await press('Confirm');
 
-  const { assets, favoriteIds } = takeConfirmedPick();
+  const [{ assets, favoriteIds }] = takeConfirmedPicks();
   expect(assets.map((asset) => asset.localAssetId)).toEqual([frames[1], screenshot]);
   expect(favoriteIds).toEqual([frames[1]]);
   expect(screen.getByTestId('destination')).toHaveTextContent(/Building/);
@@ -118,6 +122,63 @@ test('Back leads from a review to the results, and dates without photos say so',
   await press('All of 2020');
   await press('Use 1 Jan – 31 Dec 2020');
   expect(await find('No photos from these dates')).toBeOnTheScreen();
+});
+
+test('results are taken together, and ticks outlast a review', async () => {
+  travel();
+  takePhoto('2025-07-06T10:00:00');
+  await openFinder();
+  await press('Find trips');
+  await find('18 near home');
+  await press('Paris');
+  fireEvent.press((await screen.findAllByTestId('asset-tile', {}, PATIENT))[0]);
+  await press('Left out · 1');
+  await press('The day after, with no place');
+  await press('The day after, with no place');
+  await find('Use 1 photo');
+  pressLabel('Back');
+
+  pressLabel(/^Take together: Paris/);
+  pressLabel(/^Take together: Rome/);
+  await press('Review 2 results as one trip');
+  await find('Rome and Paris');
+  await press('Use 5 photos');
+  await screen.findByTestId('pick-outlook', {}, PATIENT);
+  await press('Confirm');
+  expect(takeConfirmedPicks().map(({ assets }) => assets.length)).toEqual([5]);
+});
+
+test('dates that cut a trip short say so, and can be widened to it', async () => {
+  travel();
+  await openFinder();
+  await chooseDaysOfMay(1, 3);
+  await press('Use 1 – 3 May 2025');
+  await press('Find trips');
+  await find('Your dates cut this trip short. It ran 3 – 4 May 2025.');
+  await press('Whole trip');
+  await find('3 – 4 May 2025 · 4 photos');
+  expect(screen.queryByTestId('cut-short')).toBeNull();
+});
+
+test('a trip that is built is marked, and only what it lacks is added to it', async () => {
+  useNetwork.setState({ isOnline: false });
+  actAsNewUser();
+  const localTime = '2025-05-03T09:00:00';
+  const localAssetId = takePhoto(localTime, ROME);
+  const reading = { localAssetId, localTime, lat: ROME.latitude, lon: ROME.longitude };
+  const tripId = await tripWith([itemOf(reading, await loadDeviceId())]);
+  travel();
+  await openFinder();
+  await press('Find trips');
+  await press('Already built: Rome');
+  await find('In the trip');
+  await press('Build anew');
+  await find('Use 5 photos');
+  await press('Add what it lacks');
+  await press('Use 4 photos');
+  await screen.findByTestId('pick-outlook', {}, PATIENT);
+  await press('Confirm');
+  expect(takeConfirmedPicks()).toMatchObject([{ tripId }]);
 });
 
 test('a scan can be cancelled, or can fail, and then go on', async () => {

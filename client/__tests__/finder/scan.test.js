@@ -47,10 +47,10 @@ test('positions are cached where no backup reaches them', async () => {
   expect(written).toEqual(['/app/cache/cache/finder.json']);
 });
 
-test('a date range reads only that range, and takes home from earlier scans', async () => {
+test('a date range reads only a month around it, and takes home from earlier scans', async () => {
   takePhotos('2025-01-01', MUNICH, { days: 240, everyDays: 7, perDay: 1 });
   takePhotos('2025-05-03', ROME, { days: 2 });
-  expect((await scan({ range: MAY })).readIds).toHaveLength(5);
+  expect((await scan({ range: MAY })).readIds).toHaveLength(14);
 
   await scan();
   const [trip] = findCandidates((await scan({ range: MAY })).last.entries, { range: MAY });
@@ -72,8 +72,8 @@ test('results come page by page, and what a cancelled scan has read is kept', as
 });
 
 test.each([
-  ['of another format', () => writeText('cache/finder.json', '{"format":0,"rows":[1]}')],
-  ['that is damaged', () => writeText('cache/finder.json', '{"form')],
+  ['of another format', () => writeText('cache/finder.json', '{"format":0}\n[1]')],
+  ['that is damaged', () => writeText('cache/finder.json', '{"form\n[')],
   ['that cannot be saved', () => Object.assign(disk, { capacity: 1 })],
 ])('a cache %s only costs time', async (_, spoil) => {
   takePhotos('2025-05-03', ROME);

@@ -4,8 +4,10 @@ import { AppState, Linking } from 'react-native';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { PhotoPickerScreen } from '../../src/screens/PhotoPickerScreen';
 import { dismissNotice } from '../../src/stores/notices';
-import { takeConfirmedPick } from '../../src/stores/picks';
+import { takeConfirmedPicks } from '../../src/stores/picks';
 import { renderScreen } from '../support/render';
+
+jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 
 // The list draws more rows on a timer, which would otherwise fire between the steps of a test.
 jest.useFakeTimers();
@@ -44,16 +46,16 @@ test('picked photos go on only through Confirm, which says how many are uploaded
   await press(screen.getByText('Use 1 photo and 1 video'));
   await shows('1 photo and 1 video will be uploaded');
   await press(screen.getByText('Not yet'));
-  expect(takeConfirmedPick()).toBeNull();
+  expect(takeConfirmedPicks()).toBeNull();
 
   await press(screen.getByTestId('use-picked'));
-  await press(await shows('Confirm'));
+  await shows(/2 have no place or time, and will wait for you to place them/);
+  await press(screen.getByText('Confirm'));
   await shows('["Building",null]');
-  expect(takeConfirmedPick()).toMatchObject({
-    tripId: 'trip-1',
-    assets: [{ kind: 'video' }, { kind: 'photo' }],
-  });
-  expect(takeConfirmedPick()).toBeNull();
+  expect(takeConfirmedPicks()).toMatchObject([
+    { tripId: 'trip-1', assets: [{ kind: 'video' }, { kind: 'photo' }] },
+  ]);
+  expect(takeConfirmedPicks()).toBeNull();
 });
 
 test('a whole day is selected with the part that is not yet paged in', async () => {

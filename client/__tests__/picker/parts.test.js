@@ -28,7 +28,13 @@ test('the grid offers a heart on selected tiles only', async () => {
   const chosen = new Set(['a']);
   const assets = ['a', 'b'].map(assetOf);
   renderInApp(
-    <PhotoGrid assets={assets} selectedIds={chosen} favoriteIds={chosen} {...handlers} />,
+    <PhotoGrid
+      assets={assets}
+      selectedIds={chosen}
+      favoriteIds={chosen}
+      findStanding={() => null}
+      {...handlers}
+    />,
   );
   await screen.findAllByTestId('photo-picture');
 

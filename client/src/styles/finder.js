@@ -16,7 +16,12 @@ export const calendarDayStyles = StyleSheet.create({
 });
 
 export const candidateCardStyles = StyleSheet.create({
-  card: { ...card, gap: space.md, padding: space.md },
+  card,
+  body: { gap: space.md, padding: space.md },
+  corner: { alignItems: 'flex-end', width: 32 },
+  tick: { ...centred, height: 56, position: 'absolute', right: 0, top: 0, width: 56 },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%' },
+  cut: { ...row, paddingBottom: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
   head: { ...row, paddingLeft: space.xs },
   words: { flex: 1, gap: 2 },
   strip: { flexDirection: 'row', gap: '2%' },
@@ -44,6 +49,7 @@ export const datesSheetStyles = StyleSheet.create({
 export const leftOutListStyles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   photo: { borderRadius: radius.chip, height: 72, width: 72 },
+  head: { ...row, justifyContent: 'space-between' },
   inert: { pointerEvents: 'none' },
   checkbox: { borderRadius: 6, height: 24, width: 24 },
 });
@@ -55,6 +61,7 @@ export const placeFieldStyles = StyleSheet.create({
 export const reviewStyles = StyleSheet.create({
   review: { flex: 1 },
   head: { gap: 2, padding: space.lg, paddingBottom: space.md },
+  targets: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm },
 });
 
 export const scanButtonsStyles = StyleSheet.create({

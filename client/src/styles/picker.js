@@ -26,18 +26,23 @@ export const assetTileStyles = StyleSheet.create({
   photo: { flex: 1 },
   selectedPhoto: { borderRadius: radius.chip },
   check: { position: 'absolute', right: space.sm, top: space.sm },
-  video: {
+  known: { opacity: 0.45 },
+  badges: {
+    alignItems: 'flex-start',
+    bottom: space.sm,
+    gap: 2,
+    left: space.sm,
+    position: 'absolute',
+  },
+  badge: {
     ...row,
     backgroundColor: colors.title,
     borderRadius: radius.chip,
-    bottom: space.sm,
     gap: space.xs,
-    left: space.sm,
     paddingHorizontal: 6,
     paddingVertical: 3,
-    position: 'absolute',
   },
-  length: { color: colors.onPrimary, fontSize: 11 },
+  badgeText: { ...text.label, color: colors.onPrimary, fontSize: 11 },
   favorite: {
     height: TOUCH_SIZE,
     left: 0,
@@ -53,6 +58,7 @@ export const bannerStyles = StyleSheet.create({
   banner: {
     ...row,
     backgroundColor: colors.warningSurface,
+    minHeight: TOUCH_SIZE,
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: space.xs,
@@ -68,6 +74,11 @@ export const checkMarkStyles = StyleSheet.create({
 
 export const confirmPickSheetStyles = StyleSheet.create({
   buttons: { gap: space.xs },
+  count: { paddingBottom: space.sm, textAlign: 'center' },
+});
+
+export const tripChoiceStyles = StyleSheet.create({
+  indent: { width: 24 },
 });
 
 export const dayHeadingStyles = StyleSheet.create({

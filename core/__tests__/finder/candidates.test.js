@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { findCandidates, placesVisited } from '#core/finder';
+import {
+  combineCandidates,
+  findBuiltTrip,
+  findCandidates,
+  placesVisited,
+  searchLibrary,
+} from '#core/finder';
 import {
   AUGSBURG,
   date,
@@ -37,6 +43,22 @@ describe('home', () => {
     ]);
   });
 
+  test.each([1, 3, 7])('shows in six weeks of photos, taken every %i days', (step) => {
+    expect(spans([stay(MUNICH, 0, 42, step), stay(ROME, 43, 47)])).toEqual([[43, 47]]);
+    const around = [stay(MUNICH, 0, 20, step), stay(ROME, 22, 26), stay(MUNICH, 28, 42, step)];
+    expect(spans(around)).toEqual([[22, 26]]);
+  });
+
+  test('is not the base of a long holiday, nor the hub of a tour', () => {
+    expect(spans([stay(ROME, 0, 27), stay(FLORENCE, 28, 29)])).toEqual([[0, 29]]);
+    const busy = [0, 1, 2].map(() => stay(ROME, 0, 41));
+    expect(spans([...busy, stay(FLORENCE, 42)])).toEqual([[0, 42]]);
+    const tour = [FLORENCE, MUNICH, HAMBURG].map((town, at) =>
+      stay(town, at * 12 + 1, at * 12 + 11),
+    );
+    expect(spans([stay(ROME, 0, 36, 12), ...tour])).toEqual([[0, 36]]);
+  });
+
   test('moves, and visits to the new one before and the old one after are trips', () => {
     const homes = [stay(MUNICH, 0, 196, 7), stay(HAMBURG, 200, 400, 7)];
     const visits = [stay(HAMBURG, 170, 171), stay(MUNICH, 230, 232)];
@@ -62,10 +84,46 @@ describe('a trip', () => {
   });
 
   test('outlasts two days without photos, and ends at three', () => {
-    expect(spans([stay(ROME, 0), stay(ROME, 3), stay(ROME, 7)])).toEqual([
+    expect(spans([stay(ROME, 0), stay(HAMBURG, 3), stay(ROME, 7)])).toEqual([
       [0, 3],
       [7, 7],
     ]);
+  });
+
+  test('outlasts 14 days without photos if it goes on in the same region', () => {
+    expect(spans([stay(MUNICH, 0, 1), stay(AUGSBURG, 15), stay(MUNICH, 30)])).toEqual([
+      [0, 15],
+      [30, 30],
+    ]);
+  });
+
+  test('offers what has no GPS from the day before and after, and lists all else as in no trip', () => {
+    const [early, before, after] = [98, 99, 102].map((day) => entry(day, { time: '20:00:00' }));
+    const [undated, lone] = [entry(0, { localTime: null }), entry(120, HAMBURG)];
+    const entries = [...atHome(), ...stay(ROME, 100, 101), early, before, after, undated, lone];
+    const [trip, rest] = findCandidates(entries);
+    expect(trip.offered).toEqual([
+      { entry: before, reason: 'dayBefore' },
+      { entry: after, reason: 'dayAfter' },
+    ]);
+    expect(rest.offered.slice(0, 4)).toMatchObject([
+      { entry: undated, reason: 'undated' },
+      { entry: early, reason: 'placeless' },
+      { entry: lone, reason: 'lone' },
+      { reason: 'home' },
+    ]);
+  });
+
+  test('is built if one of the same days exists, and not for one day in common', () => {
+    const [trip] = findCandidates(stay(ROME, 10, 13));
+    const isBuilt = (dates) => Boolean(findBuiltTrip(trip, [dates], date(40)));
+    const live = { startDate: date(9), endDate: null };
+    expect([rangeOf(10, 13), rangeOf(11, 11), rangeOf(0, 99), live].map(isBuilt)).not.toContain(
+      false,
+    );
+    expect([rangeOf(13, 20), rangeOf(20, 23), { startDate: null }].map(isBuilt)).not.toContain(
+      true,
+    );
   });
 
   test('takes photos without GPS on its own days, and they carry it over a silence', () => {
@@ -136,9 +194,9 @@ describe('a search', () => {
   test('by dates cuts trips to them, and offers all their photos if any are left over', () => {
     expect(spans(library(), { range: rangeOf(101, 110) })).toEqual([[101, 103]]);
     const found = findCandidates(library().flat(), { range: rangeOf(98, 101) });
-    expect(found.map(({ isAllDates, moments }) => [isAllDates, moments.length])).toEqual([
-      [false, 4],
-      [true, 6],
+    expect(found.map(({ kind, moments, whole }) => [kind, moments.length, whole])).toEqual([
+      ['trip', 4, rangeOf(100, 103)],
+      ['dates', 6, null],
     ]);
   });
 });
@@ -159,6 +217,14 @@ describe('for any library', () => {
     });
   });
 
+  test('the results taken together hold or offer every photo, once', () => {
+    check(libraries, (entries) => {
+      const { moments, offered } = combineCandidates(findCandidates(entries));
+      const ids = [...moments, ...offered].map((each) => each.entry.id);
+      expect(ids.sort()).toEqual(entries.map(({ id }) => id).sort());
+    });
+  });
+
   test('a date range gives its photos, all and only', () => {
     check(libraries, fc.nat(250), fc.nat(60), (entries, first, length) => {
       const range = rangeOf(first, first + length);
@@ -171,4 +237,19 @@ describe('for any library', () => {
       );
     });
   });
+});
+
+test('a large library is searched in slices, at whose seams nothing changes', () => {
+  const TOKYO = { lat: 35.68, lon: 139.69, zone: 'Asia/Tokyo' };
+  // Each day starts with a stale fix, which only the night before shows to be impossible.
+  const days = Array.from({ length: 900 }, (_, day) => [
+    entry(day, { ...MUNICH, time: '00:01:00' }),
+    entry(day, { ...TOKYO, time: '00:02:00' }),
+    entry(day, { ...TOKYO, time: '23:59:00' }),
+  ]);
+  const entries = [...stay(TOKYO, -1), entry(-1, { ...TOKYO, time: '23:59:00' }), ...days.flat()];
+  expect([...searchLibrary([...entries])].length).toBeGreaterThan(10);
+  const { moments } = findCandidates(entries, { range: rangeOf(-1, 900) }).at(-1);
+  expect(moments.map((moment) => moment.entry)).toEqual(entries);
+  expect(moments.filter(({ position }) => position?.lat === MUNICH.lat)).toEqual([]);
 });

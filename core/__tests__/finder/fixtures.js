@@ -32,6 +32,7 @@ export function stay(spot, first, last = first, step = 1) {
 
 export const spansOf = (candidates) =>
   candidates
+    .filter(({ kind }) => kind !== 'rest')
     .map(({ startDate, endDate }) => [startDate, endDate])
     .map((dates) => dates.map((each) => Date.parse(each) / DAY_MS - FIRST_DAY))
     .reverse();

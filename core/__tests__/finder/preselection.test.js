@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findCandidates, preselect, findRivals, scoreSharpness } from '#core/finder';
+import { findCandidates, preselect, findRivals, measureLook } from '#core/finder';
 import { date, entry } from './fixtures.js';
 
 const at = (seconds, reading) =>
@@ -7,6 +7,20 @@ const at = (seconds, reading) =>
 const candidateOf = (entries) =>
   findCandidates(entries, { range: { startDate: date(0), endDate: date(0) } })[0];
 const reasonsOf = ({ leftOut }) => leftOut.map(({ reason }) => reason);
+
+const SIDE = 32;
+const draw = (shadeAt) => ({
+  pixels: Uint8Array.from({ length: SIDE * SIDE }, (_, n) =>
+    shadeAt(n % SIDE, Math.floor(n / SIDE)),
+  ),
+  width: SIDE,
+  height: SIDE,
+});
+const SKY = measureLook(draw((_x, y) => (y < 16 ? 200 : 60)));
+const SKY_TILTED = measureLook(draw((x, y) => (y + x / 16 < 16 ? 220 : 75)));
+const WALL = measureLook(draw((x) => (x < 16 ? 200 : 60)));
+const alike = (entries, sharpest) =>
+  new Map(entries.map((each) => [each.id, { ...SKY, sharpness: each === sharpest ? 9 : 1 }]));
 
 test('favorites come first; screenshots stay out even as favorites, and so do saved pictures', () => {
   const [plain, favorite] = [at(0), at(10, { isFavorite: true })];
@@ -23,19 +37,30 @@ test('a burst chains by gaps of at most 2 s, and its sharpest frame stays', () =
   const [frames, later] = [[0, 2, 4, 6, 8].map((seconds) => at(seconds)), at(10.001)];
   const candidate = candidateOf([...frames, later]);
   expect(findRivals(candidate)).toEqual(frames);
-  const result = preselect(candidate, new Map(frames.map(({ id }, n) => [id, n === 3 ? 9 : 1])));
+  const result = preselect(candidate, alike(frames, frames[3]));
   expect([result.chosen, reasonsOf(result)]).toEqual([[frames[3], later], Array(4).fill('burst')]);
 });
 
-test('of near-duplicates the favorite stays, with no need to measure', () => {
+test('of near-duplicates the favorite stays', () => {
   const [sharp, favorite] = [at(0), at(1, { isFavorite: true })];
   const candidate = candidateOf([sharp, favorite]);
-  const result = preselect(candidate, new Map([[sharp.id, 9]]));
-  expect([result.chosen, reasonsOf(result), findRivals(candidate)]).toEqual([
-    [favorite],
-    ['duplicate'],
-    [],
-  ]);
+  const result = preselect(candidate, alike([sharp, favorite], sharp));
+  expect([result.chosen, reasonsOf(result)]).toEqual([[favorite], ['duplicate']]);
+});
+
+test('pictures 2 s apart repeat each other only if they are seen to look alike', () => {
+  const entries = [at(0), at(2), at(4)];
+  const choose = (...looks) =>
+    preselect(candidateOf(entries), new Map(looks.map((look, n) => [entries[n].id, look]))).chosen;
+  expect(choose(SKY, WALL, SKY)).toEqual(entries);
+  expect(choose()).toEqual(entries);
+  expect(choose(WALL, SKY, SKY_TILTED)).toHaveLength(2);
+});
+
+test('a quick burst keeps one frame however it moves, and its favorite needs no measuring', () => {
+  const entries = [at(0), at(0.3, { isFavorite: true }), at(0.6)];
+  const candidate = candidateOf(entries);
+  expect([preselect(candidate).chosen, findRivals(candidate)]).toEqual([[entries[1]], []]);
 });
 
 test("a video, and another camera's photo, repeat nothing", () => {
@@ -43,11 +68,11 @@ test("a video, and another camera's photo, repeat nothing", () => {
   expect(preselect(candidateOf(entries)).chosen).toEqual(entries);
 });
 
-test('every entry is chosen or left out, and no two chosen are within 2 s', () => {
+test('every entry is chosen or left out, and no two alike that are chosen are within 2 s', () => {
   const flags = fc.record({ isFavorite: fc.boolean(), isScreenshot: fc.boolean() });
   const property = fc.property(fc.array(fc.tuple(fc.nat(30), flags), { minLength: 1 }), (rows) => {
     const entries = rows.map((row) => at(...row));
-    const { chosen, leftOut } = preselect(candidateOf(entries));
+    const { chosen, leftOut } = preselect(candidateOf(entries), alike(entries));
     const ids = (list) => list.map(({ id }) => id).sort();
     expect(ids([...chosen, ...leftOut.map((each) => each.entry)])).toEqual(ids(entries));
     const times = chosen.map(({ wallClock }) => wallClock).sort();
@@ -61,7 +86,8 @@ test('blurring any picture lowers its sharpness', () => {
   const pictures = fc.uint8Array({ minLength: side * side, maxLength: side * side });
   const property = fc.property(pictures, (pixels) => {
     const shaken = pixels.map((value, n) => (value + (pixels[n + 1] ?? value)) / 2);
-    const measure = (values) => scoreSharpness({ pixels: values, width: side, height: side });
+    const measure = (values) =>
+      measureLook({ pixels: values, width: side, height: side }).sharpness;
     expect(measure(shaken)).toBeLessThan(measure(pixels));
   });
   fc.assert(property, { seed: 1 });

@@ -1,10 +1,14 @@
 import countBy from 'lodash/countBy.js';
+import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { countUpTo } from '../route/sorted.js';
 import { findAreas, isWithin } from './areas.js';
 
 // A place can be home if it has photos in five weeks of a half year, spread over two months.
 const HOME = { weeks: 5, withinDays: 183, overDays: 56 };
+const BRIEF_HOME = { weeks: 4, overDays: 35, photosPerDay: 5 };
 // Moving home takes this many weeks of photos as evidence. A holiday, there and back, needs ten.
 const MOVE_COST_WEEKS = 5;
 const MOVING_DAYS = 2;
@@ -20,6 +24,28 @@ function couldBeHome({ days }) {
     while (weekly[last + 1] - day <= HOME.withinDays) last += 1;
     return last - first + 1 >= HOME.weeks && weekly[last] - day >= HOME.overDays;
   });
+}
+
+/**
+ * The home, as a list of one or none, in photos of too few weeks to show a lasting one. It has more
+ * weeks than everywhere else together, and fewer photos a day than a long holiday would.
+ */
+function findBriefHome(areas) {
+  const countWeeks = (days) => uniqBy(days, weekOf).length;
+  const main = maxBy(areas, ({ days }) => countWeeks(days));
+  const others = areas.filter((area) => area !== main);
+  if (others.length === 0) return [];
+  const daysAway = uniq(others.flatMap(({ days }) => days));
+  const span = main.days.at(-1) - main.days[0] + 1;
+  const holidayPace = Math.max(
+    BRIEF_HOME.photosPerDay,
+    sumBy(others, 'photoCount') / daysAway.length / 2,
+  );
+  const isHome =
+    span >= BRIEF_HOME.overDays &&
+    countWeeks(main.days) >= Math.max(BRIEF_HOME.weeks, countWeeks(daysAway) + 1) &&
+    main.photoCount / span < holidayPace;
+  return isHome ? [main] : [];
 }
 
 /** Each week in an area weighs 1, so that a holiday's daily photos do not outweigh home's few. */
@@ -63,9 +89,13 @@ function commuteDays(area, homeOn) {
 /**
  * Learns where the user lived and worked over time. Returns a test of whether a moment is there.
  */
-export function learnHomes(timeline) {
-  const areas = findAreas(timeline).filter(couldBeHome);
+export function* learnHomes(timeline) {
+  const visited = yield* findAreas(timeline);
+  const lasting = visited.filter(couldBeHome);
+  const areas = lasting.length > 0 ? lasting : findBriefHome(visited);
+  yield;
   const eras = findEras(areas);
+  yield;
   const homeOn = (day) => eras[countUpTo(eras, 'from', day) - 1].area;
   const everyday = new Map();
   const areasOn = (day) => {

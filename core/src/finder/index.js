@@ -1,5 +1,8 @@
-export { findCandidates } from './candidates.js';
+export { findBuiltTrip } from './built.js';
+export { combineCandidates, findCandidates, searchLibrary } from './candidates.js';
+export { dividePick } from './division.js';
 export { createEntry } from './entries.js';
+export { measureLook } from './looks.js';
 export { placesVisited } from './places.js';
-export { preselect, findRivals } from './preselection.js';
-export { scoreSharpness } from './sharpness.js';
+export { findRivals, preselect } from './preselection.js';
+export { eachInSlices, finish } from './slices.js';

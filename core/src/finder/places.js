@@ -5,6 +5,7 @@ import { distanceKm } from '../geo/index.js';
 import { defaultTitle } from '../route/names.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
 import { groupIntoCells } from './areas.js';
+import { finish } from './slices.js';
 
 const BORDER_CELL_DEGREES = 0.02;
 const TOWN_CELL_DEGREES = 0.1;
@@ -16,9 +17,10 @@ const ENOUGH_CITIES = 3;
 const onTheGround = (moments) => moments.filter(({ entry }) => entry.altitudeM < FLIGHT_ALTITUDE_M);
 
 /** Whether any moment lies in a place from the gazetteer's search. Flying over does not count. */
-export function passesThrough(moments, place, { countryCodeAt }) {
+export function* passesThrough(moments, place, { countryCodeAt }) {
   const radiusKm = Math.max(place.radiusKm ?? 0, MIN_PLACE_RADIUS_KM);
-  return groupIntoCells(onTheGround(moments), BORDER_CELL_DEGREES).some(([{ position }]) =>
+  const cells = yield* groupIntoCells(onTheGround(moments), BORDER_CELL_DEGREES);
+  return cells.some(([{ position }]) =>
     place.type === 'country'
       ? countryCodeAt(position) === place.countryCode
       : distanceKm(position, place) <= radiusKm,
@@ -31,7 +33,7 @@ export function passesThrough(moments, place, { countryCodeAt }) {
  * @param {object} gazetteer
  */
 export function placesVisited({ moments }, { describe, countryCodeAt }) {
-  const cells = groupIntoCells(onTheGround(moments), TOWN_CELL_DEGREES);
+  const cells = finish(groupIntoCells(onTheGround(moments), TOWN_CELL_DEGREES));
   const middlePosition = (cell) => cell[cell.length >> 1].position;
   const busiestFirst = sortBy(cells, (cell) => -cell.length);
   // Name at least one place in each country, or the title would leave some countries out.

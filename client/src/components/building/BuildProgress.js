@@ -21,7 +21,7 @@ function toPercent({ step, done, total }) {
   return Math.round(100 * (sum(earlier) + (total ? (BUILD_STEPS[step] * done) / total : 0)));
 }
 
-export function BuildProgress({ onCancel }) {
+export function BuildProgress({ tripNumber, tripCount, onCancel }) {
   const progress = useBuilding();
   const { step, done, total } = progress;
   const percent = toPercent(progress);
@@ -30,7 +30,7 @@ export function BuildProgress({ onCancel }) {
       <StatusBar style="light" />
       <Icon name="map-outline" size={56} color={colors.onPrimary} />
       <Text role="heading" style={[text.header, styles.centred]}>
-        Building your route
+        {tripCount > 1 ? `Building trip ${tripNumber} of ${tripCount}` : 'Building your route'}
       </Text>
       <View
         accessible
@@ -53,4 +53,8 @@ export function BuildProgress({ onCancel }) {
   );
 }
 
-BuildProgress.propTypes = { onCancel: PropTypes.func.isRequired };
+BuildProgress.propTypes = {
+  tripNumber: PropTypes.number.isRequired,
+  tripCount: PropTypes.number.isRequired,
+  onCancel: PropTypes.func.isRequired,
+};

@@ -8,13 +8,15 @@ import { ListRow } from '../common/ListRow';
 import { Page } from '../common/Page';
 
 /** Names each file that could not be read, and why. */
-export function LeftOut({ skipped, hasRoute, onContinue }) {
-  const outcome = hasRoute ? 'The rest are on your route.' : 'There was nothing else to place.';
+export function LeftOut({ skipped, tripCount, onContinue }) {
+  const action = ['Go back', 'Open the route'][tripCount] ?? 'See the trips';
+  const outcome =
+    tripCount > 0 ? 'The rest are on your route.' : 'There was nothing else to place.';
   return (
     <Page
       title="Left out"
       onBack={onContinue}
-      footer={<Button label={hasRoute ? 'Open the route' : 'Go back'} onPress={onContinue} />}
+      footer={<Button label={action} onPress={onContinue} />}
       testID="left-out"
     >
       <FlatList
@@ -35,6 +37,6 @@ export function LeftOut({ skipped, hasRoute, onContinue }) {
 
 LeftOut.propTypes = {
   skipped: PropTypes.array.isRequired,
-  hasRoute: PropTypes.bool.isRequired,
+  tripCount: PropTypes.number.isRequired,
   onContinue: PropTypes.func.isRequired,
 };

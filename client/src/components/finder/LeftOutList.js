@@ -4,6 +4,7 @@ import PropTypes from 'prop-types';
 import { FlatList, Text, View } from 'react-native';
 import { leftOutListStyles as styles } from '../../styles/finder';
 import { colors, text } from '../../theme';
+import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { AssetPhoto } from '../photos/AssetPhoto';
 
@@ -12,39 +13,52 @@ const REASONS = {
   burst: 'Repeat in a burst',
   duplicate: 'Near-duplicate',
   undated: 'Saved or received, with no capture time',
+  dayBefore: 'The day before, with no place',
+  dayAfter: 'The day after, with no place',
+  placeless: 'No place',
+  lone: 'The only photo from that place',
+  home: 'Near home',
 };
 
 const describeAsset = ({ name, createdAt }) =>
-  `${format(createdAt, 'EEE d MMM, HH:mm')} · ${name.split('/').pop()}`;
+  `${createdAt === null ? 'No date' : format(createdAt, 'd MMM yyyy, HH:mm')} · ${name.split('/').pop()}`;
 
-/** What the preselection left out, each with its `reason`. */
-export function LeftOutList({ assets, selectedIds, onToggle }) {
-  function renderAsset({ item: asset }) {
-    const isSelected = selectedIds.has(asset.localAssetId);
+/** What the preselection left out, as `{ entry, reason }`. `onChoose` gets ids, and on or off. */
+export function LeftOutList({ leftOut, showAsset, selectedIds, onChoose }) {
+  const isAll = leftOut.every(({ entry }) => selectedIds.has(entry.id));
+  const listIds = () => leftOut.map(({ entry }) => entry.id);
+
+  function renderRow({ item: { entry, reason } }) {
+    const isSelected = selectedIds.has(entry.id);
     return (
       <ListRow
         role="checkbox"
         aria-checked={isSelected}
-        leading={<AssetPhoto localAssetId={asset.localAssetId} style={styles.photo} />}
-        title={REASONS[asset.reason]}
-        detail={describeAsset(asset)}
+        leading={<AssetPhoto localAssetId={entry.id} style={styles.photo} />}
+        title={REASONS[reason]}
+        detail={describeAsset(showAsset(entry))}
         trailing={
           // The whole row is the control.
           <View aria-hidden style={styles.inert}>
             <Checkbox value={isSelected} color={colors.primary} style={styles.checkbox} />
           </View>
         }
-        onPress={() => onToggle(asset)}
+        onPress={() => onChoose([entry.id], !isSelected)}
         testID="left-out"
       />
     );
   }
   return (
     <FlatList
-      data={assets}
-      keyExtractor={(asset) => asset.localAssetId}
-      renderItem={renderAsset}
-      ListHeaderComponent={<Text style={text.secondary}>Tick any to put it back.</Text>}
+      data={leftOut}
+      keyExtractor={({ entry }) => entry.id}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <Text style={text.secondary}>Tick any that you want.</Text>
+          <Chip label={isAll ? 'Clear' : 'Tick all'} onPress={() => onChoose(listIds(), !isAll)} />
+        </View>
+      }
       contentContainerStyle={styles.list}
       windowSize={5}
     />
@@ -52,7 +66,8 @@ export function LeftOutList({ assets, selectedIds, onToggle }) {
 }
 
 LeftOutList.propTypes = {
-  assets: PropTypes.array.isRequired,
+  leftOut: PropTypes.array.isRequired,
+  showAsset: PropTypes.func.isRequired,
   selectedIds: PropTypes.instanceOf(Set).isRequired,
-  onToggle: PropTypes.func.isRequired,
+  onChoose: PropTypes.func.isRequired,
 };

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { scanStatusStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatCount } from '../../utils/format';
@@ -56,7 +57,9 @@ function describeScan(props) {
 }
 
 /** The state of the search, and what the user can do next. */
-export function ScanStatus({ status, isReading, tripCount, hasResults, place, range }) {
+export function ScanStatus({ status, isReading, kinds, place, range }) {
+  const tripCount = kinds.filter((kind) => kind === 'trip').length;
+  const hasResults = tripCount > 0 || kinds.includes('dates');
   const note = describeScan({ status, isReading, tripCount, hasResults, place, range });
   const soFar = status !== 'done' || isReading ? ' so far' : '';
   return (
@@ -71,6 +74,12 @@ export function ScanStatus({ status, isReading, tripCount, hasResults, place, ra
       {tripCount > 0 ? (
         <Text style={text.title}>{formatCount(tripCount, 'trip') + soFar}</Text>
       ) : null}
+      {kinds.length > 1 ? (
+        <Text style={text.secondary}>Open one, or tick several to take them together.</Text>
+      ) : null}
+      {isReading && status === 'done' && kinds.length === 0 ? (
+        <ActivityIndicator aria-label="Finding trips" />
+      ) : null}
     </View>
   );
 }
@@ -78,8 +87,7 @@ export function ScanStatus({ status, isReading, tripCount, hasResults, place, ra
 ScanStatus.propTypes = {
   status: PropTypes.string.isRequired,
   isReading: PropTypes.bool.isRequired,
-  tripCount: PropTypes.number.isRequired,
-  hasResults: PropTypes.bool.isRequired,
+  kinds: PropTypes.arrayOf(PropTypes.string).isRequired,
   place: PropTypes.object,
   range: PropTypes.object,
 };

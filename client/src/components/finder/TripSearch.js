@@ -1,17 +1,23 @@
+import xor from 'lodash/xor';
 import PropTypes from 'prop-types';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { findCandidates } from '#core/finder';
+import { combineCandidates } from '#core/finder';
 import { CHOOSES_FILES } from '../../services/device/library';
+import { pageStyles } from '../../styles/common';
 import { tripSearchStyles as styles } from '../../styles/finder';
+import { formatCount } from '../../utils/format';
+import { Button } from '../common/Button';
 import { Banner } from '../picker/Banner';
 import { SkippedFiles } from '../picker/SkippedFiles';
 import { useFileChooser } from '../picker/useFileChooser';
 import { CandidateCard } from './CandidateCard';
+import { nameCandidate } from './candidateWords';
 import { DatesField } from './DatesField';
 import { PlaceField } from './PlaceField';
 import { ScanButtons } from './ScanButtons';
 import { ScanStatus } from './ScanStatus';
+import { useCandidates } from './useCandidates';
 import { useDevicePlaces } from './useDevicePlaces';
 import { usePlaceSearch } from './usePlaceSearch';
 import { useScan } from './useScan';
@@ -33,10 +39,20 @@ export function TripSearch({ onOpen }) {
   const { place } = search;
   const { found } = scan;
 
-  const candidates = useMemo(() => {
-    if (!found || !gazetteer) return [];
-    return findCandidates(found.entries, { place, range, readBackTo: found.readBackTo, gazetteer });
-  }, [found, gazetteer, place, range]);
+  const { candidates, assets, isSearching } = useCandidates(found, { place, range, gazetteer });
+  const [tickedIds, setTickedIds] = useState([]);
+  const ticked = candidates.filter(({ id }) => tickedIds.includes(id));
+
+  function open(taken) {
+    const candidate = combineCandidates(taken);
+    onOpen({ candidate, title: nameCandidate(candidate, gazetteer).title, assets });
+  }
+
+  /** Widens the dates to take in a whole trip, and keeps the other results. */
+  function widenRange(whole) {
+    const dates = [range, whole].flatMap(Object.values).sort();
+    setRange({ startDate: dates[0], endDate: dates[3] });
+  }
 
   function stopReading() {
     chooser.cancel();
@@ -49,9 +65,8 @@ export function TripSearch({ onOpen }) {
       <DatesField range={range} onChange={setRange} />
       <ScanStatus
         status={isPartlyRead ? 'partlyRead' : scan.status}
-        isReading={Boolean(chooser.progress)}
-        tripCount={candidates.filter((candidate) => !candidate.isAllDates).length}
-        hasResults={candidates.length > 0}
+        isReading={Boolean(chooser.progress) || isSearching}
+        kinds={candidates.map(({ kind }) => kind)}
         place={place}
         range={range}
       />
@@ -70,7 +85,10 @@ export function TripSearch({ onOpen }) {
           <CandidateCard
             candidate={item}
             gazetteer={gazetteer}
-            onOpen={(title) => onOpen({ candidate: item, title, assets: found.assets })}
+            isTicked={ticked.includes(item)}
+            onTick={candidates.length > 1 ? () => setTickedIds(xor(tickedIds, [item.id])) : null}
+            onOpen={() => open([item])}
+            onWiden={widenRange}
           />
         )}
         ListHeaderComponent={header}
@@ -79,13 +97,23 @@ export function TripSearch({ onOpen }) {
         initialNumToRender={4}
         windowSize={5}
       />
-      <ScanButtons
-        scan={scan}
-        chooser={chooser}
-        onStopReading={stopReading}
-        isReady={Boolean(gazetteer)}
-        mayStart={search.settle}
-      />
+      {ticked.length > 0 ? (
+        <View style={pageStyles.footer}>
+          <Button
+            label={`Review ${formatCount(ticked.length, 'result', 'results as one trip')}`}
+            onPress={() => open(ticked)}
+            testID="review-together"
+          />
+        </View>
+      ) : (
+        <ScanButtons
+          scan={scan}
+          chooser={chooser}
+          onStopReading={stopReading}
+          isReady={Boolean(gazetteer)}
+          mayStart={search.settle}
+        />
+      )}
     </>
   );
 }

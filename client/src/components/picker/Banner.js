@@ -8,14 +8,14 @@ export function Banner({ message, action, onPress, testID }) {
   return (
     <View style={styles.banner} testID={testID}>
       <Text style={[text.secondary, styles.message]}>{message}</Text>
-      <Button kind="text" label={action} onPress={onPress} />
+      {action ? <Button kind="text" label={action} onPress={onPress} /> : null}
     </View>
   );
 }
 
 Banner.propTypes = {
   message: PropTypes.string.isRequired,
-  action: PropTypes.string.isRequired,
+  action: PropTypes.string,
   onPress: PropTypes.func.isRequired,
   testID: PropTypes.string,
 };

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { ActivityIndicator } from 'react-native-paper';
 import { CHOOSES_FILES } from '../../services/device/library';
+import { useStandings } from '../../stores/picks';
 import { libraryPickerStyles as styles } from '../../styles/picker';
 import { Button } from '../common/Button';
 import { MessageCard } from '../common/MessageCard';
@@ -11,6 +12,7 @@ import { PickFooter } from './PickFooter';
 import { checkCount } from './pickWords';
 import { ReadingProgress } from './ReadingProgress';
 import { SkippedFiles } from './SkippedFiles';
+import { StandingNotice } from './StandingNotice';
 import { useFileChooser } from './useFileChooser';
 import { useLibrary } from './useLibrary';
 import { useSelection } from './useSelection';
@@ -46,8 +48,9 @@ EmptyLibrary.propTypes = { onChoose: PropTypes.func.isRequired };
 
 export function LibraryPicker({ tripId }) {
   const library = useLibrary();
-  const selection = useSelection(library);
-  const chooser = useFileChooser({ checkCount, onChosen: selection.add });
+  const findStanding = useStandings(tripId);
+  const selection = useSelection(library, findStanding);
+  const chooser = useFileChooser({ checkCount, onChosen: selection.addNew });
   const { selected } = selection;
 
   if (chooser.progress) return <ReadingProgress {...chooser.progress} />;
@@ -86,7 +89,16 @@ export function LibraryPicker({ tripId }) {
         onChoose={chooser.choose}
       />
       {notices}
+      {library.next === null ? (
+        <StandingNotice
+          assets={library.assets}
+          findStanding={findStanding}
+          selectedIds={selection.ids}
+          onTick={selection.add}
+        />
+      ) : null}
       <PhotoGrid
+        findStanding={findStanding}
         assets={library.assets}
         selectedIds={selection.ids}
         onToggle={selection.toggle}

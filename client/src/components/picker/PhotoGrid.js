@@ -6,6 +6,7 @@ import { TOUCH_SIZE } from '../../theme';
 import { AssetTile } from './AssetTile';
 import { DayHeading } from './DayHeading';
 import { dayRows } from './dayRows';
+import { isGroupSelected } from './useSelection';
 
 const WIDEST_TILE = 128;
 // A browser decodes every thumbnail itself, so tiles out of sight would delay those in it.
@@ -16,7 +17,7 @@ const SCREENS_DRAWN = Platform.OS === 'web' ? 2 : 5;
  * `onToggleDay` gets that day's assets; `onToggleFavorite` puts a heart on each selected tile.
  */
 export function PhotoGrid(props) {
-  const { assets, selectedIds, favoriteIds, header, onEndReached } = props;
+  const { assets, selectedIds, favoriteIds, findStanding, header, onEndReached } = props;
   const { onToggle, onToggleDay, onToggleFavorite } = props;
   const { width, fontScale } = useWindowDimensions();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -27,14 +28,13 @@ export function PhotoGrid(props) {
     () => dayRows(assets, { columns, headingHeight, lineHeight: side + GAP }),
     [assets, columns, headingHeight, side],
   );
-  const isSelected = (asset) => selectedIds.has(asset.localAssetId);
 
   const renderRow = ({ item: row }) =>
     row.isHeading ? (
       <DayHeading
         assets={row.assets}
         height={row.length}
-        isSelected={row.assets.every(isSelected)}
+        isSelected={isGroupSelected(row.assets, selectedIds, findStanding)}
         onToggle={onToggleDay}
       />
     ) : (
@@ -44,7 +44,8 @@ export function PhotoGrid(props) {
             key={asset.localAssetId}
             asset={asset}
             side={side}
-            isSelected={isSelected(asset)}
+            isSelected={selectedIds.has(asset.localAssetId)}
+            standing={findStanding(asset.localAssetId)}
             isFavorite={favoriteIds?.has(asset.localAssetId)}
             onToggle={onToggle}
             onToggleFavorite={onToggleFavorite}
@@ -79,6 +80,7 @@ PhotoGrid.propTypes = {
   assets: PropTypes.array.isRequired,
   selectedIds: PropTypes.instanceOf(Set).isRequired,
   favoriteIds: PropTypes.instanceOf(Set),
+  findStanding: PropTypes.func.isRequired,
   header: PropTypes.node,
   onToggle: PropTypes.func.isRequired,
   onToggleDay: PropTypes.func.isRequired,

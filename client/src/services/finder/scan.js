@@ -1,5 +1,6 @@
-import { createEntry } from '#core/finder';
-import { DAY_MS, HOUR_MS } from '#core/time';
+import { createEntry, eachInSlices } from '#core/finder';
+import { DAY_MS } from '#core/time';
+import { runInTurns } from '../../utils/runInTurns';
 import { listAssets, readAssets } from '../device/library';
 import { loadDevicePlaces } from '../places';
 import { openCache } from './cache';
@@ -7,13 +8,13 @@ import { openCache } from './cache';
 const PAGE_SIZE = 200;
 // Each report goes over all entries so far. Ever longer gaps between them keep the total linear.
 const REPORT_GROWTH = 1.5;
-// A range is in the local dates of the trip, and the library's times are instants.
-const WIDEST_ZONE_MS = 14 * HOUR_MS;
+// The weeks around a range show whether it cuts a trip short, and where home is.
+const MARGIN_MS = 31 * DAY_MS;
 
 const toInstants = (range) =>
   range && {
-    from: Date.parse(range.startDate) - WIDEST_ZONE_MS,
-    to: Date.parse(range.endDate) + DAY_MS + WIDEST_ZONE_MS,
+    from: Date.parse(range.startDate) - MARGIN_MS,
+    to: Date.parse(range.endDate) + DAY_MS + MARGIN_MS,
   };
 
 /** Reads a page's uncached assets into the cache, and resolves to those that were unreadable. */
@@ -31,11 +32,23 @@ async function readNew(page, cache, { signal, onRead }) {
   return skipped;
 }
 
-/** What earlier scans read outside a range: it is never shown, but tells where home is. */
-function entriesAround(range, cache) {
+/**
+ * The entries of the listed assets. With a range, also what earlier scans read outside it, which is
+ * never shown but tells where home is.
+ */
+function* collectEntries(assets, range, cache) {
+  const entries = [];
+  yield* eachInSlices([...assets.values()], (asset) => {
+    const entry = cache.entryOf(asset);
+    if (entry) entries.push(entry);
+  });
+  if (!range) return entries;
   const { from, to } = toInstants(range);
-  const isOutside = (time) => time < from - DAY_MS || time > to + DAY_MS;
-  return cache.entries().filter((entry) => isOutside(entry.wallClock ?? entry.utc));
+  const isOutside = (time) => time !== null && (time < from || time > to);
+  yield* eachInSlices(cache.entries(), (entry) => {
+    if (isOutside(entry.wallClock ?? entry.utc) && !assets.has(entry.id)) entries.push(entry);
+  });
+  return entries;
 }
 
 /**
@@ -50,10 +63,9 @@ export async function scanLibrary({ range, signal, onProgress, onFound }) {
   let readBackTo = Date.now();
   let reportedCount = 0;
 
-  function report() {
-    const listed = [...assets.values()].map(cache.entryOf).filter(Boolean);
-    const around = range ? entriesAround(range, cache).filter(({ id }) => !assets.has(id)) : [];
-    onFound({ entries: [...listed, ...around], assets, skipped: [...skipped], readBackTo });
+  async function report() {
+    const entries = await runInTurns(collectEntries(assets, range, cache));
+    onFound({ entries, assets, skipped: [...skipped], readBackTo });
     reportedCount = assets.size;
     return cache.save();
   }

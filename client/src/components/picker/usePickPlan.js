@@ -1,0 +1,77 @@
+import attempt from 'lodash/attempt';
+import sumBy from 'lodash/sumBy';
+import throttle from 'lodash/throttle';
+import { useEffect, useMemo, useState } from 'react';
+import { Refusal } from '#core/route';
+import { forecastTrip, surveyPick } from '../../services/finder/survey';
+import { useTargetTrip } from '../../stores/picks';
+import { useSession } from '../../stores/session';
+import { logError } from '../../utils/errors';
+
+const PROGRESS_EVERY_MS = 100;
+
+function useSurvey(assets) {
+  const [state, setState] = useState({ survey: null, isReading: true });
+  const [done, setDone] = useState(0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = throttle(setDone, PROGRESS_EVERY_MS);
+    const settle = (survey) => signal.aborted || setState({ survey, isReading: false });
+    // Building meets the same failure, and offers to try again.
+    surveyPick(assets, { onProgress, signal }).then(settle, (error) => {
+      if (!signal.aborted) logError('Surveying a pick', error);
+      settle(null);
+    });
+    return () => {
+      controller.abort();
+      onProgress.cancel();
+    };
+  }, [assets]);
+
+  return { ...state, done };
+}
+
+/** The assets of each trip to build. Unreadable ones go along, so that Building names them. */
+function listParts({ all, trips, rest, unreadable }, take, keepsRest) {
+  if (take === 'all') return [all];
+  const taken = trips
+    .filter(({ id }) => take === 'each' || take === id)
+    .map(({ assets }) => assets);
+  const [first, ...others] = take === 'each' && keepsRest && rest.length ? [...taken, rest] : taken;
+  return [[...first, ...unreadable], ...others];
+}
+
+function forecastParts(parts, userId, trip) {
+  const forecasts = attempt(() => parts.map((assets) => forecastTrip(assets, userId, trip)));
+  if (forecasts instanceof Refusal) return { refusal: forecasts.message };
+  if (forecasts instanceof Error) throw forecasts;
+  return {
+    added: forecasts.flatMap(({ added }) => added),
+    repeatCount: sumBy(forecasts, 'repeatCount'),
+    waitingCount: sumBy(forecasts, 'waitingCount'),
+    route: forecasts.length === 1 ? forecasts[0].route : null,
+  };
+}
+
+/**
+ * What Confirm would do with a pick. `take` is 'all' (as one trip), 'each' (as its own) or the id of
+ * the one trip to take. `isOneTrip` says that the user has already put these photos together.
+ */
+export function usePickPlan(assets, { tripId, isOneTrip }) {
+  const { survey, isReading, done } = useSurvey(assets);
+  const trip = useTargetTrip(tripId);
+  const userId = useSession((session) => session.user?.id);
+  const [chosen, setTake] = useState(null);
+  const [keepsRest, setKeepsRest] = useState(true);
+  const take = chosen ?? (survey?.areFarApart && !tripId && !isOneTrip ? 'each' : 'all');
+
+  const outlook = useMemo(() => {
+    if (!survey) return { parts: [assets], added: assets };
+    const parts = listParts(survey, take, keepsRest);
+    return { parts, ...forecastParts(parts, userId, trip) };
+  }, [assets, survey, take, keepsRest, userId, trip]);
+
+  return { ...outlook, survey, isReading, done, take, setTake, keepsRest, setKeepsRest };
+}
