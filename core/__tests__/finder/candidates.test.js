@@ -114,6 +114,12 @@ describe('a trip', () => {
     ]);
   });
 
+  test("takes a chat's picture on the day that its name gives", () => {
+    const chat = entry(0, { localTime: null, name: 'IMG-20220104-WA0003.jpg' });
+    const [trip, ...others] = findCandidates([...stay(ROME, 0, 1), chat]);
+    expect([trip.moments.map((moment) => moment.entry).includes(chat), others]).toEqual([true, []]);
+  });
+
   test('is built if one of the same days exists, and not for one day in common', () => {
     const [trip] = findCandidates(stay(ROME, 10, 13));
     const isBuilt = (dates) => Boolean(findBuiltTrip(trip, [dates], date(40)));
@@ -240,14 +246,13 @@ describe('for any library', () => {
 });
 
 test('a large library is searched in slices, at whose seams nothing changes', () => {
-  const TOKYO = { lat: 35.68, lon: 139.69, zone: 'Asia/Tokyo' };
   // Each day starts with a stale fix, which only the night before shows to be impossible.
   const days = Array.from({ length: 900 }, (_, day) => [
     entry(day, { ...MUNICH, time: '00:01:00' }),
-    entry(day, { ...TOKYO, time: '00:02:00' }),
-    entry(day, { ...TOKYO, time: '23:59:00' }),
+    entry(day, { ...ROME, time: '00:02:00' }),
+    entry(day, { ...ROME, time: '23:59:00' }),
   ]);
-  const entries = [...stay(TOKYO, -1), entry(-1, { ...TOKYO, time: '23:59:00' }), ...days.flat()];
+  const entries = [...stay(ROME, -1), entry(-1, { ...ROME, time: '23:59:00' }), ...days.flat()];
   expect([...searchLibrary([...entries])].length).toBeGreaterThan(10);
   const { moments } = findCandidates(entries, { range: rangeOf(-1, 900) }).at(-1);
   expect(moments.map((moment) => moment.entry)).toEqual(entries);

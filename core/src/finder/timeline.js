@@ -51,7 +51,8 @@ export function* buildTimeline(entries) {
   let timeZone = ordered.find((moment) => moment.position)?.position.timeZone ?? 'UTC';
   yield* eachInSlices(ordered, ({ item, takenAt, wallClock, position }) => {
     timeZone = position?.timeZone ?? timeZone;
-    const isOwnClock = wallClock !== null && (!position || item.offsetMinutes === null);
+    const isOwnClock =
+      wallClock !== null && (!position || (item.offsetMinutes ?? item.utc) === null);
     const day = isOwnClock ? Math.floor(wallClock / DAY_MS) : localDay(takenAt, timeZone);
     timeline.push({ entry: item, takenAt, day, position: item.flaw ? null : position });
   });

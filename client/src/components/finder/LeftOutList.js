@@ -20,8 +20,10 @@ const REASONS = {
   home: 'Near home',
 };
 
-const describeAsset = ({ name, createdAt }) =>
-  `${createdAt === null ? 'No date' : format(createdAt, 'd MMM yyyy, HH:mm')} · ${name.split('/').pop()}`;
+function describeAsset({ name, createdAt }, reason) {
+  const pattern = reason === 'undated' ? 'd MMM yyyy' : 'd MMM yyyy, HH:mm';
+  return `${createdAt === null ? 'No date' : format(createdAt, pattern)} · ${name.split('/').pop()}`;
+}
 
 /** What the preselection left out, as `{ entry, reason }`. `onChoose` gets ids, and on or off. */
 export function LeftOutList({ leftOut, showAsset, selectedIds, onChoose }) {
@@ -36,7 +38,7 @@ export function LeftOutList({ leftOut, showAsset, selectedIds, onChoose }) {
         aria-checked={isSelected}
         leading={<AssetPhoto localAssetId={entry.id} style={styles.photo} />}
         title={REASONS[reason]}
-        detail={describeAsset(showAsset(entry))}
+        detail={describeAsset(showAsset(entry), reason)}
         trailing={
           // The whole row is the control.
           <View aria-hidden style={styles.inert}>

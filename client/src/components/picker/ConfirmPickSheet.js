@@ -85,7 +85,7 @@ export function ConfirmPickSheet({ assets: picked, tripId, favoriteIds, isOneTri
         <ListRow
           icon="cloud-upload-outline"
           title="Nothing has left this device yet"
-          detail={`Confirm sends smaller copies${hasVideos ? ', each video as one still,' : ''} with their times and places, to make the route.`}
+          detail={`Confirm sends smaller copies${hasVideos ? ', each video as one still,' : ''} with their names, times and places, to make the route.`}
         />
         <ListRow
           icon="lock-closed-outline"

@@ -39,8 +39,8 @@ function listParts({ all, trips, rest, unreadable }, take, keepsRest) {
   const taken = trips
     .filter(({ id }) => take === 'each' || take === id)
     .map(({ assets }) => assets);
-  const [first, ...others] = take === 'each' && keepsRest && rest.length ? [...taken, rest] : taken;
-  return [[...first, ...unreadable], ...others];
+  const parts = take === 'each' && keepsRest && rest.length > 0 ? [...taken, rest] : taken;
+  return [...parts.slice(0, -1), [...parts.at(-1), ...unreadable]];
 }
 
 function forecastParts(parts, userId, trip) {
