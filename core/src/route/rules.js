@@ -6,6 +6,8 @@ export const TOLERANCE_KM = 1e-5;
 export const STOP_RADIUS_KM = 2;
 export const STOP_GAP_MS = 6 * HOUR_MS;
 export const NEAREST_STOP_MS = 3 * HOUR_MS;
+/** Photos taken further than this from a stay are of another visit to its place. */
+export const SAME_VISIT_MS = 24 * HOUR_MS;
 export const LANDMARK_CONFIDENCE = 0.8;
 export const TOP_SPEED_KMH = 1200;
 export const FLIGHT_ALTITUDE_M = 9000;
@@ -21,7 +23,9 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_FILE_NAME_LENGTH = 255;
 /** A name of only zero-width characters would look blank. */
 export const SHOWS_SOMETHING = /[\p{L}\p{N}\p{P}\p{S}]/u;
-export const MAX_SHIFT_MINUTES = 48 * 60;
+/** A clock can be out by any amount, so this only spans the years in which a time is believed. */
+export const MAX_SHIFT_MINUTES = 210 * 366 * 24 * 60;
+export const MAX_MERGED_STOPS = 1000;
 
 export const MODES = ['plane', 'train', 'car', 'bus', 'boat', 'bike', 'walking'];
 
