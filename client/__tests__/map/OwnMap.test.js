@@ -212,3 +212,12 @@ test('inside one city, landmarks carry the map', async () => {
   await showMap({ route: routeThrough(ROME, VATICAN) });
   expect(labels()).toContain('Piazza Navona');
 });
+
+test('the map fits the route again when the selected stop is removed', async () => {
+  const shorter = { stops: ITALY.stops.slice(0, 2), legs: ITALY.legs.slice(0, 1) };
+  const change = await showMap({ route: shorter });
+  const fitted = placeOf('pin-0');
+  await change({ route: ITALY, selectedStopId: 's2' });
+  await change({ route: shorter });
+  expect(placeOf('pin-0')).toEqual(near(fitted));
+});

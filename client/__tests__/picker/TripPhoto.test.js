@@ -63,3 +63,14 @@ test('a placeholder gives way to the picture once it is uploaded', async () => {
   await act(async () => useWorkspace.setState({ trips: { trip: { uploadedCount: 1 } } }));
   expect(await shownUri()).toBe('data:image/jpeg;base64,AQID');
 });
+
+test('a cover that another device is still uploading appears by itself', async () => {
+  jest.useFakeTimers();
+  apiBytes.mockRejectedValueOnce({ status: 404 }).mockRejectedValueOnce({ status: 404 });
+  renderInApp(<TripPhoto tripId="unopened" item={{ id: 'item' }} isAwaited />);
+  await screen.findByTestId('photo-placeholder');
+  for (let turn = 0; turn < 4; turn += 1) await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(await shownUri()).toBe('data:image/jpeg;base64,AQID');
+  expect(apiBytes).toHaveBeenCalledTimes(3);
+  jest.useRealTimers();
+});

@@ -67,6 +67,7 @@ export const ownMapStyles = StyleSheet.create({
   callout: {
     ...card,
     borderRadius: radius.chip,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },

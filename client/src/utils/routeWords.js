@@ -7,9 +7,10 @@ const HALF_A_YEAR_MS = 183 * DAY_MS;
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** "10:00 – 15:20" in the stop's own zone. Empty for a stop without times, or a non-member's. */
-function formatStay({ arriveAt, departAt, timeZone }) {
+function formatStay({ arriveAt, departAt, timeZone, dayIndex, lastDayIndex }) {
   if (!arriveAt) return '';
   const [from, to] = [arriveAt, departAt].map((instant) => localClock(instant, timeZone).time);
+  if (lastDayIndex > dayIndex) return `${from} – day ${lastDayIndex}, ${to}`;
   return from === to ? from : `${from} – ${to}`;
 }
 

@@ -51,6 +51,7 @@ export function buildLegs(stops, legModes) {
       fromStopId: from.id,
       toStopId: to.id,
       mode: chosen ?? defaultMode(km, !(isOverSea || from.isInFlight || to.isInFlight)),
+      isModeChosen: chosen !== null,
       distanceKm: km,
       crossesSea: isOverSea,
       isOvernight: km <= SAME_PLACE_KM && spansNight(from, to),

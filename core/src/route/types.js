@@ -80,6 +80,7 @@
  * @property {?number} departAt
  * @property {?string} date
  * @property {number} dayIndex 1 on the trip's first day.
+ * @property {number} lastDayIndex Later than `dayIndex` if the stay goes past midnight.
  * @property {boolean} isInFlight Whether its photos were taken from a plane.
  * @property {string[]} itemIds In the order in which they are shown.
  * @property {boolean} hasOwnOrder Whether the user set that order.
@@ -94,6 +95,7 @@
  * @property {string} fromStopId
  * @property {string} toStopId
  * @property {string} mode One of `MODES`: the user's choice, or else the default.
+ * @property {boolean} isModeChosen Whether the user chose it.
  * @property {number} distanceKm Along the great circle.
  * @property {boolean} crossesSea Whether no land route joins its stops.
  * @property {boolean} isOvernight Whether it is only a night spent in one place.

@@ -13,7 +13,17 @@ const PLACE_FIELDS = ['name', 'city', 'cityId', 'country', 'countryCode', 'isInF
 const stopIdAt = (order) => `stop-${order}`;
 
 const outsiderStop = (stop) => ({
-  ...pick(stop, 'order', 'date', 'dayIndex', 'itemIds', 'shotIds', 'bestIds', PLACE_FIELDS),
+  ...pick(
+    stop,
+    'order',
+    'date',
+    'dayIndex',
+    'lastDayIndex',
+    'itemIds',
+    'shotIds',
+    'bestIds',
+    PLACE_FIELDS,
+  ),
   id: stopIdAt(stop.order),
   lat: round(stop.lat, POSITION_DECIMALS),
   lon: round(stop.lon, POSITION_DECIMALS),

@@ -8,10 +8,11 @@ import { Sheet } from '../common/Sheet';
 
 export const mergeEdit = (stops) => ({ type: 'mergeStops', stops: stops.map(({ ref }) => ref) });
 
-function choicesFor(stop, stops) {
+function choicesFor(stop, route) {
+  const { stops } = route;
   const withNeighbour = (key, icon, other) =>
     other && { key, icon, title: other.name, detail: stopWithDay(other), stops: [stop, other] };
-  const visit = sameVisit(stops, stop);
+  const visit = sameVisit(route, stop);
   return [
     withNeighbour('previous', 'arrow-up', stops[stop.order - 1]),
     withNeighbour('next', 'arrow-down', stops[stop.order + 1]),
@@ -30,7 +31,7 @@ export function MergeSheet({ editor, stopId }) {
   return (
     <Sheet title={`Merge ${stop.name} with…`} onClose={editor.close}>
       <ScrollView>
-        {choicesFor(stop, editor.route.stops).map(({ key, stops, ...row }) => (
+        {choicesFor(stop, editor.route).map(({ key, stops, ...row }) => (
           <ListRow
             key={key}
             {...row}

@@ -37,7 +37,7 @@ const noStopsYet = ({ trayItemIds }) =>
 export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
   const { route, open } = editor;
   const insets = useSafeAreaInsets();
-  const mergeCity = (stop) => editor.edit(mergeEdit(sameVisit(route.stops, stop)));
+  const mergeCity = (stop) => editor.edit(mergeEdit(sameVisit(route, stop)));
   const header = (
     <View style={styles.header}>
       <Figures route={route} />

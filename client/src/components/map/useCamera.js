@@ -17,6 +17,7 @@ function bringIntoSight(camera, point, padding) {
 /**
  * A camera that starts on the whole route and keeps it framed until the user moves the map. It
  * flies to a stop when that is selected, and keeps that and a draft pin out from under the insets.
+ * When the selected stop is removed, it goes back to the whole route.
  */
 export function useCamera({ trace, size, padding, selectedStopId, draftPin }) {
   const fitted = useSteadyView(
@@ -25,6 +26,9 @@ export function useCamera({ trace, size, padding, selectedStopId, draftPin }) {
   const [camera] = useState(() => createCamera(fitted));
   const latest = useRef();
   useEffect(() => {
+    const selected = latest.current?.selectedStopId;
+    const isGone = selected && !trace.stops.some(({ id }) => id === selected);
+    if (isGone && !selectedStopId) camera.getState().flyTo(fitted, true);
     latest.current = { trace, padding, selectedStopId };
   });
 

@@ -27,7 +27,13 @@ function TripTile({ trip }) {
     >
       <View style={styles.cover}>
         {trip.cover ? (
-          <TripPhoto tripId={trip.id} item={trip.cover} size="thumb" style={styles.photo} />
+          <TripPhoto
+            tripId={trip.id}
+            item={trip.cover}
+            isAwaited
+            size="thumb"
+            style={styles.photo}
+          />
         ) : (
           <Icon name="map-outline" size={32} />
         )}

@@ -8,15 +8,40 @@ import { orLog } from '../../utils/errors';
 import { Icon } from '../common/Icon';
 import { Picture } from './Picture';
 
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 30_000;
+
+/** Counts up while `isWaiting`, ever more slowly. */
+function useWaits(isWaiting) {
+  const [waits, setWaits] = useState(0);
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const ms = Math.min(FIRST_WAIT_MS * 1.5 ** waits, LONGEST_WAIT_MS);
+    const timer = setTimeout(() => setWaits(waits + 1), ms);
+    return () => clearTimeout(timer);
+  }, [isWaiting, waits]);
+  return waits;
+}
+
 /**
  * The picture that `findUri(signal)` resolves to, or a placeholder where there is none. A missing
- * one is looked for again when the connection returns or `retryKey` changes.
+ * one is looked for again when the connection returns or `retryKey` changes, and from time to time
+ * if it `isAwaited`: another device may still be uploading it.
  */
-export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, testID }) {
+export function Photo({
+  findUri,
+  retryKey,
+  isAwaited,
+  contentFit = 'cover',
+  label,
+  style,
+  testID,
+}) {
   const [found, setFound] = useState(null);
   const reconnections = useReconnections();
   const uri = found?.by === findUri ? found.uri : undefined;
-  const occasion = `${reconnections} ${retryKey}`;
+  const waits = useWaits(isAwaited && uri === null);
+  const occasion = `${reconnections} ${retryKey} ${waits}`;
   const isWanted = uri === undefined || (uri === null && found.occasion !== occasion);
 
   // Records the state when the request began, so that a change during it triggers another try.
@@ -55,6 +80,7 @@ export function Photo({ findUri, retryKey, contentFit = 'cover', label, style, t
 Photo.propTypes = {
   findUri: PropTypes.func.isRequired,
   retryKey: PropTypes.number,
+  isAwaited: PropTypes.bool,
   contentFit: PropTypes.oneOf(['cover', 'contain']),
   label: PropTypes.string,
   style: PropTypes.any,

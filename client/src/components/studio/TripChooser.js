@@ -17,7 +17,9 @@ export function TripChooser({ onChoose, onPickPhotos, onClose }) {
   const renderTrip = ({ item: { id, title, cover, startDate, endDate, stopCount } }) => (
     <ListRow
       icon="map-outline"
-      leading={cover && <TripPhoto tripId={id} item={cover} size="thumb" style={styles.cover} />}
+      leading={
+        cover && <TripPhoto tripId={id} item={cover} isAwaited size="thumb" style={styles.cover} />
+      }
       title={title}
       detail={`${formatDateRange(startDate, endDate)} · ${formatCount(stopCount, 'stop')}`}
       onPress={() => onChoose(id)}

@@ -6,7 +6,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { itineraryRows } from '../../utils/itineraryRows';
 import { routeShape } from '../../utils/shapes';
-import { CityRow, DayRow } from './HeadingRows';
+import { CityRow, DayRow, StayRow } from './HeadingRows';
 import { LegRow } from './LegRow';
 import { StopRow } from './StopRow';
 
@@ -18,6 +18,7 @@ const steady = (Row) => memo(Row, (before, now) => isEqual(shownBy(before), show
 const ROWS = {
   day: { Row: steady(DayRow), height: () => 46 },
   city: { Row: steady(CityRow), height: () => 46 },
+  stay: { Row: steady(StayRow), height: () => 36 },
   leg: { Row: steady(LegRow), height: () => 44 },
   night: { Row: steady(LegRow), height: () => 44 },
   stop: { Row: steady(StopRow), height: (fontScale) => 80 + 38 * fontScale },
@@ -83,12 +84,12 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
     },
   }));
 
-  const renderRow = ({ item: { type, length, stop, leg, stopCount } }) => {
+  const renderRow = ({ item: { type, length, stop, leg, stopCount, days } }) => {
     const { Row } = ROWS[type];
     const isSelected = stop.id === selectedStopId;
     return (
       <View style={{ height: length }}>
-        <Row {...{ route, stop, leg, stopCount, isSelected }} {...handlers} />
+        <Row {...{ route, stop, leg, stopCount, days, isSelected }} {...handlers} />
       </View>
     );
   };
