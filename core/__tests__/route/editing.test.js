@@ -209,6 +209,18 @@ describe('placing by hand', () => {
     expect(trip.layout()).toBe('abc d e nz | xy');
   });
 
+  test('a pin at a place that was visited days before makes a return visit, in its order', () => {
+    trip.add([photo('n', '9 10:00', NAPLES), photo('z', '6 12:00')]);
+    pin('z', ROME);
+    expect([trip.layout(), trip.stops('dayIndex')]).toEqual(['abc d e z n | xy', [1, 2, 3, 6, 9]]);
+  });
+
+  test('a photo whose clock was reset joins the visit, and makes none years before', () => {
+    trip.add([{ localAssetId: 'z', localTime: '2014-01-01T12:00:00' }]);
+    pin('z', FLORENCE);
+    expect([trip.layout(), trip.route.dayCount]).toEqual(['abc zd e | xy', 3]);
+  });
+
   test('a pin elsewhere makes a stop in time order, which later photos can join', () => {
     pin('x', northOf(FLORENCE, 30), { name: 'The farm' });
     trip.add([photo('n', '2 21:00', northOf(FLORENCE, 30.5))]);

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { distanceKm } from '../geo/index.js';
 import { timeFromStop } from './joining.js';
-import { STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
+import { RESET_CLOCK_MS, SAME_VISIT_MS, STOP_RADIUS_KM, TOLERANCE_KM } from './rules.js';
 import { cameraKey } from './trip.js';
 
 const timeFrom = (instant) => (stop) => (stop.isDated ? timeFromStop(stop, instant) : Infinity);
@@ -26,7 +26,8 @@ export function stopsByTime(stops, instant) {
 export const nearestStopInTime = (stops, instant) => minBy(stops, timeFrom(instant));
 
 /**
- * The stops that a pin could join, best first. A place visited on several days has several.
+ * The stops that a pin could join, best first. A photo from days before or after a stay joins none,
+ * since it shows another visit, unless its camera's clock was reset.
  * @param {Stop[]} stops
  * @param {{ lat: number, lon: number }} pin
  * @param {?number} instant When the pinned item was taken, if known.
@@ -34,7 +35,10 @@ export const nearestStopInTime = (stops, instant) => minBy(stops, timeFrom(insta
 export function stopsNear(stops, pin, instant) {
   const near = stops.filter((stop) => distanceKm(stop, pin) <= STOP_RADIUS_KM + TOLERANCE_KM);
   const byDistance = sortBy(near, (stop) => distanceKm(stop, pin));
-  return stopsByTime(byDistance, instant);
+  const isTimeKnown =
+    instant !== null && stops.some((stop) => timeFrom(instant)(stop) <= RESET_CLOCK_MS);
+  const isSameVisit = (stop) => !stop.isDated || timeFromStop(stop, instant) <= SAME_VISIT_MS;
+  return stopsByTime(isTimeKnown ? byDistance.filter(isSameVisit) : byDistance, instant);
 }
 
 /**

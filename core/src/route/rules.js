@@ -8,6 +8,8 @@ export const STOP_GAP_MS = 6 * HOUR_MS;
 export const NEAREST_STOP_MS = 3 * HOUR_MS;
 /** Photos taken further than this from a stay are of another visit to its place. */
 export const SAME_VISIT_MS = 24 * HOUR_MS;
+/** A photo this far from every stop is taken for one whose camera's clock was reset. */
+export const RESET_CLOCK_MS = 183 * 24 * HOUR_MS;
 export const LANDMARK_CONFIDENCE = 0.8;
 export const TOP_SPEED_KMH = 1200;
 export const FLIGHT_ALTITUDE_M = 9000;
@@ -25,7 +27,6 @@ export const MAX_FILE_NAME_LENGTH = 255;
 export const SHOWS_SOMETHING = /[\p{L}\p{N}\p{P}\p{S}]/u;
 /** A clock can be out by any amount, so this only spans the years in which a time is believed. */
 export const MAX_SHIFT_MINUTES = 210 * 366 * 24 * 60;
-export const MAX_MERGED_STOPS = 1000;
 
 export const MODES = ['plane', 'train', 'car', 'bus', 'boat', 'bike', 'walking'];
 
