@@ -28,7 +28,14 @@ test('an outsider gets these fields of a stop, a leg and a photo, and no others'
     ...{ id: 'stop-0', order: 0, lat: 41.9, lon: 12.48, itemIds: [a], isInFlight: false },
     ...{ shotIds: [a], bestIds: [a] },
     ...{ name: 'Rome', city: 'Rome', cityId: 'Rome', country: 'Italy', countryCode: 'IT' },
-    ...{ date: '2026-05-01', dayIndex: 1, isDated: false, arriveAt: null, departAt: null },
+    ...{
+      date: '2026-05-01',
+      dayIndex: 1,
+      lastDayIndex: 1,
+      isDated: false,
+      arriveAt: null,
+      departAt: null,
+    },
   });
   expect(legs).toEqual([
     {
