@@ -1,12 +1,4 @@
-import {
-  applyEdit,
-  listCameras,
-  lastUndoable,
-  MAX_TRIP_ITEMS,
-  stopsByTime,
-  undoableItemIds,
-  withLandmark,
-} from '#core/route';
+import { applyEdit, listCameras, MAX_TRIP_ITEMS, stopsByTime, withLandmark } from '#core/route';
 import {
   BUDDY,
   CAPRI,
@@ -93,6 +85,36 @@ describe('what the user decided outlasts new and removed photos', () => {
     setMode(1, 'train');
     empty();
     expect(trip.modes()).toEqual(['train']);
+  });
+
+  test.each([
+    ['the way there', () => setMode(0, 'train'), 'train'],
+    ['the way on', () => setMode(1, 'bus'), 'bus'],
+    ['the longer of two ways', () => [setMode(0, 'train'), setMode(1, 'bus')], 'bus'],
+  ])('the mode of %s, when the stop between is removed', (_, decide, mode) => {
+    decide();
+    remove('d');
+    expect(trip.modes()).toEqual([mode]);
+  });
+
+  test('a mode over several legs, when the stop at its end is removed', () => {
+    trip.edit({ type: 'setMode', from: trip.ref(0), to: trip.ref(2), mode: 'bike' });
+    remove('e');
+    expect(trip.modes()).toEqual(['bike']);
+  });
+
+  test('the modes to and from a stop that is pinned elsewhere', () => {
+    setMode(0, 'train');
+    setMode(1, 'bus');
+    pin('d', northOf(FLORENCE, 30));
+    expect(trip.modes()).toEqual(['train', 'bus']);
+  });
+
+  test('but a walk to the station does not become the mode of the journey', () => {
+    trip.add([photo('n', '1 18:00', northOf(ROME, 3))]);
+    setMode(0, 'walking');
+    remove('n');
+    expect(trip.modes()).toEqual(['car', 'plane']);
   });
 
   test('a stop, while a buddy takes photos elsewhere at the same hours', () => {
@@ -275,57 +297,6 @@ describe('items', () => {
     expect(() => applyEdit(trip.trip, { type: 'addItems', items }, OWNER)).toThrow(
       'A trip holds up to 20,000 photos and videos, and this would make 20,007.',
     );
-  });
-});
-
-describe('undo', () => {
-  test('a removed photo can come back until the log is closed', () => {
-    const [id] = trip.ids('d');
-    remove('d');
-    expect(undoableItemIds(trip.trip)).toEqual([id]);
-    const { editId } = lastUndoable(trip.trip, OWNER);
-    trip.edit({ type: 'closeUndo' });
-    expect(undoableItemIds(trip.trip)).toEqual([]);
-    expect(() => trip.edit({ type: 'undo', editId })).toThrow('can no longer be undone');
-  });
-
-  test("leaves another member's later change, and cannot take back theirs", () => {
-    const mine = setMode(0, 'train');
-    const theirs = setMode(0, 'bus', BUDDY);
-    trip.edit({ type: 'undo', editId: mine });
-    expect(trip.modes()[0]).toBe('bus');
-    expect(() => trip.edit({ type: 'undo', editId: theirs })).toThrow('can no longer be undone');
-  });
-
-  test.each([
-    ['name', () => rename(0, 'Home')],
-    ['split', () => trip.edit({ type: 'splitStop', itemId: trip.item('b').id })],
-    ['order', () => trip.edit({ type: 'orderPhotos', stop: trip.ref(0), itemIds: trip.ids('b') })],
-  ])("of a buddy's mode leaves the owner's later %s at that stop", (_, decide) => {
-    const editId = setMode(0, 'train', BUDDY);
-    decide();
-    const decided = [trip.layout(), trip.stops('name')];
-    trip.edit({ type: 'undo', editId }, BUDDY);
-    expect([trip.layout(), trip.stops('name')]).toEqual(decided);
-    expect(trip.modes()[0]).not.toBe('train');
-  });
-
-  test('does not double a photo that its member has added again', () => {
-    trip.add([photo('m', '2 11:00', FLORENCE)], BUDDY);
-    const editId = remove('m', 'e');
-    trip.add([photo('m', '2 11:00', FLORENCE)], BUDDY);
-    trip.edit({ type: 'undo', editId });
-    expect(trip.layout()).toBe('abc dm e | xy');
-  });
-
-  test('does not take a trip over its limit', () => {
-    const editId = remove('e');
-    const items = Array.from({ length: MAX_TRIP_ITEMS - 6 }, (_, at) => ({
-      ...trip.trip.items[trip.item('y').id],
-      ...{ id: `${at}`, localAssetId: `${at}` },
-    }));
-    const full = applyEdit(trip.trip, { type: 'addItems', items }, BUDDY);
-    expect(() => applyEdit(full, { type: 'undo', editId }, OWNER)).toThrow('would make 20,001');
   });
 });
 

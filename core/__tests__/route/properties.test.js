@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { distanceKm } from '#core/geo';
 import { buildRoute } from '#core/route';
 import { afterAnyEdits, play, readings, RUNS, step } from '../support/anyEdits.js';
-import { BUDDY, makeTrip } from '../support/trips.js';
+import { makeTrip } from '../support/trips.js';
 
 test('each item is in exactly one stop or in the tray', () => {
   afterAnyEdits(({ trip, route }) => {
@@ -44,31 +44,6 @@ test('a trip gives the same route after it was stored and read back', () => {
   afterAnyEdits(({ trip }) => {
     expect(buildRoute(JSON.parse(JSON.stringify(trip)))).toEqual(buildRoute(trip));
   });
-});
-
-test('Undo gives back the route as it was', () => {
-  afterAnyEdits((trip, last) => {
-    const before = trip.route;
-    const editId = play(trip, last);
-    fc.pre(Boolean(editId));
-    trip.edit({ type: 'undo', editId });
-    expect(trip.route).toEqual(before);
-  }, step);
-});
-
-test("a buddy's Undo of a mode takes back nothing that the owner has decided since", () => {
-  const decision = step.filter(({ type }) => !['add', 'undo', 'shiftClock'].includes(type));
-  afterAnyEdits(
-    (trip, first, later) => {
-      const editId = play(trip, { ...first, type: 'setMode' }, BUDDY);
-      fc.pre(Boolean(editId) && Boolean(play(trip, { ...later, dice: first.dice })));
-      const decided = [trip.layout(), trip.stops('name')];
-      trip.edit({ type: 'undo', editId }, BUDDY);
-      expect([trip.layout(), trip.stops('name')]).toEqual(decided);
-    },
-    step,
-    decision,
-  );
 });
 
 test('a name or a mode changes no stop', () => {

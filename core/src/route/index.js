@@ -2,7 +2,7 @@ export { createAssetLookup } from './assets.js';
 export { findCoverId } from './cover.js';
 export { identifyAsset } from './edits/admission.js';
 export { choosePhotos, inShowingOrder } from './bestPhotos.js';
-export { applyEdit } from './edits/apply.js';
+export { applyEdit, applyInParts } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';
 export { stopNameSchema, titleSchema } from './edits/fields.js';

@@ -18,7 +18,7 @@ export const TABLES = {
   favorites: { kind: 'decision', byItem: true },
   // { stopId, placement, pin }: the kept stop that the item stays in
   holds: { kind: 'decision', byItem: true },
-  // stop id → { lat, lon, timeZone, orderAt, name, photoOrder, ignoresTime }
+  // stop id → { lat, lon, timeZone, orderAt, name, photoOrder, ignoresTime, editId }
   keptStops: { kind: 'decision' },
   // `${stop id}>${stop id}` → mode
   legModes: { kind: 'decision' },

@@ -1,4 +1,5 @@
 // Brings a trip that an earlier release stored up to date. The device and the server both do so.
+import pick from 'lodash/pick.js';
 import { createTables, TABLES, TRIP_FORMAT } from './trip.js';
 
 /** A trip that a later release stored, which this one would damage by changing it. */
@@ -9,9 +10,34 @@ export class NewerFormat extends Error {
   }
 }
 
+/** Format 1 listed the keeping of stops among a step's changes. See `edits/steps.js`. */
+function separateKeeping(step, at, log) {
+  const kept = { stops: [], itemIds: [] };
+  // In these two, the holds are the very decision that Undo takes back.
+  const isDecidedByHolds = ['mergeStops', 'splitStop'].includes(step.type);
+  function separate(table, row) {
+    const [key, before, after] = row;
+    if (before !== null) return [row];
+    if (table === 'keptStops' && key !== step.editId) {
+      const place = pick(after, 'lat', 'lon', 'timeZone', 'orderAt');
+      kept.stops.push([key, null, place]);
+      return [[key, place, after]];
+    }
+    if (table !== 'holds' || isDecidedByHolds || after.placement === 'manual') return [row];
+    kept.itemIds.push(key);
+    return [];
+  }
+  const changes = step.changes.map(([table, rows]) => [
+    table,
+    rows.flatMap((row) => separate(table, row)),
+  ]);
+  const mayBeBuiltOn = log.slice(at).some(({ by }) => by !== step.by);
+  return { ...step, changes, kept: mayBeBuiltOn ? { stops: [], itemIds: [] } : kept };
+}
+
 /** Each step takes a trip of its format to the next. A new table needs none: it starts empty. */
 const STEPS = {
-  1: (trip) => trip,
+  1: (trip) => ({ ...trip, undoLog: trip.undoLog.map(separateKeeping) }),
 };
 
 /**

@@ -1,7 +1,6 @@
 // An edit reuses every object that it does not change, so `===` is enough to find what changed.
 import isPlainObject from 'lodash/isPlainObject.js';
-import { write } from '../route/edits/tables.js';
-import { differences } from '../route/edits/undo.js';
+import { differences, write } from '../route/edits/tables.js';
 
 /**
  * The differences between two versions of a trip, or null if there are none. `fields` has the new

@@ -4,10 +4,10 @@ import { hashAsset } from '../assets.js';
 import { layOutTrip } from '../layout.js';
 import { MAX_SHIFT_MINUTES, MAX_TRIP_ITEMS, STOP_RADIUS_KM } from '../rules.js';
 import { findStop } from '../stopRefs.js';
-import { cameraKey, ITEM_TABLES } from '../trip.js';
+import { cameraKey } from '../trip.js';
 import { admit } from './admission.js';
 import * as field from './fields.js';
-import { dropEmptyStops, keepRemains, releaseGuesses } from './keeping.js';
+import { keepRemains, releaseGuesses } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always, toOwnCamera, toOwnItems } from './rights.js';
 import { erase, put, write } from './tables.js';
@@ -26,14 +26,11 @@ function addItems(trip, { items }, by) {
 
 function removeItems(trip, { itemIds }) {
   const edited = layOutTrip(trip).stops.filter((stop) => trip.keptStops[stop.id]);
-  const removed = ITEM_TABLES.reduce(
-    (next, table) => erase(next, table, itemIds),
-    keepRemains(trip, edited, itemIds),
-  );
+  const removed = erase(keepRemains(trip, edited, itemIds), 'items', itemIds);
   const marks = itemIds
     .filter((id) => trip.items[id])
     .map((id) => [hashAsset(trip.items[id]), true]);
-  return dropEmptyStops(write(removed, 'removedAssets', marks));
+  return write(removed, 'removedAssets', marks);
 }
 
 function setFavorite(trip, { itemId, isFavorite }) {

@@ -1,9 +1,8 @@
 // Stops are derived, so a decision about one needs something that lasts. To "keep" a stop is to
-// record it in `keptStops` and to hold its located there, whatever photos come or go later.
-import { layOutTrip } from '../layout.js';
+// record it in `keptStops` and to hold its located items there, whatever photos come or go later.
+import { layOutTrip, reuseLayout } from '../layout.js';
 import { isLocated } from '../moments.js';
 import { findStop } from '../stopRefs.js';
-import { legEnds, legKey } from '../trip.js';
 import { Refusal } from './refusal.js';
 import { erase, write } from './tables.js';
 
@@ -20,42 +19,65 @@ export function requireNewStopId(trip, id) {
   }
 }
 
-const listAssignments = (trip, moments, stopId) =>
+const listHolds = ({ holds }, moments, stopId) =>
   moments
-    .filter((moment) => trip.holds[moment.item.id]?.stopId !== stopId)
-    .map((moment) => [
-      moment.item.id,
-      { ...moment.assignment, placement: moment.placement, stopId },
-    ]);
+    .filter(({ item }) => holds[item.id]?.stopId !== stopId)
+    .map(({ item, placement }) => [item.id, { ...holds[item.id], placement, stopId }]);
 
 /** Holds moments in a stop. Each goes on showing how it was placed. */
 export const assign = (trip, moments, stopId) =>
-  write(trip, 'holds', listAssignments(trip, moments, stopId));
-
-/** Holds the located that have joined kept stops since, so that the next edit cannot stir them. */
-export function assignNewcomers(trip) {
-  const holds = layOutTrip(trip)
-    .moments.filter(
-      (moment) => !moment.assignment && isLocated(moment) && trip.keptStops[moment.stopId],
-    )
-    .map(({ item, placement, stopId }) => [item.id, { placement, stopId }]);
-  return write(trip, 'holds', holds);
-}
+  write(trip, 'holds', listHolds(trip, moments, stopId));
 
 /** Keeps each `stop` with its located and `others`, copying a table once however many there are. */
-function keepAll(trip, keepings) {
+export function keepAll(trip, keepings) {
   const rows = keepings.map(({ stop: { id, lat, lon, timeZone, orderAt }, decisions }) => [
     id,
     { ...trip.keptStops[id], lat, lon, timeZone, orderAt, ...decisions },
   ]);
   const holds = keepings.flatMap(({ stop, others = [] }) =>
-    listAssignments(trip, [...stop.moments.filter(isLocated), ...others], stop.id),
+    listHolds(trip, [...stop.moments.filter(isLocated), ...others], stop.id),
   );
   return write(write(trip, 'keptStops', rows), 'holds', holds);
 }
 
 /** Keeps a stop, with any `decisions` (name, photoOrder) about it. */
 export const keep = (trip, stop, decisions) => keepAll(trip, [{ stop, decisions }]);
+
+const sequences = new WeakMap();
+
+/** Whether each stop is over before the next begins. */
+function isInSequence(layout) {
+  if (!sequences.has(layout)) {
+    const dated = layout.stops.filter((stop) => stop.isDated);
+    const follows = (stop, at) => at === 0 || dated[at - 1].departAt < stop.arriveAt;
+    sequences.set(layout, dated.every(follows));
+  }
+  return sequences.get(layout);
+}
+
+/** Holding photos where they are moves nothing, unless stops overlap in time and can draw others. */
+const reuseIfUnmoved = (trip, kept) =>
+  isInSequence(layOutTrip(trip)) ? reuseLayout(trip, kept) : kept;
+
+/** Keeps stops of the trip's own layout as they are, which spares laying it out again. */
+export function keepInPlace(trip, stops) {
+  const keepings = stops.map((stop) => ({ stop }));
+  return reuseIfUnmoved(trip, keepAll(trip, keepings));
+}
+
+/** Gives kept stops `fields` that have no bearing on the layout, such as a name. */
+export function label(trip, stopIds, fields) {
+  const rows = stopIds.map((id) => [id, { ...trip.keptStops[id], ...fields }]);
+  return rows.length > 0 ? reuseLayout(trip, write(trip, 'keptStops', rows)) : trip;
+}
+
+/** Holds the located that have joined kept stops since, so that the next edit cannot stir them. */
+export function assignNewcomers(trip) {
+  const holds = layOutTrip(trip)
+    .stops.filter((stop) => trip.keptStops[stop.id])
+    .flatMap((stop) => listHolds(trip, stop.moments.filter(isLocated), stop.id));
+  return holds.length > 0 ? reuseIfUnmoved(trip, write(trip, 'holds', holds)) : trip;
+}
 
 /** Readies stops for the loss of some of their items, so that what is left stays as it is. */
 export function keepRemains(trip, stops, itemIds) {
@@ -76,46 +98,9 @@ export function releaseGuesses(trip, itemIds) {
   const guessed = itemIds.filter((id) => trip.holds[id]?.placement === 'timeNearest');
   if (guessed.length === 0) return trip;
   const located = layOutTrip(trip).moments.filter(
-    (moment) => moment.assignment && isLocated(moment),
+    (moment) => trip.holds[moment.item.id] && isLocated(moment),
   );
   const stopsWithLocated = new Set(located.map((moment) => moment.stopId));
   const freed = guessed.filter((id) => stopsWithLocated.has(trip.holds[id].stopId));
   return erase(trip, 'holds', freed);
-}
-
-/** Forgets the modes to and from a stop. One that goes on through it now spans the gap. */
-function bypass(trip, stopId) {
-  const modes = Object.entries(trip.legModes).map(([key, mode]) => [...legEnds(key), mode]);
-  const inbound = modes.filter(([, to]) => to === stopId);
-  const outbound = modes.filter(([from]) => from === stopId);
-  const through = inbound.flatMap(([from, , mode]) =>
-    outbound.filter((leg) => leg[2] === mode).map(([, to]) => [legKey(from, to), mode]),
-  );
-  const cutOff = [...inbound, ...outbound].map(([from, to]) => legKey(from, to));
-  return write(erase(trip, 'legModes', cutOff), 'legModes', through);
-}
-
-/** Forgets the kept stops that hold nothing any more. */
-export function dropEmptyStops(trip) {
-  const inUse = new Set(Object.values(trip.holds).map((each) => each.stopId));
-  const isEmpty = (id) => !inUse.has(id);
-  const cutOff = new Set(Object.keys(trip.legModes).flatMap(legEnds).filter(isEmpty));
-  const rest = erase(trip, 'keptStops', Object.keys(trip.keptStops).filter(isEmpty));
-  return [...cutOff].reduce(bypass, rest);
-}
-
-/** After an Undo: keeps again the stops that other members' decisions rest on, and drops the rest. */
-export function mendKeptStops(trip) {
-  const needed = new Set([
-    ...Object.values(trip.holds).map(({ stopId }) => stopId),
-    ...Object.keys(trip.legModes).flatMap(legEnds),
-  ]);
-  const keepings = layOutTrip(trip)
-    .stops.filter((stop) => needed.has(stop.id) && !trip.keptStops[stop.id])
-    .map((stop) => ({ stop }));
-  const mended = keepAll(trip, keepings);
-  const adrift = Object.entries(mended.holds)
-    .filter(([itemId, { stopId }]) => !mended.keptStops[stopId] || !mended.items[itemId])
-    .map(([itemId]) => itemId);
-  return dropEmptyStops(erase(mended, 'holds', adrift));
 }

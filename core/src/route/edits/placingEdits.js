@@ -5,7 +5,7 @@ import { layOutTrip } from '../layout.js';
 import { stopsNear } from '../queries.js';
 import * as field from './fields.js';
 import { requireItem } from './itemEdits.js';
-import { dropEmptyStops, keep, keepRemains, requireNewStopId, requireStop } from './keeping.js';
+import { keep, keepRemains, requireNewStopId, requireStop } from './keeping.js';
 import { toOwnItems } from './rights.js';
 import { put, write } from './tables.js';
 
@@ -20,7 +20,7 @@ function momentsToPlace(trip, itemIds) {
 function placeByHand(trip, stops, moments, assignment) {
   const itemIds = moments.map((moment) => moment.item.id);
   const holds = itemIds.map((id) => [id, { ...assignment, placement: 'manual' }]);
-  return dropEmptyStops(write(keepRemains(trip, stops, itemIds), 'holds', holds));
+  return write(keepRemains(trip, stops, itemIds), 'holds', holds);
 }
 
 function moveInto(trip, moments, stop) {

@@ -6,7 +6,7 @@ import { layOutTrip } from '../layout.js';
 import { MODES } from '../rules.js';
 import { legEnds, legKey } from '../trip.js';
 import * as field from './fields.js';
-import { dropEmptyStops, assign, keep, requireNewStopId, requireStop } from './keeping.js';
+import { assign, keep, keepInPlace, label, requireNewStopId, requireStop } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always, never } from './rights.js';
 import { put } from './tables.js';
@@ -20,7 +20,10 @@ function repointModes(trip, repoint) {
   return { ...trip, legModes: Object.fromEntries(modes) };
 }
 
-const renameStop = (trip, { stop, name }) => keep(trip, requireStop(trip, stop), { name });
+function renameStop(trip, edit) {
+  const stop = requireStop(trip, edit.stop);
+  return label(keepInPlace(trip, [stop]), [stop.id], { name: edit.name });
+}
 
 const orderPhotos = (trip, { stop, itemIds }) =>
   keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
@@ -40,7 +43,7 @@ function mergeStops(trip, edit) {
   const { id } = stops[0];
   const gone = new Set(stops.map((stop) => stop.id));
   const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
-  return dropEmptyStops(repointModes(assign(merged, moments, id), repoint));
+  return repointModes(assign(merged, moments, id), repoint);
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
@@ -75,7 +78,7 @@ function setMode(trip, edit) {
   if (stops.indexOf(from) >= stops.indexOf(to)) {
     throw new Refusal('LEG_GONE', 'That leg is no longer part of the trip.');
   }
-  return put(keep(keep(trip, from), to), 'legModes', legKey(from.id, to.id), edit.mode);
+  return put(keepInPlace(trip, [from, to]), 'legModes', legKey(from.id, to.id), edit.mode);
 }
 
 export const STOP_EDITS = {

@@ -11,6 +11,15 @@ export function write(trip, table, entries) {
 
 export const put = (trip, table, key, value) => write(trip, table, [[key, value]]);
 
+/** `[key, before, after]` for each row of a table that differs, with null for one that is absent. */
+export function differences(before, after) {
+  if (before === after) return [];
+  const added = Object.keys(after).filter((key) => !(key in before));
+  return [...Object.keys(before).filter((key) => before[key] !== after[key]), ...added].map(
+    (key) => [key, before[key] ?? null, after[key] ?? null],
+  );
+}
+
 export function erase(trip, table, keys) {
   const present = keys.filter((key) => key in trip[table]);
   return write(

@@ -1,80 +1,74 @@
 // The undo log is part of the trip, so that the server undoes an edit just as the device does.
 import isEqual from 'lodash/isEqual.js';
-import omit from 'lodash/omit.js';
-import { TABLES } from '../trip.js';
+import isNil from 'lodash/isNil.js';
+import omitBy from 'lodash/omitBy.js';
+import partition from 'lodash/partition.js';
 import { admit } from './admission.js';
 import * as field from './fields.js';
-import { mendKeptStops } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always } from './rights.js';
-import { write } from './tables.js';
+import { differences, erase, write } from './tables.js';
 
-const STEPS_KEPT = 30;
+/** A value as it was before a change, unless it has been changed again since. */
+const revert = (value, [, before, after]) => (isEqual(value ?? null, after) ? before : value);
 
-/** `[key, before, after]` for each entry that differs, with null for one that is absent. */
-export function differences(before, after) {
-  const added = Object.keys(after).filter((key) => !(key in before));
-  return [...Object.keys(before), ...added]
-    .filter((key) => before[key] !== after[key])
-    .map((key) => [key, before[key] ?? null, after[key] ?? null]);
+/** A kept stop holds several decisions, and each goes back by itself. */
+function revertStop(stop, change) {
+  const [, before, after] = change;
+  if (!stop || !before || !after) return revert(stop, change);
+  const fields = differences(before, after).map((each) => [each[0], revert(stop[each[0]], each)]);
+  return omitBy({ ...stop, ...Object.fromEntries(fields) }, isNil);
 }
 
-/** `after`, with a record of how to get back to `before`. */
-export function logForUndo(before, after, edit, by) {
-  const changes = Object.keys(TABLES)
-    .filter((table) => before[table] !== after[table])
-    .map((table) => [table, differences(before[table], after[table])]);
-  const step = { editId: edit.id, type: edit.type, by, changes };
-  return { ...after, undoLog: [...after.undoLog, step].slice(-STEPS_KEPT) };
+function revertTable(trip, [table, changes]) {
+  const revertRow = table === 'keptStops' ? revertStop : revert;
+  const rows = changes.map((each) => [each[0], revertRow(trip[table][each[0]], each) ?? undefined]);
+  if (table !== 'items') return write(trip, table, rows);
+  const [returning, others] = partition(rows, ([id, item]) => item && !trip.items[id]);
+  const items = returning.map(([, item]) => item);
+  return admit(write(trip, table, others), items);
 }
 
-const isUntouched = (trip, table, [key, , after]) => isEqual(trip[table][key] ?? null, after);
-
-const decisionsIn = (kept) => kept && omit(kept, 'lat', 'lon', 'timeZone', 'orderAt');
-
-/** Keeping a stop again notes where it is now. Undoing that would put it where it once was. */
-const isRefresh = (table, [, before, after]) =>
-  table === 'keptStops' && isEqual(decisionsIn(before), decisionsIn(after));
-
-/** The stop that an entry did no more than keep, on the way to what its edit was about. */
-function stopKeptBy(table, [key, before, after]) {
-  if (before !== null) return undefined;
-  if (table === 'keptStops') return key;
-  return table === 'holds' && after.placement !== 'manual' ? after.stopId : undefined;
+/** Lets go of the stops that a step kept, unless a later edit rests on one of them. */
+function release(trip, { stops, itemIds }) {
+  if (!stops.every(([id, , after]) => isEqual(trip.keptStops[id], after))) return trip;
+  const rows = stops.map(([id, before]) => [id, before ?? undefined]);
+  return write(erase(trip, 'holds', itemIds), 'keptStops', rows);
 }
 
-/** The stops that a step kept and a later edit has built on, by a name or a split, say. */
-function stopsBuiltOn(trip, { type, changes }) {
-  // In these two, the holds are the very decision that is to be taken back.
-  if (type === 'mergeStops' || type === 'splitStop') return new Set();
-  const stopIds = changes.flatMap(([table, entries]) =>
-    entries
-      .filter((entry) => !isUntouched(trip, table, entry))
-      .map((entry) => stopKeptBy(table, entry)),
+/**
+ * A row that a `later` step changed again stays, and it is that step's Undo that will go back to the
+ * older value. Gives those steps, and the `changes` that are left to be reverted now.
+ */
+function handOn(step, later) {
+  const left = new Map(
+    step.changes.map(([table, rows]) => [table, new Map(rows.map((row) => [row[0], row]))]),
   );
-  return new Set(stopIds.filter(Boolean));
+  function inherit(table, row) {
+    const [key, before, after] = row;
+    const earlier = table !== 'keptStops' && left.get(table)?.get(key);
+    if (!earlier) return row;
+    left.get(table).delete(key);
+    return [key, revert(before, earlier), after];
+  }
+  const steps = later.map((each) => {
+    const changes = each.changes.map(([table, rows]) => [
+      table,
+      rows.map((row) => inherit(table, row)),
+    ]);
+    return isEqual(changes, each.changes) ? each : { ...each, changes };
+  });
+  return { steps, changes: Array.from(left, ([table, rows]) => [table, [...rows.values()]]) };
 }
 
 /** Takes back one of the sender's edits. What another member has changed since stays. */
 function undo(trip, { editId }, by) {
-  const step = trip.undoLog.find((each) => each.editId === editId && each.by === by);
-  if (!step) throw new Refusal('UNDO_GONE', 'That change can no longer be undone.');
-  const builtOn = stopsBuiltOn(trip, step);
-  const revert = (next, [table, entries]) => {
-    const rows = entries
-      .filter((entry) => isUntouched(trip, table, entry) && !builtOn.has(stopKeptBy(table, entry)))
-      .filter((entry) => !isRefresh(table, entry))
-      .map(([key, before]) => [key, before ?? undefined]);
-    if (table !== 'items') return write(next, table, rows);
-    return admit(
-      next,
-      rows.map(([, item]) => item),
-    );
-  };
-  const undoLog = trip.undoLog.filter((each) => each !== step);
-  // The stops that a mode kept stay so: nothing shows it, and later edits may rest on them.
-  const changes = step.changes.filter(([table]) => step.type !== 'setMode' || table === 'legModes');
-  return mendKeptStops(changes.reduce(revert, { ...trip, undoLog }));
+  const at = trip.undoLog.findIndex((each) => each.editId === editId && each.by === by);
+  if (at < 0) throw new Refusal('UNDO_GONE', 'That change can no longer be undone.');
+  const step = trip.undoLog[at];
+  const { steps, changes } = handOn(step, trip.undoLog.slice(at + 1));
+  const undoLog = [...trip.undoLog.slice(0, at), ...steps];
+  return release(changes.reduce(revertTable, { ...trip, undoLog }), step.kept);
 }
 
 /** Makes the sender's edits final, after which the files of removed photos can go. */
@@ -83,11 +77,18 @@ export const closeUndo = (trip, _edit, by) => ({
   undoLog: trip.undoLog.filter((step) => step.by !== by),
 });
 
-/** The `{ editId, type }` that Undo would take back for a user, if any. */
+/**
+ * The `{ editId, type }` that Undo would take back for a user, if any.
+ * @param {Trip} trip
+ * @param {string} userId
+ */
 export const lastUndoable = (trip, userId) =>
   trip.undoLog.filter((step) => step.by === userId).pop();
 
-/** The removed items that an Undo can still bring back. */
+/**
+ * The removed items that an Undo can still bring back.
+ * @param {Trip} trip
+ */
 export const undoableItemIds = (trip) =>
   trip.undoLog
     .flatMap((step) => step.changes.filter(([table]) => table === 'items'))
