@@ -13,3 +13,9 @@ export const notAvailable = () => new HttpError(404, 'not_available', 'This is n
 export const forbidden = (message) => new HttpError(403, 'forbidden', message);
 
 export const signedOut = () => new HttpError(401, 'signed_out', 'Sign in to go on.');
+
+export const appOutdated = () =>
+  new HttpError(409, 'app_outdated', 'Update the app to go on. Your trips are safe.');
+
+export const serverOutdated = () =>
+  new HttpError(409, 'server_outdated', 'The server needs an update. Your trips are safe.');

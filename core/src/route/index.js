@@ -15,5 +15,6 @@ export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './querie
 export { withLooks } from './looks.js';
 export { buildRoute } from './route.js';
 export * from './rules.js';
+export { findTitle } from './title.js';
 export { createTrip, TABLES, TRIP_FORMAT } from './trip.js';
 export { NewerFormat, upgradeTrip } from './upgrades.js';

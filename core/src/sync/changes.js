@@ -27,21 +27,28 @@ export function changesBetween(before, after) {
 }
 
 /**
- * The trip with changes applied.
+ * The trip after several changes in turn. Each table is copied once, however many there are.
+ * @param {Trip} trip The version that the first of them starts from.
+ * @param {object[]} list What `changesBetween` returned for each.
+ */
+export function withAllChanges(trip, list) {
+  const next = { ...trip };
+  const tables = {};
+  for (const { fields, rows = {}, undoLog } of list) {
+    const findStep = (step) => next.undoLog.find((each) => each.editId === step) ?? step;
+    Object.assign(next, fields, undoLog && { undoLog: undoLog.map(findStep) });
+    for (const [table, entries] of Object.entries(rows)) (tables[table] ??= []).push(entries);
+  }
+  const toRows = (lists) => lists.flat().map(([key, row]) => [key, row ?? undefined]);
+  return Object.entries(tables).reduce(
+    (each, [table, lists]) => write(each, table, toRows(lists)),
+    next,
+  );
+}
+
+/**
+ * The trip after one change.
  * @param {Trip} trip The version that `changesBetween` was given as `before`.
  * @param {object} changes What it returned.
  */
-export function withChanges(trip, { fields, rows = {}, undoLog }) {
-  const stepOf = (step) => trip.undoLog.find((each) => each.editId === step) ?? step;
-  const writeRows = (next, [table, entries]) =>
-    write(
-      next,
-      table,
-      entries.map(([key, row]) => [key, row ?? undefined]),
-    );
-  return Object.entries(rows).reduce(writeRows, {
-    ...trip,
-    ...fields,
-    undoLog: undoLog?.map(stepOf) ?? trip.undoLog,
-  });
-}
+export const withChanges = (trip, changes) => withAllChanges(trip, [changes]);

@@ -1,3 +1,3 @@
-export { changesBetween, withChanges } from './changes.js';
+export { changesBetween, withAllChanges, withChanges } from './changes.js';
 export { retainedItemIds } from './retainedItems.js';
 export * from './limits.js';

@@ -1,7 +1,9 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { TRIP_FORMAT } from '#core/route';
 import { MAX_EDITS_PER_CALL } from '#core/sync';
 import { requireUser } from '../middleware/auth.js';
+import { requireSameFormat } from '../middleware/tripFormat.js';
 import { requireOwner } from '../services/tripAccess.js';
 import { applyEdits } from '../services/tripEdits.js';
 import { listTrips, readTrip } from '../services/tripReads.js';
@@ -20,14 +22,15 @@ const editsSchema = readSchema.extend({
 export function tripRoutes(context) {
   const { db } = context;
   const router = Router().param('tripId', requireId);
+  router.use('/trips', requireSameFormat);
 
   router.get('/trips', requireUser, async (request, response) => {
-    response.json({ trips: await listTrips(db, request.user.id) });
+    response.json({ format: TRIP_FORMAT, trips: await listTrips(context, request.user.id) });
   });
 
   router.get('/trips/:tripId', async ({ params, query, user }, response) => {
     const { known } = readSchema.parse(query);
-    response.type('json').send(await readTrip(db, params.tripId, user, known));
+    response.type('json').send(await readTrip(context, params.tripId, user, known));
   });
 
   router.post('/trips/:tripId/edits', requireUser, async ({ params, body, user }, response) => {

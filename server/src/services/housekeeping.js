@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '#core/time';
 import { emptyLog } from '../database.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
+import { refreshTrips } from './tripRefresh.js';
 
 /** An editor that was killed never closes its undo log, which would keep removed photos for ever. */
 async function closeAbandonedUndo(context, now) {
@@ -13,22 +14,28 @@ async function closeAbandonedUndo(context, now) {
   }
 }
 
-export async function tidyUp(context, now = Date.now()) {
+export async function tidyUp(context, now = Date.now(), signal = undefined) {
   await removeDiscardedFolders(context);
   await closeAbandonedUndo(context, now);
   await emptyLog(context.db);
+  if (await context.db('trips').first('id'))
+    await refreshTrips(context, context.db('trips'), signal);
 }
 
 /** Tidies up at the start and every hour. Several servers may do so at once. */
 export function keepHouse(context) {
+  const closing = new AbortController();
   let round;
   function begin() {
-    round = tidyUp(context).catch(({ stack }) => context.log.error({ stack }, 'tidying failed'));
+    round = tidyUp(context, Date.now(), closing.signal).catch(({ stack }) =>
+      context.log.error({ stack }, 'tidying failed'),
+    );
   }
   begin();
   const timer = setInterval(begin, HOUR_MS).unref();
   context.onClose(() => {
     clearInterval(timer);
+    closing.abort();
     return round;
   });
 }

@@ -3,10 +3,16 @@ import { buildRoute } from '#core/route';
 import { buildOutsiderRoute, summarize } from '#core/sharing';
 import { toAccess } from './tripAccess.js';
 
+const views = new WeakMap();
+
 /** The `route` of the trip's page, the `summary` for lists, and whether an item's picture shows. */
 export function viewFromOutside(trip) {
-  const route = buildOutsiderRoute(buildRoute(trip));
-  return { route, summary: summarize(route), showsItem: (itemId) => itemId in route.items };
+  if (!views.has(trip)) {
+    const route = buildOutsiderRoute(buildRoute(trip));
+    const showsItem = (itemId) => itemId in route.items;
+    views.set(trip, { route, summary: summarize(route), showsItem });
+  }
+  return views.get(trip);
 }
 
 export const SUMMARY_COLUMNS = ['summary', 'outsider_summary'];

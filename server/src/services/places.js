@@ -1,13 +1,22 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import once from 'lodash/once.js';
 import { openGazetteer } from '#core/places';
 
-const read = (file) => readFile(new URL(`../../../${file}.bin`, import.meta.url));
+const read = (file) => readFile(new URL(`../../../${file}`, import.meta.url));
 
-/** The full gazetteer, with villages and landmasses, loaded on first use. */
+/** Differs with the data, and with the release, since the rules for names may have changed too. */
+async function findVersion(files) {
+  const { version } = JSON.parse(await read('package.json'));
+  const hash = files.reduce((each, file) => each.update(file), createHash('sha256'));
+  return `${version}/${hash.digest('hex').slice(0, 16)}`;
+}
+
+/** The full gazetteer, with villages and landmasses, and its `version`. Loaded on first use. */
 export const loadGazetteer = once(async () => {
-  const [countries, towns, landmasses] = await Promise.all(
-    ['core/data/countries', 'server/data/towns', 'server/data/landmasses'].map(read),
+  const files = await Promise.all(
+    ['core/data/countries.bin', 'server/data/towns.bin', 'server/data/landmasses.bin'].map(read),
   );
-  return openGazetteer({ countries, towns, landmasses });
+  const [countries, towns, landmasses] = files;
+  return { ...openGazetteer({ countries, towns, landmasses }), version: await findVersion(files) };
 });

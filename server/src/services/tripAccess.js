@@ -1,6 +1,8 @@
 import { accessTo } from '#core/sharing';
 import { forbidden, notAvailable } from '../errors.js';
 
+const VERSION_COLUMNS = ['version', 'updated_at', 'edition', 'changes_end'];
+
 /** What `toAccess` needs, to be selected by any query that has `trips` among its tables. */
 export function accessColumns(db, user) {
   const userId = user?.id ?? '';
@@ -24,7 +26,7 @@ export const toAccess = (row) =>
 export async function requireAccess(db, tripId, user) {
   const row = await db('trips')
     .where({ id: tripId })
-    .first('id', 'owner_id', 'version', accessColumns(db, user));
+    .first('id', 'owner_id', ...VERSION_COLUMNS, accessColumns(db, user));
   const access = row && toAccess(row);
   if (!access) throw notAvailable();
   return { access, role: row.role, row };

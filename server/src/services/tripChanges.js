@@ -1,83 +1,100 @@
 // The one way in which a stored trip changes.
-import { randomUUID } from 'node:crypto';
-import { buildRoute, withPlaces } from '#core/route';
-import { summarize } from '#core/sharing';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { buildRoute, layOutTrip, withPlaces } from '#core/route';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
 import { awardMagnets } from './magnets.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { alignMedia } from './mediaRows.js';
-import { viewFromOutside } from './outsiders.js';
 import { loadGazetteer } from './places.js';
-import { NO_CHANGES, withRecentChange } from './recentChanges.js';
-import { loadTrip } from './tripStore.js';
+import {
+  findEdition,
+  patchSummaryColumns,
+  toSummaryColumns,
+  toVersionColumns,
+} from './tripColumns.js';
+import { openTrip, storeVersion } from './tripStore.js';
+
+/** Names the stops and sums the trip up, in stages, since each is a pass over all of its items. */
+async function derive(edited, edition) {
+  await letOthersIn();
+  const trip = withPlaces(edited, (await loadGazetteer()).describe);
+  await letOthersIn();
+  buildRoute(trip);
+  await letOthersIn();
+  const columns = toSummaryColumns(trip, edition);
+  await letOthersIn();
+  return { trip, columns };
+}
 
 /**
- * A trip as its row. A version is a random name and no count, so that a database restored from a
- * backup never takes a device's newer version for one of its own.
+ * Works out all that `change(trip, db)` leads to, and stores nothing. Outside a transaction it holds
+ * up nobody, and `commitDraft` takes the result if the trip is still at that version.
  */
-export function toColumns(trip) {
-  const route = buildRoute(trip);
-  const now = Date.now();
-  return {
-    status: trip.status,
-    visibility: trip.visibility,
-    start_date: route.startDate,
-    updated_at: now,
-    undoable_since: trip.undoLog.length > 0 ? now : null,
-    version: randomUUID(),
-    summary: JSON.stringify(summarize(route)),
-    outsider_summary: JSON.stringify(viewFromOutside(trip).summary),
-    recent_changes: NO_CHANGES,
-    document: JSON.stringify(trip),
-  };
+export async function draftChange(db, tripId, change) {
+  const edition = await findEdition();
+  const open = await openTrip(db, tripId);
+  if (!open) throw notAvailable();
+  const before = { ...open, layout: layOutTrip(open.trip) };
+  const edited = await change(before.trip, db);
+
+  const isStale = before.row.edition !== edition;
+  const patch = !isStale && patchSummaryColumns(before, edited);
+  const { trip, columns } = patch
+    ? { trip: edited, columns: patch }
+    : await derive(isStale ? { ...edited, places: {} } : edited, edition);
+  const changes = changesBetween(before.trip, trip) ?? (isStale ? {} : null);
+  return { before, trip, columns, changes, isStale, isSmall: Boolean(patch) };
 }
 
 /** Holds the trip's row until the transaction ends, so that servers change it one at a time. */
-async function lockTrip(trx, tripId) {
-  const row = await trx('trips').where({ id: tripId }).forUpdate().first();
+export async function lockTrip(trx, tripId) {
+  const row = await trx('trips').where({ id: tripId }).forUpdate().first('version');
   if (!row) throw notAvailable();
-  return row;
-}
-
-async function rewrite(trx, tripId, change, { describe }, { isQuiet, isErasure }) {
-  const before = await lockTrip(trx, tripId);
-  const stored = await loadTrip(trx, tripId);
-  const trip = withPlaces(await change(stored, trx), describe);
-  const changes = changesBetween(stored, trip);
-  if (!changes && !isErasure) return { trip, changes, before, after: before };
-
-  const hasLostItems = await alignMedia(trx, stored, trip);
-  // Magnets are permanent, so a photo placed later earns one only when Undo cannot move it.
-  if (stored.status === 'published' && trip.undoLog.length === 0) await awardMagnets(trx, trip);
-  // Earlier changes are dropped too, since they still contain what was permanently removed.
-  const earlier = hasLostItems ? NO_CHANGES : before.recent_changes;
-  const after = {
-    ...toColumns(trip),
-    ...(isQuiet && { updated_at: before.updated_at }),
-    ...(!isErasure && { recent_changes: withRecentChange(earlier, before.version, changes) }),
-  };
-  await trx('trips').where({ id: tripId }).update(after);
-  return { trip, changes, before, after, hasLostItems };
+  return row.version;
 }
 
 /**
- * As `changeTrip`, but resolves to `{ trip, changes }` and the row `before` and `after`.
- * `prepare(trx)` runs first, `isQuiet` leaves the trip's place in lists alone, and `isErasure` keeps
- * no record of this change or earlier ones.
+ * Stores the draft of a locked trip, and resolves to its `row` and whether it `hasLostItems`, whose
+ * folders `removeDiscardedFolders` removes after the transaction. `isQuiet` leaves the trip's place
+ * in lists alone, and `isErasure` keeps no record of this change or earlier ones.
  */
-export async function rewriteTrip(context, tripId, change, { prepare, ...options } = {}) {
-  const gazetteer = await loadGazetteer();
-  const result = await context.db.transaction(async (trx) => {
-    await prepare?.(trx);
-    return rewrite(trx, tripId, change, gazetteer, options);
-  });
-  if (result.hasLostItems) await removeDiscardedFolders(context);
-  return result;
+export async function commitDraft(trx, draft, { isQuiet, isErasure } = {}) {
+  const { before, trip, changes, isSmall } = draft;
+  if (!changes && !isErasure) return { row: before.row, hasLostItems: false };
+
+  const hasLostItems = !isSmall && (await alignMedia(trx, before.trip, trip));
+  // Magnets are permanent, so a photo placed later earns one only when Undo cannot move it.
+  const mayEarn = trip.undoLog.length === 0 && (!isSmall || before.trip.undoLog.length > 0);
+  if (mayEarn && before.trip.status === 'published') await awardMagnets(trx, trip);
+
+  const columns = { ...draft.columns, ...toVersionColumns(trip) };
+  // A device takes an earlier time than it has seen for a restored backup, so clocks must not lower it.
+  const { updated_at: updatedAt } = before.row;
+  columns.updated_at = isQuiet ? updatedAt : Math.max(columns.updated_at, updatedAt + 1);
+  // Earlier versions still contain what was removed for good, or have an older format.
+  const isFresh = hasLostItems || draft.isStale;
+  const version = { trip, columns, isFresh, changes: isErasure ? null : changes };
+  return { row: await storeVersion(trx, before.row, version), hasLostItems };
+}
+
+/** As `changeTrip`, as part of a larger transaction. Resolves to `{ trip, hasLostItems }`. */
+export async function changeTripIn(trx, tripId, change, options) {
+  await lockTrip(trx, tripId);
+  const draft = await draftChange(trx, tripId, change);
+  return { trip: draft.trip, ...(await commitDraft(trx, draft, options)) };
 }
 
 /**
  * Stores what `change(trip, trx)` makes of a trip, in one transaction, and resolves to it. Its stops
  * are named, and its summaries and media follow. `change` must not alter the trip that it is given.
  */
-export const changeTrip = async (...args) => (await rewriteTrip(...args)).trip;
+export async function changeTrip(context, tripId, change, options) {
+  // Read before the transaction, which on SQLite holds up everyone.
+  await loadGazetteer();
+  const { trip, hasLostItems } = await context.db.transaction((trx) =>
+    changeTripIn(trx, tripId, change, options),
+  );
+  if (hasLostItems) await removeDiscardedFolders(context);
+  return trip;
+}

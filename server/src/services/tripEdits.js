@@ -1,13 +1,16 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import size from 'lodash/size.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { applyEdit, checkAgainstClock, editSchema, Refusal, undoableItemIds } from '#core/route';
+import { applyInParts, checkAgainstClock, editSchema, Refusal, undoableItemIds } from '#core/route';
 import { retainedItemIds } from '#core/sync';
-import { countUploaded } from './mediaRows.js';
-import { changesSince } from './recentChanges.js';
+import { removeDiscardedFolders } from './mediaFiles.js';
+import { loadGazetteer } from './places.js';
 import { requireMember } from './tripAccess.js';
-import { rewriteTrip } from './tripChanges.js';
+import { commitDraft, draftChange, lockTrip } from './tripChanges.js';
 import { createTripOnce } from './tripCreation.js';
+import { describeVersion } from './tripReads.js';
+import { findRecentChanges } from './tripStore.js';
 
 const KEPT_AS_DRAFT = {
   code: 'ALREADY_LIVE',
@@ -15,13 +18,14 @@ const KEPT_AS_DRAFT = {
   wasKept: true,
 };
 
-// An edit costs a pass over its trip, and the server does nothing else meanwhile. This is counted in
-// items: 50 edits of a trip with 2,000, or 5 of the largest.
+// An edit can cost a pass over its trip, and a call must be answered before the device gives up. This
+// is counted in items: 50 edits of a trip with 2,000, or 5 of the largest.
 const WORK_PER_CALL = 100_000;
 const WORK_PER_LISTED_ENTRY = 5;
 
-const estimateWork = (trip, sent) =>
-  size(trip.items) + WORK_PER_LISTED_ENTRY * sumBy(Object.values(sent).filter(Array.isArray), size);
+const estimateWork = (itemCount, sent) =>
+  itemCount * Math.max(1, size(sent.edits)) +
+  WORK_PER_LISTED_ENTRY * sumBy(Object.values(sent).filter(Array.isArray), size);
 
 function refuseInvalid({ issues: [{ path, message }] }) {
   throw new Refusal('INVALID_EDIT', `${path.join('.')}: ${message}`);
@@ -36,13 +40,15 @@ function refuseReusedIds(stored, trip, items) {
 }
 
 /** `{ trip }` after one edit as it was sent, with the `refusal` if it changed nothing. */
-function tryEdit(stored, trip, sent, userId) {
+async function tryEdit(stored, trip, sent, userId) {
   try {
     const { data: edit, error } = editSchema.safeParse(sent);
     if (error) refuseInvalid(error);
     if (edit.items) refuseReusedIds(stored, trip, edit.items);
     edit.items &&= edit.items.map((item) => checkAgainstClock(item, Date.now()));
-    return { trip: applyEdit(trip, edit, userId) };
+    let edited;
+    for (edited of applyInParts(trip, edit, userId)) await letOthersIn();
+    return { trip: edited };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { trip, refusal: { code: error.code, message: error.message } };
@@ -50,10 +56,10 @@ function tryEdit(stored, trip, sent, userId) {
 }
 
 /** Applies those of the edits that are new. A repeat gets the answer that it got the first time. */
-async function applyOnce(trx, stored, edits, userId, notices) {
-  const applied = () => trx('applied_edits').where({ trip_id: stored.id });
+async function applyOnce(db, stored, edits, userId, notices) {
   const editIds = edits.map((edit) => edit.id);
-  const rows = await applied().whereIn('edit_id', editIds).select('edit_id', 'refusal');
+  const applied = db('applied_edits').where({ trip_id: stored.id }).whereIn('edit_id', editIds);
+  const rows = await applied.select('edit_id', 'refusal');
   const repeats = new Set(rows.map((row) => row.edit_id));
 
   let trip = stored;
@@ -62,18 +68,33 @@ async function applyOnce(trx, stored, edits, userId, notices) {
   const waiting = edits.filter(({ id }) => !repeats.has(id));
   while (waiting.length > 0 && work < WORK_PER_CALL) {
     const edit = waiting.shift();
-    work += estimateWork(trip, edit);
-    const tried = tryEdit(stored, trip, edit, userId);
+    if (waiting.length > 0) work += estimateWork(size(trip.items), edit);
+    const tried = await tryEdit(stored, trip, edit, userId);
     const refusal = tried.refusal ?? notices[edit.id];
     trip = tried.trip;
     fresh.push({ trip_id: trip.id, edit_id: edit.id, refusal: JSON.stringify(refusal) ?? null });
   }
-  if (fresh.length > 0) await trx('applied_edits').insert(fresh);
 
   const refusals = [...rows, ...fresh]
     .filter((row) => row.refusal)
     .map((row) => ({ editId: row.edit_id, ...JSON.parse(row.refusal) }));
-  return { trip, outcome: { refusals, postponedIds: waiting.map((edit) => edit.id) } };
+  return { trip, fresh, outcome: { refusals, postponedIds: waiting.map((edit) => edit.id) } };
+}
+
+async function draftEdits(db, tripId, user, edits, notices = {}) {
+  let applied;
+  const draft = await draftChange(db, tripId, async (stored) => {
+    applied = await applyOnce(db, stored, uniqBy(edits, 'id'), user.id, notices);
+    return applied.trip;
+  });
+  return { ...applied, ...draft };
+}
+
+/** Makes the trip if that is the first edit. Resolves to what its sender must be told, by edit id. */
+async function createIfAsked(trx, tripId, user, [sent]) {
+  const { data: first } = sent.type === 'createTrip' ? editSchema.safeParse(sent) : {};
+  const status = first?.tripId === tripId && (await createTripOnce(trx, first, user.id));
+  return status && status !== first.status ? { [first.id]: KEPT_AS_DRAFT } : {};
 }
 
 /**
@@ -81,31 +102,32 @@ async function applyOnce(trx, stored, edits, userId, notices) {
  * device from the version that is `known` to it up to date.
  */
 export async function applyEdits(context, tripId, user, { known, edits }) {
-  const notices = {};
-  let outcome;
-
-  async function prepare(trx) {
-    const { data: first } = edits[0].type === 'createTrip' ? editSchema.safeParse(edits[0]) : {};
-    const status = first?.tripId === tripId && (await createTripOnce(trx, first, user.id));
-    if (status && status !== first.status) notices[first.id] = KEPT_AS_DRAFT;
+  const { db } = context;
+  await loadGazetteer();
+  // The work is done ahead of the transaction, and again inside only if another change came between.
+  let draft;
+  if (edits[0].type !== 'createTrip') {
+    await requireMember(db, tripId, user);
+    draft = await draftEdits(db, tripId, user, edits);
   }
 
-  async function change(stored, trx) {
+  const { row, hasLostItems, missed } = await db.transaction(async (trx) => {
+    const notices = await createIfAsked(trx, tripId, user, edits);
+    const version = await lockTrip(trx, tripId);
     // Asked while the trip is locked, so that nobody edits it after they have left.
     await requireMember(trx, tripId, user);
-    const result = await applyOnce(trx, stored, uniqBy(edits, 'id'), user.id, notices);
-    outcome = result.outcome;
-    return result.trip;
-  }
+    if (draft?.before.row.version !== version) {
+      draft = await draftEdits(trx, tripId, user, edits, notices);
+    }
+    // An edit that changed nothing leaves the version as it is, so its repeat can have got in first.
+    if (draft.fresh.length > 0)
+      await trx('applied_edits').insert(draft.fresh).onConflict().ignore();
+    const recent = !draft.isStale && (await findRecentChanges(trx, draft.before.row, known));
+    return { missed: recent, ...(await commitDraft(trx, draft)) };
+  });
+  if (hasLostItems) await removeDiscardedFolders(context);
 
-  const { trip, changes, before, after } = await rewriteTrip(context, tripId, change, { prepare });
-  const missed = known && changesSince(known, before);
-  return {
-    access: 'member',
-    version: after.version,
-    updatedAt: after.updated_at,
-    uploadedCount: await countUploaded(context.db, tripId),
-    ...outcome,
-    ...(missed ? { changes: changes ? [...missed, changes] : missed } : { trip }),
-  };
+  const { trip, changes, outcome } = draft;
+  const update = missed ? { changes: changes ? [...missed, changes] : missed } : { trip };
+  return { ...(await describeVersion(db, row)), ...outcome, ...update };
 }

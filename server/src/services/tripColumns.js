@@ -1,0 +1,75 @@
+// What a trip's row repeats of it, so that lists need not open it.
+import { randomUUID } from 'node:crypto';
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import {
+  buildRoute,
+  findCoverId,
+  findTitle,
+  layOutTrip,
+  TRIP_FORMAT,
+  undoableItemIds,
+} from '#core/route';
+import { summarize } from '#core/sharing';
+import { SUMMARY_COLUMNS, viewFromOutside } from './outsiders.js';
+import { loadGazetteer } from './places.js';
+
+/** What a trip's names and summaries are made with. Those of another edition are made again. */
+export const findEdition = async () => `${TRIP_FORMAT}/${(await loadGazetteer()).version}`;
+
+/**
+ * A version is a random name and no count, so that a database restored from a backup never takes a
+ * device's newer version for one of its own.
+ */
+export function toVersionColumns(trip) {
+  const now = Date.now();
+  const undoableSince = trip.undoLog.length > 0 ? now : null;
+  return { version: randomUUID(), updated_at: now, undoable_since: undoableSince };
+}
+
+export function toSummaryColumns(trip, edition) {
+  const route = buildRoute(trip);
+  return {
+    edition,
+    status: trip.status,
+    visibility: trip.visibility,
+    start_date: route.startDate,
+    summary: JSON.stringify(summarize(route)),
+    outsider_summary: JSON.stringify(viewFromOutside(trip).summary),
+  };
+}
+
+// Where the layout stays, these bear on nothing that the server derives but the title and the cover.
+const SMALL_PARTS = ['details', 'favorites', 'holds', 'keptStops', 'legModes', 'undoLog'];
+
+const isSmallChange = ({ trip: before, layout }, trip) =>
+  Object.keys(trip).every((part) => trip[part] === before[part] || SMALL_PARTS.includes(part)) &&
+  isEqual(undoableItemIds(before), undoableItemIds(trip)) &&
+  layOutTrip(trip) === layout;
+
+const isOnRoute = (trip, itemId) =>
+  layOutTrip(trip).moments.some(({ item, stopId }) => item.id === itemId && stopId);
+
+/**
+ * The summary columns that differ after a change that moved nothing, such as a name or a favorite.
+ * Null after any other, which needs the whole route. `before` is `{ row, trip, layout }`.
+ */
+export function patchSummaryColumns(before, trip) {
+  if (!isSmallChange(before, trip)) return null;
+  const shown = JSON.parse(before.row.summary);
+  const [title, coverId] = [findTitle(trip), findCoverId(trip)];
+  const hasNewCover = coverId !== (shown.cover?.id ?? null);
+  const hasNewTitle = title !== shown.title || trip.details.title !== before.trip.details.title;
+  // Of a title that is made from names, or a cover from the tray, outsiders may get another.
+  if ((hasNewTitle && !trip.details.title) || (hasNewCover && !isOnRoute(trip, coverId))) {
+    return null;
+  }
+
+  function patch(column) {
+    const summary = JSON.parse(before.row[column]);
+    if (hasNewTitle) summary.title = title;
+    if (hasNewCover) summary.cover = mapValues(summary.cover, (_, key) => trip.items[coverId][key]);
+    return [column, JSON.stringify(summary)];
+  }
+  return Object.fromEntries(SUMMARY_COLUMNS.map(patch));
+}
