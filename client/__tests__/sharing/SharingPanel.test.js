@@ -104,7 +104,7 @@ test('a buddy can only leave', async () => {
 
   await press('Leave trip');
   expect(screen.getByText(/The photos that you added stay/)).toBeOnTheScreen();
-  const uploads = { [path.split('/').pop()]: { a: 'uploaded', b: 'local', c: 'failed' } };
+  const uploads = { [path.split('/').pop()]: { total: 3, done: 1, failedItemIds: ['c'] } };
   act(() => useWorkspace.setState({ uploads }));
   expect(await screen.findByText(/2 photos of yours would never be uploaded/)).toBeOnTheScreen();
   await press('Leave');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { applyEdit, createTrip, buildRoute } from '#core/route';
 import { summarize } from '#core/sharing';
-import { backend } from '../support/backend';
+import { backend, listing } from '../support/backend';
 import { itemOf } from '../support/trips';
 
 export const BEN = {
@@ -45,12 +45,12 @@ export function serveToMember(first, people = []) {
     const before = version;
     version = randomUUID();
     const answer = { access: 'member', version, updatedAt: 1, uploadedCount: 2, trip };
-    for (const query of ['', `?known=${before}`, `?known=${version}`]) {
+    for (const query of ['', ...[before, version].map((known) => `?known=${known}&updatedAt=1`)]) {
       backend.routes[`GET /trips/${trip.id}${query}`] = answer;
     }
-    backend.routes['GET /trips'] = {
-      trips: [{ ...summarize(buildRoute(trip)), version, updatedAt: 1 }],
-    };
+    backend.routes['GET /trips'] = listing([
+      { ...summarize(buildRoute(trip)), version, updatedAt: 1 },
+    ]);
   }
   change();
   backend.routes[`GET /trips/${first.id}/people`] = { people };

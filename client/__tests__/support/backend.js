@@ -1,5 +1,6 @@
 // A stand-in for the backend behind `fetch`, for tests of what the screens make of its answers.
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { TRIP_FORMAT } from '#core/route';
 import { useNetwork } from '../../src/stores/network';
 import { dismissNotice } from '../../src/stores/notices';
 import { endSession } from '../../src/stores/session';
@@ -12,6 +13,8 @@ export const refusal =
   () =>
     Response.json({ error: { code, message } }, { status });
 export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
+
+export const listing = (trips) => ({ format: TRIP_FORMAT, trips });
 
 export const callsTo = (route) => backend.calls.filter((call) => call.route === route);
 
@@ -31,7 +34,7 @@ export function withStandInBackend() {
   configure({ asyncUtilTimeout: 20_000 });
   beforeEach(() => {
     globalThis.fetch = answer;
-    Object.assign(backend, { routes: { 'GET /trips': { trips: [] } }, calls: [] });
+    Object.assign(backend, { routes: { 'GET /trips': listing([]) }, calls: [] });
     useNetwork.setState({ isOnline: true });
     dismissNotice();
   });

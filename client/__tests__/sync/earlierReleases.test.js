@@ -5,9 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setItemAsync } from 'expo-secure-store';
 import { readText, writeBytes, writeText } from '../../src/services/device/files';
 import device from '../fixtures/0.1.0/device.json';
-import { call, launch, network, unreachable, until, withBackend } from './harness';
+import { call, launch, network, sentLike, unreachable, until, withBackend } from './harness';
 
 withBackend({ data: path.join(__dirname, '../../../server/__tests__/fixtures/0.1.0') });
+
+const ITALY = '8000cac4-1f07-45d6-ba05-d8eb60692c44';
 
 beforeEach(async () => {
   await setItemAsync('session', device.secureStore.session);
@@ -47,15 +49,31 @@ test('its unsent work reaches a server that 0.1.0 wrote', async () => {
   expect(trips.map((trip) => trip.title).sort()).toEqual(['Italy in May', 'Naples']);
 });
 
-test('a record that is damaged, or of a later format, is passed over and left as it is', async () => {
-  const [key] = Object.keys(device.files).filter((each) => /setTitle/.test(device.files[each]));
-  for (const text of ['{"format":1,"at', device.files[key].replace('"format":1', '"format":2')]) {
-    await writeText(key, text);
-    const app = await launch();
-    const { id } = app.useWorkspace.getState().summaries.find((trip) => trip.stopCount === 2);
-    await app.syncTrip(id);
-    expect(app.shown(id).route.title).toBe('Rome and Florence');
-    expect(await readText(key)).toBe(text);
-    app.quit();
-  }
+const findKey = (pattern) =>
+  Object.keys(device.files).find((key) => pattern.test(`${key} ${device.files[key]}`));
+
+test.each([
+  ['damaged', () => '{"format":1,"at', 'A change to “Italy in May” is damaged'],
+  ['of a later format', (text) => text.replace('"format":1', '"format":2'), 'Update the app'],
+])('an edit that is %s is reported, and left as it is', async (_, spoil, words) => {
+  const key = findKey(/setTitle/);
+  await writeText(key, spoil(device.files[key]));
+  const app = await launch();
+  expect(app.notice()).toMatch(words);
+  await app.syncTrip(ITALY);
+  expect(app.shown(ITALY).route.title).toBe('Rome and Florence');
+  expect(await readText(key)).toBe(spoil(device.files[key]));
+});
+
+test('a trip that a later release stored is reported, and neither shown nor synced', async () => {
+  const key = findKey(/snapshot/);
+  const text = device.files[key].replace('"trip":{"format":1', '"trip":{"format":99');
+  await writeText(key, text);
+  const app = await launch();
+  await app.syncTrip(ITALY);
+  expect([app.notice(), app.shown(ITALY).state]).toEqual([
+    expect.stringMatching('Update the app'),
+    'unavailable',
+  ]);
+  expect([sentLike(new RegExp(ITALY)), await readText(key)]).toEqual([[], text]);
 });

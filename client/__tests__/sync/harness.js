@@ -51,9 +51,11 @@ export const editElsewhere = (session, tripId, edit) =>
 
 export const onServer = (session, tripId) => call(session, 'GET', `/trips/${tripId}`);
 
-export async function newAccount() {
+export async function newAccount(handle) {
   const credentials = { email: `${randomUUID()}@example.com`, password: 'a long way round' };
-  return { ...(await call({}, 'POST', '/auth/sign-up', credentials)), credentials };
+  const session = { ...(await call({}, 'POST', '/auth/sign-up', credentials)), credentials };
+  if (handle) await call(session, 'PUT', '/me', { handle, displayName: handle });
+  return session;
 }
 
 /** A fresh run of the app, or a further tab: new modules over the same storage. */
@@ -79,7 +81,10 @@ export async function launch(session) {
     ...require('../support/trips'),
     shown: (tripId) => app.useWorkspace.getState().trips[tripId],
     titles: () => app.useWorkspace.getState().summaries.map((summary) => summary.title),
-    uploadStates: (tripId) => Object.values(app.useWorkspace.getState().uploads[tripId] ?? {}),
+    uploadStates: (tripId) =>
+      Object.keys(app.shown(tripId)?.trip?.items ?? {})
+        .map((itemId) => app.currentWorkspace().findUploadState(tripId, itemId))
+        .filter(Boolean),
     notice: () => app.useNotices.getState().notice?.message,
     reconnect() {
       network.fault = null;
@@ -93,17 +98,57 @@ export async function launch(session) {
   return app;
 }
 
-/** Starts a backend for the test file, on a copy of any `data`, and gives each test an empty device. */
+/** Empties the device, as if the user had taken up another. Returns a way back to the first. */
+export async function changeDevice() {
+  running.forEach((app) => app.quit());
+  // An app saves its progress as it quits.
+  await new Promise((resolve) => setTimeout(resolve));
+  const [files, folders] = [new Map(disk.files), new Set(disk.folders)];
+  const entries = await storage.multiGet(await storage.getAllKeys());
+  disk.reset();
+  await storage.clear();
+  return async () => {
+    await changeDevice();
+    files.forEach((bytes, file) => disk.files.set(file, bytes));
+    folders.forEach((folder) => disk.folders.add(folder));
+    await storage.multiSet(entries);
+  };
+}
+
+/**
+ * Starts a backend for the test file, on a copy of any `data`, and gives each test an empty device.
+ * Its `backUp()` resolves to a function that restores that backup.
+ */
 export function withBackend({ data } = {}) {
   let child, dataDir;
+
+  async function start(PORT) {
+    const folders = { DATA_DIR: dataDir, LANDMARK_MODEL_DIR: path.join(dataDir, 'no-model') };
+    const env = { PORT, HOST: '127.0.0.1', DATABASE_URL: '', ...folders };
+    child = spawn(process.execPath, [SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    [url] = String(await once(child.stdout, 'data')).match(/http\S+/);
+  }
+
+  async function stop() {
+    child.kill('SIGKILL');
+    await once(child, 'exit');
+  }
+
+  async function backUp() {
+    const backup = fs.mkdtempSync(`${dataDir}-backup-`);
+    fs.cpSync(dataDir, backup, { recursive: true });
+    return async () => {
+      await stop();
+      fs.rmSync(dataDir, { recursive: true });
+      fs.renameSync(backup, dataDir);
+      await start(new URL(url).port);
+    };
+  }
 
   beforeAll(async () => {
     dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'trip-route-'));
     if (data) fs.cpSync(data, dataDir, { recursive: true });
-    const folders = { DATA_DIR: dataDir, LANDMARK_MODEL_DIR: path.join(dataDir, 'no-model') };
-    const env = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '', ...folders };
-    child = spawn(process.execPath, [SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    [url] = String(await once(child.stdout, 'data')).match(/http\S+/);
+    await start('0');
     globalThis.fetch = (address, init) => {
       const request = `${init.method} ${address.split('/api')[1]}`;
       const send = () => realFetch(address, init);
@@ -127,8 +172,9 @@ export function withBackend({ data } = {}) {
   });
 
   afterAll(async () => {
-    child.kill('SIGKILL');
-    await once(child, 'exit');
+    await stop();
     fs.rmSync(dataDir, { recursive: true });
   });
+
+  return { backUp, findPictures: (...ids) => path.join(dataDir, 'media', ...ids) };
 }

@@ -160,6 +160,35 @@ test('edits that the server postpones are sent again, and none is lost', async (
   expect(Object.keys(app.shown(tripId).trip.favorites)).toHaveLength(45);
 });
 
+test('a call that is too large for the connection is made smaller until it passes', async () => {
+  network.fault = (_request, _send, { body }) => (body?.length > 300_000 ? failing() : null);
+  items = Array.from({ length: 1200 }, () => app.itemOf(ROME));
+  await syncedTrip();
+  await until(() => expect(app.shown(tripId).hasUnsent).toBe(false));
+  await expectAgreement();
+});
+
+test.each([
+  ['older', 'Update the app', (_, send, init) => ((init.headers['Trip-Format'] = '1'), send())],
+  ['newer', 'server is older', (_, send, init) => ((init.headers['Trip-Format'] = '99'), send())],
+  [
+    'newer than a server that names no format',
+    'server is older',
+    (request) => (request === 'GET /trips' ? Response.json({ trips: [] }) : null),
+  ],
+])('an app that is %s says who must update, and keeps its edits', async (_, words, fault) => {
+  await syncedTrip();
+  network.fault = fault;
+  await restart();
+  expect(app.notice()).toMatch(words);
+  await rename(app, 0, 'Colosseum');
+  await app.syncTrip(tripId);
+  expect((await onServer(ana, tripId)).trip.keptStops).toEqual({});
+  app.reconnect();
+  await expectAgreement();
+  expect(stopNames()[0]).toBe('Colosseum');
+});
+
 test('two tabs that edit offline lose nothing of each other’s', async () => {
   await syncedTrip();
   const other = await launch(ana);

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { TripCard } from '../../src/components/trip/TripCard';
 import { UploadStatus } from '../../src/components/uploads/UploadStatus';
 import { useNetwork } from '../../src/stores/network';
 import { useSession } from '../../src/stores/session';
@@ -27,8 +28,9 @@ beforeEach(async () => {
 afterEach(() => currentWorkspace()?.close());
 
 function showUploads(...states) {
-  const byItem = Object.fromEntries(states.map((state, at) => [items[at].id, state]));
-  act(() => useWorkspace.setState({ uploads: { [tripId]: byItem } }));
+  const idsIn = (state) => items.filter((_, at) => states[at] === state).map(({ id }) => id);
+  const progress = { total: 3, done: idsIn('uploaded').length, failedItemIds: idsIn('failed') };
+  act(() => useWorkspace.setState({ uploads: { [tripId]: progress } }));
 }
 
 test('the hooks show an edit at once, and nothing of a trip after signing out', async () => {
@@ -55,6 +57,17 @@ test('upload status shows progress, then that it waits offline, then nothing', a
   expect(screen.getByText('2 photos will upload when you are back online')).toBeTruthy();
   showUploads('uploaded', 'uploaded', 'uploaded');
   expect(screen.queryByTestId('upload-status')).toBeNull();
+});
+
+test('a trip’s card says how many photos are left, until none is', () => {
+  const summary = { ...useWorkspace.getState().summaries[0], cover: null };
+  renderInApp(<TripCard summary={summary} onPress={() => {}} />);
+  showUploads('uploaded', 'uploading', 'local');
+  expect(screen.getByText('2 photos left to upload')).toBeTruthy();
+  showUploads('uploaded', 'uploaded', 'failed');
+  expect(screen.getByText('1 photo could not be uploaded')).toBeTruthy();
+  showUploads('uploaded', 'uploaded', 'uploaded');
+  expect(screen.queryByTestId('trip-uploads')).toBeNull();
 });
 
 test('failed uploads can be retried, or removed after a question', async () => {

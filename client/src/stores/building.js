@@ -1,5 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import chunk from 'lodash/chunk';
+import differenceBy from 'lodash/differenceBy';
+import intersectionBy from 'lodash/intersectionBy';
+import throttle from 'lodash/throttle';
 import { create } from 'zustand';
 import { createItem } from '#core/route';
 import { loadDeviceId } from '../services/device/deviceId';
@@ -8,17 +11,21 @@ import { loadDevicePlaces } from '../services/places';
 import { formatCount } from '../utils/format';
 import { notify } from './notices';
 import { addConfirmedItems, startTrip, syncTrip } from './trips';
+import { startUploads } from './uploads';
 
 // A slow backend must not hold up the route: the names then follow in the editor.
 const NAMING_PATIENCE_MS = 4000;
 const ITEMS_PER_TURN = 200;
+const REDRAW_MS = 100;
 
 /** The steps in order, each with its share of the progress bar. */
 export const BUILD_STEPS = { reading: 0.6, placing: 0.1, saving: 0.2, naming: 0.1 };
 
 export const useBuilding = create(() => ({ step: 'reading', done: 0, total: 0 }));
 
-const reportProgress = (step) => (done, total) => useBuilding.setState({ step, done, total });
+const showProgress = throttle(useBuilding.setState, REDRAW_MS);
+const reportProgress = (step) => (done, total) => showProgress({ step, done, total });
+
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function createItems(readings, favoriteIds) {
@@ -41,28 +48,42 @@ async function createItems(readings, favoriteIds) {
 
 /**
  * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
- * is null if nothing could be read or `signal` aborted first. Makes no upload call.
+ * is null if nothing could be read or `signal` aborted first. Uploads start when Building is over: when
+ * `signal` says that its screen is left, or when that stays only to list what was skipped.
  */
 export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
   reportProgress('reading')(0, assets.length);
+  showProgress.flush();
   const { readings, skipped } = await readAssets(assets, {
     onProgress: reportProgress('reading'),
     signal,
   });
-  const items = await createItems(readings, favoriteIds);
-  if (items.length === 0 || signal.aborted) return { tripId: null, skipped };
+  const created = await createItems(readings, favoriteIds);
+  if (created.length === 0 || signal.aborted) return { tripId: null, skipped };
 
-  const read = new Set(items.map((item) => item.localAssetId));
-  const readable = assets.filter((asset) => read.has(asset.localAssetId));
-  await keepAssets(readable, { onProgress: reportProgress('saving'), signal });
+  const gone = [];
+  await keepAssets(intersectionBy(assets, created, 'localAssetId'), {
+    onProgress: reportProgress('saving'),
+    onGone(asset, reason) {
+      gone.push(asset);
+      skipped.push({ file: asset.name, reason });
+    },
+    signal,
+  });
+  const items = differenceBy(created, gone, 'localAssetId');
+  if (items.length === 0) return { tripId: null, skipped };
+
   const id = tripId ?? startTrip({ status: 'draft' });
   const repeats = items.length - (await addConfirmedItems(id, items));
   if (repeats > 0) notify(`Already in this trip: ${formatCount(repeats, 'photo')}.`);
 
   reportProgress('naming')(0, 0);
+  showProgress.flush();
   await new Promise((resolve) => {
     const timer = setTimeout(resolve, NAMING_PATIENCE_MS);
     syncTrip(id).finally(() => resolve(clearTimeout(timer)));
   });
+  if (signal.aborted || skipped.length > 0) startUploads(id);
+  else signal.addEventListener('abort', () => startUploads(id));
   return { tripId: id, skipped };
 }

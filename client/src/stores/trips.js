@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { lastUndoable } from '#core/route';
-import { eraseWorkspace } from '../services/sync/workspace';
+import { eraseWorkspace } from '../services/sync/cleanup';
 import { currentWorkspace, useWorkspace } from './workspace';
 
 const NOTHING = { trip: null, route: null, isOwner: false, isAway: false, hasUnsent: false };
@@ -66,7 +66,7 @@ export function forgetAccount(userId) {
 
 const isAnyUnsent = ({ trips, uploads }) =>
   Object.values(trips).some((trip) => trip.hasUnsent) ||
-  Object.values(uploads).some((states) => Object.values(states).some((s) => s !== 'uploaded'));
+  Object.values(uploads).some(({ done, total }) => done < total);
 
 /** Whether any edit or confirmed photo has yet to reach the server. */
 export const hasUnsentWork = () => isAnyUnsent(useWorkspace.getState());

@@ -1,5 +1,6 @@
 // Keeps the signed-in account's workspace open, and holds what it shows. Screens read this through
 // stores/trips and stores/uploads.
+import isEqual from 'lodash/isEqual';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -14,9 +15,9 @@ export const useWorkspace = create(() => SIGNED_OUT);
 
 export const currentWorkspace = () => useWorkspace.getState().workspace;
 
-const showIn = (table) => (tripId, entry) => {
+const showIn = (table, isSame) => (tripId, entry) => {
   const entries = useWorkspace.getState()[table];
-  if (shallow(entries[tripId], entry)) return;
+  if (isSame(entries[tripId], entry)) return;
   useWorkspace.setState({ [table]: { ...entries, [tripId]: entry } });
 };
 
@@ -29,8 +30,8 @@ function follow({ user }) {
       isOnline: () => useNetwork.getState().isOnline,
       notify,
       showList: useWorkspace.setState,
-      showTrip: showIn('trips'),
-      showUploads: showIn('uploads'),
+      showTrip: showIn('trips', shallow),
+      showUploads: showIn('uploads', isEqual),
     });
   useWorkspace.setState({ ...SIGNED_OUT, workspace });
   workspace?.refresh();

@@ -79,4 +79,6 @@ export const tripCardStyles = StyleSheet.create({
   photo: { height: '100%', width: '100%' },
   status: { left: space.md, position: 'absolute', top: space.md },
   words: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  uploads: { ...row, gap: space.sm, paddingTop: space.xs },
+  uploadsText: { ...text.label, flex: 1 },
 });

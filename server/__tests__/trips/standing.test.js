@@ -49,13 +49,16 @@ test('whoever takes a lost trip’s id can neither draw its edits nor have it dr
 });
 
 test.each([
-  ['a later time', () => `updatedAt=${trip.updatedAt + 1}`],
-  ['an unknown edit', () => `updatedAt=${trip.updatedAt}&lastEditId=${randomUUID()}`],
+  ['a later time', () => ({ updatedAt: trip.updatedAt + 1 })],
+  ['an unknown edit', () => ({ updatedAt: trip.updatedAt, lastEditId: randomUUID() })],
 ])('a device that has seen %s is told so, and none of its edits is applied', async (_, seen) => {
   const edits = [edit('setTitle', { title: 'Italy' })];
-  const { body } = await ana.post(`${path}/edits?${seen()}`).send({ edits }).expect(409);
+  const { body } = await ana
+    .post(`${path}/edits`)
+    .send({ ...seen(), edits })
+    .expect(409);
   expect(body.error.code).toBe('server_behind');
-  await ana.get(`${path}?${seen()}`).expect(409);
+  await ana.get(path).query(seen()).expect(409);
   const { body: stored } = await ana.get(`${path}?updatedAt=${trip.updatedAt}`).expect(200);
   expect(stored.version).toBe(trip.version);
 });

@@ -14,8 +14,8 @@ const standingSchema = z.object({ ownerId: z.uuid(), editIds: z.array(z.uuid()).
 export function restoringRoutes({ db }) {
   const router = Router().param('tripId', requireId);
 
-  async function checkSeen({ params, query, user }, _response, next) {
-    await refuseIfBehind(db, params.tripId, user, seenSchema.parse(query));
+  async function checkSeen({ params, query, body, user }, _response, next) {
+    await refuseIfBehind(db, params.tripId, user, seenSchema.parse(body ?? query));
     next();
   }
   router.get('/trips/:tripId', checkSeen);

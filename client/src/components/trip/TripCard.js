@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
+import { useUploads } from '../../stores/uploads';
 import { tripCardStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
 import { formatCount, formatDateRange, formatKm } from '../../utils/format';
@@ -14,13 +15,19 @@ const STATUSES = {
   published: { label: 'Published', icon: 'checkmark-circle-outline' },
 };
 
+function describeUploads({ total, done, failedItemIds: { length: failed } }) {
+  if (done + failed < total) return `${formatCount(total - done, 'photo')} left to upload`;
+  return failed > 0 ? `${formatCount(failed, 'photo')} could not be uploaded` : null;
+}
+
 export function TripCard({ summary, onPress }) {
   const { id, title, status, cover, startDate, endDate, stopCount, distanceKm } = summary;
   const dates = formatDateRange(startDate, endDate);
+  const uploads = describeUploads(useUploads(id));
   return (
     <Touchable
       style={styles.card}
-      aria-label={`${title}, ${dates}, ${STATUSES[status].label}`}
+      aria-label={[title, dates, STATUSES[status].label, uploads].filter(Boolean).join(', ')}
       onPress={onPress}
       testID="trip-card"
     >
@@ -41,6 +48,12 @@ export function TripCard({ summary, onPress }) {
         <Text style={text.secondary}>
           {dates} · {formatCount(stopCount, 'stop')} · {formatKm(distanceKm)}
         </Text>
+        {uploads ? (
+          <View style={styles.uploads} testID="trip-uploads">
+            <Icon name="cloud-upload-outline" size={18} />
+            <Text style={styles.uploadsText}>{uploads}</Text>
+          </View>
+        ) : null}
       </View>
     </Touchable>
   );

@@ -15,10 +15,10 @@ import { PHOTO_LIST, PhotoRow } from '../editor/PhotoRow';
 /** How far this device's uploads are, and what to do about those that failed. */
 export function UploadStatus({ route }) {
   const tripId = route.id;
-  const { total, done, failedItemIds, failure, isFinished } = useUploads(tripId);
+  const { total, done, failedItemIds, failure, delay } = useUploads(tripId);
   const isOnline = useNetwork((state) => state.isOnline);
   const [isAsking, setAsking] = useState(false);
-  if (isFinished) return null;
+  if (done === total) return null;
 
   const waiting = total - done - failedItemIds.length;
   const failed = formatCount(failedItemIds.length, 'photo');
@@ -36,6 +36,9 @@ export function UploadStatus({ route }) {
       {waiting > 0 && (
         <View style={styles.progress}>
           <Text style={text.secondary}>{progress}</Text>
+          {isOnline && delay ? (
+            <Text style={text.secondary}>{delay} The app keeps trying.</Text>
+          ) : null}
           <View style={styles.bar}>
             <ProgressBar progress={done / total} aria-label="Upload progress" />
           </View>

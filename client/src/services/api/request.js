@@ -5,11 +5,13 @@ import { API_URL } from '../../config';
 import { ExpectedError, orLog } from '../../utils/errors';
 
 const TIMEOUT_MS = 20_000;
+// A body is given the time that it takes at 16 kbit/s, a slow line's share for one of several calls.
+const SLOWEST_BYTES_PER_MS = 2;
 const READ_RETRIES = { retries: 2, minTimeout: 300 };
 // No answer at all, or a proxy's report that the backend did not answer.
 const AWAY = [0, 502, 504];
 
-class ApiError extends ExpectedError {
+export class ApiError extends ExpectedError {
   constructor(status, code, message) {
     super(message);
     this.status = status;
@@ -39,10 +41,12 @@ async function readError(response) {
   return new ApiError(response.status, error?.code ?? 'server_error', message);
 }
 
-async function sendOnce(url, { signal, timeoutMs = TIMEOUT_MS, ...init }, read) {
+/** `patience` multiplies the time that an answer may take. */
+async function sendOnce(url, { signal, timeoutMs = TIMEOUT_MS, patience = 1, ...init }, read) {
+  const sendingMs = (init.body?.length ?? 0) / SLOWEST_BYTES_PER_MS;
   const controller = new AbortController();
   const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
+  const timer = setTimeout(abort, sendingMs + patience * timeoutMs);
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
@@ -82,7 +86,7 @@ async function send(path, { method = 'GET', headers, ...rest }, read) {
 export function api(path, { body, ...rest } = {}) {
   const json = body && {
     body: JSON.stringify(body),
-    headers: { 'Content-Type': 'application/json' },
+    headers: { ...rest.headers, 'Content-Type': 'application/json' },
   };
   const read = (response) => (response.status === 204 ? null : response.json());
   return send(path, { ...rest, ...json }, read);

@@ -1,6 +1,7 @@
 // The record of what the user confirmed on this device. Uploads go by it and never by what a trip
 // says, so neither a buddy nor the server can make this phone send a photo.
 import { randomUUID } from 'expo-crypto';
+import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import pLimit from 'p-limit';
@@ -8,6 +9,9 @@ import { orLog } from '../../utils/errors';
 import { listFiles, removeFile } from '../device/files';
 import { forgetAssets } from '../device/library';
 import { readRecord, recordKey, tripIdInKey, writeRecord } from './records';
+
+// A large pick is kept in parts, so that saving an upload's progress is a small write.
+const ITEMS_PER_RECORD = 200;
 
 /** Lets the library drop its copies of the assets that no trip of any account here still holds. */
 async function freeAssets(localAssetIds, picksInMemory) {
@@ -17,43 +21,54 @@ async function freeAssets(localAssetIds, picksInMemory) {
   await forgetAssets(difference(localAssetIds, inUse));
 }
 
-const isFinished = ({ assets, outcomes }) =>
-  Object.keys(assets).every((id) => outcomes[id] === 'uploaded');
+const isUploaded = (pick, itemId) => pick?.outcomes[itemId] === 'uploaded';
+const isFinished = (pick) => Object.keys(pick.assets).every((id) => isUploaded(pick, id));
 
 /**
- * A pick is `{ assets, isOpened, outcomes, lastFailure }`: local asset ids by item id, whether the
- * editor has opened on it, 'uploaded' or 'failed' by item id, and the cause of its latest failure.
+ * A pick is `{ assets, outcomes }`: by item id, the local asset's id, and 'uploaded' once it is. A
+ * new pick `isHeld` until Building is over. That is not saved, since a restart ends Building too.
  */
 export function createConfirmedPicks(userId) {
   const trips = new Map();
-  const unsaved = new Map();
+  const picksByItem = new Map();
+  const unsaved = new Set();
   const inTurn = pLimit(1);
+  let revision = 0;
 
   const picksOf = (tripId) => trips.get(tripId) ?? [];
-  const pickWith = (tripId, itemId) => picksOf(tripId).find((pick) => itemId in pick.assets);
-  const include = (pick) => trips.set(pick.tripId, [...picksOf(pick.tripId), pick]);
+  const findPick = (tripId, itemId) => picksByItem.get(tripId)?.get(itemId);
+  const listItemIds = (tripId) => [...(picksByItem.get(tripId)?.keys() ?? [])];
+
+  function include(tripId, pick) {
+    const byItem = picksByItem.get(tripId) ?? new Map();
+    for (const itemId of Object.keys(pick.assets)) byItem.set(itemId, pick);
+    picksByItem.set(tripId, byItem);
+    trips.set(tripId, [...picksOf(tripId), pick]);
+    revision += 1;
+  }
 
   function update(pick, fields) {
-    unsaved.set(pick.key, Object.assign(pick, fields));
+    unsaved.add(Object.assign(pick, fields));
+    revision += 1;
   }
 
   async function load(folder) {
     for (const key of await listFiles(folder)) {
       const tripId = tripIdInKey(key);
       const record = !picksOf(tripId).some((pick) => pick.key === key) && (await readRecord(key));
-      if (record) include({ ...record, key, tripId });
+      if (record) include(tripId, { key, assets: record.assets, outcomes: record.outcomes });
     }
   }
 
   async function save() {
-    for (const pick of [...unsaved.values()]) {
-      const { key, assets, isOpened, outcomes, lastFailure } = pick;
-      unsaved.delete(key);
+    for (const pick of [...unsaved]) {
+      const { key, assets, outcomes } = pick;
+      unsaved.delete(pick);
       try {
         if (Object.keys(assets).length === 0) await removeFile(key);
-        else await writeRecord(key, { assets, isOpened, outcomes, lastFailure });
+        else await writeRecord(key, { assets, outcomes });
       } catch (error) {
-        update(pick);
+        unsaved.add(pick);
         throw error;
       }
     }
@@ -62,8 +77,10 @@ export function createConfirmedPicks(userId) {
   const free = (localAssetIds) => freeAssets(localAssetIds, [...trips.values()].flat());
 
   return {
-    picksOf,
     free,
+    listItemIds,
+    /** Rises with every change but `setUploaded`. */
+    revision: () => revision,
     tripIds: () => [...trips.keys()],
     unfinishedTripIds: () => [...trips.keys()].filter((id) => !picksOf(id).every(isFinished)),
     /** Takes in the picks of earlier runs and other tabs, for one trip or for all. */
@@ -71,42 +88,60 @@ export function createConfirmedPicks(userId) {
     save: () => inTurn(save),
 
     confirm(tripId, items) {
-      const fresh = items.filter((item) => !pickWith(tripId, item.id));
-      if (fresh.length === 0) return;
-      const pick = { key: recordKey('picks', userId, tripId, `${randomUUID()}.json`), tripId };
-      const assets = Object.fromEntries(fresh.map((item) => [item.id, item.localAssetId]));
-      update(pick, { assets, isOpened: false, outcomes: {} });
-      include(pick);
+      const fresh = items.filter((item) => !findPick(tripId, item.id));
+      for (const some of chunk(fresh, ITEMS_PER_RECORD)) {
+        const key = recordKey('picks', userId, tripId, `${randomUUID()}.json`);
+        const assets = Object.fromEntries(some.map((item) => [item.id, item.localAssetId]));
+        const pick = { key, assets, outcomes: {}, isHeld: true };
+        include(tripId, pick);
+        unsaved.add(pick);
+      }
     },
 
-    open(tripId) {
-      for (const pick of picksOf(tripId)) if (!pick.isOpened) update(pick, { isOpened: true });
+    endHold(tripId) {
+      for (const pick of picksOf(tripId)) pick.isHeld = false;
+      revision += 1;
     },
 
-    /** The asset behind an item, if it was confirmed here and the editor has opened on it. */
+    /** The asset behind an item, if it was confirmed here and Building is over. */
     releasedAsset(tripId, itemId) {
-      const pick = pickWith(tripId, itemId);
-      return pick?.isOpened ? pick.assets[itemId] : null;
+      const pick = findPick(tripId, itemId);
+      return pick && !pick.isHeld ? pick.assets[itemId] : null;
     },
 
-    setOutcome(tripId, itemId, outcome, cause) {
-      const pick = pickWith(tripId, itemId);
+    isUploaded: (tripId, itemId) => isUploaded(findPick(tripId, itemId), itemId),
+    hasUploaded: (tripId) =>
+      picksOf(tripId).some(({ outcomes }) => Object.values(outcomes).includes('uploaded')),
+
+    setUploaded(tripId, itemId) {
+      const pick = findPick(tripId, itemId);
       if (!pick) return;
-      pick.outcomes[itemId] = outcome;
-      update(pick, cause && { lastFailure: cause });
+      pick.outcomes[itemId] = 'uploaded';
+      unsaved.add(pick);
     },
 
-    findLastFailure: (tripId, itemId) => pickWith(tripId, itemId)?.lastFailure,
+    /** Counts items as not uploaded: those named, or else all. Returns whether any had been. */
+    reopen(tripId, itemIds = listItemIds(tripId)) {
+      const lost = itemIds.filter((id) => isUploaded(findPick(tripId, id), id));
+      for (const itemId of lost) {
+        const pick = findPick(tripId, itemId);
+        delete pick.outcomes[itemId];
+        update(pick);
+      }
+      return lost.length > 0;
+    },
 
     /** Forgets items that have left a trip for good: those named, or else all of them. */
-    async release(tripId, itemIds) {
+    async release(tripId, itemIds = listItemIds(tripId)) {
+      const leaving = new Set(itemIds);
       const assetIds = picksOf(tripId).flatMap((pick) => {
         const { assets, outcomes } = pick;
-        const gone = (itemIds ?? Object.keys(assets)).filter((id) => id in assets);
+        const gone = Object.keys(assets).filter((id) => leaving.has(id));
         if (gone.length > 0)
           update(pick, { assets: omit(assets, gone), outcomes: omit(outcomes, gone) });
         return gone.map((id) => assets[id]);
       });
+      for (const itemId of itemIds) picksByItem.get(tripId)?.delete(itemId);
       // This is how a full disk gets room again, so it goes on whatever could not be saved.
       await inTurn(save).catch(orLog('Saving a pick'));
       await free(assetIds);

@@ -1,19 +1,20 @@
-import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
-import isError from 'lodash/isError';
 import pLimit from 'p-limit';
-import { applyEdit, Refusal } from '#core/route';
-import { logError, orLog } from '../../utils/errors';
-import { deleteTrip, fetchTrip, sendEdits } from '../api/trips';
+import { applyEdit, NewerFormat, Refusal } from '#core/route';
+import { ExpectedError, logError, orLog } from '../../utils/errors';
+import { deleteTrip, fetchJoinedTrip, sendEdits } from '../api/trips';
 import { createOutbox } from './outbox';
+import { applyIfFitting, planRestore } from './restoring';
 import { createServerCopy } from './serverCopy';
 
 const DELETION = 'deleteTrip';
 const SLICE_MS = 25;
+const MOST_PATIENCE = 16;
 
 /**
  * One trip on this device: the server's copy with the outbox's edits applied on top. It tells `on`
- * of each `change`, `answer` and `saveFailure`, and when the trip is `gone`.
+ * of each `change`, `answer`, `loadFailure` and `saveFailure`, and when the trip is `gone`, is `restoring`, or is
+ * `awaited` from its owner.
  */
 export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   const outbox = createOutbox(userId, tripId);
@@ -22,6 +23,7 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   let trip = null;
   let hasAsked = false;
   let failure = null;
+  let failures = 0;
   let nextSync = null;
   let needsRebase = false;
 
@@ -33,8 +35,7 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
     let next = copy.current?.trip ?? null;
     let sliceStart = Date.now();
     for (const edit of outbox.edits()) {
-      const edited = attempt(applyEdit, next, edit, userId);
-      if (!isError(edited)) next = edited;
+      next = applyIfFitting(next, edit, userId);
       if (Date.now() - sliceStart > SLICE_MS) {
         await new Promise((resolve) => setTimeout(resolve));
         sliceStart = Date.now();
@@ -44,58 +45,97 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
     else if (!isEqual(next, trip)) trip = next;
   }
 
+  /** What cannot be read now is fetched or adopted at the next sync, unless it is of a later app. */
   async function load() {
-    await outbox.adopt(await copy.load());
-    await rebase();
+    try {
+      await outbox.adopt(await copy.load());
+      await rebase();
+    } catch (error) {
+      if (error instanceof NewerFormat) failure = error;
+      else on.loadFailure(error);
+    }
   }
 
-  async function drop({ isExpected = trip === null } = {}) {
+  async function drop({ isExpected = trip === null, isDeleted = false } = {}) {
     const hadUnsent = hasUnsent();
     trip = null;
     copy.clear();
     await outbox.clear();
-    await on.gone({ isExpected, hadUnsent });
+    await on.gone({ isExpected, isDeleted, hadUnsent });
   }
 
   async function ask(edits) {
-    const known = copy.current?.version;
+    const { version: known, updatedAt, lastEditId } = copy.current ?? {};
+    const seen = { known, updatedAt, lastEditId };
+    const options = { signal, patience: Math.min(MOST_PATIENCE, 2 ** failures) };
     if (isRemoved()) return deleteTrip(tripId, signal);
-    if (edits.length === 0) return fetchTrip(tripId, { known, signal });
+    if (edits.length === 0) return fetchJoinedTrip(tripId, seen, options);
     // A new live trip would be made a draft by an old one that the user has already deleted.
     if (edits[0].type === 'createTrip' && edits[0].status === 'live') await sendDeletions();
-    return sendEdits(tripId, { known, edits }, signal);
+    return sendEdits(tripId, edits, seen, options);
   }
 
-  async function callServer() {
-    const sent = outbox.nextBatch();
-    const answer = await ask(sent).catch((error) => {
-      if (error.code !== 'not_available') throw error;
-    });
-    if (answer?.access !== 'member') return drop();
-
+  async function take(answer, sent) {
     // Of a large trip's edits the server takes a few at a time, and the rest go with the next call.
     const edits = sent.filter((edit) => !answer.postponedIds?.includes(edit.id));
-    const before = copy.current?.trip;
-    copy.take(answer);
-    needsRebase ||= edits.length > 0 || copy.current.trip !== before;
-    await outbox.settle(edits, async (answeredIds) => {
-      await on.answer({ before, after: copy.current.trip, edits, refusals: answer.refusals ?? [] });
-      // On a full disk the edits' files stay, and the server will know them again.
-      return copy.save(answeredIds).then(() => true, orLog('Saving a trip', false));
-    });
+    const { refusals = [] } = answer;
+    const before = copy.current;
+    copy.take(answer, edits.at(-1)?.id);
+    needsRebase ||= edits.length > 0 || copy.current.trip !== before?.trip;
+    const refusedIds = refusals.filter(({ wasKept }) => !wasKept).map(({ editId }) => editId);
+    const answeredIds = outbox.settle(edits, refusedIds);
+    await on.answer({ before, after: copy.current, edits, refusals });
+    // On a full disk the edits' files stay, and the server will know them again.
+    const saved = copy.save(answeredIds).then(() => outbox.archive(answer.updatedAt));
+    await saved.catch(orLog('Saving a trip'));
+  }
+
+  /** The trip is dropped only on the server's word. A server that has lost it is sent it again. */
+  async function restore() {
+    const [kept, answered] = [copy.current?.trip, await outbox.listAnswered()];
+    const plan = await planRestore({ tripId, userId, kept, answered, signal });
+    if (plan.standing === 'gone') return drop({ isDeleted: kept?.ownerId === userId });
+    if (plan.standing === 'awaited') {
+      if (!kept && !hasUnsent() && answered.length === 0) return drop();
+      on.awaited();
+      throw new ExpectedError('The server does not have this trip.');
+    }
+    // The copy goes last, so that a restore that is cut off begins again.
+    outbox.putFirst(plan.edits);
+    await outbox.save();
+    await on.restoring();
+    await copy.erase();
+    needsRebase = true;
+    return plan.answer && take(plan.answer, []);
+  }
+
+  async function sendAll() {
+    let hasRestored = false;
+    do {
+      const [sent, isDeletion] = [outbox.nextBatch(failures), isRemoved()];
+      const answer = await ask(sent).catch((error) => {
+        if (!['not_available', 'server_behind'].includes(error.code)) throw error;
+      });
+      if (isDeletion) await drop({ isDeleted: true });
+      else if (answer?.access === 'member') await take(answer, sent);
+      else if (hasRestored) throw new ExpectedError('The server does not take this trip.');
+      else {
+        hasRestored = true;
+        await restore();
+      }
+    } while (hasUnsent());
   }
 
   async function exchange() {
     nextSync = null;
-    if (signal.aborted) return;
+    if (signal.aborted || failure instanceof NewerFormat) return;
     needsRebase = await outbox.adopt().catch(orLog('Reading the outbox', false));
     try {
-      do await callServer();
-      while (hasUnsent());
-      failure = null;
+      await sendAll();
+      [failure, failures] = [null, 0];
     } catch (error) {
       logError('Syncing a trip', error);
-      failure = error;
+      [failure, failures] = [error, failures + 1];
       // A disk that was full may have room by now.
       await outbox.save().catch(orLog('Saving the outbox'));
     }
@@ -119,18 +159,18 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   }
 
   return {
-    /** What cannot be read now is fetched or adopted at the next sync. */
-    loaded: inTurn(() => load().catch(orLog('Loading a trip'))),
+    loaded: inTurn(load),
 
     /** How things stand. `failure` is why the last exchange with the server failed, if it did. */
     status: () => ({
-      ...{ trip, hasAsked, failure, hasUnsent: hasUnsent(), isRemoved: isRemoved() },
+      ...{ trip, failure, hasUnsent: hasUnsent(), isRemoved: isRemoved() },
+      hasAsked: hasAsked || failure !== null,
       version: copy.current?.version,
       uploadedCount: copy.current?.uploadedCount ?? 0,
       updatedAt: outbox.lastEditedAt() ?? copy.current?.updatedAt,
     }),
-    /** Whether both this device and the server have the item in the trip. */
-    sharesItem: (itemId) => Boolean(trip?.items[itemId] && copy.current?.trip.items[itemId]),
+    /** The trip's `items` here, and the `knownItems` that the server has. */
+    findItems: () => ({ items: trip?.items, knownItems: copy.current?.trip.items }),
 
     /** The trip as these edits would leave it. */
     preview,

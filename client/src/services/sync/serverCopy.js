@@ -1,13 +1,18 @@
 // The server's last word on a trip. On disk it is a snapshot and the changes since, so that a small
 // edit is a small write.
+import pick from 'lodash/pick';
 import { upgradeTrip } from '#core/route';
 import { withChanges } from '#core/sync';
-import { writeText } from '../device/files';
-import { encodeRecord, readRecord, recordKey, writeRecord } from './records';
+import { removeFile, writeText } from '../device/files';
+import { encodeRecord, readRecordToReplace, recordKey, writeRecord } from './records';
 
 const MAX_RECENT_LENGTH = 200_000;
+const FACTS = ['version', 'updatedAt', 'uploadedCount', 'lastEditId'];
 
-/** `current` is `{ trip, version, updatedAt, uploadedCount }`, or null before the first answer. */
+/**
+ * `current` is `{ trip, version, updatedAt, uploadedCount, lastEditId }`, or null before the first
+ * answer. `lastEditId` is this device's last edit that the server answered.
+ */
 export function createServerCopy(userId, tripId) {
   const snapshotKey = recordKey('copies', userId, tripId, 'snapshot.json');
   const recentKey = recordKey('copies', userId, tripId, 'recent.json');
@@ -25,25 +30,29 @@ export function createServerCopy(userId, tripId) {
   const copy = {
     current: null,
 
-    /** Resolves to the ids of edits that the copy holds, though their files may still be queued. */
+    /**
+     * Resolves to the ids of edits that the copy holds, though their files may still be queued.
+     * Throws `NewerFormat` for a copy that a later release wrote.
+     */
     async load() {
-      const snapshot = await readRecord(snapshotKey);
+      const snapshot = await readRecordToReplace(snapshotKey);
       if (!snapshot) return [];
-      const since = await readRecord(recentKey);
+      const since = await readRecordToReplace(recentKey);
       const latest = since?.from === snapshot.version ? since : { ...snapshot, changes: [] };
-      const { version, updatedAt, uploadedCount, changes, answeredIds } = latest;
+      const { changes, answeredIds } = latest;
       const trip = upgradeTrip(changes.reduce(withChanges, snapshot.trip));
-      copy.current = { trip, version, updatedAt, uploadedCount };
-      recent = { from: snapshot.version, changes };
+      copy.current = { trip, ...pick(latest, FACTS) };
+      // Changes are only ever added to a snapshot of their own format.
+      recent = trip.format === snapshot.trip.format ? { from: snapshot.version, changes } : null;
       return answeredIds;
     },
 
     /** An answer brings either the whole `trip` or the `changes` since the version held here. */
-    take({ trip, changes, version, updatedAt, uploadedCount }) {
-      isSaved &&= version === copy.current?.version;
+    take({ trip, changes, ...facts }, lastEditId = copy.current?.lastEditId) {
+      isSaved &&= facts.version === copy.current?.version;
       recent = changes && recent && { ...recent, changes: [...recent.changes, ...changes] };
       const next = upgradeTrip(trip ?? changes.reduce(withChanges, copy.current.trip));
-      copy.current = { trip: next, version, updatedAt, uploadedCount };
+      copy.current = { trip: next, ...pick(facts, FACTS), lastEditId };
     },
 
     async save(answeredIds) {
@@ -53,6 +62,12 @@ export function createServerCopy(userId, tripId) {
 
     clear() {
       [copy.current, recent, isSaved] = [null, null, true];
+    },
+
+    async erase() {
+      await removeFile(recentKey);
+      await removeFile(snapshotKey);
+      copy.clear();
     },
   };
   return copy;

@@ -38,7 +38,8 @@ export function createTripList(userId, show) {
 
   async function load() {
     for (const [, text] of await AsyncStorage.multiGet(await listSummaryKeys(userId))) {
-      const summary = decodeRecord(text);
+      // A card that cannot be read is made anew from its trip, so nothing is lost with it.
+      const summary = decodeRecord(text).record;
       if (summary && !summaries.has(summary.id)) summaries.set(summary.id, summary);
     }
     publish();
@@ -55,11 +56,12 @@ export function createTripList(userId, show) {
     },
 
     /**
-     * Takes the server's list, and returns the trips to ask about singly: open ones that have changed,
-     * and those that it lacks, which are either gone or newer than the list.
+     * Takes the server's list, and returns the trips to ask about singly: followed ones that changed,
+     * those that it has older than they were, and those that it lacks.
      */
-    takeListed(listed, isOpen) {
-      for (const summary of listed) if (!isOpen(summary.id)) keep(summary);
+    takeListed(listed, isFollowed) {
+      const isOlder = ({ id, updatedAt }) => updatedAt < summaries.get(id)?.updatedAt;
+      for (const summary of listed) if (!isFollowed(summary.id) && !isOlder(summary)) keep(summary);
       publish();
       const current = listed.filter(({ id, version }) => summaries.get(id)?.version === version);
       const idsOf = (some) => some.map((summary) => summary.id);

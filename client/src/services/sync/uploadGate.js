@@ -1,22 +1,37 @@
 // The only module that sends a picture of a trip.
+import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import { PICTURE_SIDES } from '#core/sync';
-import { ExpectedError } from '../../utils/errors';
-import { markUploaded, openSlot, putPicture } from '../api/trips';
+import { ExpectedError, logError } from '../../utils/errors';
+import { putPicture } from '../api/trips';
 import { pictureJpeg } from '../device/pictures';
+
+const REFUSED_FOR_GOOD = [400, 403, 413, 415];
+const READ_RETRIES = { retries: 3, minTimeout: 1000 };
+const SENT_AT_ONCE = 3;
 
 /** A failure that trying again by itself cannot mend. */
 export class NotUploadable extends ExpectedError {}
 
-/** Asks for a slot, sends a resized copy without metadata, and marks the item uploaded. */
-export async function uploadPicture(confirmedPicks, tripId, itemId, signal) {
-  const localAssetId = confirmedPicks.releasedAsset(tripId, itemId);
-  if (!localAssetId) throw new NotUploadable('This photo was not confirmed on this device.');
+function giveUp(error) {
+  logError('Uploading a photo', error);
+  throw new NotUploadable(error.message, { cause: error });
+}
 
-  const { isUploaded } = await openSlot(tripId, itemId, signal);
-  if (isUploaded) return;
+/** Returns a function that sends a resized copy, without metadata, to an item's open slot. */
+export function createUploadGate(confirmedPicks, signal) {
+  const inTurn = pLimit(SENT_AT_ONCE);
 
-  const body = await pictureJpeg(localAssetId, PICTURE_SIDES.full);
-  if (!body) throw new NotUploadable('This photo is no longer on this device.');
-  await putPicture(tripId, itemId, body, signal);
-  await markUploaded(tripId, itemId, signal);
+  return async function sendPicture(tripId, itemId) {
+    const localAssetId = confirmedPicks.releasedAsset(tripId, itemId);
+    if (!localAssetId) throw new NotUploadable('This photo was not confirmed on this device.');
+
+    const read = () => pictureJpeg(localAssetId, PICTURE_SIDES.full);
+    const body = await pRetry(read, READ_RETRIES).catch(giveUp);
+    if (!body) throw new NotUploadable('This photo is no longer on this device.');
+    await inTurn(putPicture, tripId, itemId, body, signal).catch((error) => {
+      if (REFUSED_FOR_GOOD.includes(error.status)) giveUp(error);
+      throw error;
+    });
+  };
 }

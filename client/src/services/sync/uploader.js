@@ -1,98 +1,96 @@
+import memoize from 'lodash/memoize';
 import throttle from 'lodash/throttle';
 import pLimit from 'p-limit';
 import pRetry from 'p-retry';
+import { MAX_SLOTS_PER_CALL } from '#core/sync';
 import { logError, orLog } from '../../utils/errors';
-import { NotUploadable, uploadPicture } from './uploadGate';
+import { fetchWanted } from '../api/trips';
+import { createUploadGate } from './uploadGate';
+import { createUploadLedger } from './uploadLedger';
+import { runUploadRound } from './uploadRound';
 
-const AT_ONCE = 3;
-const BACKOFF = { retries: 3, minTimeout: 1000, factor: 2 };
-const REFUSED_FOR_GOOD = [400, 403, 413, 415];
+// More than are sent at once, so that the next pictures are being shrunk meanwhile.
+const IN_HAND = 6;
+const BACKOFF = { forever: true, minTimeout: 1000, maxTimeout: 30_000 };
 const SAVE_EVERY_MS = 2000;
 
-const mayPass = (error) =>
-  !(error instanceof NotUploadable) && !REFUSED_FOR_GOOD.includes(error.status);
-
 /**
- * Works through the confirmed picks, a few pictures at a time. `findReplica(tripId)` gives a trip that
- * is open, and `onChange(tripId)` follows each step.
+ * Sends the confirmed photos, and goes on trying for as long as the network or the server is at
+ * fault. Of an open trip, `findItems(tripId)` gives `{ items, knownItems }`. `onChange(tripId,
+ * progress)` follows each step, and `onSetback(tripId)` each round that got nowhere.
  */
-export function createUploader({ picks, findReplica, signal, isOnline, onChange }) {
-  const limit = pLimit(AT_ONCE);
-  const queued = new Set();
-  const sending = new Set();
+export function createUploader({ picks, findItems, signal, isOnline, onChange, onSetback }) {
+  const send = createUploadGate(picks, signal);
+  const inTurn = pLimit(IN_HAND);
+  const findLedger = memoize((tripId) => createUploadLedger(picks, tripId));
+  const working = new Set();
   // Progress that is lost is found again: a slot says whether its picture is there already.
   const save = () => picks.save().catch(orLog('Saving upload progress'));
   const saveSoon = throttle(save, SAVE_EVERY_MS);
   signal.addEventListener('abort', () => {
-    limit.clearQueue();
     saveSoon.cancel();
     save();
   });
 
-  /** The server must know the item, and the user must not have removed it since. */
-  const canSend = (tripId, itemId) =>
-    findReplica(tripId)?.sharesItem(itemId) && isOnline() && !signal.aborted;
+  const canSend = () => isOnline() && !signal.aborted;
+  const show = (tripId) => onChange(tripId, findLedger(tripId).summarize());
 
-  /** Resolves to no outcome where the item has to wait, which does not count as a try. */
-  function send(tripId, itemId) {
-    const attempt = async () => {
-      if (!canSend(tripId, itemId)) return {};
-      await uploadPicture(picks, tripId, itemId, signal);
-      return { outcome: 'uploaded' };
-    };
-    const options = { ...BACKOFF, shouldRetry: (error) => !signal.aborted && mayPass(error) };
-    return pRetry(attempt, options).catch((error) => {
-      logError('Uploading a photo', error);
-      return canSend(tripId, itemId) ? { outcome: 'failed', cause: error.message } : {};
-    });
+  async function runRound(tripId) {
+    const ledger = findLedger(tripId);
+    const itemIds = ledger.listDue(MAX_SLOTS_PER_CALL);
+    if (itemIds.length === 0 || !canSend()) return;
+    function onStep() {
+      if (!signal.aborted) saveSoon();
+      show(tripId);
+    }
+    try {
+      await runUploadRound(tripId, itemIds, { ledger, send, inTurn, signal, onStep });
+    } catch (error) {
+      ledger.noteDelay([], error.message);
+      show(tripId);
+      if (canSend()) onSetback(tripId);
+      throw error;
+    }
   }
 
-  async function run(tripId, itemId) {
-    if (!canSend(tripId, itemId)) return queued.delete(itemId);
-    sending.add(itemId);
-    onChange(tripId);
-    const { outcome, cause } = await send(tripId, itemId);
-    sending.delete(itemId);
-    queued.delete(itemId);
-    if (signal.aborted) return;
-    picks.setOutcome(tripId, itemId, outcome, cause);
-    saveSoon();
-    onChange(tripId);
+  // Offline the work ends, and the returning connection resumes it at once.
+  async function work(tripId) {
+    working.add(tripId);
+    try {
+      while (canSend() && findLedger(tripId).listDue(1).length > 0) {
+        await pRetry(() => runRound(tripId), { ...BACKOFF, signal, shouldRetry: canSend });
+      }
+    } catch (error) {
+      if (!signal.aborted) logError('Uploading photos', error);
+    } finally {
+      working.delete(tripId);
+    }
   }
-
-  const waitingIn = (pick) => Object.keys(pick.assets).filter((id) => !pick.outcomes[id]);
-  const waitingIds = (tripId) =>
-    picks.picksOf(tripId).flatMap((pick) => (pick.isOpened ? waitingIn(pick) : []));
 
   function resume(tripId) {
-    for (const itemId of waitingIds(tripId)) {
-      if (queued.has(itemId) || !canSend(tripId, itemId)) continue;
-      queued.add(itemId);
-      limit(run, tripId, itemId);
-    }
-    onChange(tripId);
-  }
-
-  /** 'local', 'uploading', 'uploaded' or 'failed', for each confirmed item that is in the trip. */
-  function listStates(tripId) {
-    const items = findReplica(tripId)?.status().trip?.items ?? {};
-    const states = {};
-    for (const { assets, outcomes } of picks.picksOf(tripId)) {
-      for (const id of Object.keys(assets)) {
-        if (items[id]) states[id] = outcomes[id] ?? (sending.has(id) ? 'uploading' : 'local');
-      }
-    }
-    return states;
+    findLedger(tripId).recount(findItems(tripId));
+    if (!working.has(tripId)) work(tripId);
+    show(tripId);
   }
 
   return {
     resume,
-    listStates,
+    findState: (tripId, itemId) => findLedger(tripId).findState(itemId),
+
     retry(tripId) {
-      for (const [itemId, state] of Object.entries(listStates(tripId))) {
-        if (state === 'failed') picks.setOutcome(tripId, itemId, undefined);
-      }
+      findLedger(tripId).forgetFailures();
       resume(tripId);
+    },
+
+    /**
+     * Makes due again the pictures that were uploaded from here and that the server has lost, and
+     * resolves to their trips. For `checkedTripId` the server looks at its disk.
+     */
+    async findLost(checkedTripId) {
+      const tripIds = checkedTripId ? [checkedTripId] : picks.tripIds();
+      if (!canSend() || !tripIds.some(picks.hasUploaded)) return [];
+      const { wanted } = await fetchWanted(checkedTripId, signal);
+      return Object.keys(wanted).filter((tripId) => picks.reopen(tripId, wanted[tripId]));
     },
   };
 }

@@ -1,36 +1,26 @@
 import { randomUUID } from 'expo-crypto';
-import difference from 'lodash/difference';
 import filter from 'lodash/filter';
 import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
+import partition from 'lodash/partition';
 import { buildRoute, editSchema, identifyAsset } from '#core/route';
 import { summarize } from '#core/sharing';
-import { retainedItemIds } from '#core/sync';
-import { orLog } from '../../utils/errors';
+import { logError, orLog } from '../../utils/errors';
 import { fetchTrips } from '../api/trips';
-import { keptAssetIds } from '../device/library';
 import { forgetPictures, keepPicturesFor } from '../remotePictures';
+import { findLostItems } from './cleanup';
 import { createConfirmedPicks } from './confirmedPicks';
+import { listDeletions, noteDeletion } from './deletions';
 import { createNamer } from './deviceNames';
-import { goneMessage, refusalMessage, saveFailureMessage, stuckMessage } from './messages';
+import { createNotices } from './notices';
 import { editsAdding, tripsInOutbox } from './outbox';
-import { removeRecords } from './records';
+import { listenToRecords, recordKey, removeRecords } from './records';
 import { createReplica } from './replica';
 import { createSyncTimer } from './syncTimer';
-import { createTripList, removeSummaries } from './tripList';
+import { createTripList } from './tripList';
 import { createUploader } from './uploader';
 
 const validate = (edit) => editSchema.parse({ ...edit, id: randomUUID() });
-
-/** The items that an answer took out of a trip for good, or never let in. */
-function itemsLost({ before, after, edits }) {
-  const sent = edits.flatMap((edit) => edit.items ?? []).map((item) => item.id);
-  if (after === before) return sent.filter((id) => !after.items[id]);
-  return difference(
-    [...(before ? retainedItemIds(before) : []), ...sent],
-    [...retainedItemIds(after)],
-  );
-}
 
 /**
  * The trips and uploads of one account, from sign-in until `close`, after which nothing more is sent
@@ -39,18 +29,19 @@ function itemsLost({ before, after, edits }) {
 export function openWorkspace(userId, { isOnline, ...outputs }) {
   const closing = new AbortController();
   const { signal } = closing;
-  const whileOpen = (tell, ...news) => signal.aborted || tell(...news);
-  const host = mapValues(outputs, (tell) => whileOpen.bind(null, tell));
+  const whileOpen = (output, ...news) => signal.aborted || output(...news);
+  const host = mapValues(outputs, (output) => whileOpen.bind(null, output));
   const trips = new Map();
   const list = createTripList(userId, host.showList);
   const picks = createConfirmedPicks(userId);
   const namer = createNamer(() => [...trips.keys()].forEach(show));
+  const tell = createNotices(userId, host.notify, (tripId) => list.get(tripId)?.title);
   const uploader = createUploader({
-    ...{ picks, signal, isOnline },
-    findReplica: (tripId) => trips.get(tripId)?.replica,
-    onChange: (tripId) => host.showUploads(tripId, uploader.listStates(tripId)),
+    ...{ picks, signal, isOnline, onChange: host.showUploads },
+    findItems: (tripId) => open(tripId).replica.findItems(),
+    // The trip may be gone, or older than it was.
+    onSetback: (tripId) => open(tripId).syncNow(),
   });
-  const warnOfFailedSave = (error) => host.notify(saveFailureMessage(error));
 
   function show(tripId) {
     const { replica } = trips.get(tripId);
@@ -65,24 +56,40 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     });
     if (route) list.put({ ...summarize(route), version: rest.version, updatedAt: rest.updatedAt });
     else if (isRemoved) list.remove(tripId);
+    tell.ifOutdated(failure);
     uploader.resume(tripId);
   }
 
-  async function takeAnswer(tripId, answer) {
-    if (answer.refusals.length > 0) host.notify(refusalMessage(answer.refusals));
-    const lost = itemsLost(answer);
+  async function takeAnswer(tripId, { before, after, edits, refusals }) {
+    if (refusals.length > 0) tell.refused(refusals);
+    if (after.uploadedCount < before?.uploadedCount) resendLostPictures();
+    const lost = findLostItems(before?.trip, after.trip, edits);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];
     await Promise.all(freeing).catch(orLog('Freeing pictures'));
   }
 
-  async function dropTrip(tripId, { isExpected, hadUnsent }) {
-    const title = list.get(tripId)?.title;
-    if (!isExpected && title) host.notify(goneMessage(title, hadUnsent));
+  async function dropTrip(tripId, { isExpected, isDeleted, hadUnsent }) {
+    if (!isExpected) tell.gone(tripId, hadUnsent);
+    if (isDeleted) await noteDeletion(userId, tripId).catch(orLog('Noting a deletion'));
     await list.remove(tripId);
     await picksLoaded;
     await picks.release(tripId);
     await removeRecords(userId, tripId);
+  }
+
+  /** The slots will say which pictures the server still has. */
+  async function beginRestore(tripId) {
+    tell.restoring(tripId);
+    await picksLoaded;
+    picks.reopen(tripId);
+    await picks.save();
+  }
+
+  async function resendLostPictures(checkedTripId) {
+    await picksLoaded;
+    const tripIds = await uploader.findLost(checkedTripId).catch(orLog('Checking uploads', []));
+    for (const tripId of tripIds) open(tripId).syncNow();
   }
 
   /** Throws unless the server has heard of every trip that was deleted here. */
@@ -100,7 +107,13 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       change: () => show(tripId),
       answer: (answer) => takeAnswer(tripId, answer),
       gone: (how) => dropTrip(tripId, how),
-      saveFailure: warnOfFailedSave,
+      restoring: () => beginRestore(tripId),
+      awaited: () => tell.awaited(tripId, replica.forget),
+      saveFailure: tell.notSaved,
+      loadFailure(error) {
+        logError('Loading a trip', error);
+        tell.unreadable({ key: recordKey('copies', userId, tripId) });
+      },
     };
     const replica = createReplica({ userId, tripId, signal, on, sendDeletions });
     const loaded = replica.loaded.then(async () => {
@@ -109,8 +122,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       await namer.settled();
       show(tripId);
     });
-    const onStuck = (error) => host.notify(stuckMessage(error));
-    const timer = createSyncTimer(replica, { isOnline, signal, onStuck });
+    const timer = createSyncTimer(replica, { isOnline, signal, onStuck: tell.stuck });
     trips.set(tripId, { replica, loaded, ...timer });
     return trips.get(tripId);
   }
@@ -131,7 +143,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     // A photo that is picked again keeps the item that it has, whichever device added it.
     const own = filter(replica.preview(edits).items, { addedBy: userId });
     picks.confirm(tripId, intersectionBy(own, items, identifyAsset));
-    await picks.save().catch(warnOfFailedSave);
+    await picks.save().catch(tell.notSaved);
     await queue(tripId, edits);
     return intersectionBy(own, items, 'id').length;
   }
@@ -145,16 +157,40 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     if (isOnline()) for (const tripId of tripIds) open(tripId).syncNow();
   }
 
+  async function remove(tripId) {
+    const { replica, loaded, wake } = open(tripId);
+    await loaded;
+    await replica.remove(randomUUID());
+    wake();
+  }
+
+  /** Catches up with the server's list, less the trips that a backup has brought back. */
+  async function takeList() {
+    const answer = await fetchTrips({ signal });
+    const deleted = await listDeletions(userId);
+    const [revived, listed] = partition(answer.trips, ({ id }) => deleted.includes(id));
+    await Promise.all(filter(revived, { ownerId: userId }).map(({ id }) => remove(id)));
+    // A trip with photos from here is followed while it is closed too, should the server lose them.
+    await picksLoaded;
+    const followed = new Set([...trips.keys(), ...picks.tripIds()]);
+    const stale = list.takeListed(listed, (id) => followed.has(id));
+    await Promise.all(stale.map((tripId) => open(tripId).syncNow()));
+    await resendLostPictures();
+  }
+
   async function refresh() {
     await started;
-    const answer = await fetchTrips({ signal }).catch(orLog('Listing trips', null));
-    const stale = answer ? list.takeListed(answer.trips, (id) => trips.has(id)) : [];
-    await Promise.all(stale.map((tripId) => open(tripId).syncNow()));
+    await takeList().catch((error) => {
+      logError('Listing trips', error);
+      tell.ifOutdated(error);
+    });
     list.markKnown();
   }
 
-  const picksLoaded = picks.load().catch(orLog('Reading picks'));
-  const started = list.load().then(resume);
+  listenToRecords(tell.unreadable);
+  const listLoaded = list.load();
+  const picksLoaded = listLoaded.then(() => picks.load()).catch(orLog('Reading picks'));
+  const started = listLoaded.then(resume);
   keepPicturesFor(userId, list.get);
 
   return {
@@ -162,17 +198,12 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     edit: (tripId, edit) => queue(tripId, [validate(edit)]),
     refresh,
     retryUploads: uploader.retry,
-    findUploadFailure: picks.findLastFailure,
+    findUploadState: uploader.findState,
     watch: (tripId) => open(tripId).watch(),
     sync: (tripId) => open(tripId).syncNow(),
     forget: (tripId) => open(tripId).replica.forget(),
 
-    async remove(tripId) {
-      const { replica, loaded, wake } = open(tripId);
-      await loaded;
-      await replica.remove(randomUUID());
-      wake();
-    },
+    remove,
 
     /** Resolves to how many were new. Where that fails, the device keeps no copy of their assets. */
     addConfirmed: (tripId, items) =>
@@ -183,9 +214,9 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
 
     async startUploads(tripId) {
       await picks.load(tripId).catch(orLog('Reading picks'));
-      picks.open(tripId);
+      picks.endHold(tripId);
+      resendLostPictures(tripId);
       uploader.resume(tripId);
-      await picks.save().catch(orLog('Saving picks'));
     },
 
     wake() {
@@ -201,14 +232,4 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       keepPicturesFor(null);
     },
   };
-}
-
-/** Removes all that this device keeps of a closed account's trips. */
-export async function eraseWorkspace(userId) {
-  const picks = createConfirmedPicks(userId);
-  await picks.load();
-  for (const tripId of picks.tripIds()) await picks.release(tripId);
-  await Promise.all([removeRecords(userId), removeSummaries(userId)]);
-  // A build that was cut off leaves copies that no pick names.
-  await picks.free(await keptAssetIds());
 }

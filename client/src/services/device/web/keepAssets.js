@@ -1,0 +1,59 @@
+import chunk from 'lodash/chunk';
+import once from 'lodash/once';
+import { orLog } from '../../../utils/errors';
+import { SIDES } from '../pixels';
+import { openBytes } from './chooseFiles';
+import { decode } from './decoding';
+import { forgetAssets, keepFirstParts, keptAssetIds } from './keptPictures';
+
+const KEPT_AT_ONCE = 100;
+
+// Without it, a browser that is short of space may clear photos that are yet to be sent. Nothing
+// waits for the answer, for which Firefox asks the user. A page on plain http has no `storage`.
+const askToPersist = once(() => navigator.storage?.persist().catch(orLog('Asking for storage')));
+
+// Copying a photo is far quicker than shrinking it, which waits for its first use at full size.
+async function makeFirstPart(asset) {
+  const id = asset.localAssetId;
+  if (asset.kind === 'photo') return { id, part: 'original', blob: asset.file };
+  return { id, part: 'full', blob: await decode(asset, { maxSide: SIDES.full }) };
+}
+
+/** Opening a file takes longer than storing it, so files are opened only to explain a failure. */
+async function keepBatch(assets, onGone) {
+  try {
+    await keepFirstParts(await Promise.all(assets.map(makeFirstPart)));
+  } catch (error) {
+    const present = [];
+    for (const asset of assets) {
+      await openBytes(asset.file.slice(0, 1)).then(
+        () => present.push(asset),
+        ({ message }) => onGone(asset, message),
+      );
+    }
+    if (present.length === assets.length) throw error;
+    await keepBatch(present, onGone);
+  }
+}
+
+/**
+ * Stores confirmed assets, all or none, since a page loses its files when it closes.
+ * `onGone(asset, reason)` hears of each file that was moved or changed since it was chosen.
+ */
+export async function keepAssets(assets, { onProgress, onGone, signal }) {
+  askToPersist();
+  const kept = new Set(await keptAssetIds());
+  const fresh = assets.filter((asset) => !kept.has(asset.localAssetId));
+  let done = assets.length - fresh.length;
+  try {
+    for (const batch of chunk(fresh, KEPT_AT_ONCE)) {
+      await keepBatch(batch, onGone);
+      signal.throwIfAborted();
+      done += batch.length;
+      onProgress(done, assets.length);
+    }
+  } catch (error) {
+    await forgetAssets(fresh.map((asset) => asset.localAssetId));
+    throw error;
+  }
+}
