@@ -13,6 +13,7 @@ function refuseUnreadable() {
   throw new HttpError(415, 'not_an_image', 'Send a whole JPEG, PNG or WebP image.');
 }
 
+/** The longer side of a picture, by its header. */
 async function checkHeader(bytes) {
   if (!Buffer.isBuffer(bytes) || !SIGNATURES.test(bytes.toString('hex', 0, 12))) refuseUnreadable();
   const header = sharp(bytes, { limitInputPixels: false }).metadata();
@@ -20,6 +21,7 @@ async function checkHeader(bytes) {
   if (width * height > MAX_PIXELS) {
     throw new HttpError(413, 'too_large', 'A picture can have up to 100 megapixels.');
   }
+  return Math.max(width, height);
 }
 
 /** Upright and in sRGB. sharp writes no metadata unless it is asked to. */
@@ -33,9 +35,10 @@ const jpegWithin = (bytes, side) =>
 
 /** `{ full, thumb }`, both encoded afresh, so that nothing but the pixels of an upload is stored. */
 export async function picturesFrom(bytes) {
-  await checkHeader(bytes);
+  const side = await checkHeader(bytes);
   return inTurn(async () => {
     const full = await jpegWithin(bytes, PICTURE_SIDES.full);
-    return { full, thumb: await jpegWithin(full, PICTURE_SIDES.thumb) };
+    const thumb = side > PICTURE_SIDES.thumb ? await jpegWithin(full, PICTURE_SIDES.thumb) : full;
+    return { full, thumb };
   });
 }

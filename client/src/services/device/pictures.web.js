@@ -4,7 +4,7 @@ import { orLog } from '../../utils/errors';
 import { SIDES } from './pixels';
 import { chosenAsset } from './web/chosenAssets';
 import { decode } from './web/decoding';
-import { keepPart, readPart } from './web/keptPictures';
+import { keepPart, readParts } from './web/keptPictures';
 
 const urlCache = (maxSize) =>
   new QuickLRU({ maxSize, onEviction: (_, url) => URL.revokeObjectURL(url) });
@@ -12,19 +12,22 @@ const urls = { thumb: urlCache(400), full: urlCache(12) };
 
 // A photo decoded whole takes some 100 MB, and a worker stays free for thumbnails.
 const oneAtATime = pLimit(1);
+// A file under this size is quick to decode again, and a copy in its place would save no space.
+const SMALL_BYTES = 200_000;
 
 /** What is quickest to decode: the kept copy, else the kept original, else the chosen file. */
-async function findSource(id) {
-  const kept = (await readPart(id, 'full')) ?? (await readPart(id, 'original'));
+function chooseSource(id, [full, original]) {
+  const kept = full ?? original;
   return kept ? { kind: 'photo', file: kept } : chosenAsset(id);
 }
 
 async function pictureBlob(id, size, signal) {
-  const kept = await readPart(id, size);
+  const [kept, ...others] = await readParts(id, [size, 'full', 'original']);
   if (kept) return kept;
-  const source = await findSource(id);
+  const source = chooseSource(id, others);
   if (!source) return null;
   const shrink = () => decode(source, { maxSide: SIDES[size] }, signal);
+  if (size === 'full' && source.file.size < SMALL_BYTES) return shrink();
   const blob = await (size === 'full' ? oneAtATime(shrink) : shrink());
   // With the disk full the picture still serves for now, and is decoded again next time.
   await keepPart(id, size, blob).catch(orLog('Keeping a picture'));
@@ -52,6 +55,6 @@ export async function pictureJpeg(localAssetId, maxSide) {
 }
 
 export async function pictureGrey(localAssetId, side) {
-  const source = await findSource(localAssetId);
+  const source = chooseSource(localAssetId, await readParts(localAssetId, ['full', 'original']));
   return source && decode(source, { maxSide: side, asGrey: true });
 }

@@ -6,9 +6,9 @@ import { toDeviceTime } from '../../../utils/deviceTime';
 import { ExpectedError } from '../../../utils/errors';
 import { readEach } from '../readEach';
 import { addChosen, chosenAsset } from './chosenAssets';
+import { openBytes, openFile, UNREACHABLE } from './openFile';
 
-export const READS_AT_ONCE = 8;
-const HEAD_BYTES = 96 * 1024;
+const READS_AT_ONCE = 8;
 const TAIL_BYTES = 16 * 1024;
 const ID_BYTES = 15;
 const FIRST_BATCH = 200;
@@ -27,16 +27,6 @@ function openDialog(folder) {
     input.oncancel = () => resolve(null);
     input.click();
   }).finally(() => input.remove());
-}
-
-const UNREACHABLE = 'The file was moved or changed, or may not be opened.';
-
-export async function openBytes(blob) {
-  try {
-    return new Uint8Array(await blob.arrayBuffer());
-  } catch (cause) {
-    throw new ExpectedError(UNREACHABLE, { cause });
-  }
 }
 
 /** An id that a renamed copy shares. For speed it hashes only the file's size, start and end. */
@@ -65,13 +55,8 @@ const readText = ({ file }, maxBytes) =>
   });
 
 async function toAsset({ name, file }, sidecars) {
-  // Each read is a round trip to the browser's own process, so one serves the id and the reader.
-  const head = await openBytes(file.slice(0, HEAD_BYTES));
-  const read = async (offset, length) =>
-    offset + length <= head.length
-      ? head.subarray(offset, offset + length)
-      : openBytes(file.slice(offset, offset + length));
-  const reading = await sidecars.complete(name, await readMedia({ name, size: file.size, read }));
+  const { head, size, read } = await openFile(file);
+  const reading = await sidecars.complete(name, await readMedia({ name, size, read }));
   const localAssetId = await contentId(file, head);
   return {
     localAssetId,

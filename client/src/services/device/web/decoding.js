@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { findRawPreview, readMedia, readOrientation } from '#core/media';
 import { orLog } from '../../../utils/errors';
-import { openBytes } from './chooseFiles';
+import { openBytes, openFile } from './openFile';
 import { videoStill } from './videoStill';
 import { createWorkerPool } from './workerPool';
 
@@ -15,33 +15,28 @@ const TIFF_START = /^(II\*|MM.\*)/;
 const WEBP_FLAGS_AT = 20;
 const WEBP_HAS_EXIF = 0x08;
 
-const saysAt = async (file, at, text) => (await file.slice(at, at + text.length).text()) === text;
-
-const toSource = (file) => ({
-  size: file.size,
-  read: (at, length) => openBytes(file.slice(at, at + length)),
-});
+const readAscii = ({ head }, at, length) => String.fromCharCode(...head.subarray(at, at + length));
 
 /** Browsers cannot develop a DNG, so they get the JPEG inside it. One with its own EXIF turns itself. */
-async function toRawPreview(file) {
-  const preview = await findRawPreview(toSource(file));
+async function toRawPreview(file, opened) {
+  const preview = await findRawPreview(opened);
   if (!preview) return { source: file };
   const source = file.slice(preview.start, preview.start + preview.length);
   const turnsItself = (await readOrientation(await openBytes(source))) !== 1;
   return { source, orientation: turnsItself ? 1 : preview.orientation };
 }
 
-async function readSize(file, reading) {
-  const { width, height } =
-    reading ?? (await readMedia(toSource(file)).catch(orLog('Reading a size', {})));
+async function readSize(opened, reading) {
+  const { width, height } = reading ?? (await readMedia(opened).catch(orLog('Reading a size', {})));
   return width ? [width, height] : null;
 }
 
 /** Chromium ignores a WebP's orientation, so it is removed and the worker rotates the picture. */
 async function toDecodable(file, reading) {
-  if (TIFF_START.test(await file.slice(0, 4).text())) return toRawPreview(file);
-  if (!(await saysAt(file, 8, 'WEBPVP8X')))
-    return { source: file, size: await readSize(file, reading) };
+  const opened = await openFile(file);
+  if (TIFF_START.test(readAscii(opened, 0, 4))) return toRawPreview(file, opened);
+  if (readAscii(opened, 8, 8) !== 'WEBPVP8X')
+    return { source: file, size: await readSize(opened, reading) };
   const bytes = new Uint8Array(await file.arrayBuffer());
   const orientation = await readOrientation(bytes);
   bytes[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
@@ -65,7 +60,7 @@ export async function decode({ kind, file, reading }, request, signal) {
       signal,
     );
   } catch (error) {
-    if (!(await saysAt(file, 4, 'ftyp'))) throw error;
+    if (readAscii(await openFile(file), 4, 4) !== 'ftyp') throw error;
     // Only Safari decodes HEIC by itself.
     return inHeifDecoder((send) => send({ ...request, source: file, wasmUri }), signal);
   }

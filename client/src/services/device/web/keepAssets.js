@@ -2,9 +2,9 @@ import chunk from 'lodash/chunk';
 import once from 'lodash/once';
 import { orLog } from '../../../utils/errors';
 import { SIDES } from '../pixels';
-import { openBytes } from './chooseFiles';
 import { decode } from './decoding';
 import { forgetAssets, keepFirstParts, keptAssetIds } from './keptPictures';
+import { openBytes } from './openFile';
 
 const KEPT_AT_ONCE = 100;
 

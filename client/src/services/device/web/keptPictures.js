@@ -1,6 +1,6 @@
 // The pictures of confirmed assets. Each has up to three parts, under the key [id, part]: the
 // `original` file, until the `full` copy made from it takes its place, and the `thumb`.
-import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { createStore, getMany, promisifyRequest } from 'idb-keyval';
 import { explainFullDisk } from './quota';
 
 const FORMAT = 1;
@@ -14,7 +14,11 @@ const change = (work) =>
     return promisifyRequest(pictures.transaction);
   }).catch(explainFullDisk);
 
-export const readPart = (id, part) => get([id, part], store);
+export const readParts = (id, parts) =>
+  getMany(
+    parts.map((part) => [id, part]),
+    store,
+  );
 
 export async function keptAssetIds() {
   const keys = await store('readonly', (pictures) => promisifyRequest(pictures.getAllKeys()));

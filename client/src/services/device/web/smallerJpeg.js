@@ -9,11 +9,12 @@ const ORIENTATIONS = { plain: [1, 6, 3, 8], flipped: [2, 5, 4, 7] };
 
 /** The size to decode at, if there is a smaller one. A frame decoded whole stays in the cache. */
 export async function smallerSize({ source, size, maxSide }) {
-  const isJpeg = new Uint8Array(await source.slice(0, 1).arrayBuffer())[0] === JPEG_START;
-  if (!IS_ABLE || !isJpeg || !size) return null;
+  if (!IS_ABLE || !size) return null;
   const fraction = FRACTIONS.find((each) => each * Math.max(...size) >= NEARLY * maxSide);
+  if (!fraction || new Uint8Array(await source.slice(0, 1).arrayBuffer())[0] !== JPEG_START)
+    return null;
   const [desiredWidth, desiredHeight] = size.map((side) => Math.ceil(side * fraction) + 1);
-  return fraction && { desiredWidth, desiredHeight };
+  return { desiredWidth, desiredHeight };
 }
 
 export async function smallerJpeg(blob, size) {
