@@ -44,7 +44,7 @@ test('fault: answers are lost after the server has committed', async ({ page, ba
   await page.route(/\/api\/trips\/.+\/(edits|media)/, async (route, request) => {
     const call = request.url() + request.postData();
     // Each upload loses the answer to its picture, and each batch of edits its first answer.
-    if (answered.has(call) || request.url().match(/slot$|uploaded$/)) return route.continue();
+    if (answered.has(call) || request.url().match(/slots$|uploaded$/)) return route.continue();
     answered.add(call);
     await route.fetch();
     return route.abort();
@@ -166,7 +166,7 @@ test('fault: the device’s disk is full', async ({ page, backend }) => {
   await expectAgreement(page, backend, RENAMED);
 });
 
-test('fault: the server’s disk is full, and uploads end in Retry and Remove', async ({
+test('fault: the server’s disk is full, and only a refused upload needs Retry or Remove', async ({
   page,
   backend,
 }) => {
@@ -174,13 +174,19 @@ test('fault: the server’s disk is full, and uploads end in Retry and Remove', 
   const status = page.getByTestId('upload-status');
   await page.route(PICTURES, (route) => route.fulfill({ status: 507, json }));
   await buildTrip(page, await makePhotos(2, NAPLES));
+  await expect(status).toContainText(`${json.error.message} The app keeps trying.`);
+  await shoot(page, 'uploads-delayed');
+
+  const tooLarge = { error: { code: 'too_large', message: 'A picture can be up to 20 MB.' } };
+  const refuse = (route) => route.fulfill({ status: 413, json: tooLarge });
+  await page.route(PICTURES, refuse);
   await expect(status).toContainText('2 photos could not be uploaded', { timeout: 60_000 });
-  await expect(status).toContainText(json.error.message);
+  await expect(status).toContainText(tooLarge.error.message);
   await shoot(page, 'uploads-failed');
   expect(mediaFiles(backend)).toEqual([]);
 
   await page.unroute(PICTURES);
-  await page.route(PICTURES, (route) => route.fulfill({ status: 413, json }), { times: 1 });
+  await page.route(PICTURES, refuse, { times: 1 });
   await button(page, 'Retry').click();
   await expect(status).toContainText('1 photo could not be uploaded');
   await actOnStop(page, 0, 'Photos');

@@ -5,7 +5,7 @@ import { buildRoute } from '#core/route';
 import { readToken } from './accounts.js';
 
 export const EDITS = '**/api/trips/*/edits';
-export const PICTURES = /\/api\/trips\/[^/]+\/media\/[^/?]+$/;
+export const PICTURES = /\/api\/trips\/[^/]+\/media\/[\da-f-]{36}$/;
 
 /** Every file in the backend's media folder. */
 export function mediaFiles({ dataDir }) {
