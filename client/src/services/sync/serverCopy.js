@@ -2,7 +2,7 @@
 // edit is a small write.
 import pick from 'lodash/pick';
 import { upgradeTrip } from '#core/route';
-import { withChanges } from '#core/sync';
+import { withAllChanges } from '#core/sync';
 import { removeFile, writeText } from '../device/files';
 import { encodeRecord, readRecordToReplace, recordKey, writeRecord } from './records';
 
@@ -40,7 +40,7 @@ export function createServerCopy(userId, tripId) {
       const since = await readRecordToReplace(recentKey);
       const latest = since?.from === snapshot.version ? since : { ...snapshot, changes: [] };
       const { changes, answeredIds } = latest;
-      const trip = upgradeTrip(changes.reduce(withChanges, snapshot.trip));
+      const trip = upgradeTrip(withAllChanges(snapshot.trip, changes));
       copy.current = { trip, ...pick(latest, FACTS) };
       // Changes are only ever added to a snapshot of their own format.
       recent = trip.format === snapshot.trip.format ? { from: snapshot.version, changes } : null;
@@ -51,7 +51,7 @@ export function createServerCopy(userId, tripId) {
     take({ trip, changes, ...facts }, lastEditId = copy.current?.lastEditId) {
       isSaved &&= facts.version === copy.current?.version;
       recent = changes && recent && { ...recent, changes: [...recent.changes, ...changes] };
-      const next = upgradeTrip(trip ?? changes.reduce(withChanges, copy.current.trip));
+      const next = upgradeTrip(trip ?? withAllChanges(copy.current.trip, changes));
       copy.current = { trip: next, ...pick(facts, FACTS), lastEditId };
     },
 
