@@ -81,3 +81,57 @@ export const readBytes = (bytes, name = 'file') =>
     size: bytes.length,
     read: async (offset, length) => bytes.subarray(offset, offset + length),
   });
+
+/** One TIFF directory at `offset`, from `{ tag: text, number or list of 32-bit numbers }`. */
+function tiffDirectory(offset, tags) {
+  const entries = Object.entries(tags);
+  let next = offset + 2 + 12 * entries.length + 4;
+  const values = [];
+  const rows = entries.map(([tag, value]) => {
+    const isText = typeof value === 'string';
+    const bytes = isText ? concat(value, '\0') : words(...[value].flat());
+    const head = words((tag << 16) + (isText ? 2 : 4), isText ? bytes.length : bytes.length / 4);
+    if (bytes.length <= 4) return concat(head, bytes, Buffer.alloc(4 - bytes.length));
+    values.push(bytes);
+    next += bytes.length;
+    return concat(head, words(next - bytes.length));
+  });
+  return concat(words(entries.length).subarray(2), ...rows, words(0), ...values);
+}
+
+/** A DNG as a camera writes it: a JPEG preview, the sensor's data, and then the tags. */
+export function dngBytes({ localTime, preview, model = 'Wanderer 5', orientation = 1 }) {
+  const sensor = Buffer.alloc(100_000);
+  const [rawAt, exifAt, gpsAt, firstAt] = [0, 1, 2, 3].map(
+    (at) => 8 + preview.length + sensor.length + 200 * at,
+  );
+  const padded = (offset, tags) => Buffer.concat([tiffDirectory(offset, tags)], 200);
+  return concat(
+    'MM\0*',
+    words(firstAt),
+    preview,
+    sensor,
+    padded(rawAt, {
+      0x100: 4000,
+      0x101: 3000,
+      0x103: 7,
+      0x106: 32803,
+      0x111: 8 + preview.length,
+      0x117: sensor.length,
+    }),
+    padded(exifAt, { 0x9003: localTime }),
+    padded(gpsAt, { 1: 'N', 2: [41, 54, 0], 3: 'E', 4: [12, 30, 0] }),
+    tiffDirectory(firstAt, {
+      ...{ 0x100: 64, 0x101: 48, 0x103: 7, 0x106: 6, 0x111: 8, 0x117: preview.length },
+      ...{ 0x110: model, 0x112: orientation, 0x14a: rawAt, 0x8769: exifAt, 0x8825: gpsAt },
+    }),
+  );
+}
+
+export const takeoutJson = (instant, { lat = 0, lon = 0, ...more } = {}) =>
+  JSON.stringify({
+    creationTime: { timestamp: '1767225600' },
+    photoTakenTime: { timestamp: String(Date.parse(instant) / 1000) },
+    geoData: { latitude: lat, longitude: lon, altitude: 0 },
+    ...more,
+  });

@@ -27,7 +27,7 @@ const numberLike = (spelling) =>
     ],
     'must be a number, such as 35.0116',
   );
-const degrees = numberLike(/^[+-]?\d*[.,]?\d+$/);
+const decimal = numberLike(/^[+-]?\d*[.,]?\d+$/);
 // In metres, "1,234" could be either of two numbers.
 const metres = numberLike(/^[+-]?\d*(\.|,(?!\d{3}$))?\d+$/);
 
@@ -49,10 +49,13 @@ const FIELDS = {
   localTime: optional(time),
   utcOffset: optional(textThat((text) => parseOffset(text) !== null, 'must be like "+09:00"')),
   utcTime: optional(time),
-  lat: optional(degrees),
-  lon: optional(degrees),
+  lat: optional(decimal),
+  lon: optional(decimal),
   altitudeM: optional(metres),
   camera: optional(label('must be some text')),
+  // They only help to stack copies, so a size that makes no sense is no fault.
+  width: optional(decimal).catch(null),
+  height: optional(decimal).catch(null),
   addedBy: optional(label('must be some text')),
 };
 

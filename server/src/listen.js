@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createApp } from './app.js';
 import { keepHouse } from './services/housekeeping.js';
+import { startMeasuring } from './services/looks/queue.js';
 
 const GRACE_MS = 10_000;
 const SWEEP_MS = 50;
@@ -13,6 +14,7 @@ export async function listen(context) {
   const server = http.createServer({ keepAliveTimeout: 65_000 }, createApp(context));
   await once(server.listen(port, host), 'listening');
   keepHouse(context);
+  startMeasuring(context);
 
   async function stop() {
     const sweep = setInterval(() => server.closeIdleConnections(), SWEEP_MS);

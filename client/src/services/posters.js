@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import sortBy from 'lodash/sortBy';
 import uniqueId from 'lodash/uniqueId';
+import { choosePhotos } from '#core/route';
 import { layOutPoster } from '../drawing/posters/prepare';
 import { TYPEFACES } from '../drawing/posters/typefaces';
 import { orLog } from '../utils/errors';
@@ -14,28 +15,29 @@ const MOST_MISSES = 100;
 const scatter = (number) => (number * 0.618034) % 1;
 
 /**
- * A route's photos, the best for a poster first: the cover, then one of each stop in turn,
+ * A route's `count` best photos for a poster, and spares: the cover, then the best of each stop in turn,
  * favorites first. However few are taken, they are spread over the whole trip.
  */
-function rankPhotos({ stops, items, coverItemId }) {
-  const isCover = ({ id }) => id === coverItemId;
-  const isPlain = (item) => !item.isFavorite;
+function rankPhotos({ stops, items, coverItemId }, count) {
+  const cover = items[coverItemId];
+  const perStop = count + Math.ceil(MOST_MISSES / stops.length);
   const photos = stops.flatMap((stop) => {
-    const own = stop.itemIds.map((id, at) => ({ item: items[id], stop, at }));
-    return sortBy(
-      own,
-      ({ item }) => !isCover(item),
-      ({ item }) => isPlain(item),
-      ({ at }) => scatter(at),
-    ).map((photo, turn) => ({ ...photo, turn }));
+    const others = stop.shotIds.filter((id) => id !== (cover.sameShotAs ?? cover.id));
+    const best = choosePhotos(
+      others.map((id) => items[id]),
+      perStop,
+      stop.hasOwnOrder,
+    );
+    const own = cover.stopId === stop.id ? [cover, ...best] : best;
+    return own.map((item, turn) => ({ item, stop, turn }));
   });
   return sortBy(
     photos,
-    ({ item }) => !isCover(item),
+    ({ item }) => item !== cover,
     'turn',
-    ({ item }) => isPlain(item),
+    ({ item }) => !item.isFavorite,
     ({ stop }) => scatter(stop.order),
-  );
+  ).slice(0, count + MOST_MISSES);
 }
 
 /**
@@ -44,7 +46,7 @@ function rankPhotos({ stops, items, coverItemId }) {
  */
 export async function loadPhotos(route, count, side) {
   const loaded = [];
-  for (const { item, stop } of count > 0 ? rankPhotos(route).slice(0, count + MOST_MISSES) : []) {
+  for (const { item, stop } of count > 0 ? rankPhotos(route, count) : []) {
     const jpeg = await tripPictureJpeg(route.id, item, side).catch(orLog('Loading a photo', null));
     if (jpeg) loaded.push({ base64: fromByteArray(jpeg), stop });
     if (loaded.length === count) break;

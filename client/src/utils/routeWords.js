@@ -18,7 +18,7 @@ export const stopDetail = (stop) =>
   joined(
     stop.city !== stop.name && stop.city,
     formatStay(stop),
-    formatCount(stop.itemIds.length, 'photo'),
+    formatCount(stop.shotIds.length, 'photo'),
   );
 
 /** Tells a stop apart from the others in a list that has no day headings. */
@@ -58,4 +58,7 @@ const PLACEMENTS = {
   unplaced: whyUnplaced,
 };
 
-export const placementWords = (item) => PLACEMENTS[item.placement](item);
+export const placementWords = (item) =>
+  item.placement === 'timeNearest' && (item.stackIds || item.sameShotAs)
+    ? 'Placed with the other versions of this photo'
+    : PLACEMENTS[item.placement](item);

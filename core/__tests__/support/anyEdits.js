@@ -26,6 +26,11 @@ const reading = fc
     localAssetId: fc.uuid(),
     localTime: fc.option(localTime),
     camera: fc.constantFrom('Phone', 'Leica'),
+    name: fc.option(
+      fc
+        .tuple(fc.nat(5), fc.constantFrom('.jpg', '.dng', '-edited.jpg'))
+        .map((parts) => parts.join('')),
+    ),
     where: fc.option(position, { freq: 3 }),
   })
   .map(({ where, ...rest }) => ({ ...rest, ...where }));
@@ -52,6 +57,7 @@ const MAKERS = {
   splitStop: ({ item }) => ({ itemId: item(0) }),
   setMode: ({ stop, pick }) => ({ from: stop(0).ref, to: stop(0, 1).ref, mode: pick(MODES, 1) }),
   shiftClock: ({ pick }) => ({ addedBy: OWNER, camera: 'Leica', minutes: pick([-540, 0, 60], 0) }),
+  unstackItems: ({ item }) => ({ itemIds: [item(0), item(1)] }),
   setFavorite: ({ item }) => ({ itemId: item(0), isFavorite: true }),
 };
 

@@ -7,7 +7,7 @@ export function routeThrough(places) {
   const stops = places.map(({ photos = 1, favorites = [], cityId = null, lat, lon }, order) => {
     const itemIds = Array.from({ length: photos }, (_, at) => `${order}.${at}`);
     itemIds.forEach((id, at) => (items[id] = { id, isFavorite: favorites.includes(at) }));
-    return { order, lat, lon, cityId, itemIds };
+    return { order, lat, lon, cityId, itemIds, shotIds: itemIds };
   });
   const legs = stops.slice(1).map((stop, at) => ({
     mode: 'car',

@@ -3,11 +3,11 @@
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { distanceKm } from '../geo/index.js';
-import { STOP_RADIUS_KM } from './rules.js';
 import { byInstant, nearestBy } from './sorted.js';
 import { findSplits } from './splits.js';
 
 const MOST_PARTIES_TO_COMPARE = 4;
+const CLEARLY_SHORTER = 0.9;
 
 const km = (a, b) => (a && b ? distanceKm(a.position, b.position) : 0);
 
@@ -46,7 +46,7 @@ function orderParties(parties, before, after) {
     return ends.reduce((sum, end, at) => sum + km(end, starts[at]), 0);
   };
   const shortest = minBy(listOrders(parties), measureLinks);
-  return measureLinks(shortest) < measureLinks(parties) - STOP_RADIUS_KM ? shortest : parties;
+  return measureLinks(shortest) < CLEARLY_SHORTER * measureLinks(parties) ? shortest : parties;
 }
 
 /**

@@ -52,6 +52,7 @@ export function readCapture(reading) {
   };
 }
 
+const toSide = (pixels) => (Number.isFinite(pixels) && pixels > 0 ? pixels : null);
 const shortened = (name) => name.slice(-MAX_FILE_NAME_LENGTH) || null;
 
 /**
@@ -70,7 +71,8 @@ export function createItem(reading, { id, deviceId, now, zoneAt }) {
     localAssetId: reading.localAssetId,
     fileName: shortened(fileName),
     folder: shortened(folder),
-    pixelCount: Math.round(reading.width * reading.height) || null,
+    width: toSide(reading.width),
+    height: toSide(reading.height),
     kind: reading.kind ?? 'photo',
     camera: reading.camera?.trim().slice(0, MAX_CAMERA_LENGTH) || null,
     isFavorite: reading.isFavorite ?? false,

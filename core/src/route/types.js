@@ -23,9 +23,10 @@
  * @property {string} addedBy The member who added it.
  * @property {string} deviceId The device that has the original.
  * @property {string} localAssetId Its id in that device's photo library.
- * @property {?string} [fileName] This and the next three are absent from the first release's items.
+ * @property {?string} [fileName] This and the next four are absent from the first release's items.
  * @property {?string} [folder] Where the file lay, if it was picked with its folder.
- * @property {?number} [pixelCount]
+ * @property {?number} [width] In pixels.
+ * @property {?number} [height]
  * @property {?string} [namedDay] The date in a chat picture's name, if it has no time.
  * @property {?string} camera
  * @property {boolean} isFavorite

@@ -1,6 +1,9 @@
 // The script says what a video shows, in order, and for how many beats.
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { choosePhotos, inShowingOrder } from '../route/bestPhotos.js';
+import { MAX_BEST_PHOTOS } from '../route/rules.js';
 
 const SAME_PLACE_KM = 0.05;
 /** The fewest beats in which a stop's name can be read. */
@@ -10,21 +13,32 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 const isFlown = (leg) => !leg.isOvernight && leg.distanceKm > SAME_PLACE_KM;
 
-/** Each stop with its usable photos: favorites first, and otherwise in the stop's own order. */
+/** Each stop with its usable `photos`, one of each stack, and the `best` few of them. */
 export const listVisits = (route, missingIds) =>
   route.stops.map((stop) => {
-    const items = stop.itemIds.filter((id) => !missingIds.has(id)).map((id) => route.items[id]);
-    return { stop, photos: sortBy(items, (item) => !item.isFavorite) };
+    const files = groupBy(
+      stop.itemIds.filter((id) => !missingIds.has(id)),
+      (id) => route.items[id].sameShotAs ?? id,
+    );
+    // Where the best file of a stack is missing, another takes its place.
+    const photos = stop.shotIds
+      .filter((id) => files[id])
+      .map((id) => route.items[missingIds.has(id) ? files[id][0] : id]);
+    return { stop, photos, best: choosePhotos(photos, MAX_BEST_PHOTOS, stop.hasOwnOrder) };
   });
 
 function writeScript(route, { visits, beats, photosPerStop }) {
   const scenes = [{ kind: 'dive', beats: beats.dive }];
-  visits.forEach(({ stop, photos }, index) => {
+  visits.forEach(({ stop, best }, index) => {
     const from = visits[index - 1]?.stop.order ?? stop.order;
     if (route.legs.slice(from, stop.order).some(isFlown)) {
       scenes.push({ kind: 'travel', from, to: stop.order, beats: beats.travel });
     }
-    const itemIds = photos.slice(0, photosPerStop).map((item) => item.id);
+    const itemIds = inShowingOrder(
+      best.slice(0, photosPerStop).map((item) => item.id),
+      stop,
+      route.items,
+    );
     for (let turn = 0; turn < Math.max(1, itemIds.length); turn += 1) {
       const hold = turn === 0 ? Math.max(NAME_BEATS, beats.photo) : beats.photo;
       scenes.push({ kind: 'stop', order: stop.order, itemIds, turn, beats: hold });

@@ -4,7 +4,12 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { photoBytes, SYDNEY_EXIF, videoBytes } from '../../../test-support/mediaFiles.js';
+import {
+  photoBytes,
+  SYDNEY_EXIF,
+  takeoutJson,
+  videoBytes,
+} from '../../../test-support/mediaFiles.js';
 import { routeCommand } from '../../route/command.js';
 
 const ROME = { localTime: '2024-05-01T10:00:00', lat: 41.8986, lon: 12.4769 };
@@ -98,6 +103,25 @@ test('two photos of one name and time, in two folders given, both count', async 
   const other = await photoBytes({ exif: SYDNEY_EXIF, background: 'red' });
   const files = [put('a/IMG_1.jpg', photo), put('b/IMG_1.jpg', other)];
   expect(idsOf(await run(...files.map(path.dirname)))).toEqual(files);
+});
+
+test('a Takeout folder is placed by its sidecars, however they were saved or named', async () => {
+  const json = takeoutJson('2024-05-01T08:00:00Z', { lat: ROME.lat, lon: ROME.lon });
+  const bare = await photoBytes();
+  put('Album/IMG_1(1).jpg', bare);
+  const files = [
+    put('Photos/IMG_1(1).jpg', bare),
+    put('Photos/IMG_1.jpg.supplemental-metadata(1).json', Buffer.from(`\ufeff${json}`, 'utf16le')),
+  ];
+  put('Photos/IMG_1-edited(1).jpg', await photoBytes({ background: 'red' }));
+  put('Photos/MVI_2.AVI', 'RIFF0000AVI LIST');
+  const route = await run(root);
+  expect(route.items.map((item) => [item.localAssetId, item.placement, item.sameShotAs])).toEqual([
+    ['Photos/IMG_1(1).jpg', 'gps', 'Photos/IMG_1-edited(1).jpg'],
+    ['Photos/IMG_1-edited(1).jpg', 'gps', undefined],
+  ]);
+  expect(route.skipped.map(({ file }) => file)).toEqual(['Photos/MVI_2.AVI', 'Album/IMG_1(1).jpg']);
+  expect((await run(...files)).items).toMatchObject([{ takenAt: '2024-05-01T08:00:00Z' }]);
 });
 
 test('ids and members can be any text', async () => {

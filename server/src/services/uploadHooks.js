@@ -1,8 +1,9 @@
 import { awardAfterUpload } from './magnets.js';
 import { wakeLookups } from './landmarks/queue.js';
+import { wakeMeasuring } from './looks/queue.js';
 
 /** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
-const AFTER_UPLOAD = [wakeLookups, awardAfterUpload];
+const AFTER_UPLOAD = [wakeLookups, wakeMeasuring, awardAfterUpload];
 
 /** Returns a function that runs the hooks for an item. Shutdown waits for them to finish. */
 export function getUploadHooks(context) {

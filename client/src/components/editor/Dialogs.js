@@ -10,6 +10,7 @@ import { PhotoViewer } from './PhotoViewer';
 import { PinOrderSheet } from './PinOrderSheet';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 import { SplitSheet } from './SplitSheet';
+import { StackSheet } from './StackSheet';
 import { TraySheet } from './TraySheet';
 import { DeleteTripSheet, ShareSheet, TripMenuSheet } from './TripSheets';
 
@@ -27,6 +28,7 @@ const DIALOGS = {
   search: PlaceSearchSheet,
   share: ShareSheet,
   split: SplitSheet,
+  stack: StackSheet,
   title: TitleSheet,
   tray: TraySheet,
 };

@@ -7,6 +7,7 @@ import { placementWords, takenWords } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { StackCount } from '../photos/StackCount';
 import { TripPhoto } from '../photos/TripPhoto';
 
 export const PHOTO_ROW_HEIGHT = 68;
@@ -23,19 +24,22 @@ export const PHOTO_LIST = {
   windowSize: 9,
 };
 
-/** A thumbnail with when it was taken and how it was placed. */
-export function PhotoRow({ route, itemId, ...rest }) {
+/** A thumbnail with when it was taken and how it was placed. `isVersion` is for a stack's own list. */
+export function PhotoRow({ route, itemId, title, detail, isVersion, ...rest }) {
   const item = route.items[itemId];
   const hasFailed = useUploadState(route.id, itemId) === 'failed';
   return (
     <Touchable style={[styles.row, { height: PHOTO_ROW_HEIGHT }]} testID="photo-row" {...rest}>
-      <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+      <View>
+        <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+        {isVersion ? null : <StackCount item={item} />}
+      </View>
       <View style={styles.words}>
         <Text style={text.heading} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {takenWords(route, item)}
+          {title ?? takenWords(route, item)}
         </Text>
         <Text style={text.secondary} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {hasFailed ? 'Could not be uploaded' : placementWords(item)}
+          {hasFailed ? 'Could not be uploaded' : (detail ?? placementWords(item))}
         </Text>
       </View>
       {item.isFavorite ? <Icon name="heart" /> : null}
@@ -43,4 +47,10 @@ export function PhotoRow({ route, itemId, ...rest }) {
   );
 }
 
-PhotoRow.propTypes = { route: routeShape.isRequired, itemId: PropTypes.string.isRequired };
+PhotoRow.propTypes = {
+  route: routeShape.isRequired,
+  itemId: PropTypes.string.isRequired,
+  title: PropTypes.string,
+  detail: PropTypes.string,
+  isVersion: PropTypes.bool,
+};

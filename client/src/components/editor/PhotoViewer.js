@@ -5,30 +5,37 @@ import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { photoViewerStyles as styles } from '../../styles/editor';
+import { stackLinkStyles } from '../../styles/stacks';
 import { colors } from '../../theme';
+import { formatCount } from '../../utils/format';
 import { placementWords, takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
+import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Overlay } from '../common/Overlay';
 import { TripPhoto } from '../photos/TripPhoto';
 import { ActionBar } from './ActionBar';
 import { photoActions } from './photoActions';
+import { listVersions } from './StackSheet';
 
 const SWIPE_PX = 40;
 
-/** One photo, large, among the others of its stop or of the tray. */
-export function PhotoViewer({ editor, itemId }) {
+/** One photo, large, among the others of its stop or of the tray, or if it `isVersion`, of its stack. */
+export function PhotoViewer({ editor, itemId, isVersion }) {
   const { route, close } = editor;
-  const item = route.items[itemId];
+  const asked = route.items[itemId];
+  // Another file can become the best of its stack while it is open.
+  const item = !isVersion && asked?.sameShotAs ? route.items[asked.sameShotAs] : asked;
   useEffect(() => {
     if (!item) close();
   });
   if (!item) return null;
 
   const stop = editor.stopById(item.stopId);
-  const ids = stop?.itemIds ?? route.trayItemIds;
-  const at = ids.indexOf(itemId);
-  const step = (by) => editor.replace('photo', { itemId: ids[at + by] ?? itemId });
+  const shotIds = stop?.shotIds ?? route.trayItemIds.filter((id) => !route.items[id].sameShotAs);
+  const ids = isVersion ? listVersions(route, item) : shotIds;
+  const at = ids.indexOf(item.id);
+  const step = (by) => editor.replace('photo', { itemId: ids[at + by] ?? item.id, isVersion });
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
@@ -54,7 +61,8 @@ export function PhotoViewer({ editor, itemId }) {
         <View style={styles.bar}>
           {button('close', 'Close', close)}
           <Text style={styles.title} numberOfLines={1}>
-            {at + 1} of {ids.length} · {stop?.name ?? 'Needs placing'}
+            {at + 1} of {ids.length} ·{' '}
+            {(isVersion && item.fileName) || (stop?.name ?? 'Needs placing')}
           </Text>
           {button('chevron-back', 'Previous photo', () => step(-1), at === 0)}
           {button('chevron-forward', 'Next photo', () => step(1), at === ids.length - 1)}
@@ -76,14 +84,29 @@ export function PhotoViewer({ editor, itemId }) {
           <Text style={styles.detail}>
             {[takenWords(route, item), item.camera].filter(Boolean).join(' · ')}
           </Text>
+          {item.stackIds && !isVersion ? (
+            <Chip
+              icon="layers-outline"
+              label={formatCount(item.stackIds.length, 'version')}
+              style={stackLinkStyles.link}
+              onPress={() => editor.open('stack', { itemIds: item.stackIds })}
+            />
+          ) : null}
         </View>
         <ActionBar
           color={colors.onPrimary}
-          actions={photoActions(editor, item, () => step(at === ids.length - 1 ? -1 : 1))}
+          actions={photoActions(editor, item, {
+            isVersion,
+            onRemove: () => step(at === ids.length - 1 ? -1 : 1),
+          })}
         />
       </SafeAreaView>
     </Overlay>
   );
 }
 
-PhotoViewer.propTypes = { editor: editorShape.isRequired, itemId: PropTypes.string.isRequired };
+PhotoViewer.propTypes = {
+  editor: editorShape.isRequired,
+  itemId: PropTypes.string.isRequired,
+  isVersion: PropTypes.bool,
+};

@@ -9,9 +9,10 @@ import { DraggableRow } from './DraggableRow';
 import { PHOTO_LIST, PHOTO_ROW_HEIGHT, PhotoRow } from './PhotoRow';
 
 /** The edit that moves one of a stop's photos to another place among them. */
-export function reorderEdit(stop, itemId, to) {
-  const itemIds = stop.itemIds.filter((id) => id !== itemId);
-  itemIds.splice(to, 0, itemId);
+export function reorderEdit({ items }, stop, itemId, to) {
+  const shotIds = stop.shotIds.filter((id) => id !== itemId);
+  shotIds.splice(to, 0, itemId);
+  const itemIds = shotIds.flatMap((id) => items[id].stackIds ?? id);
   return { type: 'orderPhotos', stop: stop.ref, itemIds };
 }
 
@@ -26,7 +27,7 @@ const AT_REST = { from: -1, to: -1 };
 export function PhotosSheet({ editor, stopId }) {
   const [drag, setDrag] = useState(AT_REST);
   const stop = editor.stopById(stopId);
-  const canReorder = editor.isOwner && stop.itemIds.length > 1;
+  const canReorder = editor.isOwner && stop.shotIds.length > 1;
 
   function renderRow({ item: itemId, index }) {
     const row = (
@@ -37,7 +38,7 @@ export function PhotosSheet({ editor, stopId }) {
       />
     );
     if (!canReorder) return row;
-    const target = (rowsMoved) => clamp(index + rowsMoved, 0, stop.itemIds.length - 1);
+    const target = (rowsMoved) => clamp(index + rowsMoved, 0, stop.shotIds.length - 1);
     return (
       <DraggableRow
         height={PHOTO_ROW_HEIGHT}
@@ -50,7 +51,7 @@ export function PhotosSheet({ editor, stopId }) {
         onDrop={(rowsMoved) => {
           setDrag(AT_REST);
           if (target(rowsMoved) !== index)
-            editor.edit(reorderEdit(stop, itemId, target(rowsMoved)));
+            editor.edit(reorderEdit(editor.route, stop, itemId, target(rowsMoved)));
         }}
         testID={`drag-${index}`}
       >
@@ -64,7 +65,7 @@ export function PhotosSheet({ editor, stopId }) {
       {canReorder ? <Text style={text.secondary}>Drag a handle to change the order.</Text> : null}
       <FlatList
         {...PHOTO_LIST}
-        data={stop.itemIds}
+        data={stop.shotIds}
         renderItem={renderRow}
         scrollEnabled={drag === AT_REST}
       />

@@ -12,7 +12,7 @@ export function SplitSheet({ editor, stopId }) {
       <Text style={text.body}>Choose the first photo of the new stop.</Text>
       <FlatList
         {...PHOTO_LIST}
-        data={stop.itemIds.slice(1)}
+        data={stop.shotIds.slice(1)}
         renderItem={({ item: itemId }) => (
           <PhotoRow
             route={editor.route}

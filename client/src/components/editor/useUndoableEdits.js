@@ -20,6 +20,7 @@ const NAMES = {
   setTitle: 'renaming the trip',
   shiftClock: "shifting a camera's clock",
   splitStop: 'splitting a stop',
+  unstackItems: 'separating photos',
 };
 
 /** Says what Undo took back, since the change may be off screen. */

@@ -32,8 +32,7 @@ export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, on
       <View style={styles.photos}>
         <PhotoStrip
           route={route}
-          itemIds={stop.itemIds}
-          label={stop.name}
+          stop={stop}
           onPhotoPress={onPhotoPress}
           onMorePress={onPhotosPress && (() => onPhotosPress(stop))}
         />

@@ -8,7 +8,7 @@ import { TripPhoto } from '../photos/TripPhoto';
 
 /** One photo, large. `onShow` takes the next to show, or null to close. */
 export function PhotoSheet({ route, itemId, onShow }) {
-  const ids = route.stops.flatMap((stop) => stop.itemIds);
+  const ids = route.stops.flatMap((stop) => stop.shotIds);
   const at = ids.indexOf(itemId);
   if (at < 0) return null;
   const item = route.items[itemId];

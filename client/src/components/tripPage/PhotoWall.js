@@ -6,10 +6,10 @@ import { TripPhoto } from '../photos/TripPhoto';
 
 const COLUMNS = 3;
 
-/** Every photo on the route, in travel order. */
+/** Every photo on the route, in travel order. A stack shows as its best file. */
 export function PhotoWall({ route, header, onPhotoPress }) {
   const photos = route.stops.flatMap((stop) =>
-    stop.itemIds.map((id, at) => ({ id, label: `Photo ${at + 1}, ${stop.name}` })),
+    stop.shotIds.map((id, at) => ({ id, label: `Photo ${at + 1}, ${stop.name}` })),
   );
   return (
     <FlatList

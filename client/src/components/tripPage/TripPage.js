@@ -71,7 +71,7 @@ export function TripPage({ route, isMember, isOwner }) {
             selectedStopId={selectedStopId}
             onStopPress={(stop) => setSelectedStopId(stop.id)}
             onPhotoPress={setPhotoId}
-            onPhotosPress={(stop) => setPhotoId(stop.itemIds[0])}
+            onPhotosPress={(stop) => setPhotoId(stop.shotIds[0])}
           />
         )}
       </View>

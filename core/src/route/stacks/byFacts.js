@@ -11,10 +11,12 @@ const NAMED_TIME_SLACK_MS = 5000;
 // Exports round a position, to about a metre.
 const SAME_FIX_KM = 0.0015;
 const SAME_SPOT_KM = 0.1;
+const SHAPE_TOLERANCE = 0.015;
 /** Among this many files of one name, each is compared with that many before it. */
 const MOST_NAMESAKES = 20;
 
 export const clockTime = (item) => item.wallClock ?? item.utc;
+export const countPixels = ({ width, height }) => width * height || 0;
 const second = (item) => Math.floor(clockTime(item) / 1000);
 const fraction = (item) => clockTime(item) % 1000;
 const kmApart = (a, b) => (a.lat === null || b.lat === null ? null : distanceKm(a, b));
@@ -37,22 +39,30 @@ export function couldBeOneShot(a, b) {
   return shareTime(a, b, [a, b].some(mayBeNamedTime) ? NAMED_TIME_SLACK_MS : 0);
 }
 
-/** A file without a time has only its name to show, so there must be one shot that it can mean. */
+function isSmallerCopy(copy, original) {
+  const findShape = ({ width, height }) => Math.max(width, height) / Math.min(width, height);
+  const hasSameShape = Math.abs(findShape(copy) / findShape(original) - 1) < SHAPE_TOLERANCE;
+  return hasSameShape && countPixels(copy) < countPixels(original);
+}
+
+/** Besides the name, a file without a time needs a word such as "edited", its size or its place. */
+function isMadeFrom(copy, original) {
+  if (differ(copy.camera, original.camera)) return false;
+  const [name, originalName] = [copy, original].map(({ fileName }) => parseShotName(fileName));
+  if (clockTime(original) === null) return name.isMarked && !originalName.isMarked;
+  const isOtherFormat = copy.folder === original.folder && name.ending !== originalName.ending;
+  return name.isMarked || originalName.isMarked || isOtherFormat || isSmallerCopy(copy, original);
+}
+
+/** There must be just one shot that it can mean: among those beside it, or else among all. */
 function joinUndated(copy, namesakes, stacks) {
-  if (namesakes.length > MOST_NAMESAKES) return;
-  const isMarked = (item) => parseShotName(item.fileName).isMarked;
-  const own = namesakes.filter((item) => item.addedBy === copy.addedBy && item !== copy);
-  const beside = own.filter((item) => item.folder === copy.folder);
-  const isKin = (item) =>
-    !differ(item.camera, copy.camera) &&
-    (isMarked(copy) ||
-      isMarked(item) ||
-      (item.folder === copy.folder && item.fileName !== copy.fileName));
-  const kin = (beside.length > 0 ? beside : own).filter(isKin);
-  const dated = kin.filter((item) => clockTime(item) !== null);
-  if (dated.length > 0 && dated.every((item) => stacks.areOne(item, dated[0]))) {
-    stacks.join(copy, dated[0]);
-  }
+  const all = namesakes.filter((item) => item.addedBy === copy.addedBy && isMadeFrom(copy, item));
+  const dated = all.filter((item) => clockTime(item) !== null);
+  const likely = dated.length > 0 ? dated : all;
+  const beside = likely.filter((item) => item.folder === copy.folder);
+  const [original, ...others] = beside.length > 0 ? beside : likely;
+  if (original && others.every((item) => stacks.areOne(item, original)))
+    stacks.join(copy, original);
 }
 
 function joinNamesakes(namesakes, stacks) {
@@ -63,12 +73,15 @@ function joinNamesakes(namesakes, stacks) {
     const twin = earlier.reverse().find((other) => couldBeOneShot(item, other));
     if (twin) stacks.join(item, twin);
   });
+  if (namesakes.length > MOST_NAMESAKES) return;
   for (const item of namesakes) if (clockTime(item) === null) joinUndated(item, namesakes, stacks);
 }
 
 /** The frames of a burst come from one member, in one folder, size and format. */
-const source = ({ addedBy, folder, pixelCount, fileName }) =>
-  `${addedBy}/${folder}/${pixelCount}/${fileName?.split('.').pop().toLowerCase()}`;
+const source = (item) =>
+  [item.addedBy, item.folder, countPixels(item), parseShotName(item.fileName ?? '').ending].join(
+    '/',
+  );
 
 function isBurst(items, stacks) {
   const frames = groupRepeats(items, source);
@@ -81,7 +94,8 @@ function joinRenamed(items, stacks) {
   const [first, ...others] = items;
   for (const item of others) {
     const km = kmApart(first, item);
-    const isResized = item.addedBy === first.addedBy && differ(item.pixelCount, first.pixelCount);
+    const isResized =
+      item.addedBy === first.addedBy && differ(countPixels(item), countPixels(first));
     const hasSameFraction = fraction(item) > 0 && fraction(item) === fraction(first);
     if (km === null ? isResized || hasSameFraction : km <= SAME_FIX_KM) stacks.join(first, item);
   }

@@ -3,7 +3,9 @@
 import minBy from 'lodash/minBy.js';
 import { countDifferences } from '../looks.js';
 import { clockTime, couldBeOneShot } from './byFacts.js';
+import { parseShotName } from './shotNames.js';
 
+const OTHER_PICTURE_BITS = 18;
 const SAME_PICTURE_BITS = 4;
 // Fingerprints that differ in no more bits than that agree in at least one of these five parts.
 const PART_STARTS = [0, 3, 6, 9, 12];
@@ -48,6 +50,24 @@ function joinExports(dated, stacks) {
       couldBeOneShot(item, before.item);
     if (isSame) stacks.join(item, before.item);
   });
+}
+
+/**
+ * A stack without the files that only their names put there, where their pictures show something
+ * else. An edit may look as different as it likes.
+ */
+export function withoutNamesakes(stack, looks) {
+  const findPrint = (item) => looks[item.id]?.fingerprint;
+  const prints = stack
+    .filter((item) => clockTime(item) !== null)
+    .map(findPrint)
+    .filter(Boolean);
+  const isOther = (item) =>
+    clockTime(item) === null &&
+    findPrint(item) &&
+    !parseShotName(item.fileName).isEdit &&
+    prints.every((print) => countDifferences(print, findPrint(item)) >= OTHER_PICTURE_BITS);
+  return prints.length > 0 ? stack.filter((item) => !isOther(item)) : stack;
 }
 
 /** Joins in `stacks` the items whose uploaded pictures are the same. */

@@ -34,8 +34,8 @@ export function matchCopies(stacks) {
 
 /** Puts each copy in its original's stop. It has the original's time, so it counts as placed by it. */
 export function followOriginals(originals) {
-  for (const [copy, { stopId, placement, takenAt }] of originals) {
+  for (const [copy, { stopId, placement }] of originals) {
     copy.stopId = stopId;
-    copy.placement = stopId !== null && takenAt !== null ? 'timeNearest' : placement;
+    copy.placement = stopId !== null && copy.takenAt !== null ? 'timeNearest' : placement;
   }
 }

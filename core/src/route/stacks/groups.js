@@ -27,6 +27,6 @@ export function createGroups(start = []) {
       put([larger[0], ...smaller], larger);
       for (const entry of smaller) larger.push(entry);
     },
-    list: () => [...new Set(groups.values())],
+    list: () => [...new Set(groups.values())].filter((group) => group.length > 1),
   };
 }

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { isRawFile } from '../../media/fileNames.js';
 import { isFavorite } from '../trip.js';
-import { clockTime } from './byFacts.js';
+import { clockTime, countPixels } from './byFacts.js';
 import { groupRepeats } from './groups.js';
 import { parseShotName } from './shotNames.js';
 
@@ -10,12 +10,12 @@ const SMALLEST_EDIT = 0.25;
 
 /** The edit first, else the largest and least changed file that is not RAW. */
 export function inBestOrder(stack) {
-  const mostPixels = stack.reduce((most, item) => Math.max(most, item.pixelCount ?? 0), 0);
+  const mostPixels = stack.reduce((most, item) => Math.max(most, countPixels(item)), 0);
   const name = (item) => parseShotName(item.fileName ?? '');
   return sortBy(stack, [
     (item) => isRawFile(item.fileName ?? ''),
-    (item) => !(name(item).isEdit && (item.pixelCount ?? 0) >= SMALLEST_EDIT * mostPixels),
-    (item) => -(item.pixelCount ?? 0),
+    (item) => !(name(item).isEdit && countPixels(item) >= SMALLEST_EDIT * mostPixels),
+    (item) => -countPixels(item),
     (item) => clockTime(item) === null,
     (item) => item.lat === null,
     (item) => name(item).isMarked,

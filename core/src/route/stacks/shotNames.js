@@ -9,27 +9,33 @@ const COPY_WORDS =
   );
 
 const ENDINGS = /(\.(?:[a-z][a-z\d]{1,3}|3gp))+$/;
-const EDIT = new RegExp(`[ _.-]+\\(?(?:${EDIT_WORDS})\\)?(?:[ _-]?\\d\\d?)?$|~\\d\\d?$`);
-// A Pixel's pair is "….RAW-01.MP.COVER.jpg" and "….RAW-02.ORIGINAL.dng". Samsung's "(0)" is no
-// copy, but the second photo of one second.
-const COPY = new RegExp(
-  `[ _.-]+\\(?(?:${COPY_WORDS})\\)?(?: \\d\\d?)?$| ?\\([1-9]\\d?\\)$|\\.raw-\\d\\d.*$|^copy of `,
-);
+const EDIT = new RegExp(`[ _.-]\\(?(?:${EDIT_WORDS})\\)?(?:[ _-]?\\d\\d?)?$|~\\d\\d?$`);
+// A Pixel's pair is "….RAW-01.MP.COVER.jpg" and "….RAW-02.ORIGINAL.dng".
+const COPY = new RegExp(`[ _.-]\\(?(?:${COPY_WORDS})\\)?(?: \\d\\d?)?$|\\.raw-\\d\\d.*$|^copy of `);
+// Any two files of one name get such a number, so it marks no copy. Samsung's "(0)" is not even a
+// namesake, but the second photo of one second.
+const NUMBER = /\([1-9]\d?\)$/;
 const APPLE_EDIT = /^img_e(?=\d{4})/;
+const LEFTOVER = /[ _.-]+$/;
 
 /**
- * The name that all files made from one photo have in common (`shotName`), and whether this file's
- * name marks it as an edit (`isEdit`), or as an edit or a copy (`isMarked`).
+ * The name that all files made from one photo have in common (`shotName`), this file's `ending`, and
+ * whether its name marks it as an edit (`isEdit`), or as an edit or a copy (`isMarked`).
  */
 export function parseShotName(fileName) {
-  const stem = fileName.normalize('NFC').toLowerCase().replace(ENDINGS, '');
+  const plain = fileName.normalize('NFC').toLowerCase();
+  const stem = plain.replace(ENDINGS, '');
   let shotName = stem.replace(APPLE_EDIT, 'img_');
-  let isEdit = shotName !== stem;
-  for (let before; before !== shotName;) {
-    before = shotName;
-    isEdit ||= EDIT.test(shotName);
-    shotName = shotName.replace(EDIT, '');
-    if (shotName === before) shotName = shotName.replace(COPY, '');
+  const found = shotName === stem ? [] : [EDIT];
+  for (let addition; (addition = [EDIT, COPY, NUMBER].find((each) => each.test(shotName)));) {
+    found.push(addition);
+    shotName = shotName.replace(addition, '').replace(LEFTOVER, '');
   }
-  return { shotName, isEdit, isMarked: shotName !== stem };
+  const isEdit = found.includes(EDIT);
+  return {
+    shotName,
+    ending: plain.slice(stem.length),
+    isEdit,
+    isMarked: isEdit || found.includes(COPY),
+  };
 }

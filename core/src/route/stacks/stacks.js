@@ -1,7 +1,7 @@
 // A stack is the files of one shot: an edit, a smaller copy, RAW beside JPEG, or the same picture
 // from two members. Stacks are derived, and only that the user took one apart is stored.
 import { joinByFacts } from './byFacts.js';
-import { joinByPixels } from './byPixels.js';
+import { joinByPixels, withoutNamesakes } from './byPixels.js';
 import { createGroups } from './groups.js';
 import { inBestOrder } from './ranking.js';
 
@@ -21,7 +21,7 @@ export function findStacks({ items, unstacked, looks }) {
     last = { unstacked, stackable, byFacts: stacks.list() };
   }
   if (last.looks !== looks) {
-    const stacks = createGroups(last.byFacts);
+    const stacks = createGroups(last.byFacts.map((stack) => withoutNamesakes(stack, looks)));
     joinByPixels(last.stackable, looks, stacks);
     last = { ...last, looks, stacks: stacks.list().map(inBestOrder) };
   }

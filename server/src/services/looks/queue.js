@@ -1,0 +1,75 @@
+// Uploaded pictures are measured in the background, a batch at a time. Measuring twice does no harm,
+// so several servers need no lock.
+import debounce from 'lodash/debounce.js';
+import { withLooks } from '#core/route';
+import { readPicture } from '../mediaFiles.js';
+import { changeTrip } from '../tripChanges.js';
+import { measurePicture } from './measure.js';
+
+const BATCH = 200;
+// Uploads come first, so measuring waits for a pause in them.
+const PAUSE_MS = 1500;
+const LONGEST_WAIT_MS = 60_000;
+
+const queues = new WeakMap();
+
+const selectUnmeasured = (db) =>
+  db('media')
+    .where({ state: 'uploaded' })
+    .whereRaw('is_measured = 0')
+    .whereNot({ audience: 'nobody' });
+
+/** Measures some of one trip's pictures, and resolves to whether there were any. */
+export async function measureNext(context) {
+  const { db, log } = context;
+  const { trip_id: tripId } = (await selectUnmeasured(db).first('trip_id')) ?? {};
+  if (!tripId) return false;
+  const itemIds = await selectUnmeasured(db)
+    .where({ trip_id: tripId })
+    .limit(BATCH)
+    .pluck('item_id');
+
+  const looks = [];
+  for (const itemId of itemIds) {
+    try {
+      looks.push([
+        itemId,
+        await measurePicture(await readPicture(context, tripId, itemId, 'thumb')),
+      ]);
+    } catch (error) {
+      log.warn({ reason: error.message }, 'a picture could not be measured');
+    }
+  }
+  // A photo that was removed meanwhile stays unmeasured, in case Undo brings it back.
+  async function store(trip, trx) {
+    const rows = selectUnmeasured(trx).where({ trip_id: tripId }).whereIn('item_id', itemIds);
+    await rows.update({ is_measured: 1 });
+    return withLooks(trip, looks);
+  }
+  await changeTrip(context, tripId, store, { isQuiet: true }).catch((error) => {
+    if (error.status !== 404) throw error;
+  });
+  return true;
+}
+
+/** Works through the unmeasured pictures: soon after the start, and after uploads. */
+export function startMeasuring(context) {
+  let isClosed = false;
+  let work = Promise.resolve();
+  async function drain() {
+    while (!isClosed && (await measureNext(context)));
+  }
+  const logFailure = ({ stack }) => context.log.error({ stack }, 'measuring pictures failed');
+  const wake = debounce(() => (work = work.then(drain).catch(logFailure)), PAUSE_MS, {
+    maxWait: LONGEST_WAIT_MS,
+  });
+  context.onClose(() => {
+    isClosed = true;
+    wake.cancel();
+    return work;
+  });
+  queues.set(context, wake);
+  wake();
+}
+
+export const wakeMeasuring = (context) => void queues.get(context)();
