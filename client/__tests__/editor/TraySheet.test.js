@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import { applyEdit, buildRoute, createTrip } from '#core/route';
 import { TraySheet } from '../../src/components/editor/TraySheet';
 import { renderInApp } from '../support/render';
+import { itemOf } from '../support/trips';
 
 jest.mock('../../src/components/photos/TripPhoto', () => ({ TripPhoto: () => null }));
 
 /** The tray as the buddy Ben sees it, with one photo from each of `authors`. */
 function openAsBen(authors) {
-  const items = Object.fromEntries(authors.map((id) => [id, { id, addedBy: id, takenAt: null }]));
-  const route = { id: 'trip', items, stops: [], trayItemIds: authors };
+  const trip = authors.reduce(
+    (next, author) => applyEdit(next, { type: 'addItems', items: [itemOf({})] }, author),
+    createTrip({ id: 'trip', ownerId: 'ana' }),
+  );
   const isMineToEdit = ({ addedBy }) => addedBy === 'ben';
-  renderInApp(<TraySheet editor={{ route, isMineToEdit, close: jest.fn() }} />);
+  const editor = { trip, route: buildRoute(trip), isMineToEdit, close: jest.fn() };
+  renderInApp(<TraySheet editor={editor} />);
 }
 
 test("a buddy's own photos come first, and only they can be selected", () => {

@@ -19,10 +19,16 @@ export const actionBarStyles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
+export const chooseStopStyles = StyleSheet.create({
+  heading: { ...text.label, color: colors.primary, marginTop: space.md },
+});
+
 export const clockSheetStyles = StyleSheet.create({
   camera: { borderTopColor: colors.hairline, borderTopWidth: 1, gap: 6, paddingVertical: space.md },
   line: { ...row, flexWrap: 'wrap', gap: space.sm },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  steps: { ...row, gap: 6 },
+  step: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
 });
 
 export const draggableRowStyles = StyleSheet.create({
@@ -62,6 +68,10 @@ export const editorControlsStyles = StyleSheet.create({
   gap: { flex: 1, pointerEvents: 'none' },
 });
 
+export const largePhotoStyles = StyleSheet.create({
+  photo: { marginBottom: space.sm, width: '100%' },
+});
+
 export const photoRowStyles = StyleSheet.create({
   row: { ...row, flexGrow: 1, flexShrink: 1, gap: space.md },
   photo: { borderRadius: radius.chip, height: 60, overflow: 'hidden', width: 60 },
@@ -74,7 +84,8 @@ export const photoViewerStyles = StyleSheet.create({
   title: { ...text.heading, color: colors.onPrimary, flex: 1 },
   stage: { flex: 1 },
   photo: { backgroundColor: colors.viewer, flex: 1 },
-  caption: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  caption: { ...row, paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flex: 1, gap: 2 },
   placement: { ...text.heading, color: colors.onPrimary },
   detail: { ...text.secondary, color: colors.outline },
 });
@@ -117,12 +128,19 @@ export const trayBannerStyles = StyleSheet.create({
   photo: { borderRadius: 8, height: 38, overflow: 'hidden', width: 38 },
 });
 
+export const trayHeadingStyles = StyleSheet.create({
+  heading: { ...row, gap: space.md, marginTop: space.sm, minHeight: TOUCH_SIZE, padding: space.xs },
+  words: { flex: 1 },
+});
+
 export const traySheetStyles = StyleSheet.create({
   head: { ...row, marginBottom: -4, marginTop: -12, minHeight: TOUCH_SIZE },
   hint: { flex: 1 },
 });
 
 export const trayTileStyles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  more: { ...centred, backgroundColor: colors.chip },
   tile: { gap: 2, padding: space.xs, width: '33.33%' },
   photo: { aspectRatio: 1, borderRadius: radius.chip, overflow: 'hidden', width: '100%' },
   check: { position: 'absolute', right: 10, top: 10 },

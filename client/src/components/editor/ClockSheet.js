@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { likelyShift } from '#core/clocks';
+import { listClockStays } from '#core/placing';
 import { listCameras, MAX_SHIFT_MINUTES } from '#core/route';
 import { clockSheetStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
@@ -11,24 +12,26 @@ import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Sheet } from '../common/Sheet';
+import { cameraName, DAY, HOUR, shiftWords, YEAR } from './clockShifts';
 
 const STEPS = [
-  { minutes: -60, label: '−1 h' },
-  { minutes: -15, label: '−15 min' },
-  { minutes: 15, label: '+15 min' },
-  { minutes: 60, label: '+1 h' },
+  [
+    { minutes: -HOUR, label: '−1 h' },
+    { minutes: -15, label: '−15 min' },
+    { minutes: 15, label: '+15 min' },
+    { minutes: HOUR, label: '+1 h' },
+  ],
+  [
+    { minutes: -YEAR, label: '−1 year' },
+    { minutes: -DAY, label: '−1 day' },
+    { minutes: DAY, label: '+1 day' },
+    { minutes: YEAR, label: '+1 year' },
+  ],
 ];
-
-function shiftWords(minutes) {
-  if (minutes === 0) return 'Not shifted';
-  const [hours, rest] = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
-  const size = [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
-  return `${size} ${minutes < 0 ? 'earlier' : 'later'}`;
-}
 
 function CameraClock({ editor, clock }) {
   const { addedBy, camera, itemIds, shiftMinutes } = clock;
-  const name = camera ?? 'Unknown camera';
+  const name = cameraName(clock);
   const items = itemIds.map((id) => editor.route.items[id]);
   const placed = items.filter((item) => item.stopId).length;
   const likely = likelyShift(editor.route, clock);
@@ -41,25 +44,38 @@ function CameraClock({ editor, clock }) {
       </View>
       <Text aria-live="polite" style={text.secondary}>
         {placed} of {formatCount(items.length, 'photo')} placed · first at{' '}
-        {takenWords(editor.route, minBy(items, 'takenAt'))}
+        {takenWords(editor.route, minBy(items, 'takenAt') ?? items[0])}
       </Text>
-      <View style={styles.line}>
-        {STEPS.map(({ minutes, label }) => (
-          <Chip
-            key={label}
-            repeats
-            label={label}
-            aria-label={`${name}: ${shiftWords(minutes)}`}
-            disabled={Math.abs(shiftMinutes + minutes) > MAX_SHIFT_MINUTES}
-            onPress={() => shiftTo(shiftMinutes + minutes)}
-          />
-        ))}
-      </View>
+      {STEPS.map((steps) => (
+        <View key={steps[0].label} style={styles.steps}>
+          {steps.map(({ minutes, label }) => (
+            <Chip
+              key={label}
+              repeats
+              style={styles.step}
+              label={label}
+              aria-label={`${name}: ${shiftWords(minutes)}`}
+              disabled={Math.abs(shiftMinutes + minutes) > MAX_SHIFT_MINUTES}
+              onPress={() => shiftTo(shiftMinutes + minutes)}
+            />
+          ))}
+        </View>
+      ))}
       {likely === null ? null : (
         <Button
           label={`Best fit: ${shiftWords(likely).toLowerCase()}`}
           onPress={() => shiftTo(likely)}
         />
+      )}
+      {listClockStays(editor.trip, editor.route, itemIds[0]).length > 0 ? (
+        <Button
+          kind="outlined"
+          label="Say where a photo was taken"
+          onPress={() => editor.open('knownPhoto', { itemIds })}
+        />
+      ) : null}
+      {shiftMinutes === 0 ? null : (
+        <Button kind="text" label="Back to the camera's time" onPress={() => shiftTo(0)} />
       )}
     </View>
   );

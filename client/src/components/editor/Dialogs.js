@@ -9,28 +9,35 @@ import { PhotosSheet } from './PhotosSheet';
 import { PhotoViewer } from './PhotoViewer';
 import { PinOrderSheet } from './PinOrderSheet';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
+import { RangeSheet } from './RangeSheet';
 import { SplitSheet } from './SplitSheet';
 import { StackSheet } from './StackSheet';
+import { KnownPhotoSheet, TakenAtSheet } from './TakenAtSheets';
 import { TraySheet } from './TraySheet';
 import { DeleteTripSheet, ShareSheet, TripMenuSheet } from './TripSheets';
+import { WhichVisitSheet } from './WhichVisitSheet';
 
 const DIALOGS = {
   chooseStop: ChooseStopSheet,
   clock: ClockSheet,
   deleteTrip: DeleteTripSheet,
+  knownPhoto: KnownPhotoSheet,
   menu: TripMenuSheet,
   merge: MergeSheet,
   mode: ModeSheet,
   photo: PhotoViewer,
   photos: PhotosSheet,
   pinOrder: PinOrderSheet,
+  range: RangeSheet,
   rename: RenameSheet,
   search: PlaceSearchSheet,
   share: ShareSheet,
   split: SplitSheet,
   stack: StackSheet,
+  takenAt: TakenAtSheet,
   title: TitleSheet,
   tray: TraySheet,
+  whichVisit: WhichVisitSheet,
 };
 
 /** Whether what a dialog is about still exists. Another member or device can remove it. */

@@ -39,6 +39,13 @@ export function MergeSheet({ editor, stopId }) {
             testID={`merge-${key}`}
           />
         ))}
+        {editor.route.stops.length > 2 ? (
+          <ListRow
+            icon="list"
+            title="Several stops in a row"
+            onPress={() => editor.replace('range', { endIds: [stopId] })}
+          />
+        ) : null}
       </ScrollView>
     </Sheet>
   );

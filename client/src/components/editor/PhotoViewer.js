@@ -1,15 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { groupTray, listClockStays } from '#core/placing';
 import { photoViewerStyles as styles } from '../../styles/editor';
 import { stackLinkStyles } from '../../styles/stacks';
 import { colors } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { placementWords, takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
+import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Overlay } from '../common/Overlay';
@@ -22,20 +24,25 @@ const SWIPE_PX = 40;
 
 /** One photo, large, among the others of its stop or of the tray, or if it `isVersion`, of its stack. */
 export function PhotoViewer({ editor, itemId, isVersion }) {
-  const { route, close } = editor;
+  const { trip, route, close } = editor;
   const asked = route.items[itemId];
   // Another file can become the best of its stack while it is open.
   const item = !isVersion && asked?.sameShotAs ? route.items[asked.sameShotAs] : asked;
   useEffect(() => {
     if (!item) close();
   });
+  const trayIds = useMemo(
+    () => groupTray(trip, route).flatMap((group) => group.itemIds),
+    [trip, route],
+  );
   if (!item) return null;
 
   const stop = editor.stopById(item.stopId);
-  const shotIds = stop?.shotIds ?? route.trayItemIds.filter((id) => !route.items[id].sameShotAs);
+  const shotIds = stop?.shotIds ?? trayIds;
   const ids = isVersion ? listVersions(route, item) : shotIds;
   const at = ids.indexOf(item.id);
   const step = (by) => editor.replace('photo', { itemId: ids[at + by] ?? item.id, isVersion });
+  const canSetClock = editor.isMineToEdit(item) && listClockStays(trip, route, item.id).length > 0;
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
@@ -80,16 +87,28 @@ export function PhotoViewer({ editor, itemId, isVersion }) {
           </View>
         </GestureDetector>
         <View style={styles.caption}>
-          <Text style={styles.placement}>{placementWords(item)}</Text>
-          <Text style={styles.detail}>
-            {[takenWords(route, item), item.camera].filter(Boolean).join(' · ')}
-          </Text>
-          {item.stackIds && !isVersion ? (
-            <Chip
-              icon="layers-outline"
-              label={formatCount(item.stackIds.length, 'version')}
-              style={stackLinkStyles.link}
-              onPress={() => editor.open('stack', { itemIds: item.stackIds })}
+          <View style={styles.words}>
+            {' '}
+            <Text style={styles.placement}>{placementWords(item)}</Text>
+            <Text style={styles.detail}>
+              {[takenWords(route, item), item.camera].filter(Boolean).join(' · ')}
+            </Text>
+            {item.stackIds && !isVersion ? (
+              <Chip
+                icon="layers-outline"
+                label={formatCount(item.stackIds.length, 'version')}
+                style={stackLinkStyles.link}
+                onPress={() => editor.open('stack', { itemIds: item.stackIds })}
+              />
+            ) : null}
+          </View>
+          {canSetClock ? (
+            <Button
+              kind="text"
+              compact
+              textColor={colors.onPrimary}
+              label="Wrong time?"
+              onPress={() => editor.open('takenAt', { itemIds: [item.id] })}
             />
           ) : null}
         </View>

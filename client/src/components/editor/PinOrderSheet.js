@@ -28,7 +28,7 @@ export function PinOrderSheet({ editor, edit }) {
     <Sheet title="When were you there?" onClose={editor.close} testID="pin-order-sheet">
       <StopChoices
         stops={route.stops}
-        titleOf={(stop) => `After ${stop.name}`}
+        describe={(stop) => ({ title: `After ${stop.name}` })}
         header={header}
         onChoose={placeAfter}
       />

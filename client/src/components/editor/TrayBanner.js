@@ -10,7 +10,8 @@ import { TripPhoto } from '../photos/TripPhoto';
 const PREVIEWS = 3;
 
 export function TrayBanner({ editor }) {
-  const { id, items, trayItemIds } = editor.route;
+  const { id, items } = editor.route;
+  const trayItemIds = editor.route.trayItemIds.filter((itemId) => !items[itemId].sameShotAs);
   if (trayItemIds.length === 0) return null;
   return (
     <Touchable style={styles.banner} onPress={() => editor.open('tray')} testID="tray">

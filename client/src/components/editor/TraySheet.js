@@ -1,41 +1,60 @@
 import partition from 'lodash/partition';
-import xor from 'lodash/xor';
-import { FlatList, Text, View } from 'react-native';
+import { useMemo } from 'react';
+import { Text, View } from 'react-native';
+import { groupTray } from '#core/placing';
 import { listCameras } from '#core/route';
 import { traySheetStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
-import { formatCount } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 import { editorShape, idList } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { ActionBar } from './ActionBar';
-import { TrayTile } from './TrayTile';
+import { TrayGrid } from './TrayGrid';
+import { fillRange } from './trayRows';
 
 function hintFor({ placed }, mineCount, selectedCount) {
   if (mineCount === 0) return 'Only the owner, or whoever added them, can place these.';
-  if (selectedCount > 0) return `${selectedCount} selected`;
+  if (selectedCount > 0) return `${formatNumber(selectedCount)} selected`;
   if (placed) return `${formatCount(placed.count, 'photo')} placed at ${placed.stop.name}.`;
-  return 'Select photos, then say where they were. Hold one to see it large.';
+  return 'Select a group or some photos, then say where they were.';
+}
+
+/** The `[label, ids]` of the button that selects more, or nothing once all is selected. */
+function offerSelection(mine, selectedIds) {
+  if (selectedIds.length === mine.length) return ['Select none', []];
+  const range = fillRange(mine, selectedIds);
+  return range.length > selectedIds.length ? ['Select all between', range] : ['Select all', mine];
 }
 
 /** `chosen` is kept with the open dialogs, so that it outlasts a cancelled pin. */
 export function TraySheet({ editor, chosen }) {
-  const { route } = editor;
-  const [mine, others] = partition(route.trayItemIds, (id) => editor.isMineToEdit(route.items[id]));
+  const { trip, route, isMineToEdit } = editor;
+  const groups = useMemo(() => groupTray(trip, route), [trip, route]);
+  const [myGroups, otherGroups] = partition(groups, isMineToEdit);
+  const mine = myGroups.flatMap((group) => group.itemIds);
   const selected = new Set(chosen ?? (mine.length === 1 ? mine : []));
-  const setChosen = (ids) => editor.replace('tray', { chosen: ids });
-  const itemIds = mine.filter((id) => selected.has(id));
-  const hasAll = itemIds.length === mine.length;
-  const hasClock =
-    mine.some((id) => route.items[id].takenAt !== null) && listCameras(editor.trip).length > 1;
+  const selectedIds = mine.filter((id) => selected.has(id));
+  const select = (ids) => editor.replace('tray', { chosen: ids });
+  const [offer, offeredIds] = offerSelection(mine, selectedIds);
 
+  // A tile stands for all the files of its shot.
+  const itemIds = selectedIds
+    .flatMap((id) => route.items[id].stackIds ?? id)
+    .filter((id) => !route.items[id].stopId && isMineToEdit(route.items[id]));
   const action = (icon, label, onPress) => ({ icon, label, onPress, disabled: !itemIds.length });
+
+  const hasClock = useMemo(() => {
+    const cameras = listCameras(trip);
+    const waits = (camera) => camera.itemIds.some((id) => !route.items[id].stopId);
+    return cameras.length > 1 && cameras.some(waits);
+  }, [trip, route]);
   const clockRow = (
     <ListRow
       icon="time-outline"
       title="Shift a camera's clock"
-      detail="For a camera left on another time zone"
+      detail="If its date or time was wrong"
       onPress={() => editor.open('clock')}
     />
   );
@@ -44,39 +63,23 @@ export function TraySheet({ editor, chosen }) {
     <Sheet title="Needs placing" onClose={editor.close} testID="tray-sheet">
       <View style={styles.head}>
         <Text aria-live="polite" style={[text.secondary, styles.hint]}>
-          {hintFor(editor, mine.length, itemIds.length)}
+          {hintFor(editor, mine.length, selectedIds.length)}
         </Text>
         {mine.length > 0 ? (
-          <Button
-            kind="text"
-            compact
-            label={hasAll ? 'Select none' : 'Select all'}
-            onPress={() => setChosen(hasAll ? [] : mine)}
-          />
+          <Button kind="text" compact label={offer} onPress={() => select(offeredIds)} />
         ) : null}
       </View>
-      <FlatList
-        data={[...mine, ...others]}
-        numColumns={3}
-        keyExtractor={(id) => id}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
-        windowSize={5}
-        ListHeaderComponent={hasClock ? clockRow : null}
-        renderItem={({ item: id }) => (
-          <TrayTile
-            route={route}
-            item={route.items[id]}
-            isSelected={selected.has(id)}
-            disabled={!editor.isMineToEdit(route.items[id])}
-            onPress={() => setChosen(xor(itemIds, [id]))}
-            onLongPress={() => editor.open('photo', { itemId: id })}
-          />
-        )}
+      <TrayGrid
+        editor={editor}
+        groups={[...myGroups, ...otherGroups]}
+        selectedIds={selectedIds}
+        onSelect={select}
+        header={hasClock && mine.length > 0 ? clockRow : null}
       />
       {mine.length > 0 ? (
         <ActionBar
           actions={[
+            action('expand-outline', 'View', () => editor.open('photo', { itemId: itemIds[0] })),
             action('list', 'Choose stop', () => editor.open('chooseStop', { itemIds })),
             action('search', 'Search', () => editor.open('search', { itemIds })),
             action('location', 'Drop pin', () => editor.open('pin', { itemIds })),

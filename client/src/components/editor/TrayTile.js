@@ -4,11 +4,12 @@ import { trayTileStyles as styles } from '../../styles/editor';
 import { takenWords } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';
+import { StackCount } from '../photos/StackCount';
 import { TripPhoto } from '../photos/TripPhoto';
 import { CheckMark } from '../picker/CheckMark';
 
 export function TrayTile({ route, item, isSelected, disabled, ...rest }) {
-  const taken = takenWords(route, item);
+  const taken = item.takenAt === null && item.fileName ? item.fileName : takenWords(route, item);
   return (
     <Touchable
       role="checkbox"
@@ -19,13 +20,16 @@ export function TrayTile({ route, item, isSelected, disabled, ...rest }) {
       disabled={disabled}
       {...rest}
     >
-      <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+      <View>
+        <TripPhoto tripId={route.id} item={item} size="thumb" style={styles.photo} />
+        <StackCount item={item} />
+      </View>
       {disabled ? null : (
         <View style={styles.check}>
           <CheckMark isChecked={isSelected} onPhoto />
         </View>
       )}
-      <Text style={styles.caption} numberOfLines={1}>
+      <Text style={styles.caption} numberOfLines={1} ellipsizeMode="head">
         {taken}
       </Text>
     </Touchable>

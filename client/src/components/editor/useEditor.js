@@ -23,8 +23,8 @@ export function useEditor({ trip, route, isOwner }) {
   );
 
   const close = () => setDialogs((open) => open.slice(0, -1));
-  function editAndClose(fields) {
-    edit(fields);
+  function editAndClose(fields, notice) {
+    edit(fields, notice);
     close();
   }
 
@@ -41,8 +41,8 @@ export function useEditor({ trip, route, isOwner }) {
     editAndClose,
     remove,
     undo,
-    place(fields) {
-      setPlacing({ itemId: fields.itemIds[0], trayItemIds: route.trayItemIds });
+    place(fields, itemIds = fields.itemIds) {
+      setPlacing({ itemId: itemIds[0], trayItemIds: route.trayItemIds });
       editAndClose(fields);
     },
     placed: placing && describeOutcome(placing, route),

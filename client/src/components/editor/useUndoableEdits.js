@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useRef } from 'react';
 import { lastUndoable, Refusal } from '#core/route';
 import { dismissNotice, notify, useNotices } from '../../stores/notices';
@@ -8,6 +9,7 @@ import { formatCount } from '../../utils/format';
 const UNDO = 'Undo';
 
 const NAMES = {
+  batch: 'several changes at once',
   mergeStops: 'merging stops',
   moveItems: 'placing photos',
   orderPhotos: 'reordering photos',
@@ -22,6 +24,12 @@ const NAMES = {
   splitStop: 'splitting a stop',
   unstackItems: 'separating photos',
 };
+
+/** One edit that makes all the `edits`, so that one Undo takes them back. */
+export const toBatch = (edits) =>
+  edits.length === 1
+    ? edits[0]
+    : { type: 'batch', edits: edits.map((edit) => ({ ...edit, id: randomUUID() })) };
 
 /** Says what Undo took back, since the change may be off screen. */
 const undoneWords = ({ type }) => `Undone: ${NAMES[type]}.`;
