@@ -19,7 +19,7 @@ function* groupByDate(entries) {
     if (dates.has(date)) dates.get(date).push(entry);
     else dates.set(date, [entry]);
   });
-  return Array.from(Int32Array.from(dates.keys()).sort(), (date) => dates.get(date));
+  return [...dates.keys()].sort((a, b) => a - b).map((date) => dates.get(date));
 }
 
 /** Orders some dates' entries by the route's rules, which judge each photo by its neighbours. */

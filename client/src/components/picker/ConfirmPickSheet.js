@@ -66,7 +66,7 @@ export function ConfirmPickSheet({ assets: picked, tripId, favoriteIds, isOneTri
       testID="confirm-pick-sheet"
     >
       <ScrollView>
-        {survey ? <TripChoice plan={plan} isAdding={isAdding} /> : null}
+        {survey?.hasChoice ? <TripChoice plan={plan} isAdding={isAdding} /> : null}
         {plan.isReading ? (
           <ListRow
             icon="map-outline"

@@ -7,11 +7,10 @@ import { ListRow } from '../common/ListRow';
 import { CheckMark } from './CheckMark';
 import { countAssets } from './pickWords';
 
-/** Lists the trips that a pick holds, and the ways to take them. Nothing for a pick of one trip. */
+/** Lists the trips that a pick holds, and the ways to take them. */
 export function TripChoice({ plan, isAdding }) {
   const { survey, take, setTake, keepsRest, setKeepsRest } = plan;
   const { all, trips, rest, hasHome } = survey;
-  if (trips.length < (hasHome ? 1 : 2)) return null;
 
   const option = (value, title, detail) => (
     <ListRow

@@ -1,19 +1,35 @@
 // What Confirm tells about a pick, all of it worked out on this device.
+import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import { createEntry, dividePick, eachInSlices, placesVisited } from '#core/finder';
 import { applyEdit, buildRoute, createItem, createTrip } from '#core/route';
 import { runInTurns } from '../../utils/runInTurns';
-import { loadDeviceId } from '../device/deviceId';
 import { readAssets } from '../device/library';
 import { loadDevicePlaces } from '../places';
 
-function* divideAssets(assets, gazetteer, deviceId) {
+/** Moves each of the `rest` that is a copy of a trip's photo to that trip, and returns the others. */
+function reuniteCopies(trips, rest) {
+  const placed = trips.flatMap((trip) => trip.assets.map(({ item }) => ({ item, trip })));
+  const items = keyBy(
+    [...placed, ...rest].map(({ item }) => item),
+    'id',
+  );
+  const route = buildRoute({ ...createTrip({}), items });
+  const findShot = ({ id }) => route.items[id].sameShotAs ?? id;
+  const tripsByShot = new Map(placed.map(({ item, trip }) => [findShot(item), trip]));
+  const [copies, others] = partition(rest, ({ item }) => tripsByShot.has(findShot(item)));
+  for (const copy of copies) tripsByShot.get(findShot(copy.item)).assets.push(copy);
+  return others;
+}
+
+function* divideAssets(assets, gazetteer) {
   const { zoneAt } = gazetteer;
   const now = Date.now();
   const entries = [];
   const byId = new Map();
   yield* eachInSlices(assets, (asset) => {
     const { localAssetId: id, reading, createdAt } = asset;
-    const item = reading && createItem(reading, { id: `picked ${id}`, deviceId, now, zoneAt });
+    const item = reading && createItem(reading, { id: `picked ${id}`, now, zoneAt });
     byId.set(id, { ...asset, item });
     if (reading) entries.push(createEntry(reading, { savedAt: createdAt, zoneAt }));
   });
@@ -28,23 +44,25 @@ function* divideAssets(assets, gazetteer, deviceId) {
     yield;
   }
   const unreadable = all.filter(({ item }) => !item);
-  return { ...division, all, trips, rest: toAssets(division.rest), unreadable };
+  const hasChoice = trips.length >= (division.hasHome ? 1 : 2);
+  const rest = hasChoice ? reuniteCopies(trips, toAssets(division.rest)) : [];
+  return { ...division, hasChoice, all, trips, rest, unreadable };
 }
 
 /**
- * Reads picked assets and finds the `trips` among them, as `dividePick` does. The assets come back
+ * Reads picked assets and finds the `trips` among them, as `dividePick` does. It
+ * `hasChoice` if there are several, or days at home beside one. The assets come back
  * with their `reading`, so that Building need not read them again, and the `item` that each would be.
  */
 export async function surveyPick(assets, { onProgress, signal }) {
   const unread = assets.filter(({ reading }) => !reading);
-  const [gazetteer, deviceId, { readings }] = await Promise.all([
+  const [gazetteer, { readings }] = await Promise.all([
     loadDevicePlaces(),
-    loadDeviceId(),
     readAssets(unread, { onProgress, signal }),
   ]);
   const fresh = new Map(readings.map((reading) => [reading.localAssetId, reading]));
   const read = assets.map((asset) => ({ reading: fresh.get(asset.localAssetId), ...asset }));
-  return runInTurns(divideAssets(read, gazetteer, deviceId), signal);
+  return runInTurns(divideAssets(read, gazetteer), signal);
 }
 
 /**
