@@ -11,6 +11,8 @@ export const TRIP_FORMAT = 2;
  */
 export const TABLES = {
   items: { kind: 'fact', byItem: true },
+  // item id → the trip that it was split off into, so that devices go on uploading it there
+  movedItems: { kind: 'fact' },
 
   // title, coverItemId
   details: { kind: 'decision' },
