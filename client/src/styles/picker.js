@@ -78,6 +78,7 @@ export const confirmPickSheetStyles = StyleSheet.create({
 });
 
 export const tripChoiceStyles = StyleSheet.create({
+  intro: { paddingTop: space.md },
   indent: { width: 24 },
 });
 

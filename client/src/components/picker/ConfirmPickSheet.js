@@ -66,7 +66,6 @@ export function ConfirmPickSheet({ assets: picked, tripId, favoriteIds, isOneTri
       testID="confirm-pick-sheet"
     >
       <ScrollView>
-        {survey?.hasChoice ? <TripChoice plan={plan} isAdding={isAdding} /> : null}
         {plan.isReading ? (
           <ListRow
             icon="map-outline"
@@ -82,6 +81,7 @@ export function ConfirmPickSheet({ assets: picked, tripId, favoriteIds, isOneTri
             testID="pick-outlook"
           />
         ) : null}
+        {survey?.hasChoice ? <TripChoice plan={plan} isAdding={isAdding} /> : null}
         <ListRow
           icon="cloud-upload-outline"
           title="Nothing has left this device yet"

@@ -25,7 +25,7 @@ export function TripChoice({ plan, isAdding }) {
   );
   return (
     <View role="radiogroup">
-      <Text style={text.body}>
+      <Text style={[text.body, styles.intro]}>
         These photos hold {formatCount(trips.length, 'trip')}
         {hasHome ? ', and days at home' : ''}.
       </Text>
