@@ -1,4 +1,7 @@
 import { ScrollView } from 'react-native';
+import { writeGpx } from '#core/paths';
+import { shareText } from '../../services/device/share';
+import { notify } from '../../stores/notices';
 import { deleteTrip } from '../../stores/trips';
 import { goBack } from '../../utils/goBack';
 import { editorShape } from '../../utils/shapes';
@@ -10,6 +13,12 @@ import { SharingPanel } from '../sharing/SharingPanel';
 export function TripMenuSheet({ editor }) {
   const { route, isOwner, navigation, replace } = editor;
   const leaveFor = (screen) => () => navigation.navigate(screen, { tripId: route.id });
+  function exportGpx() {
+    editor.close();
+    shareText({ text: writeGpx(route), title: route.title, extension: 'gpx' }).catch((error) =>
+      notify(`Could not export the route. ${error.message}`),
+    );
+  }
   const choices = [
     { icon: 'images', title: 'Add photos', onPress: editor.addPhotos },
     isOwner && { icon: 'pencil', title: 'Rename trip', onPress: () => replace('title') },
@@ -17,6 +26,7 @@ export function TripMenuSheet({ editor }) {
     { icon: 'reader', title: 'Trip page', onPress: leaveFor('TripPage') },
     { icon: 'film', title: 'Route video', onPress: leaveFor('VideoMaker') },
     { icon: 'image', title: 'Poster', onPress: leaveFor('PosterMaker') },
+    route.stops.length > 0 && { icon: 'map', title: 'Export route (GPX)', onPress: exportGpx },
     isOwner && { icon: 'trash', title: 'Delete trip', onPress: () => replace('deleteTrip') },
   ];
   return (

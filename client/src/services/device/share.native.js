@@ -27,6 +27,14 @@ export async function shareFile(file) {
   await shareAsync(await namedCopy(file, 'shared'), options);
 }
 
+/** Opens the share sheet with `text` as a file. */
+export async function shareText({ text, title, extension }) {
+  const file = new File(Paths.cache, `export.${extension}`);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareFile({ uri: file.uri, title, extension });
+}
+
 /** From Android 13 saving needs no permission, and a prompt would ask for read access instead. */
 async function maySave() {
   if (Platform.OS === 'android' && Platform.Version >= ANDROID_13) return true;

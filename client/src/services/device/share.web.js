@@ -2,6 +2,8 @@
 import { FILE_KINDS } from '../../data/fileKinds';
 import { toFileName } from '../../utils/fileName';
 
+const KEEP_ADDRESS_MS = 60_000;
+
 export const SAVE_WORDS = { action: 'Download', done: 'Saved to your downloads.' };
 
 export async function saveFile({ uri, title, extension }) {
@@ -21,4 +23,12 @@ export async function shareFile(file) {
     // Closing the sheet is no failure; Chromium refuses to share files over 50 MB.
     if (error.name !== 'AbortError') return saveFile(file);
   });
+}
+
+/** Downloads `text` as a file. Browsers share only pictures, videos and a few other kinds. */
+export async function shareText({ text, title, extension }) {
+  const uri = URL.createObjectURL(new Blob([text], { type: FILE_KINDS[extension].mimeType }));
+  await saveFile({ uri, title, extension });
+  // Safari reads the address only once the user has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(uri), KEEP_ADDRESS_MS);
 }
