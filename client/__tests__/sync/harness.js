@@ -119,7 +119,7 @@ export async function changeDevice() {
  * Starts a backend for the test file, on a copy of any `data`, and gives each test an empty device.
  * Its `backUp()` resolves to a function that restores that backup.
  */
-export function withBackend({ data } = {}) {
+export function withBackend({ data, findsPaths } = {}) {
   let child, dataDir;
 
   async function start(PORT) {
@@ -151,6 +151,8 @@ export function withBackend({ data } = {}) {
     await start('0');
     globalThis.fetch = (address, init) => {
       const request = `${init.method} ${address.split('/api')[1]}`;
+      // A path arrives in its own time, and would change the trip under a test of something else.
+      if (request.endsWith('/paths') && !findsPaths) return unreachable();
       const send = () => realFetch(address, init);
       if (!init.signal.aborted) network.requests.push(request);
       return network.fault?.(request, send, init) ?? send();

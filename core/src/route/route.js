@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { withLegPaths } from '../paths/table.js';
 import { choosePhotos } from './bestPhotos.js';
 import { findCoverId } from './cover.js';
 import { buildCalendar } from './days.js';
@@ -75,7 +76,7 @@ function deriveRoute(trip) {
   const stops = layout.stops.map((stop, at) =>
     placedStop(stop, at, places[at], days[at], listPhotos(stop, trip, items)),
   );
-  const legs = buildLegs(stops, trip.legModes);
+  const { legs } = withLegPaths({ stops, legs: buildLegs(stops, trip.legModes) }, trip.paths);
   return {
     id: trip.id,
     ownerId: trip.ownerId,

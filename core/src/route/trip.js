@@ -31,6 +31,8 @@ export const TABLES = {
   // true: the item is a shot of its own, whatever it resembles
   unstacked: { kind: 'decision', byItem: true },
 
+  // network and the two ends of a leg → encoded polyline, or '' where no path is believable
+  paths: { kind: 'answer' },
   // { name, lat, lon, timeZone, confidence }
   landmarks: { kind: 'answer', byItem: true },
   // { fingerprint, quality } of the uploaded picture

@@ -98,6 +98,7 @@
  * @property {string} mode One of `MODES`: the user's choice, or else the default.
  * @property {boolean} isModeChosen Whether the user chose it.
  * @property {number} distanceKm Along the great circle.
+ * @property {?string} path An encoded polyline for its mode, or null for the great circle.
  * @property {boolean} crossesSea Whether no land route joins its stops.
  * @property {boolean} isOvernight Whether it is only a night spent in one place.
  */

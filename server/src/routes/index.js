@@ -4,6 +4,7 @@ import { landmarkRoutes } from './landmarks.js';
 import { meRoutes } from './me.js';
 import { musicRoutes } from './music.js';
 import { mediaRoutes } from './media.js';
+import { pathRoutes } from './paths.js';
 import { peopleRoutes } from './people.js';
 import { placeRoutes } from './places.js';
 import { providerRoutes } from './provider.js';
@@ -20,6 +21,7 @@ export const API_ROUTES = [
   avatarRoutes,
   restoringRoutes,
   tripRoutes,
+  pathRoutes,
   mediaRoutes,
   sharingRoutes,
   peopleRoutes,

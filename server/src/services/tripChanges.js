@@ -1,5 +1,6 @@
 // The one way in which a stored trip changes.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { dropStalePaths } from '#core/paths';
 import { buildRoute, layOutTrip, withPlaces } from '#core/route';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
@@ -18,8 +19,9 @@ import { openTrip, storeVersion } from './tripStore.js';
 /** Names the stops and sums the trip up, in stages, since each is a pass over all of its items. */
 async function derive(edited, edition) {
   await letOthersIn();
-  const trip = withPlaces(edited, (await loadGazetteer()).describe);
+  const named = withPlaces(edited, (await loadGazetteer()).describe);
   await letOthersIn();
+  const trip = dropStalePaths(named);
   buildRoute(trip);
   await letOthersIn();
   const columns = toSummaryColumns(trip, edition);

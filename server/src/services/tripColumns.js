@@ -40,7 +40,7 @@ export function toSummaryColumns(trip, edition) {
 }
 
 // Where the layout stays, these bear on nothing that the server derives but the title and the cover.
-const SMALL_PARTS = ['details', 'favorites', 'holds', 'keptStops', 'legModes', 'undoLog'];
+const SMALL_PARTS = ['details', 'favorites', 'holds', 'keptStops', 'legModes', 'paths', 'undoLog'];
 
 const isSmallChange = ({ trip: before, layout }, trip) =>
   Object.keys(trip).every((part) => trip[part] === before[part] || SMALL_PARTS.includes(part)) &&

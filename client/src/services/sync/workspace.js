@@ -14,6 +14,7 @@ import { listDeletions, noteDeletion } from './deletions';
 import { createNamer } from './deviceNames';
 import { createNotices } from './notices';
 import { editsAdding, tripsInOutbox } from './outbox';
+import { createPathLookups } from './pathLookups';
 import { listenToRecords, recordKey, removeRecords } from './records';
 import { createReplica } from './replica';
 import { createSyncTimer } from './syncTimer';
@@ -36,6 +37,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   const picks = createConfirmedPicks(userId);
   const namer = createNamer(() => [...trips.keys()].forEach(show));
   const tell = createNotices(userId, host.notify, (tripId) => list.get(tripId)?.title);
+  const askForPaths = createPathLookups({ signal, onFound: (tripId) => open(tripId).syncNow() });
   const uploader = createUploader({
     ...{ picks, signal, isOnline, onChange: host.showUploads },
     findItems: (tripId) => open(tripId).replica.findItems(),
@@ -56,6 +58,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     });
     if (route) list.put({ ...summarize(route), version: rest.version, updatedAt: rest.updatedAt });
     else if (isRemoved) list.remove(tripId);
+    if (trip && hasAsked && !failure && !hasUnsent) askForPaths(trip);
     tell.ifOutdated(failure);
     uploader.resume(tripId);
   }
