@@ -34,12 +34,14 @@ const reading = fc
     where: fc.option(position, { freq: 3 }),
   })
   .map(({ where, ...rest }) => ({ ...rest, ...where }));
-export const readings = fc.uniqueArray(reading, {
-  selector: (each) => each.localAssetId,
-  minLength: 1,
-  maxLength: 25,
-  size: 'max',
-});
+export const readingsUpTo = (maxLength) =>
+  fc.uniqueArray(reading, {
+    selector: (each) => each.localAssetId,
+    minLength: 1,
+    maxLength,
+    size: 'max',
+  });
+export const readings = readingsUpTo(25);
 
 // Each makes an edit from the route as it stands, so that nearly all of them fit.
 const MAKERS = {
@@ -61,10 +63,17 @@ const MAKERS = {
   setFavorite: ({ item }) => ({ itemId: item(0), isFavorite: true }),
 };
 
-export const step = fc.record({
-  type: fc.constantFrom('add', 'undo', ...Object.keys(MAKERS)),
+const CHOICES = {
   dice: fc.array(fc.nat(1000), { minLength: 3, maxLength: 3 }),
   pin: position.map(pinAt),
+};
+
+/** A step that Undo can take back, for a trip that has a stop. */
+export const decision = fc.record({ type: fc.constantFrom(...Object.keys(MAKERS)), ...CHOICES });
+
+export const step = fc.record({
+  type: fc.constantFrom('add', 'undo', ...Object.keys(MAKERS)),
+  ...CHOICES,
   more: fc.array(reading, { minLength: 1, maxLength: 4 }),
 });
 const steps = fc.array(step, { maxLength: 14, size: 'max' });

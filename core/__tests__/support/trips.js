@@ -41,6 +41,8 @@ export function photo(name, when, position, more) {
   return { localAssetId: name, localTime, ...position, ...more };
 }
 
+const routes = new WeakMap();
+
 /** A trip to edit step by step, as a member would, which speaks of items by their names. */
 export function makeTrip(...readings) {
   let count = 100;
@@ -48,7 +50,10 @@ export function makeTrip(...readings) {
   const subject = {
     trip: applyEdit(null, { type: 'createTrip', tripId: uuid(3), status: 'draft' }, OWNER),
     get route() {
-      return buildRoute(withPlaces(subject.trip, describePlace));
+      if (!routes.has(subject.trip)) {
+        routes.set(subject.trip, buildRoute(withPlaces(subject.trip, describePlace)));
+      }
+      return routes.get(subject.trip);
     },
     edit(fields, by = OWNER) {
       const edit = editSchema.parse({ id: nextId(), undoable: true, ...fields });

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import partition from 'lodash/partition.js';
+import { layOutTrip } from '../layout.js';
 import { admit } from './admission.js';
 import * as field from './fields.js';
 import { Refusal } from './refusal.js';
@@ -61,6 +62,9 @@ function handOn(step, later) {
   return { steps, changes: Array.from(left, ([table, rows]) => [table, [...rows.values()]]) };
 }
 
+const listItemsByStop = (trip) =>
+  layOutTrip(trip).stops.map(({ moments }) => moments.map(({ item }) => item.id));
+
 /** Takes back one of the sender's edits. What another member has changed since stays. */
 function undo(trip, { editId }, by) {
   const at = trip.undoLog.findIndex((each) => each.editId === editId && each.by === by);
@@ -68,7 +72,12 @@ function undo(trip, { editId }, by) {
   const step = trip.undoLog[at];
   const { steps, changes } = handOn(step, trip.undoLog.slice(at + 1));
   const undoLog = [...trip.undoLog.slice(0, at), ...steps];
-  return release(changes.reduce(revertTable, { ...trip, undoLog }), step.kept);
+  const reverted = changes.reduce(revertTable, { ...trip, undoLog });
+  const released = release(reverted, step.kept);
+  // After later edits elsewhere, stops that are let go may cluster anew. Then they stay kept.
+  const isStirred =
+    steps.length > 0 && !isEqual(listItemsByStop(reverted), listItemsByStop(released));
+  return isStirred ? reverted : released;
 }
 
 /** Makes the sender's edits final, after which the files of removed photos can go. */
