@@ -3,21 +3,47 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import Database from 'better-sqlite3';
+import knex from 'knex';
 import { buildRoute } from '#core/route';
+import { emptyDatabase } from '../../../test-support/server/database.js';
 import { callerOf, startTestServer } from '../../../test-support/server/server.js';
 import { edit, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
 
-let dataDir, server;
+const MIGRATIONS = { directory: fileURLToPath(new URL('../../src/migrations', import.meta.url)) };
+
+let dataDir, database, server;
+
+/** Makes in PostgreSQL the tables and rows that the fixture has in SQLite. */
+async function copyToPostgres(file, url) {
+  const [from, to] = [new Database(file), knex({ client: 'pg', connection: url })];
+  const list = (sql) => from.prepare(sql).pluck().all();
+  for (const name of list('select name from knex_migrations order by id')) {
+    await to.migrate.up({ ...MIGRATIONS, name });
+  }
+  const tables = list(
+    `select name from sqlite_master where type = 'table'
+     and name not like 'knex%' and name not like 'sqlite%' order by rowid`,
+  );
+  for (const table of tables)
+    await to.batchInsert(table, from.prepare(`select * from ${table}`).all());
+  from.close();
+  await to.destroy();
+}
 
 beforeAll(async () => {
   dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'trip-route-'));
   await fs.cp(new URL('../fixtures/0.1.0', import.meta.url), dataDir, { recursive: true });
   const databaseFile = path.join(dataDir, 'trip-route.sqlite');
-  server = await startTestServer({ config: { dataDir, databaseFile, databaseUrl: undefined } });
+  database = await emptyDatabase();
+  if (database.url) await copyToPostgres(databaseFile, database.url);
+  server = await startTestServer({ config: { dataDir, databaseFile, databaseUrl: database.url } });
 });
 
 afterAll(async () => {
   await server.stop();
+  await database.drop();
   await fs.rm(dataDir, { recursive: true });
 });
 
