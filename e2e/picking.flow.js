@@ -7,8 +7,8 @@ import { expect, makePhoto, makePhotos, shoot, signUp, test } from '../test-supp
 import { chooseFiles, confirmPick, pickPhotos } from '../test-support/flows/picking.js';
 
 const UPRIGHT = 'tall, red above blue';
-const ROME = { name: 'rome', localTime: '2025-05-03T10:00:00', lat: 41.8902, lon: 12.4922 };
-const FLORENCE = { name: 'florence', localTime: '2025-05-04T10:00:00', lat: 43.773, lon: 11.256 };
+const ROME = { name: 'rome', localTime: '2025-05-03T10:00:00', lat: 41.8863, lon: 12.4931 };
+const FLORENCE = { name: 'florence', localTime: '2025-05-04T10:00:00', lat: 43.7739, lon: 11.2608 };
 
 const countIn = (page) => page.getByTestId('picked-count');
 

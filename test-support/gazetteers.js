@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { openGazetteer } from '../core/src/places/index.js';
+import { listSights, openGazetteer } from '../core/src/places/index.js';
 
 const readPacked = (file) => readFileSync(new URL(`../${file}.bin`, import.meta.url));
 const countries = readPacked('core/data/countries');
+const sights = readPacked('core/data/sights');
 
-export const onDevice = openGazetteer({ countries, towns: readPacked('core/data/towns') });
+export const SIGHTS = listSights(sights);
+export const onDevice = openGazetteer({ countries, sights, towns: readPacked('core/data/towns') });
 export const onServer = openGazetteer({
   countries,
+  sights,
   towns: readPacked('server/data/towns'),
   landmasses: readPacked('server/data/landmasses'),
 });

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import { makePhotos } from './photos.js';
 import { confirmPick, pickPhotos } from './picking.js';
 
-export const ROME = { lat: 41.8986, lon: 12.4769 };
-export const FLORENCE = { lat: 43.7731, lon: 11.256 };
+export const ROME = { lat: 41.9022, lon: 12.4765 };
+export const FLORENCE = { lat: 43.7739, lon: 11.2608 };
 
 /** Twelve photos: six in Rome on 1 May 2026 from 10:00, and six in Florence the day after. */
 export async function twoCities() {

@@ -5,8 +5,8 @@ import sharp from 'sharp';
 import { createItem } from '#core/route';
 import { changeTrip } from '../../server/src/services/tripChanges.js';
 
-export const ROME = { lat: 41.890251, lon: 12.492373 };
-export const FLORENCE = { lat: 43.773145, lon: 11.25596 };
+export const ROME = { lat: 41.886351, lon: 12.493173 };
+export const FLORENCE = { lat: 43.773945, lon: 11.26086 };
 
 /** An item as `addItems` carries it. Without `localTime` and a position it lands in the tray. */
 export function itemAt(reading = {}) {

@@ -174,7 +174,7 @@ describe('the tray', () => {
     expect(map().selectedStopId).toBe(florence.id);
     await pressText('Cancel');
     await pressLabel('Drop pin');
-    await act(async () => map().onMapPress({ lat: 43.318, lon: 11.331 }));
+    await act(async () => map().onMapPress({ lat: 43.3152, lon: 11.333 }));
     expect(screen.getByText('This makes a new stop: Siena.')).toBeOnTheScreen();
     await pressText('Place here');
     expect(screen.getByText('2 photos placed at Siena.')).toBeOnTheScreen();
@@ -192,7 +192,7 @@ describe('the tray', () => {
   });
 
   test('has the pin ready for a photo that knows where it was, and asks when', async () => {
-    const siena = { lat: 43.318, lon: 11.331 };
+    const siena = { lat: 43.3152, lon: 11.333 };
     await openEditor([...twoCities(), itemOf(siena)]);
     await pressId('tray');
     await pressLabel('Drop pin');
@@ -213,7 +213,7 @@ describe('the tray', () => {
     await pressId('tray');
     expect(screen.getByText('2 May 2014')).toBeOnTheScreen();
     await pressLabel('Drop pin');
-    await act(async () => map().onMapPress({ lat: 43.318, lon: 11.331 }));
+    await act(async () => map().onMapPress({ lat: 43.3152, lon: 11.333 }));
     await pressText('Place here');
     await pressText(answer);
     expect(stopNames()).toEqual(names);

@@ -3,8 +3,8 @@ import { TripEditorScreen } from '../../src/screens/TripEditorScreen';
 import { renderScreen } from '../support/render';
 import { itemOf, tripWith } from '../support/trips';
 
-export const ROME = { lat: 41.8986, lon: 12.4769 };
-export const FLORENCE = { lat: 43.7731, lon: 11.256 };
+export const ROME = { lat: 41.9022, lon: 12.4765 };
+export const FLORENCE = { lat: 43.7739, lon: 11.2608 };
 export const PATIENTLY = { timeout: 30_000 };
 
 /** An item taken on a day of May 2026, with `when` such as "1 10:00". */

@@ -26,8 +26,8 @@ export const magnet = (name, fields) => ({
 /** A stored trip with a photo in Rome and one in Florence, both added on another device. */
 export function makeTrip(ownerId, fields) {
   const items = [
-    itemOf({ lat: 41.8902, lon: 12.4922, localTime: '2026-05-01T10:00:00' }, 'elsewhere'),
-    itemOf({ lat: 43.7731, lon: 11.256, localTime: '2026-05-02T11:00:00' }, 'elsewhere'),
+    itemOf({ lat: 41.8863, lon: 12.4931, localTime: '2026-05-01T10:00:00' }, 'elsewhere'),
+    itemOf({ lat: 43.7739, lon: 11.2608, localTime: '2026-05-02T11:00:00' }, 'elsewhere'),
   ];
   const trip = applyEdit(
     createTrip({ id: randomUUID(), ownerId }),

@@ -4,7 +4,11 @@ import { readFileSync } from 'node:fs';
 import { openGazetteer } from '#core/places';
 
 const read = (name) => readFileSync(`${__dirname}/../../../core/data/${name}.bin`);
-const gazetteer = openGazetteer({ towns: read('towns'), countries: read('countries') });
+const gazetteer = openGazetteer({
+  towns: read('towns'),
+  sights: read('sights'),
+  countries: read('countries'),
+});
 
 export const loadDevicePlaces = async () => gazetteer;
 export const preloadDevicePlaces = loadDevicePlaces;

@@ -16,8 +16,8 @@ const keychain = require('expo-secure-store');
 const running = new Set();
 let url;
 
-export const ROME = { lat: 41.8902, lon: 12.4922, localTime: '2025-05-03T10:00:00' };
-export const FLORENCE = { lat: 43.7731, lon: 11.256, localTime: '2025-05-04T10:00:00' };
+export const ROME = { lat: 41.8863, lon: 12.4931, localTime: '2025-05-03T10:00:00' };
+export const FLORENCE = { lat: 43.7739, lon: 11.2608, localTime: '2025-05-04T10:00:00' };
 export const JPEG = new Uint8Array(
   encode({ width: 8, height: 8, data: Buffer.alloc(256, 99) }).data,
 );

@@ -14,7 +14,7 @@ jest.mock('../../src/services/api/request', () => ({
   api: () => new Promise(() => {}),
 }));
 
-const ROME = { lat: 41.8902, lon: 12.4922, localTime: '2025-05-03T10:00:00' };
+const ROME = { lat: 41.8863, lon: 12.4931, localTime: '2025-05-03T10:00:00' };
 let tripId, items;
 
 beforeEach(async () => {

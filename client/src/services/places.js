@@ -9,11 +9,12 @@ const SEARCH_PATIENCE_MS = 1500;
 let loading = null;
 
 async function openBundledTables() {
-  const [towns, countries] = await Promise.all([
+  const [towns, sights, countries] = await Promise.all([
     readAsset(require('../../../core/data/towns.bin')),
+    readAsset(require('../../../core/data/sights.bin')),
     readAsset(require('../../../core/data/countries.bin')),
   ]);
-  return openGazetteer({ towns, countries });
+  return openGazetteer({ towns, sights, countries });
 }
 
 /** The gazetteer that ships in the app. After a failed load, the next call tries again. */

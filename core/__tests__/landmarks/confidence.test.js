@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { likeliestLandmark } from '#core/landmarks';
-import { LANDMARKS } from '../../src/places/landmarks/index.js';
+import { LANDMARKS } from '../../../server/src/services/landmarks/knownSights.js';
 
 const named = (name) => LANDMARKS.find((landmark) => landmark.name === name) ?? null;
 const matchesOf = (logOddsByName) =>

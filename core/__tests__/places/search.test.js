@@ -21,8 +21,8 @@ test.each([
   ['vernazza', 'Vernazza', expect.stringContaining('Italy')],
   ['Deutschland', 'Germany', 'Country'],
   ['uk', 'United Kingdom', 'Country'],
-  ['tuscany', 'Tuscany', 'Italy'],
-  ['majorca', 'Mallorca', 'Spain'],
+  ['tuscany', 'Tuscany', 'Region, Italy'],
+  ['majorca', 'Mallorca', 'Region, Spain'],
   ['eiffel', 'Eiffel Tower', 'Paris, France'],
   ['LHR', 'London Heathrow Airport', 'London, United Kingdom'],
 ])('"%s" finds %s first', (text, name, detail) => {

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { distanceKm } from '../geo/index.js';
-import { defaultTitle } from '../route/names.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
+import { titlePlaces } from '../route/title.js';
 import { groupIntoCells } from './areas.js';
 import { finish } from './slices.js';
 
@@ -43,11 +43,13 @@ export function placesVisited({ moments }, { describe, countryCodeAt }) {
   ]);
   const places = cells
     .filter((cell) => named.has(cell))
-    .map((cell) => describe(middlePosition(cell)));
+    .map((cell) => ({ ...describe(middlePosition(cell)), photoCount: cell.length }));
   const cities = uniq(places.map(({ city }) => city).filter(Boolean));
   return {
-    title: places.some((place) => place.country) ? defaultTitle(places) : null,
+    title: titlePlaces(places),
     names:
-      cities.length >= ENOUGH_CITIES ? cities : uniq(places.map(({ city, name }) => city ?? name)),
+      cities.length >= ENOUGH_CITIES
+        ? cities
+        : uniq(places.map(({ city, sight, name }) => city ?? sight ?? name)),
   };
 }

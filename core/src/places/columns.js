@@ -1,4 +1,5 @@
 /* global TextDecoder */
+import KDBush from 'kdbush';
 
 export const COLUMNS_FORMAT = 1;
 export const ALIGNMENT = 8;
@@ -27,4 +28,16 @@ export function openColumns(packed) {
 export function textReader(bytes, starts) {
   const decoder = new TextDecoder();
   return (at) => decoder.decode(bytes.subarray(starts[at], starts[at + 1]));
+}
+
+const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
+
+/** Opens a ready-made spatial index. Its table's rows lie in its order, and it holds their positions. */
+export function openSpatialIndex(bytes) {
+  const index = KDBush.from(new Uint8Array(bytes).buffer);
+  const positionAt = (row) => ({
+    lat: toMetre(index.coords[2 * row + 1]),
+    lon: toMetre(index.coords[2 * row]),
+  });
+  return { index, positionAt };
 }

@@ -1,101 +1,142 @@
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { distanceKm, RADIANS } from '../geo/index.js';
+import { NOWHERE } from '../route/names.js';
 import { OPEN_SEA } from '../route/rules.js';
-import { claimant, isAirport, MAX_REACH_KM, remoteness } from './reach.js';
-import { searchKey } from './spelling.js';
+import { isAirport } from './reach.js';
+import { DISTRICT_KM, isWide, NEAR_SIGHT_KM } from './surroundings.js';
+import { byFame, findVisits, holds } from './visits.js';
 
-const NEIGHBOURS = { most: 16, withinKm: 150 };
 // In a desert or on the ice, the nearest town is a day's journey away.
 const FAR_NEIGHBOURS = { most: 16, withinKm: 500 };
-const LARGE_CITIES = { most: Infinity, withinKm: MAX_REACH_KM, minPopulation: 50_000 };
-const DISTRICT_KM = 2;
-// In a park or at a lone monument, a town's name is used only this close to the town.
-const IN_TOWN_KM = 1.2;
-// A landmark gives its city only by name. The city is looked for within this distance.
-const LANDMARK_CITY_KM = 50;
 // Of towns about equally near, the largest is the one that people have heard of.
 const ABOUT_AS_NEAR = 1.3;
+// A place of fewer people can be less known than the sight beside it.
+const SMALL_TOWN = 20_000;
+// Photos that wander are named after a sight only if it has this share of them.
+const NAMING_SHARE = 0.25;
 
-const AT_SEA = { name: 'At sea', city: null, cityId: null, country: null, countryCode: null };
+// Where travellers speak of states and provinces: Tuscany and Utah, but not Leinster.
+const KNOWN_BY_REGION = 'AR AT AU BR CA CN DE ES FR GB IN IT MX US'.split(' ');
 
 const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
 
-/** In a city without known districts, a direction tells stops apart: "Rome, south-east". */
-function nameByCompass(city, position) {
-  if (distanceKm(city, position) <= DISTRICT_KM) return city.name;
-  const east = (position.lon - city.lon) * Math.cos(city.lat * RADIANS);
-  const eighths = Math.round(Math.atan2(east, position.lat - city.lat) / (45 * RADIANS));
-  return `${city.name}, ${COMPASS[(eighths + 8) % 8]}`;
+/** In a park, or a city without known districts, a direction tells stops apart: "Rome, south". */
+function nameByCompass(whole, position) {
+  if (distanceKm(whole, position) <= DISTRICT_KM) return whole.name;
+  const east = (position.lon - whole.lon) * Math.cos(whole.lat * RADIANS);
+  const eighths = Math.round(Math.atan2(east, position.lat - whole.lat) / (45 * RADIANS));
+  return `${whole.name}, ${COMPASS[(eighths + 8) % 8]}`;
 }
 
-/** Makes `describe(position)`: `{ name, city, cityId, country, countryCode, landmass }`. */
-export function createDescriber({ towns, visitKeys, countryAt, landmarkAt, coast }) {
-  const { townAt, townsNear, nameOf } = towns;
-  const cityOf = ({ cityRow }) => ({ ...townAt(cityRow), name: nameOf(cityRow) });
+/** Whether a traveller would speak of a sight sooner than of the town around it. */
+const outshinesTown = (sight, { city, isInTown }) =>
+  !isInTown || (sight.rank === 1 && city.population < SMALL_TOWN);
 
-  function cityStatedBy(landmark) {
-    const namesakes = [];
-    visitKeys(searchKey(landmark.city), (row, _match, isWhole) => isWhole && namesakes.push(row));
-    const nearby = namesakes
-      .map(townAt)
-      .filter((town) => town.kind !== 'region' && town.countryCode === landmark.countryCode)
-      .filter((town) => distanceKm(town, landmark) <= LANDMARK_CITY_KM);
-    const town = minBy(nearby, (each) => remoteness(each, landmark));
-    return town && cityOf(town);
-  }
+/** The sight that a stop is at, if any, the best known that it takes in, and its `visits`. */
+function findSights(around) {
+  const { main, visits } = findVisits(around.positions, around.candidates);
+  const highlight = byFame(visits).find(({ share }) => share >= NAMING_SHARE)?.sight;
+  const standsAlone = highlight && outshinesTown(highlight, around);
+  // A park says less than the one sight in it that the stop was mostly for.
+  const isVague = !main || (isWide(main) && visits.length <= 2);
+  return { sight: isVague && standsAlone ? highlight : main, highlight, visits };
+}
 
-  /** The city of a position, and the district or airport that it lies in. */
-  function settlementAt(position, localTowns, landmark) {
-    const town = claimant(localTowns, position, coast.waterKmBetween);
-    if (town && isAirport(town)) return { city: cityOf(town), part: town };
+/** At a sight the city is the one that the table states, and at a lone one there is none. */
+function chooseCity(sight, { city, isInTown, country }) {
+  if (!sight || sight.countryCode !== country?.code) return city;
+  return sight.city ?? (isInTown || sight.kind === 'island' ? city : undefined);
+}
 
-    const isWild = landmark?.city === null && !(town && distanceKm(town, position) <= IN_TOWN_KM);
-    if (isWild) return {};
-    const city = (landmark?.city && cityStatedBy(landmark)) || (town && cityOf(town));
-    const isPart = (other) => other.kind === 'district' && other.cityRow === city?.row;
+/** What the place goes by from afar: its city, or a better-known park or sight. */
+function chooseArea(stop, sight, city, around) {
+  if (city?.population >= SMALL_TOWN) return city;
+  const isAround = (each) => isWide(each) && each.kind !== 'island' && holds(each, stop);
+  const wholes = [...around.candidates.filter(isAround), ...(sight ? [sight] : [])];
+  const [best] = sortBy(wholes, 'rank', ({ radiusKm }) => -radiusKm);
+  return best && outshinesTown(best, around) ? best : city;
+}
+
+/**
+ * Makes `describe(stop)`, which gives the `Place` of `{ lat, lon }` and, where they are given, the
+ * `positions` of the photos taken there.
+ */
+export function createDescriber({ survey, towns, sights, coast }) {
+  const { townsNear, nameOf } = towns;
+
+  function nameDistrict(stop, { town, city, localTowns }) {
+    const isPart = (other) => other.kind === 'district' && other.cityRow === city.row;
     const district = localTowns.find(isPart);
-    const isClose =
-      district && (district === town || distanceKm(district, position) <= DISTRICT_KM);
-    return { city, part: isClose ? district : null };
+    const isClose = district && (district === town || distanceKm(district, stop) <= DISTRICT_KM);
+    return isClose ? nameOf(district.row) : nameByCompass(city, stop);
   }
 
-  function nearName(position, nearestFirst) {
+  function findNearTown(stop, nearestFirst) {
     const settlements = nearestFirst.filter((town) => !isAirport(town));
     const isAboutAsNear = (town) =>
-      distanceKm(town, position) <= ABOUT_AS_NEAR * distanceKm(settlements[0], position);
+      distanceKm(town, stop) <= ABOUT_AS_NEAR * distanceKm(settlements[0], stop);
     const town = maxBy(settlements.filter(isAboutAsNear), 'cityPopulation');
-    return town && `Near ${nameOf(town.cityRow)}`;
+    return town && nameOf(town.cityRow);
   }
 
-  return function describe(position) {
-    const landmass = coast.landmassAt(position);
-    const country = countryAt(position);
-    const neighbours = townsNear(position, NEIGHBOURS);
-    const landmark = landmarkAt(position);
-    // Borders run far out to sea, where nobody would say that they had been to the country.
-    const isOffshore = landmass === OPEN_SEA && neighbours.length === 0 && !landmark;
-    if (isOffshore) return { ...AT_SEA, landmass };
+  /** The sight or else the town that a place in the wild is said to be near. */
+  function nameNeighbour(stop, { candidates, localTowns }) {
+    const kmToEdge = (sight) => distanceKm(sight, stop) - sight.radiusKm;
+    const close = candidates.filter((sight) => kmToEdge(sight) <= NEAR_SIGHT_KM);
+    return (
+      minBy(close, (sight) => kmToEdge(sight) + sight.rank)?.name ??
+      findNearTown(stop, localTowns) ??
+      findNearTown(stop, townsNear(stop, FAR_NEIGHBOURS))
+    );
+  }
 
-    const isLocal = ({ countryCode }) => countryCode === country?.code;
-    const localTowns = [...neighbours, ...townsNear(position, LARGE_CITIES)].filter(isLocal);
-    const ownLandmark = landmark && isLocal(landmark) ? landmark : null;
-    const { city, part } = settlementAt(position, localTowns, ownLandmark);
-    const isInTownWithinPark = city && landmark?.city === null && landmark.radiusKm > DISTRICT_KM;
-    const sight = isInTownWithinPark || (part && isAirport(part)) ? null : landmark;
+  /** The islands, parks and holiday regions that a stop lies in, the smallest first. */
+  function listRegions(stop, { sightsAround, country }) {
+    const own = sights.regions.filter(({ countryCode }) => countryCode === country?.code);
+    const wholes = [...sightsAround.filter(isWide), ...own].filter((each) => holds(each, stop));
+    return uniq(sortBy(wholes, 'radiusKm').map(({ name }) => name));
+  }
+
+  return function describe(stop) {
+    const landmass = coast.landmassAt(stop);
+    const around = survey(stop);
+    const { sight, highlight, visits } = findSights(around);
+    // Borders run far out to sea, where nobody would say that they had been to the country.
+    const isOffshore = landmass === OPEN_SEA && !around.hasNeighbours && !sight;
+    if (isOffshore) return { ...NOWHERE, name: 'At sea', landmass };
+
+    const { country, airport } = around;
+    const city = chooseCity(sight, around);
+    const area = chooseArea(stop, sight, city, around);
+    const neighbour = sight || city ? undefined : nameNeighbour(stop, around);
+
+    function chooseName() {
+      if (sight) return isWide(sight) ? nameByCompass(sight, stop) : sight.name;
+      if (airport) return nameOf(airport.row);
+      if (city) return highlight?.name ?? nameDistrict(stop, around);
+      return neighbour ? `Near ${neighbour}` : (country?.name ?? 'At sea');
+    }
+
+    const others = visits.map((visit) => visit.sight).filter((each) => each !== sight);
     return {
-      name:
-        sight?.name ??
-        (part ? nameOf(part.row) : city && nameByCompass(city, position)) ??
-        nearName(position, localTowns) ??
-        nearName(position, townsNear(position, FAR_NEIGHBOURS)) ??
-        country?.name ??
-        AT_SEA.name,
+      name: chooseName(),
+      sight: sight?.name ?? null,
+      sights: others.filter((each) => !isWide(each)).map(({ name }) => name),
+      isAirport: !sight && Boolean(airport),
+      isPublic: sight ? sight.rank === 1 || !around.isInTown : Boolean(airport),
+      area: area?.name ?? neighbour ?? null,
+      isAreaKnown: area?.rank <= 2 || area?.population >= SMALL_TOWN,
+      regions: listRegions(stop, around),
+      state: (KNOWN_BY_REGION.includes(country?.code) && around.localTowns[0]?.region) || null,
       city: city?.name ?? null,
       cityId: city?.id ?? null,
       country: country?.name ?? null,
       countryCode: country?.code ?? null,
       landmass,
+      positionCount: stop.positions?.length ?? 0,
     };
   };
 }

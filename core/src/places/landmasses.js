@@ -8,7 +8,7 @@ import { openOutlines } from './outlines.js';
 export const SNAP_KM = 3;
 
 // The coastline's map ends here, and the land goes on to the pole.
-const SOUTHERN_EDGE = -85;
+export const SOUTHERN_EDGE = -85;
 // Water is checked for at steps this long, less than the width of a river between two cities.
 const SOUNDING_KM = 0.25;
 

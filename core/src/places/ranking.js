@@ -1,4 +1,4 @@
-import { MATCH } from './townNames.js';
+import { MATCH } from './nameKeys.js';
 
 // What each kind of match is worth: [if the text is the whole key, if it is only its start].
 const WORTH = { [MATCH.name]: [40, 1], [MATCH.tail]: [1, 0.1], [MATCH.alias]: [2, 0.02] };

@@ -28,6 +28,9 @@ export function reachKm({ kind, population, radiusKm }) {
   );
 }
 
+/** How far a town's own streets reach: 1.3 km for a village, 7.5 for a million. */
+export const builtUpKm = ({ population }) => 1.2 + 0.2 * Math.sqrt(population / 1000);
+
 /** A town's distance, scaled down by its size, since larger towns spread wider. The lowest wins. */
 export function remoteness(town, position, waterKm = 0) {
   const people = Math.max(town.population, DISTRICT_SHARE * (town.cityPopulation ?? 0));

@@ -1,29 +1,29 @@
-import once from 'lodash/once.js';
+import intersection from 'lodash/intersection.js';
 import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import uniqWith from 'lodash/uniqWith.js';
+import xor from 'lodash/xor.js';
 import { distanceKm } from '../geo/index.js';
-import { LANDMARKS } from './landmarks/index.js';
+import { isSearchWord } from './nameKeys.js';
 import { createShortlist, scoreMatch } from './ranking.js';
 import { createResults } from './searchResults.js';
 import { plainWords, searchKey } from './spelling.js';
-import { keysOfNames } from './townNames.js';
 
 export const MAX_QUERY_LENGTH = 100;
 const MAX_QUALIFIER_WORDS = 5;
 const SAME_PLACE_KM = 3;
-const LANDMARK_WEIGHT = 1e6;
+// How well known a sight is, by rank, and a holiday region: as a town of this many people.
+const SIGHT_WEIGHTS = [null, 4e6, 8e5, 1e5, 3e4];
+const REGION_WEIGHT = 3e6;
 
-const landmarkEntries = once(() =>
-  LANDMARKS.map((landmark) => ({
-    place: landmark,
-    keys: keysOfNames(landmark.name),
-    cityKey: searchKey(landmark.city ?? ''),
-  })),
-);
-
-/** A village that is also a landmark is in both tables. */
-const isSamePlace = (a, b) =>
-  a.type !== b.type && distanceKm(a, b) < SAME_PLACE_KM && searchKey(a.name) === searchKey(b.name);
+/** A village that is also a sight, or an island that is also a province, is in two tables. */
+function isSamePlace(a, b) {
+  const withinKm = Math.max(SAME_PLACE_KM, Math.min(a.radiusKm, b.radiusKm));
+  const areTowns = a.type === 'city' && b.type === 'city';
+  const isCityAndRegion = xor([a.type, b.type], ['city', 'region']).length === 0;
+  if (areTowns || isCityAndRegion || searchKey(a.name) !== searchKey(b.name)) return false;
+  return distanceKm(a, b) < withinKm;
+}
 
 /** Whether words such as "texas", "usa" say where a place is: each, or each run, starts a key. */
 function isQualifiedBy(words, keys) {
@@ -33,11 +33,15 @@ function isQualifiedBy(words, keys) {
   return words.length === 0 || range(1, words.length + 1).some(fits);
 }
 
-/** Finds cities, regions, countries and landmarks by the start of a name, the best known first. */
-export function createSearch({ columns, towns, visitKeys, countries, countryOf, zoneAt }) {
+/** Finds cities, regions, countries and sights by the start of a name, the best known first. */
+export function createSearch({ columns, towns, sights, countries, countryOf, zoneAt }) {
   const { weights, cityRows, areas, areaRows } = columns;
   const results = createResults({ towns, countryOf, zoneAt });
   const countryKeys = (code) => [code.toLowerCase(), ...countryOf(code).keys.map(([key]) => key)];
+  const listWhereKeys = (sight) => [
+    ...[sight.city?.name, results.nameRegion(sight)].filter(Boolean).map(searchKey),
+    ...countryKeys(sight.countryCode),
+  ];
 
   /** The best places whose name starts with `key` and that lie where the `qualifiers` say. */
   function find(key, qualifiers, limit) {
@@ -51,7 +55,7 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
         return (areaFits[areaRows[row]] ??= isQualifiedBy(qualifiers, keys()));
       return isQualifiedBy(qualifiers, [searchKey(towns.nameOf(cityRows[row])), ...keys()]);
     }
-    visitKeys(key, (row, match, isWhole) => {
+    towns.visitKeys(key, (row, match, isWhole) => {
       const score = scoreMatch(weights[row], match, isWhole);
       if (shortlist.wouldTake(score) && townFits(row)) shortlist.add(row, score);
     });
@@ -65,26 +69,51 @@ export function createSearch({ columns, towns, visitKeys, countries, countryOf, 
     for (const country of countries) {
       offer(country, country.keys, country.weight, () => qualifiers.length === 0);
     }
-    for (const { place, keys, cityKey } of landmarkEntries()) {
-      const fits = () => isQualifiedBy(qualifiers, [cityKey, ...countryKeys(place.countryCode)]);
-      offer(place, keys, LANDMARK_WEIGHT, fits);
+    for (const region of sights.regions) {
+      const fits = () => isQualifiedBy(qualifiers, countryKeys(region.countryCode));
+      offer(region, region.keys, REGION_WEIGHT, fits);
     }
+    sights.visitKeys(key, (row, match, isWhole) => {
+      const score = scoreMatch(SIGHT_WEIGHTS[sights.ranks[row]], match, isWhole);
+      if (!shortlist.wouldTake(score)) return;
+      const sight = sights.sightAt(row);
+      if (qualifiers.length === 0 || isQualifiedBy(qualifiers, listWhereKeys(sight))) {
+        shortlist.add(sight, score);
+      }
+    });
     return shortlist.entries.map(({ id }) => id);
   }
 
-  function toResult(found) {
-    if (typeof found === 'number') return results.ofTown(found);
-    return found.code ? results.ofCountry(found) : results.ofLandmark(found);
+  /** The sights with all these words in their names, in any order: "castle Neuschwanstein". */
+  function findByWords(words, limit) {
+    const rowsByWord = words.filter(isSearchWord).map((word) => {
+      const rows = [];
+      sights.visitKeys(word, (row) => rows.push(row));
+      return rows;
+    });
+    const rows = rowsByWord.length > 1 ? intersection(...rowsByWord) : [];
+    const bestFirst = sortBy(rows, (row) => sights.ranks[row]);
+    return bestFirst.slice(0, limit).map((row) => sights.sightAt(row));
   }
 
-  return function search(text, { limit = 8 } = {}) {
-    const words = plainWords(text.slice(0, MAX_QUERY_LENGTH));
+  function findAny(words, limit) {
     // All the words may be one name ("Santa Fe"), or the last ones may say where ("Paris Texas").
     const shortestName = Math.max(1, words.length - MAX_QUALIFIER_WORDS);
     for (let count = words.length; count >= shortestName; count--) {
       const found = find(words.slice(0, count).join(''), words.slice(count), limit);
-      if (found.length > 0) return uniqWith(found.map(toResult), isSamePlace);
+      if (found.length > 0) return found;
     }
-    return [];
+    return findByWords(words, limit);
+  }
+
+  function toResult(found) {
+    if (typeof found === 'number') return results.ofTown(found);
+    if (found.code) return results.ofCountry(found);
+    return found.rank ? results.ofSight(found) : results.ofRegion(found);
+  }
+
+  return function search(text, { limit = 8 } = {}) {
+    const found = findAny(plainWords(text.slice(0, MAX_QUERY_LENGTH)), limit);
+    return results.tellApart(uniqWith(found.map(toResult), isSamePlace));
   };
 }

@@ -1,11 +1,9 @@
 import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-import { textReader } from './columns.js';
+import { openSpatialIndex, textReader } from './columns.js';
+import { openNameKeys } from './nameKeys.js';
 
 export const TOWN_KINDS = ['city', 'district', 'airport', 'airfield', 'region'];
 const REGION = TOWN_KINDS.indexOf('region');
-
-const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /**
  * The table of cities with their districts and airports, and of regions, which only a search finds.
@@ -13,7 +11,7 @@ const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
  */
 export function openTowns(columns) {
   const { ids, kinds, populations, radii, cityRows, areaRows, areas } = columns;
-  const index = KDBush.from(new Uint8Array(columns.spatialIndex).buffer);
+  const { index, positionAt } = openSpatialIndex(columns.spatialIndex);
 
   /** `cityRow` is the city that a district or an airport belongs to, and a city's own row. */
   function townAt(row) {
@@ -22,8 +20,7 @@ export function openTowns(columns) {
       row,
       id: String(ids[row]),
       kind: TOWN_KINDS[kinds[row]],
-      lon: toMetre(index.coords[2 * row]),
-      lat: toMetre(index.coords[2 * row + 1]),
+      ...positionAt(row),
       population: populations[row],
       radiusKm: radii[row],
       cityRow: cityRows[row],
@@ -39,5 +36,6 @@ export function openTowns(columns) {
     return around(index, lon, lat, most, withinKm, counts).map(townAt);
   }
 
-  return { townAt, townsNear, nameOf: textReader(columns.names, columns.nameStarts) };
+  const nameOf = textReader(columns.names, columns.nameStarts);
+  return { townAt, townsNear, nameOf, visitKeys: openNameKeys(columns) };
 }

@@ -52,6 +52,7 @@ function makeStop(id, moments, kept) {
     id,
     lat,
     lon,
+    positions: located.map(({ position }) => position),
     timeZone: (located[0]?.position ?? kept).timeZone,
     isDated: dated.length > 0,
     isInFlight: located.length > 0 && located.every(wasAloft),

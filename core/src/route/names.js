@@ -1,59 +1,87 @@
-import countBy from 'lodash/countBy.js';
-import sortBy from 'lodash/sortBy.js';
-import truncate from 'lodash/truncate.js';
-import uniq from 'lodash/uniq.js';
+import pick from 'lodash/pick.js';
 import { distanceKm } from '../geo/index.js';
-import { MAX_NAME_LENGTH, STOP_RADIUS_KM } from './rules.js';
+import { STOP_RADIUS_KM } from './rules.js';
 import { placeKey } from './trip.js';
 
-const NOWHERE = { city: null, cityId: null, country: null, countryCode: null, landmass: null };
-const IN_FLIGHT = { ...NOWHERE, name: 'In flight' };
+/** A `Place` of which nothing is known. It lacks only a name. */
+export const NOWHERE = {
+  sight: null,
+  sights: [],
+  isAirport: false,
+  isPublic: false,
+  area: null,
+  isAreaKnown: false,
+  regions: [],
+  state: null,
+  city: null,
+  cityId: null,
+  country: null,
+  countryCode: null,
+  landmass: null,
+};
 
-/** The cities that the trip visits in more than one part, where a stop needs a finer name. */
-function exploredCities(stops, places) {
+// A map that is wider than this shows cities, and a closer one their sights.
+const CLOSE_VIEW_KM = 60;
+
+/** The city or the wide sight that a stop may share with others. */
+const wholeKey = (place) => place.sight ?? place.cityId;
+
+/** The cities and sights that the trip visits in more than one part. */
+function findExplored(stops, places) {
   const firstVisits = new Map();
   const explored = new Set();
   stops.forEach((stop, order) => {
-    const { cityId } = places[order];
-    if (!firstVisits.has(cityId)) firstVisits.set(cityId, stop);
-    if (distanceKm(firstVisits.get(cityId), stop) > STOP_RADIUS_KM / 2) explored.add(cityId);
+    for (const key of [places[order].sight, places[order].cityId]) {
+      if (!firstVisits.has(key)) firstVisits.set(key, stop);
+      if (distanceKm(firstVisits.get(key), stop) > STOP_RADIUS_KM / 2) explored.add(key);
+    }
   });
   return explored;
 }
 
-/** Each stop's name, city, country and landmass. The user's name wins over a looked-up one. */
+/** A stop goes by its sight or its city, and by a finer name only to tell it from others there. */
+const chooseName = (place, isExplored) =>
+  isExplored || place.isAirport ? place.name : (place.sight ?? place.city ?? place.name);
+
+/** Each stop's `Place`. The user's name wins over a looked-up one. */
 export function nameStops(stops, trip) {
-  const places = stops.map((stop, order) => {
-    if (stop.isInFlight) return IN_FLIGHT;
-    return trip.places[placeKey(stop)] ?? { ...NOWHERE, name: `Stop ${order + 1}` };
-  });
-  const explored = exploredCities(stops, places);
+  const places = stops.map((stop, order) => ({
+    ...NOWHERE,
+    name: stop.isInFlight ? 'In flight' : `Stop ${order + 1}`,
+    ...(!stop.isInFlight && trip.places[placeKey(stop)]),
+  }));
+  const explored = findExplored(stops, places);
   return places.map((place, order) => {
-    const lookedUp = place.city && !explored.has(place.cityId) ? place.city : place.name;
-    const { city, cityId, country, countryCode, landmass } = place;
-    const name = trip.keptStops[stops[order].id]?.name ?? lookedUp;
-    return { name, city, cityId, country, countryCode, landmass };
+    const ownName = trip.keptStops[stops[order].id]?.name;
+    const name = ownName ?? chooseName(place, explored.has(wholeKey(place)));
+    return {
+      ...pick(place, Object.keys(NOWHERE)),
+      name,
+      hasOwnName: Boolean(ownName),
+      sights: place.sights.filter((sight) => sight !== name),
+    };
   });
 }
 
-function inWords(names) {
-  const last = names[names.length - 1];
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${last}` : last;
+/**
+ * The name that a new stop will get.
+ * @param {Place} place What the gazetteer says of its position.
+ * @param {Stop[]} stops The route's stops, none of which it joins.
+ */
+export function nameNewStop(place, stops) {
+  const key = wholeKey(place);
+  return chooseName(
+    place,
+    stops.some((stop) => [stop.sight, stop.cityId].includes(key)),
+  );
 }
 
-/** Up to three countries in travel order, or the two with most stops and "3 more countries". */
-function listCountries(stops) {
-  const stopCounts = countBy(stops, 'country');
-  const all = Object.keys(stopCounts);
-  if (all.length <= 3) return all;
-  const main = sortBy(all, (country) => -stopCounts[country]).slice(0, 2);
-  return [...main, `${all.length - 2} more countries`];
-}
-
-/** "Kyoto", "Rome and Florence", "Japan", "Spain, France and Italy". */
-export function defaultTitle(stops) {
-  const known = stops.filter((stop) => stop.country);
-  const places = uniq(known.map((stop) => stop.city ?? stop.name.replace(/^Near /, '')));
-  const names = places.length <= 2 ? places : listCountries(known);
-  return truncate(inWords(names) ?? 'New trip', { length: MAX_NAME_LENGTH, omission: '…' });
+/**
+ * What a map calls a stop: its city or park from afar, and its own name from close by.
+ * @param {Stop} stop
+ * @param {number} viewKm How wide the map's view is.
+ */
+export function labelStop(stop, viewKm) {
+  const isOwnNameBest = stop.hasOwnName && !stop.city;
+  return viewKm <= CLOSE_VIEW_KM || isOwnNameBest ? stop.name : (stop.area ?? stop.name);
 }

@@ -6,10 +6,11 @@ import { findCoverId } from './cover.js';
 import { buildCalendar } from './days.js';
 import { layOutTrip } from './layout.js';
 import { buildLegs } from './legs.js';
-import { defaultTitle, nameStops } from './names.js';
+import { nameStops } from './names.js';
 import { MAX_BEST_PHOTOS } from './rules.js';
 import { rankStacks } from './stacks/ranking.js';
 import { makeStopRef } from './stopRefs.js';
+import { findTitle } from './title.js';
 import { isFavorite } from './trip.js';
 
 function placedItem({ item, position, takenAt, placement, stopId }, trip) {
@@ -82,7 +83,7 @@ function deriveRoute(trip) {
     ownerId: trip.ownerId,
     status: trip.status,
     visibility: trip.visibility,
-    title: trip.details.title ?? defaultTitle(stops),
+    title: findTitle(trip),
     coverItemId: findCoverId(trip),
     startDate,
     endDate: trip.status === 'live' ? null : endDate,

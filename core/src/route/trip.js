@@ -37,7 +37,7 @@ export const TABLES = {
   landmarks: { kind: 'answer', byItem: true },
   // { fingerprint, quality } of the uploaded picture
   looks: { kind: 'answer', byItem: true },
-  // rounded position → { name, city, cityId, country, countryCode, landmass }
+  // rounded position of a stop → its `Place`
   places: { kind: 'answer' },
 };
 

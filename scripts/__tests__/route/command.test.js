@@ -12,8 +12,8 @@ import {
 } from '../../../test-support/mediaFiles.js';
 import { routeCommand } from '../../route/command.js';
 
-const ROME = { localTime: '2024-05-01T10:00:00', lat: 41.8986, lon: 12.4769 };
-const FLORENCE = { localTime: '2024-05-02T10:00:00', lat: 43.7731, lon: 11.256 };
+const ROME = { localTime: '2024-05-01T10:00:00', lat: 41.9022, lon: 12.4765 };
+const FLORENCE = { localTime: '2024-05-02T10:00:00', lat: 43.7739, lon: 11.2608 };
 
 let root;
 let photo;
@@ -142,7 +142,7 @@ test.each(['utf8', 'utf16le'])(
   'other spellings, in %s with a BOM, change nothing',
   async (encoding) => {
     const item = { ID: 1, Kind: 'Photo ', local_time: '2024:05:01 10:00:00', camera: '', extra: 1 };
-    const text = JSON.stringify([{ ...item, lat: ' 41.8986', lon: '12,4769' }]);
+    const text = JSON.stringify([{ ...item, lat: ' 41.9022', lon: '12,4765' }]);
     const file = put('other.JSON', Buffer.from(`\ufeff${text}`, encoding));
     expect(await run(file)).toEqual(await run(list([{ id: '1', ...ROME }])));
   },

@@ -4,8 +4,8 @@ import maxBy from 'lodash/maxBy.js';
 import polylabel from 'polylabel';
 import { distanceKm } from '#core/geo';
 import { project, zoomForKm } from '#core/map';
-import { LANDMARKS } from '../../../core/src/places/landmarks/index.js';
 import { readGeoNames } from '../places/geonames.js';
+import { readSights } from '../places/sights.js';
 import { listPolygons } from './shapefiles.js';
 
 const CITY_PEOPLE = 250_000;
@@ -92,6 +92,8 @@ export async function readLabels(read) {
     ...areaLabels('water', await read.physical('lakes')),
     ...townLabels(),
     // A canyon is named from far off, a fountain only inside its city.
-    ...LANDMARKS.map((it) => label('landmark', it.name, it, it.radiusKm >= 3 ? 7 : 10)),
+    ...readSights()
+      .filter(({ rank }) => rank <= 2)
+      .map((it) => label('landmark', it.name, it, it.radiusKm >= 3 ? 7 : 10)),
   ];
 }

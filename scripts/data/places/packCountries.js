@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import { distanceKm } from '../../../core/src/geo/index.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
-import { keysOfNames, MATCH } from '../../../core/src/places/townNames.js';
+import { keysOfNames, MATCH } from '../../../core/src/places/nameKeys.js';
 import { borderPatches } from './borderPatches.js';
 import { weighPlace } from './names.js';
 import { outlineColumns } from './packOutlines.js';

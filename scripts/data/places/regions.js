@@ -1,16 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import { findCentroid, distanceKm } from '../../../core/src/geo/index.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
 import { ownId } from './geonames.js';
-import { ownTable } from './tables.js';
 
 const MIN_TOWNS = 10;
 const MIN_PEOPLE = 100_000;
 // A circle round every last town would take in much of the neighbours too.
 const SHARE_OF_TOWNS = 0.98;
-const HOLIDAY_PEOPLE = 1e6;
 
 function toRegion({ country, name, ...rest }) {
   const nowhere = { admin: [], region: '', otherNames: [], aliases: [] };
@@ -32,7 +29,7 @@ function makeState(towns) {
   return toRegion({ ...centre, country, name, radiusKm, population: sumBy(towns, 'population') });
 }
 
-/** States, provinces and holiday islands, each as a circle. One named after its city is left to that. */
+/** States and provinces, each as a circle. One named after its city is left to that. */
 export function readRegions(places) {
   const isWorthFinding = (towns) =>
     towns[0].region &&
@@ -43,8 +40,5 @@ export function readRegions(places) {
         feature !== 'PPL' && searchKey(region).startsWith(searchKey(name)),
     );
   const byRegion = Object.values(groupBy(places, (place) => place.countryCode + place.region));
-  const holidays = ownTable('holidayRegions').map(({ alias, ...row }) =>
-    toRegion({ ...row, population: HOLIDAY_PEOPLE, aliases: alias ? [alias] : [] }),
-  );
-  return uniqBy([...holidays, ...byRegion.filter(isWorthFinding).map(makeState)], 'id');
+  return byRegion.filter(isWorthFinding).map(makeState);
 }

@@ -59,7 +59,7 @@ test('a data folder from 0.1.0 opens, with its accounts, trip, pictures and magn
   const { trip, uploadedCount } = (await ana.get(`/api/trips/${id}`).expect(200)).body;
   expect(buildRoute(trip)).toMatchObject({
     ...{ title: 'Rome and Florence', status: 'published', dayCount: 2 },
-    ...{ stops: [{ name: 'Colosseo' }, { name: 'Florence' }], legs: [{ mode: 'train' }] },
+    ...{ stops: [{ name: 'Colosseo' }, { name: 'Florence Cathedral' }], legs: [{ mode: 'train' }] },
   });
   expect(uploadedCount).toBe(11);
   await server.visitor.get(mediaPath(id, cover.id)).expect(200).expect('Content-Type', /jpeg/);

@@ -1,7 +1,7 @@
 import { feature } from '@rapideditor/country-coder';
 import deburr from 'lodash/deburr.js';
 import uniq from 'lodash/uniq.js';
-import { LANDMARKS } from '../../../../core/src/places/landmarks/index.js';
+import { LANDMARKS } from './knownSights.js';
 import { KINDS_OF_STRUCTURE, ORDINARY_THINGS } from './otherThings.js';
 
 // "A clock tower" is true of Big Ben too, so it counts against Big Ben only where it fits better.

@@ -1,7 +1,7 @@
 import { textReader } from './columns.js';
 import { plainWords, searchKey } from './spelling.js';
 
-/** How a key stands for a town: as its name, as the last words of that, or as another name. */
+/** How a key stands for a place: as its name, as the last words of that, or as another name. */
 export const MATCH = { name: 0, tail: 1, alias: 2 };
 export const MATCH_BITS = 2;
 
@@ -9,24 +9,28 @@ const OTHER_FORMS = new Map(
   Object.entries({ saint: 'st', sankt: 'st', st: 'saint', mount: 'mt', fort: 'ft' }),
 );
 
+/** Shorter words, such as "of" and "de", find nothing by themselves. */
+export const isSearchWord = (word) => word.length > 2;
+
+/** A name from each of its later words on: "saint petersburg" gives "petersburg". */
+export const listTails = (words) =>
+  words.flatMap((word, at) => (at > 0 && isSearchWord(word) ? words.slice(at).join('') : []));
+
 /** Each `[key, match]` that finds a place: "saintpetersburg", "stpetersburg", "petersburg". */
 export function keysOfNames(name, aliases = []) {
   const words = plainWords(name);
-  const tails = words.map((word, at) =>
-    at > 0 && word.length > 2 ? words.slice(at).join('') : '',
-  );
   const respelled = words.map((word) => OTHER_FORMS.get(word) ?? word);
   const matches = new Map([
     ...aliases.map((alias) => [searchKey(alias), MATCH.alias]),
-    ...tails.map((key) => [key, MATCH.tail]),
+    ...listTails(words).map((key) => [key, MATCH.tail]),
     [respelled.join(''), MATCH.name],
     [words.join(''), MATCH.name],
   ]);
   return [...matches].filter(([key]) => key);
 }
 
-/** The sorted list of every key that finds a town. */
-export function openTownNames({ keys, keyStarts, keyTargets }) {
+/** The sorted list of every key that finds a row of a table. */
+export function openNameKeys({ keys, keyStarts, keyTargets }) {
   const keyAt = textReader(keys, keyStarts);
 
   function countBefore(key) {
