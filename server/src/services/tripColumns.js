@@ -57,7 +57,8 @@ const isOnRoute = (trip, itemId) =>
 export function patchSummaryColumns(before, trip) {
   if (!isSmallChange(before, trip)) return null;
   const shown = JSON.parse(before.row.summary);
-  const [title, coverId] = [findTitle(trip), findCoverId(trip)];
+  const isRenamed = ['details', 'keptStops'].some((table) => trip[table] !== before.trip[table]);
+  const [title, coverId] = [isRenamed ? findTitle(trip) : shown.title, findCoverId(trip)];
   const hasNewCover = coverId !== (shown.cover?.id ?? null);
   const hasNewTitle = title !== shown.title || trip.details.title !== before.trip.details.title;
   // Of a title that is made from names, or a cover from the tray, outsiders may get another.
