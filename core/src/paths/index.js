@@ -1,4 +1,4 @@
 export { writeGpx } from './gpx.js';
 export { drawLeg, encodePath } from './line.js';
 export { dropStalePaths, listMissingPaths } from './lookups.js';
-export { listPathKeys, pathKey, readPathKey, withLegPaths } from './table.js';
+export { pathKey, readPathKey, withLegPaths } from './table.js';

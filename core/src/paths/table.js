@@ -1,6 +1,5 @@
 // A trip's `paths` table. A key names a network and two positions, and its row depends on nothing
 // else. So a path that is looked up for the stops that non-members see tells them nothing more.
-import round from 'lodash/round.js';
 import { distanceKm } from '../geo/index.js';
 
 const NETWORKS = { car: 'road', bus: 'road', bike: 'road', train: 'rail', boat: 'water' };
@@ -9,9 +8,14 @@ const NETWORKS = { car: 'road', bus: 'road', bike: 'road', train: 'rail', boat: 
 const LEAST_KM = { road: 5, rail: 5, water: 2 };
 
 // About a kilometre: a path outlasts the small moves of a stop that gains photos.
-const coarsen = ({ lat, lon }) => ({ lat: round(lat, 2), lon: round(lon, 2) });
+const round = (degrees) => Math.round(degrees * 100) / 100;
+const coarsen = ({ lat, lon }) => ({ lat: round(lat), lon: round(lon) });
 
-/** The part of a key that is the same for every mode. */
+/**
+ * The part of a key that is the same for every mode.
+ * @param {{ lat: number, lon: number }} from
+ * @param {{ lat: number, lon: number }} to
+ */
 export const namePathEnds = (from, to) =>
   [from, to]
     .map(coarsen)
