@@ -5,6 +5,8 @@ import { buildTrip, button, FLORENCE, ROME } from '../test-support/flows/trips.j
 const VATICAN = { lat: 41.9022, lon: 12.4439 };
 
 test.beforeEach(async ({ page }) => {
+  // A path that arrived in the middle of a gesture would refit the map.
+  await page.route('**/paths', (route) => route.fulfill({ json: { missing: 0 } }));
   await signUp(page);
   const photos = [ROME, VATICAN, FLORENCE].map((place, at) =>
     makePhoto({ name: `${at}.jpg`, localTime: `2026-05-01T1${at * 3}:00:00`, ...place }),
