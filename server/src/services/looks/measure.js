@@ -8,7 +8,7 @@ import { measureLook } from '#core/finder';
 const SIDE = 256;
 /** Below this spread of brightness a picture is blank, and its fingerprint only noise. */
 const LEAST_CONTRAST = 20;
-const SHARPNESS = { blurred: 10, crisp: 600 };
+const SHARPNESS = { blurred: 10, crisp: 2000 };
 const BRIGHTNESS = { black: 10, dim: 80, bright: 190, white: 250 };
 
 const findShare = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
