@@ -8,7 +8,7 @@ const [command, ...args] = process.argv.slice(2);
 if (command === undefined) {
   await import('../server/src/index.js');
 } else if (command === 'route') {
-  const { routeCommand } = await import('../scripts/route/command.js');
+  const { routeCommand } = await import('./dist/route.js');
   process.exitCode = await routeCommand(args);
 } else if (['--help', '-h'].includes(command)) {
   console.log(USAGE);

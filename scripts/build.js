@@ -1,3 +1,5 @@
 import { buildWebApp } from './setup/expo.js';
+import { bundleRouteCommand } from './setup/routeBundle.js';
 
 buildWebApp();
+bundleRouteCommand();

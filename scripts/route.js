@@ -1,6 +1,8 @@
 // npm run -s route -- [--read] PATH... prints the route of photos, videos, folders or JSON lists.
 import { installDependencies } from './setup/dependencies.js';
+import { bundleRouteCommand } from './setup/routeBundle.js';
 
 installDependencies();
-const { routeCommand } = await import('./route/command.js');
+bundleRouteCommand();
+const { routeCommand } = await import('../bin/dist/route.js');
 process.exitCode = await routeCommand(process.argv.slice(2));

@@ -7,9 +7,11 @@ import { describeCause } from './inputError.js';
 
 const SAMPLE_BYTES = 16 * 1024;
 
+// Files are read one by one, and most only at their head, so one buffer serves them all.
+const head = new Uint8Array(128 * 1024);
+
 // Reads are small and the process has nothing else to do, so blocking ones are the quickest.
-function readAt(descriptor, offset, length) {
-  const bytes = Buffer.allocUnsafe(length);
+function readAt(descriptor, offset, length, bytes = new Uint8Array(length)) {
   return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
 }
 
@@ -32,7 +34,9 @@ async function readFile(file, sidecars) {
   const descriptor = fs.openSync(file.path);
   try {
     const { size } = fs.fstatSync(descriptor);
-    const read = async (offset, length) => readAt(descriptor, offset, length);
+    const findRoom = (offset, length) => (offset === 0 && length <= head.length ? head : undefined);
+    const read = async (offset, length) =>
+      readAt(descriptor, offset, length, findRoom(offset, length));
     const own = await readMedia({ name: file.name, size, read });
     return { ...file, size, reading: await sidecars.complete(file.path, own) };
   } finally {

@@ -91,7 +91,11 @@ describe('readings', () => {
     });
 
     expect(ofFile).toMatchObject({ utcOffset: '+10:00', altitudeM: 45, camera: 'Apple iPhone 15' });
-    expect(reading).toEqual({ ...ofFile, localAssetId: [...library.assets.keys()][0] });
+    expect(reading).toEqual({
+      ...ofFile,
+      name: 'Café #1 100%.jpg',
+      localAssetId: [...library.assets.keys()][0],
+    });
   });
 
   test('a video reads as its file does', async () => {
