@@ -9,8 +9,8 @@ const BUNDLE = path.join(ROOT, 'bin/dist/route.js');
 /** Modules find data files from their own address, so each keeps the one that it had. */
 const keepAddresses = {
   name: 'keep-addresses',
-  setup: (build) =>
-    build.onLoad({ filter: /\.js$/ }, ({ path: file }) => {
+  setup: (hooks) =>
+    hooks.onLoad({ filter: /\.js$/ }, ({ path: file }) => {
       if (file.includes('node_modules', ROOT.length)) return null;
       const address = path.relative(path.dirname(BUNDLE), file).replaceAll(path.sep, '/');
       const own = `new URL(${JSON.stringify(address)}, import.meta.url).href`;
@@ -26,7 +26,7 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  minifyWhitespace: true,
+  minify: true,
   plugins: [keepAddresses],
   // Some libraries are CommonJS, and ask for Node's own modules.
   banner: {

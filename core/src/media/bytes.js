@@ -1,3 +1,4 @@
+/* global TextDecoder */
 const WINDOW_BYTES = 80 * 1024;
 const MAX_ARGUMENTS = 8192;
 
@@ -9,6 +10,9 @@ export function latin1(bytes) {
   }
   return text;
 }
+
+/** Many times quicker than `latin1` on a long text. */
+export const utf8 = (bytes) => new TextDecoder().decode(bytes);
 
 export const toDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 

@@ -10,7 +10,10 @@ const isUnknown = (top, bottom) =>
 
 /** A number, or a rational such as "5834/100". An unknown part counts as 0. */
 function parseNumber(value) {
-  const [top, bottom = 1] = String(value).split('/').map(parseFloat);
+  const text = String(value);
+  const slash = text.indexOf('/');
+  const top = parseFloat(text);
+  const bottom = slash < 0 ? 1 : parseFloat(text.slice(slash + 1));
   return isUnknown(top, bottom) ? 0 : top / bottom;
 }
 

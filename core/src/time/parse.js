@@ -1,12 +1,10 @@
-import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS } from './units.js';
 
 // ISO 8601 and its common variants: "2024:04:06 09:15:26", "2024/4/6 9:15 +0200".
 const TIMESTAMP =
-  /^(\d{4})[-:/.](\d\d?)[-:/.](\d\d?)[t\s]+(\d\d?):(\d\d(?::\d\d(?:[.,]\d+)?)?)\s*(\S*)$/i;
+  /^(\d{4})[-:/.](\d\d?)[-:/.](\d\d?)[t\s]+(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?\s*(\S*)$/i;
 const OFFSET = /^(?:z|(?:utc|gmt)?(?:([+-])(\d\d?):?([0-5]\d)?)?)$/i;
 const MAX_OFFSET_MINUTES = 14 * 60;
-
-const twoDigits = (digits) => digits.padStart(2, '0');
 
 /**
  * A UTC offset in minutes east, or null if the text is not one.
@@ -28,10 +26,13 @@ export function parseOffset(text) {
 export function parseTimestamp(text) {
   const match = TIMESTAMP.exec(text?.trim() ?? '');
   if (!match) return null;
-  const [, year, month, day, hour, rest, offset] = match;
-  const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
-  const wallClock = parseISO(`${date}T${twoDigits(hour)}:${rest}Z`).getTime();
+  // A date library would parse the text again, and this runs several times for every photo.
+  const [, year, month, day, hour, minute, second = 0, fraction = '', offset] = match;
+  const midnight = Date.UTC(year, month - 1, day);
+  const ms = fraction.slice(0, 3).padEnd(3, '0');
+  const clock = Date.UTC(1970, 0, 1, hour, minute, second, ms);
+  const exists = new Date(midnight).getUTCMonth() === month - 1 && clock <= DAY_MS;
   const offsetMinutes = parseOffset(offset);
-  if (Number.isNaN(wallClock) || (offset && offsetMinutes === null)) return null;
-  return { wallClock, offsetMinutes };
+  if (!exists || (offset && offsetMinutes === null)) return null;
+  return { wallClock: midnight + clock, offsetMinutes };
 }

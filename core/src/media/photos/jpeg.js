@@ -1,6 +1,6 @@
 // JPEGs, the commonest photos, are read without exifreader. It would take half of the route
 // command's time, and it stops at stray bytes between segments, which viewers ignore.
-import { latin1 } from '../bytes.js';
+import { latin1, utf8 } from '../bytes.js';
 import { addExifTags } from './tiff.js';
 
 const MARK = 0xff;
@@ -43,7 +43,7 @@ export function jpegTags(bytes) {
   return {
     isComplete: true,
     exif: labelled(segments, 'Exif').reduce(addExifTags, {}),
-    xmpPacket: labelled(segments, 'http://ns.adobe.com/xap/').map(latin1).join(''),
+    xmpPacket: labelled(segments, 'http://ns.adobe.com/xap/').map(utf8).join(''),
     hasIptc: segments.some((segment) => segment[1] === IPTC),
     width: uint16(frame, 7),
     height: uint16(frame, 5),

@@ -81,8 +81,11 @@ function readValue(tiff, { type, count, start }) {
 }
 
 // A comment follows its character set's name, and may be in UTF-16. Other text ends at a zero.
-const toText = (value, name) =>
-  (name === 'UserComment' ? value.replace(/\0/g, '') : value.split('\0', 1)[0]).trim();
+function toText(value, name) {
+  if (name === 'UserComment') return value.replace(/\0/g, '').trim();
+  const end = value.indexOf('\0');
+  return (end < 0 ? value : value.slice(0, end)).trim();
+}
 
 /** Calls `visit(id, entry)` for each entry of the directory whose offset is written at `pointer`. */
 function visitDirectory(tiff, pointer, visit) {
