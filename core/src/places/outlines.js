@@ -1,5 +1,3 @@
-import chunk from 'lodash/chunk.js';
-import map from 'lodash/map.js';
 import { EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
 
 export const UNITS_PER_DEGREE = 1e5;
@@ -76,7 +74,11 @@ export function openOutlines({ xs, ys, regions, bandStarts, bandEdges }) {
       crossings.push({ region: regions[edge], lon: findCrossing(edge, y) / UNITS_PER_DEGREE });
     }
     crossings.sort((a, b) => a.region - b.region || a.lon - b.lon);
-    return chunk(map(crossings, 'lon'), 2);
+    const spans = [];
+    for (let at = 0; at < crossings.length; at += 2) {
+      spans.push([crossings[at].lon, crossings[at + 1].lon]);
+    }
+    return spans;
   }
 
   return { regionAt, regionNear, listSpans };

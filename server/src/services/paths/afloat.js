@@ -7,14 +7,16 @@ import { findCheapestChain } from './search.js';
 const COSTS = { nearShore: 0.5, shore: 40, ashore: 12 };
 const OFFING_CELLS = 3;
 const DRY = 0.995;
-const STEPS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => [x, y])).filter(([x, y]) => x || y);
+const STEPS = [-1, 0, 1]
+  .flatMap((east) => [-1, 0, 1].map((south) => ({ east, south })))
+  .filter(({ east, south }) => east || south);
 
 const toSpot = (cell) => ({ x: (cell % SIDE) + 0.5, y: Math.floor(cell / SIDE) + 0.5 });
 const measureGap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 function forEachBeside(cell, visit) {
   const [x, y] = [cell % SIDE, Math.floor(cell / SIDE)];
-  for (const [east, south] of STEPS) {
+  for (const { east, south } of STEPS) {
     const isOnChart = x + east >= 0 && x + east < SIDE && y + south >= 0 && y + south < SIDE;
     if (isOnChart) visit(cell + east + south * SIDE, east && south ? Math.SQRT2 : 1);
   }
@@ -22,16 +24,17 @@ function forEachBeside(cell, visit) {
 
 /** What it costs to sail through each cell. A boat keeps off the shore where it has room. */
 function priceCells(land) {
-  const costs = land.map((share) => (share >= DRY ? Infinity : 1 + COSTS.shore * share));
-  const isPriced = Uint8Array.from(land, (share) => share > 0);
+  const costs = new Float32Array(land.length);
   let ring = [];
-  land.forEach((share, cell) => share > 0 && share < DRY && ring.push(cell));
+  for (let cell = 0; cell < land.length; cell++) {
+    costs[cell] = land[cell] >= DRY ? Infinity : 1 + COSTS.shore * land[cell];
+    if (land[cell] > 0 && land[cell] < DRY) ring.push(cell);
+  }
   for (let offing = 1; offing <= OFFING_CELLS; offing++) {
     const next = [];
     for (const cell of ring) {
       forEachBeside(cell, (beside) => {
-        if (isPriced[beside]) return;
-        isPriced[beside] = 1;
+        if (costs[beside] > 1) return;
         costs[beside] += COSTS.nearShore / offing;
         next.push(beside);
       });

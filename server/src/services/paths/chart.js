@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { nearestCopy, project, unproject } from '#core/map';
 
 // Cells along each side. The longer the leg, the larger they are.
@@ -28,20 +29,23 @@ export function drawChart({ lands, lakes }, from, to) {
   const [left, top] = ['x', 'y'].map((axis) => (start[axis] + end[axis] - size * SIDE) / 2);
   const locate = ({ x, y }) => unproject({ x: left + x * size, y: top + y * size });
 
-  function measureCover(outlines, lat) {
-    const row = new Float32Array(SIDE);
-    const toCells = (lon, world) => (lon / 360 + 0.5 + world - left) / size;
+  const toCells = (lon, world) => (lon / 360 + 0.5 + world - left) / size;
+  // The chart may reach over the date line, into the next copy of the world.
+  const worlds = range(Math.floor(left), left + size * SIDE);
+
+  function measureCover(row, outlines, lat) {
+    row.fill(0);
     for (const [west, east] of outlines.listSpans(lat)) {
-      // The chart may reach over the date line, into the next copy of the world.
-      for (const world of [-1, 0, 1]) addSpan(row, toCells(west, world), toCells(east, world));
+      for (const world of worlds) addSpan(row, toCells(west, world), toCells(east, world));
     }
-    return row;
   }
 
   const land = new Float32Array(SIDE * SIDE);
+  const [dry, wet] = [new Float32Array(SIDE), new Float32Array(SIDE)];
   for (let line = 0; line < SIDE * SOUNDINGS; line++) {
     const { lat } = locate({ x: 0, y: (line + 0.5) / SOUNDINGS });
-    const [dry, wet] = [lands, lakes].map((outlines) => measureCover(outlines, lat));
+    measureCover(dry, lands, lat);
+    measureCover(wet, lakes, lat);
     const first = Math.floor(line / SOUNDINGS) * SIDE;
     for (let x = 0; x < SIDE; x++) {
       land[first + x] += Math.max(0, Math.min(1, dry[x]) - wet[x]) / SOUNDINGS;
