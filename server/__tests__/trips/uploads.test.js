@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { writePictures } from '../../src/services/mediaFiles.js';
 import { serveForTests } from '../../../test-support/server/server.js';
 import {
   addBuddy,
@@ -47,6 +48,12 @@ test('nobody else opens, closes or learns of a member’s slots', async () => {
   await post('uploaded', itemIds, ben).expect(403);
   expect(await wanted(`?check=${id}`, ben)).toBeUndefined();
   await post('slots', Array(101).fill(first)).expect(400);
+});
+
+test('files that a restore has left behind are not handed to whoever names their item', async () => {
+  await writePictures(server.context, id, first, { full: jpeg, thumb: jpeg });
+  await post('slots', [first]).expect(200, { wantedIds: [first] });
+  await post('uploaded', [first]).expect(200, { uploadedIds: [] });
 });
 
 describe('a picture whose file is missing', () => {

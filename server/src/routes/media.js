@@ -56,11 +56,11 @@ export function mediaRoutes(context) {
   }
 
   router.post(`${MEDIA}/slots`, asUploader, async ({ params }, response) => {
-    response.json({ wantedIds: await openSlots(db, params.tripId, response.locals.rows) });
+    response.json({ wantedIds: await openSlots(context, params.tripId, response.locals.rows) });
   });
 
   router.post(`${ITEM}/slot`, asUploader, async ({ params }, response) => {
-    await openSlots(db, params.tripId, response.locals.rows);
+    await openSlots(context, params.tripId, response.locals.rows);
     response.json({ isUploaded: response.locals.rows[0].state === 'uploaded' });
   });
 

@@ -21,6 +21,9 @@ export async function hasPictures(context, tripId, itemId) {
   return Object.keys(PICTURE_SIDES).every((size) => names.includes(`${size}.jpg`));
 }
 
+export const removePictures = (context, tripId, itemId) =>
+  fs.rm(pathOf(context, tripId, itemId), { recursive: true, force: true });
+
 /** Each file appears whole or not at all, and is on the disk before the database hears of it. */
 export async function writePictures(context, tripId, itemId, jpegsBySize) {
   const folder = pathOf(context, tripId, itemId);
@@ -30,8 +33,9 @@ export async function writePictures(context, tripId, itemId, jpegsBySize) {
     try {
       await fs.writeFile(partial, jpeg, { flush: true });
       await fs.rename(partial, path.join(folder, `${size}.jpg`));
-    } finally {
+    } catch (error) {
       await fs.rm(partial, { force: true });
+      throw error;
     }
   }
 }

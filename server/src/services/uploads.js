@@ -1,4 +1,5 @@
 // An item's picture is 'local', then 'uploading' with a slot, 'stored' once sent, and 'uploaded'.
+// 'stored' is read from the disk and not written down, which spares a commit for each picture.
 // One whose files have gone from the disk is 'missing', until it is sent again or they are back.
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
@@ -10,12 +11,13 @@ import {
   hasPictures,
   mediaFolder,
   removeDiscardedFolders,
+  removePictures,
   writePictures,
 } from './mediaFiles.js';
 import { picturesFrom } from './pictures.js';
 import { requireMember } from './tripAccess.js';
 
-const ARRIVED = ['stored', 'uploaded'];
+const UNDER_WAY = ['uploading', 'stored'];
 
 const selectRows = (db, tripId, itemIds) =>
   db('media').where({ trip_id: tripId }).whereIn('item_id', itemIds);
@@ -32,11 +34,11 @@ async function advance(db, tripId, itemIds, from, to) {
 /** Brings the states of `rows` in line with the disk, and resolves to the rows as they then are. */
 export async function checkFiles(context, tripId, rows) {
   async function check(row) {
-    if (![...ARRIVED, 'missing'].includes(row.state)) return row;
+    if (row.state === 'local') return row;
     const isThere = await hasPictures(context, tripId, row.item_id);
-    if (isThere === ARRIVED.includes(row.state)) return row;
+    if (UNDER_WAY.includes(row.state)) return { ...row, state: isThere ? 'stored' : 'uploading' };
     const state = isThere ? 'uploaded' : 'missing';
-    await advance(context.db, tripId, [row.item_id], [row.state], state);
+    if (state !== row.state) await advance(context.db, tripId, [row.item_id], [row.state], state);
     return { ...row, state };
   }
   const checked = [];
@@ -56,12 +58,15 @@ export async function requireOwnRows(context, tripId, itemIds, user) {
   return checkFiles(context, tripId, rows);
 }
 
-export const hasArrived = (row) => ARRIVED.includes(row.state);
+export const hasArrived = (row) => ['stored', 'uploaded'].includes(row.state);
 
 /** Resolves to the ids of the items whose pictures are to be sent. */
-export async function openSlots(db, tripId, rows) {
+export async function openSlots(context, tripId, rows) {
   const wantedIds = pluckIds(rows.filter((row) => !hasArrived(row)));
-  await advance(db, tripId, wantedIds, ['local', 'missing'], 'uploading');
+  // Files of an item without a slot were left by a restore, and may be somebody else's.
+  const unopened = pluckIds(rows.filter((row) => row.state === 'local'));
+  await Promise.all(unopened.map((itemId) => removePictures(context, tripId, itemId)));
+  await advance(context.db, tripId, wantedIds, ['local', 'missing'], 'uploading');
   return wantedIds;
 }
 
@@ -73,8 +78,7 @@ function refuseOnFullDisk(error) {
 export async function storePicture(context, { tripId, itemId }, bytes) {
   const { db } = context;
   await writePictures(context, tripId, itemId, await picturesFrom(bytes)).catch(refuseOnFullDisk);
-  const stored = await advance(db, tripId, [itemId], ['uploading', 'missing'], 'stored');
-  if (stored.length > 0 || (await selectRows(db, tripId, [itemId]).first('state'))) return;
+  if (await selectRows(db, tripId, [itemId]).first('state')) return;
 
   // The item or its whole trip was deleted while the picture was on its way.
   const hasTrip = await db('trips').where({ id: tripId }).first('id');
@@ -86,7 +90,7 @@ export async function storePicture(context, { tripId, itemId }, bytes) {
 /** Resolves to the items that are now uploaded, and to those of them that were not before. */
 export async function markUploaded(db, tripId, rows) {
   const uploadedIds = pluckIds(rows.filter(hasArrived));
-  return { uploadedIds, newIds: await advance(db, tripId, uploadedIds, ['stored'], 'uploaded') };
+  return { uploadedIds, newIds: await advance(db, tripId, uploadedIds, UNDER_WAY, 'uploaded') };
 }
 
 /**

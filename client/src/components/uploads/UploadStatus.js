@@ -40,7 +40,7 @@ export function UploadStatus({ route }) {
             <Text style={text.secondary}>{delay} The app keeps trying.</Text>
           ) : null}
           <View style={styles.bar}>
-            <ProgressBar progress={done / total} aria-label="Upload progress" />
+            <ProgressBar animatedValue={done / total} aria-label="Upload progress" />
           </View>
         </View>
       )}

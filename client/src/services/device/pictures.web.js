@@ -12,8 +12,6 @@ const urls = { thumb: urlCache(400), full: urlCache(12) };
 
 // A photo decoded whole takes some 100 MB, and a worker stays free for thumbnails.
 const oneAtATime = pLimit(1);
-// A file under this size is quick to decode again, and a copy in its place would save no space.
-const SMALL_BYTES = 200_000;
 
 /** What is quickest to decode: the kept copy, else the kept original, else the chosen file. */
 function chooseSource(id, [full, original]) {
@@ -27,7 +25,8 @@ async function pictureBlob(id, size, signal) {
   const source = chooseSource(id, others);
   if (!source) return null;
   const shrink = () => decode(source, { maxSide: SIDES[size] }, signal);
-  if (size === 'full' && source.file.size < SMALL_BYTES) return shrink();
+  // A copy would save no space over a small original.
+  if (size === 'full' && source.file instanceof Uint8Array) return shrink();
   const blob = await (size === 'full' ? oneAtATime(shrink) : shrink());
   // With the disk full the picture still serves for now, and is decoded again next time.
   await keepPart(id, size, blob).catch(orLog('Keeping a picture'));
@@ -47,6 +46,10 @@ export async function pictureUri(localAssetId, size, { signal } = {}) {
 
 /** An upright JPEG without metadata, or null where the picture is gone. */
 export async function pictureJpeg(localAssetId, maxSide) {
+  const [original] = await readParts(localAssetId, ['original']);
+  if (original instanceof Uint8Array) {
+    return decode({ kind: 'photo', file: original }, { maxSide, asBytes: true });
+  }
   const size = maxSide <= SIDES.thumb ? 'thumb' : 'full';
   const file = await pictureBlob(localAssetId, size);
   if (!file) return null;

@@ -51,7 +51,8 @@ export function createServerCopy(userId, tripId) {
     take({ trip, changes, ...facts }, lastEditId = copy.current?.lastEditId) {
       isSaved &&= facts.version === copy.current?.version;
       recent = changes && recent && { ...recent, changes: [...recent.changes, ...changes] };
-      const next = upgradeTrip(trip ?? withAllChanges(copy.current.trip, changes));
+      const held = copy.current?.trip;
+      const next = upgradeTrip(trip ?? (changes.length > 0 ? withAllChanges(held, changes) : held));
       copy.current = { trip: next, ...pick(facts, FACTS), lastEditId };
     },
 

@@ -33,6 +33,7 @@ async function readSize(opened, reading) {
 
 /** Chromium ignores a WebP's orientation, so it is removed and the worker rotates the picture. */
 async function toDecodable(file, reading) {
+  if (file instanceof Uint8Array) return { source: file };
   const opened = await openFile(file);
   if (TIFF_START.test(readAscii(opened, 0, 4))) return toRawPreview(file, opened);
   if (readAscii(opened, 8, 8) !== 'WEBPVP8X')
@@ -45,7 +46,7 @@ async function toDecodable(file, reading) {
 
 /**
  * Decodes a photo, or one frame of a video, off the main thread and upright. The answer is a JPEG
- * blob that fits `maxSide`, or with `asGrey` its pixels' brightness.
+ * blob that fits `maxSide`: with `asBytes` its bytes, or with `asGrey` its pixels' brightness.
  */
 export async function decode({ kind, file, reading }, request, signal) {
   if (kind === 'video') {
@@ -60,7 +61,7 @@ export async function decode({ kind, file, reading }, request, signal) {
       signal,
     );
   } catch (error) {
-    if (readAscii(await openFile(file), 4, 4) !== 'ftyp') throw error;
+    if (file instanceof Uint8Array || readAscii(await openFile(file), 4, 4) !== 'ftyp') throw error;
     // Only Safari decodes HEIC by itself.
     return inHeifDecoder((send) => send({ ...request, source: file, wasmUri }), signal);
   }

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import once from 'lodash/once';
+import partition from 'lodash/partition';
 import { orLog } from '../../../utils/errors';
 import { SIDES } from '../pixels';
 import { decode } from './decoding';
@@ -7,6 +8,8 @@ import { forgetAssets, keepFirstParts, keptAssetIds } from './keptPictures';
 import { openBytes } from './openFile';
 
 const KEPT_AT_ONCE = 100;
+const SMALL_BYTES = 200_000;
+const JPEG_START = 0xff;
 
 // Without it, a browser that is short of space may clear photos that are yet to be sent. Nothing
 // waits for the answer, for which Firefox asks the user. A page on plain http has no `storage`.
@@ -15,14 +18,31 @@ const askToPersist = once(() => navigator.storage?.persist().catch(orLog('Asking
 // Copying a photo is far quicker than shrinking it, which waits for its first use at full size.
 async function makeFirstPart(asset) {
   const id = asset.localAssetId;
-  if (asset.kind === 'photo') return { id, part: 'original', blob: asset.file };
-  return { id, part: 'full', blob: await decode(asset, { maxSide: SIDES.full }) };
+  if (asset.kind === 'photo') return { id, part: 'original', content: asset.file };
+  return { id, part: 'full', content: await decode(asset, { maxSide: SIDES.full }) };
 }
+
+/**
+ * The browser gives each blob a file of its own, and a round trip for every use. For a small JPEG,
+ * such as a chat app saves, that is most of the cost. So those are read in one go and kept as bytes.
+ */
+async function makeSmallParts(assets) {
+  const all = await openBytes(new Blob(assets.map((asset) => asset.file)));
+  let end = 0;
+  return assets.map(({ localAssetId: id, file }) => {
+    const bytes = all.slice(end, (end += file.size));
+    return { id, part: 'original', content: bytes[0] === JPEG_START ? bytes : file };
+  });
+}
+
+const isSmallPhoto = ({ kind, file }) => kind === 'photo' && file.size < SMALL_BYTES;
 
 /** Opening a file takes longer than storing it, so files are opened only to explain a failure. */
 async function keepBatch(assets, onGone) {
   try {
-    await keepFirstParts(await Promise.all(assets.map(makeFirstPart)));
+    const [small, large] = partition(assets, isSmallPhoto);
+    const parts = await Promise.all([makeSmallParts(small), ...large.map(makeFirstPart)]);
+    await keepFirstParts(parts.flat());
   } catch (error) {
     const present = [];
     for (const asset of assets) {

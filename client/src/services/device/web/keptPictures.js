@@ -1,5 +1,6 @@
 // The pictures of confirmed assets. Each has up to three parts, under the key [id, part]: the
-// `original` file, until the `full` copy made from it takes its place, and the `thumb`.
+// `original` file, until the `full` copy made from it takes its place, and the `thumb`. All are
+// blobs, but for the original of a small JPEG, which is bytes and stays.
 import { createStore, getMany, promisifyRequest } from 'idb-keyval';
 import { explainFullDisk } from './quota';
 
@@ -25,9 +26,9 @@ export async function keptAssetIds() {
   return [...new Set(keys.map(([id]) => id))];
 }
 
-/** Starts keeping assets, each given as `{ id, part, blob }`. */
+/** Starts keeping assets, each given as `{ id, part, content }`. */
 export const keepFirstParts = (parts) =>
-  change((pictures) => parts.forEach(({ id, part, blob }) => pictures.put(blob, [id, part])));
+  change((pictures) => parts.forEach(({ id, part, content }) => pictures.put(content, [id, part])));
 
 /** Adds a copy to an asset that is being kept. For any other asset it stores nothing. */
 export const keepPart = (id, part, blob) =>

@@ -39,6 +39,7 @@ function draw({ bitmap, orientation }, { maxSide, asGrey }) {
 async function decode(request) {
   const { source, wasmUri, orientation } = request;
   if (wasmUri) return { bitmap: await heifBitmap(request) };
+  if (source instanceof Uint8Array) return { bitmap: await createImageBitmap(new Blob([source])) };
   if (!(source instanceof Blob)) return { bitmap: source };
   const size = await smallerSize(request);
   if (size) return smallerJpeg(source, size);
@@ -47,7 +48,9 @@ async function decode(request) {
 
 self.onmessage = async ({ data: request }) => {
   try {
-    self.postMessage({ result: await draw(await decode(request), request) });
+    const drawn = await draw(await decode(request), request);
+    const result = request.asBytes ? new Uint8Array(await drawn.arrayBuffer()) : drawn;
+    self.postMessage({ result });
   } catch (cause) {
     self.postMessage({
       error: 'The picture is damaged, or this browser cannot read its kind.',
