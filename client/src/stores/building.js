@@ -11,7 +11,6 @@ import { loadDevicePlaces } from '../services/places';
 import { formatCount } from '../utils/format';
 import { notify } from './notices';
 import { addConfirmedItems, startTrip, syncTrip } from './trips';
-import { startUploads } from './uploads';
 
 // A slow backend must not hold up the route: the names then follow in the editor.
 const NAMING_PATIENCE_MS = 4000;
@@ -48,8 +47,7 @@ async function createItems(readings, favoriteIds) {
 
 /**
  * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
- * is null if nothing could be read or `signal` aborted first. Uploads start when Building is over: when
- * `signal` says that its screen is left, or when that stays only to list what was skipped.
+ * is null if nothing could be read or `signal` aborted first. Makes no upload call.
  */
 export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
   reportProgress('reading')(0, assets.length);
@@ -83,7 +81,5 @@ export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
     const timer = setTimeout(resolve, NAMING_PATIENCE_MS);
     syncTrip(id).finally(() => resolve(clearTimeout(timer)));
   });
-  if (signal.aborted || skipped.length > 0) startUploads(id);
-  else signal.addEventListener('abort', () => startUploads(id));
   return { tripId: id, skipped };
 }
