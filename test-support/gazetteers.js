@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { listSights, openGazetteer } from '../core/src/places/index.js';
+import { openTerrain } from '../core/src/suggestions/index.js';
 
 const readPacked = (file) => readFileSync(new URL(`../${file}.bin`, import.meta.url));
 const countries = readPacked('core/data/countries');
@@ -13,3 +14,4 @@ export const onServer = openGazetteer({
   towns: readPacked('server/data/towns'),
   landmasses: readPacked('server/data/landmasses'),
 });
+export const terrain = openTerrain(readPacked('core/data/terrain'));

@@ -1,6 +1,7 @@
 import { applyEdit, createItem, MAX_TRIP_ITEMS, buildRoute, withPlaces } from '#core/route';
 import { loadGazetteer } from '../../server/src/services/places.js';
 import { InputError } from './inputError.js';
+import { describeSuggestions } from './suggestions.js';
 
 const OWNER = 'owner';
 
@@ -54,16 +55,20 @@ function printer(part) {
 /** The route of `--read` items as the command prints it, and the `repeats` that it left out. */
 export async function routeItems(items) {
   const given = numbered(items);
-  const route = buildRoute(assembleTrip(given, await loadGazetteer()));
+  const trip = assembleTrip(given, await loadGazetteer());
+  const route = buildRoute(trip);
+  const { suggestions, likelyModes, likelyStopIds } = await describeSuggestions(trip);
   const printItem = printer('item');
   return {
     trip: printer('trip')(route),
     stops: route.stops.map(printer('stop')),
-    legs: route.legs.map(printer('leg')),
+    legs: route.legs.map((leg, at) => ({ ...printer('leg')(leg), likelyMode: likelyModes[at] })),
     items: Object.values(route.items).map((item) => ({
       ...printItem(item),
       ...(item.sameShotAs && { sameShotAs: route.items[item.sameShotAs].localAssetId }),
+      ...(likelyStopIds.has(item.id) && { likelyStopId: likelyStopIds.get(item.id) }),
     })),
+    suggestions,
     repeats: given
       .filter(({ tripItemId }) => !route.items[tripItemId])
       .map(({ id }) => ({ file: id, reason: 'It is listed twice.' })),

@@ -7,11 +7,12 @@ function degreesMinutesSeconds(value) {
   return `${degrees}/1 ${minutes}/1 ${millis % 60_000}/1000`;
 }
 
-const gpsTags = (lat, lon) => ({
+const gpsTags = (lat, lon, altitudeM) => ({
   GPSLatitudeRef: lat < 0 ? 'S' : 'N',
   GPSLatitude: degreesMinutesSeconds(lat),
   GPSLongitudeRef: lon < 0 ? 'W' : 'E',
   GPSLongitude: degreesMinutesSeconds(lon),
+  ...(altitudeM && { GPSAltitudeRef: '0', GPSAltitude: `${altitudeM}/1` }),
 });
 
 const timeTags = (localTime, utcOffset) => ({
@@ -29,15 +30,17 @@ export async function makePhoto({
   utcOffset,
   lat,
   lon,
+  altitudeM,
   camera = 'Wanderer 5',
   width = 800,
   height = 600,
+  svg = drawScenery(`${name} ${localTime}`, width, height),
 }) {
-  const buffer = await sharp(Buffer.from(drawScenery(`${name} ${localTime}`, width, height)))
+  const buffer = await sharp(Buffer.from(svg))
     .withExif({
       IFD0: camera ? { Model: camera } : {},
       IFD2: localTime ? timeTags(localTime, utcOffset) : {},
-      IFD3: Number.isFinite(lat) ? gpsTags(lat, lon) : {},
+      IFD3: Number.isFinite(lat) ? gpsTags(lat, lon, altitudeM) : {},
     })
     .jpeg()
     .toBuffer();

@@ -2,6 +2,7 @@
 // jest.mock('../../src/services/places', () => require('../support/devicePlaces'));
 import { readFileSync } from 'node:fs';
 import { openGazetteer } from '#core/places';
+import { openTerrain } from '#core/suggestions';
 
 const read = (name) => readFileSync(`${__dirname}/../../../core/data/${name}.bin`);
 const gazetteer = openGazetteer({
@@ -11,5 +12,6 @@ const gazetteer = openGazetteer({
 });
 
 export const loadDevicePlaces = async () => gazetteer;
+export const loadTerrain = async () => openTerrain(read('terrain'));
 export const preloadDevicePlaces = loadDevicePlaces;
 export const searchPlaces = async (text) => gazetteer.search(text);

@@ -75,6 +75,11 @@ export function TripsScreen({ navigation }) {
         >
           {pick}
           {find}
+          <Button
+            kind="text"
+            label="Try sample photos"
+            onPress={() => navigation.navigate('PhotoPicker', { samples: true })}
+          />
           <StartLiveTripButton />
         </MessageCard>
       ) : null}

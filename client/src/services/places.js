@@ -1,4 +1,5 @@
 import { MAX_QUERY_LENGTH, openGazetteer } from '#core/places';
+import { openTerrain } from '#core/suggestions';
 import { orLog } from '../utils/errors';
 import { findPlaces } from './api/catalogs';
 import { readAsset } from './device/assets';
@@ -6,28 +7,37 @@ import { readAsset } from './device/assets';
 // The user is typing, so a slow backend is treated as unreachable.
 const SEARCH_PATIENCE_MS = 1500;
 
-let loading = null;
+/** Loads once. After a failed load, the next call tries again. */
+function loadOnce(load) {
+  let loading = null;
+  return () =>
+    (loading ??= load().catch((error) => {
+      loading = null;
+      throw error;
+    }));
+}
 
-async function openBundledTables() {
+/** The gazetteer that ships in the app. */
+export const loadDevicePlaces = loadOnce(async () => {
   const [towns, sights, countries] = await Promise.all([
     readAsset(require('../../../core/data/towns.bin')),
     readAsset(require('../../../core/data/sights.bin')),
     readAsset(require('../../../core/data/countries.bin')),
   ]);
   return openGazetteer({ towns, sights, countries });
-}
+});
 
-/** The gazetteer that ships in the app. After a failed load, the next call tries again. */
-export function loadDevicePlaces() {
-  loading ??= openBundledTables().catch((error) => {
-    loading = null;
-    throw error;
-  });
-  return loading;
-}
+/** The coasts, railways and airports that suggestions go by. */
+export const loadTerrain = loadOnce(async () =>
+  openTerrain(await readAsset(require('../../../core/data/terrain.bin'))),
+);
 
-/** Loads it at launch, so that the Finder makes no request. A failure shows where it is needed. */
-export const preloadDevicePlaces = () => loadDevicePlaces().catch(orLog('Loading places'));
+/**
+ * Loads both at launch, so that the Finder makes no request and a browser has them offline. A failure
+ * shows where they are needed.
+ */
+export const preloadDevicePlaces = () =>
+  Promise.all([loadDevicePlaces(), loadTerrain()]).catch(orLog('Loading places'));
 
 async function searchBackend(text, signal) {
   const patience = new AbortController();

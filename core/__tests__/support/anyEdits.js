@@ -59,6 +59,20 @@ const MAKERS = {
   splitStop: ({ item }) => ({ itemId: item(0) }),
   setMode: ({ stop, pick }) => ({ from: stop(0).ref, to: stop(0, 1).ref, mode: pick(MODES, 1) }),
   shiftClock: ({ pick }) => ({ addedBy: OWNER, camera: 'Leica', minutes: pick([-540, 0, 60], 0) }),
+  mergeRuns: ({ stop }) => ({
+    runs: [0, 2].map((next) => [stop(0, next).ref, stop(0, next + 1).ref]),
+  }),
+  setModes: ({ stop, pick }) => ({
+    legs: [0, 1].map((die) => ({
+      from: stop(die).ref,
+      to: stop(die, 1).ref,
+      mode: pick(MODES, 2),
+    })),
+  }),
+  placeFromTray: ({ item, stop }) => ({
+    placings: [{ itemIds: [item(0), item(1)], stop: stop(2).ref }],
+  }),
+  declineSuggestion: ({ item }) => ({ kind: 'tray', itemIds: [item(0)] }),
   unstackItems: ({ item }) => ({ itemIds: [item(0), item(1)] }),
   setFavorite: ({ item }) => ({ itemId: item(0), isFavorite: true }),
 };

@@ -26,6 +26,8 @@ export const TABLES = {
   legModes: { kind: 'decision' },
   // camera key → minutes
   clockShifts: { kind: 'decision' },
+  // the kinds of suggestion that were turned down, for the item or for its stop
+  declined: { kind: 'decision', byItem: true },
   // hash of an asset → true: photos that were taken out, which the picker then leaves unticked
   removedAssets: { kind: 'decision' },
   // true: the item is a shot of its own, whatever it resembles

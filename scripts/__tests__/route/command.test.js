@@ -54,7 +54,13 @@ test('a list becomes named stops, a leg and placed items', async () => {
   expect(route.trip).toMatchObject({ stopCount: 2, countryCount: 1, dayCount: 2 });
   expect(rome).toMatchObject({ city: 'Rome', arriveAt: '2024-05-01T08:00:00Z', dayIndex: 1 });
   expect(route.legs).toEqual([
-    { fromStopId: rome.id, toStopId: florence.id, mode: 'car', distanceKm: expect.closeTo(231, 0) },
+    {
+      fromStopId: rome.id,
+      toStopId: florence.id,
+      mode: 'car',
+      likelyMode: 'car',
+      distanceKm: expect.closeTo(231, 0),
+    },
   ]);
   expect(route.items.map(({ placement, stopId }) => [placement, stopId])).toEqual([
     ['gps', rome.id],

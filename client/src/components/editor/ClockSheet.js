@@ -1,9 +1,9 @@
 import minBy from 'lodash/minBy';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
-import { likelyShift } from '#core/clocks';
 import { listClockStays } from '#core/placing';
 import { listCameras, MAX_SHIFT_MINUTES } from '#core/route';
+import { likelyShift } from '#core/suggestions';
 import { clockSheetStyles as styles } from '../../styles/editor';
 import { text } from '../../theme';
 import { formatCount } from '../../utils/format';
@@ -34,7 +34,7 @@ function CameraClock({ editor, clock }) {
   const name = cameraName(clock);
   const items = itemIds.map((id) => editor.route.items[id]);
   const placed = items.filter((item) => item.stopId).length;
-  const likely = likelyShift(editor.route, clock);
+  const likely = likelyShift(editor.trip, clock.key);
   const shiftTo = (minutes) => editor.edit({ type: 'shiftClock', addedBy, camera, minutes });
   return (
     <View style={styles.camera} testID={`clock-${name}`}>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { editorShape } from '../../utils/shapes';
+import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
 import { ChooseStopSheet } from './ChooseStopSheet';
 import { ClockSheet } from './ClockSheet';
 import { MergeSheet } from './MergeSheet';
@@ -34,6 +35,7 @@ const DIALOGS = {
   share: ShareSheet,
   split: SplitSheet,
   stack: StackSheet,
+  suggestions: SuggestionsSheet,
   takenAt: TakenAtSheet,
   title: TitleSheet,
   tray: TraySheet,
@@ -41,7 +43,8 @@ const DIALOGS = {
 };
 
 /** Whether what a dialog is about still exists. Another member or device can remove it. */
-function isCurrent({ type, stopId, legId, itemIds }, { route, stopById }) {
+function isCurrent({ type, stopId, legId, itemIds }, { route, stopById, suggestions }) {
+  if (type === 'suggestions') return suggestions?.length > 0;
   if (type === 'tray') return route.trayItemIds.length > 0;
   if (stopId) return Boolean(stopById(stopId));
   if (legId) return route.legs.some((leg) => leg.id === legId);

@@ -5,6 +5,7 @@ import { routeListStyles as styles } from '../../styles/editor';
 import { sameVisit } from '../../utils/itineraryRows';
 import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
+import { NextStep } from '../suggestions/NextStep';
 import { Figures } from '../trip/Figures';
 import { Itinerary } from '../trip/Itinerary';
 import { UploadStatus } from '../uploads/UploadStatus';
@@ -42,6 +43,7 @@ export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
     <View style={styles.header}>
       <Figures route={route} />
       <UploadStatus route={route} />
+      <NextStep editor={editor} />
       <TrayBanner editor={editor} />
       {route.stops.length === 0 ? <Text style={styles.empty}>{noStopsYet(route)}</Text> : null}
       {route.stops.length + route.trayItemIds.length === 0 ? (

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSession } from '../../stores/session';
 import { startUploads } from '../../stores/uploads';
+import { useSuggestions } from '../suggestions/useSuggestions';
 import { describeOutcome } from './placing';
 import { useUndoableEdits } from './useUndoableEdits';
 
@@ -11,7 +12,8 @@ export function useEditor({ trip, route, isOwner }) {
   const userId = useSession((session) => session.user?.id);
   const [dialogs, setDialogs] = useState([]);
   const [placing, setPlacing] = useState(null);
-  const { edit, undo, remove } = useUndoableEdits(trip, userId);
+  const { edit, editWithUndo, undo, remove } = useUndoableEdits(trip, userId);
+  const suggestions = useSuggestions(trip, userId);
   const tripId = trip.id;
 
   useFocusEffect(
@@ -32,6 +34,7 @@ export function useEditor({ trip, route, isOwner }) {
     trip,
     route,
     isOwner,
+    suggestions,
     navigation,
     isMineToEdit: ({ addedBy }) => isOwner || addedBy === userId,
     stopById: (id) => route.stops.find((stop) => stop.id === id),
@@ -39,6 +42,7 @@ export function useEditor({ trip, route, isOwner }) {
     addPhotos: () => navigation.navigate('PhotoPicker', { tripId }),
     edit,
     editAndClose,
+    editWithUndo,
     remove,
     undo,
     place(fields, itemIds = fields.itemIds) {

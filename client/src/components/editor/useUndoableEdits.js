@@ -10,15 +10,19 @@ const UNDO = 'Undo';
 
 const NAMES = {
   batch: 'several changes at once',
+  declineSuggestion: 'turning down a suggestion',
+  mergeRuns: 'merging stops',
   mergeStops: 'merging stops',
   moveItems: 'placing photos',
   orderPhotos: 'reordering photos',
   pinItems: 'placing photos',
+  placeFromTray: 'placing photos',
   removeItems: 'removing photos',
   renameStop: 'renaming a stop',
   setCover: 'setting the cover',
   setFavorite: 'changing a favorite',
   setMode: 'changing the transport',
+  setModes: 'changing the transport',
   setTitle: 'renaming the trip',
   shiftClock: "shifting a camera's clock",
   splitStop: 'splitting a stop',
@@ -64,12 +68,14 @@ export function useUndoableEdits(trip, userId) {
     latestUndo.current = undo;
   });
 
-  // Photos are removed in a sheet or the viewer, which cover the editor's own Undo.
+  // A sheet or the viewer covers the editor's own Undo.
+  const editWithUndo = (fields, notice) =>
+    edit(fields, notice, { label: UNDO, onPress: () => latestUndo.current?.() });
   const remove = (itemIds) =>
-    edit({ type: 'removeItems', itemIds }, `${formatCount(itemIds.length, 'photo')} removed.`, {
-      label: UNDO,
-      onPress: () => latestUndo.current?.(),
-    });
+    editWithUndo(
+      { type: 'removeItems', itemIds },
+      `${formatCount(itemIds.length, 'photo')} removed.`,
+    );
 
-  return { edit, undo, remove };
+  return { edit, editWithUndo, undo, remove };
 }

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { CHOOSES_FILES } from '../../services/device/library';
 import { useStandings } from '../../stores/picks';
@@ -46,12 +47,15 @@ function EmptyLibrary({ onChoose }) {
 
 EmptyLibrary.propTypes = { onChoose: PropTypes.func.isRequired };
 
-export function LibraryPicker({ tripId }) {
-  const library = useLibrary();
+export function LibraryPicker({ tripId, isSamples }) {
+  const library = useLibrary(isSamples);
   const findStanding = useStandings(tripId);
   const selection = useSelection(library, findStanding);
   const chooser = useFileChooser({ checkCount, onChosen: selection.addNew });
-  const { selected } = selection;
+  const { selected, addNew } = selection;
+  useEffect(() => {
+    if (isSamples) addNew(library.assets);
+  }, [isSamples, addNew, library.assets]);
 
   if (chooser.progress) return <ReadingProgress {...chooser.progress} />;
 
@@ -59,7 +63,7 @@ export function LibraryPicker({ tripId }) {
     <>
       {library.hasFailed ? (
         <Banner
-          message="The photo library could not be read."
+          message={`The ${isSamples ? 'sample photos' : 'photo library'} could not be read.`}
           action="Retry"
           onPress={library.reload}
         />
@@ -86,7 +90,7 @@ export function LibraryPicker({ tripId }) {
         total={library.total}
         isAll={selection.isAll}
         onToggleAll={selection.toggleAll}
-        onChoose={chooser.choose}
+        onChoose={CHOOSES_FILES && !isSamples ? chooser.choose : undefined}
       />
       {notices}
       {library.next === null ? (
@@ -110,4 +114,4 @@ export function LibraryPicker({ tripId }) {
   );
 }
 
-LibraryPicker.propTypes = { tripId: PropTypes.string };
+LibraryPicker.propTypes = { tripId: PropTypes.string, isSamples: PropTypes.bool };

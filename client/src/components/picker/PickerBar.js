@@ -1,6 +1,5 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { CHOOSES_FILES } from '../../services/device/library';
 import { pickerBarStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { formatNumber } from '../../utils/format';
@@ -13,7 +12,7 @@ export function PickerBar({ count, total, isAll, onToggleAll, onChoose }) {
       <Text aria-live="polite" style={[text.label, styles.count]} testID="picked-count">
         {formatNumber(count)} of {formatNumber(total)} selected
       </Text>
-      {CHOOSES_FILES ? (
+      {onChoose ? (
         <>
           <IconButton
             icon="add"
@@ -39,5 +38,5 @@ PickerBar.propTypes = {
   total: PropTypes.number.isRequired,
   isAll: PropTypes.bool.isRequired,
   onToggleAll: PropTypes.func.isRequired,
-  onChoose: PropTypes.func.isRequired,
+  onChoose: PropTypes.func,
 };

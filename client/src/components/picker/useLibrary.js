@@ -2,18 +2,19 @@ import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 import { useEffect, useMemo, useState } from 'react';
 import { listAssets, watchLibrary } from '../../services/device/library';
+import { listSamples } from '../../services/samples';
 import { orLog } from '../../utils/errors';
 
 const UNREAD = { assets: [], total: 0, next: null, isLoaded: false, hasFailed: false };
 const BULK_PAGE_SIZE = 2000;
 
 /** Loads run one after another, each from where the last one ended. */
-function createPager(onChange) {
+function createPager(listPage, onChange) {
   const inTurn = pLimit(1);
   let current = UNREAD;
 
   async function withPage(list, limit) {
-    const page = await listAssets({ after: list.next, limit });
+    const page = await listPage({ after: list.next, limit });
     // On Android a photo taken meanwhile shifts the rows, and one would come twice.
     const assets = uniqBy([...list.assets, ...page.assets], 'localAssetId');
     return { ...page, assets, isLoaded: true, hasFailed: false };
@@ -47,15 +48,18 @@ function createPager(onChange) {
   };
 }
 
-/** The library's assets, newest first, as far as they have been paged in. */
-export function useLibrary() {
+/** The library's assets, or else the samples, newest first, as far as they have been paged in. */
+export function useLibrary(isSamples = false) {
   const [list, setList] = useState(UNREAD);
-  const pager = useMemo(() => createPager(setList), []);
+  const pager = useMemo(
+    () => createPager(isSamples ? listSamples : listAssets, setList),
+    [isSamples],
+  );
 
   useEffect(() => {
     pager.reload();
-    return watchLibrary(pager.reload);
-  }, [pager]);
+    return isSamples ? undefined : watchLibrary(pager.reload);
+  }, [pager, isSamples]);
 
   return { ...list, ...pager };
 }

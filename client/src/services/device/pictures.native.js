@@ -5,13 +5,15 @@ import { getAssetInfoAsync } from 'expo-media-library';
 import decodeJpeg from 'jpeg-js/lib/decoder';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
+import { findOwnFileUri } from './ownFiles';
 import { fitWithin, JPEG_QUALITY, SIDES, toGrey } from './pixels';
 
 // iOS decodes a photo at full size, which at 48 megapixels takes 200 MB, twice over.
 const oneAtATime = pLimit(1);
 
 const addressOf = (id) =>
-  Platform.OS === 'ios' ? `ph://${id}` : `content://media/external/file/${id}`;
+  findOwnFileUri(id) ??
+  (Platform.OS === 'ios' ? `ph://${id}` : `content://media/external/file/${id}`);
 
 /**
  * expo-image draws this address at the size of its view, and a video as its first frame. Neither
@@ -48,6 +50,7 @@ export async function pictureJpeg(localAssetId, maxSide) {
   try {
     return await oneAtATime(drawJpeg, localAssetId, Math.min(maxSide, SIDES.full));
   } catch (error) {
+    if (findOwnFileUri(localAssetId)) throw error;
     // An iCloud photo that is out of reach fails just as a deleted one does.
     if (await getAssetInfoAsync(localAssetId, { shouldDownloadFromNetwork: false })) throw error;
     return null;

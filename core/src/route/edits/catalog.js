@@ -1,6 +1,7 @@
 import { ITEM_EDITS } from './itemEdits.js';
 import { PLACING_EDITS } from './placingEdits.js';
 import { STOP_EDITS } from './stopEdits.js';
+import { SUGGESTION_EDITS } from './suggestionEdits.js';
 import { TRIP_EDITS } from './tripEdits.js';
 import { UNDO_EDITS } from './undo.js';
 
@@ -13,5 +14,6 @@ export const EDITS = {
   ...ITEM_EDITS,
   ...PLACING_EDITS,
   ...STOP_EDITS,
+  ...SUGGESTION_EDITS,
   ...UNDO_EDITS,
 };

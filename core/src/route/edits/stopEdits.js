@@ -6,10 +6,18 @@ import { layOutTrip } from '../layout.js';
 import { MODES } from '../rules.js';
 import { legEnds, legKey } from '../trip.js';
 import * as field from './fields.js';
-import { assign, keep, keepInPlace, label, requireNewStopId, requireStop } from './keeping.js';
+import {
+  assign,
+  keep,
+  keepAll,
+  keepInPlace,
+  label,
+  requireNewStopId,
+  requireStop,
+} from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always, never } from './rights.js';
-import { put } from './tables.js';
+import { put, write } from './tables.js';
 
 /** Points the user's modes at other stops, after those that they named were merged or split. */
 function repointModes(trip, repoint) {
@@ -28,22 +36,27 @@ function renameStop(trip, edit) {
 const orderPhotos = (trip, { stop, itemIds }) =>
   keep(trip, requireStop(trip, stop), { photoOrder: itemIds });
 
-/** The earliest stop takes in the others, with the first name that the user gave to any. */
-function mergeStops(trip, edit) {
-  const stops = sortBy(uniq(edit.stops.map((ref) => requireStop(trip, ref))), 'orderAt');
-  const kept = stops.map((stop) => trip.keptStops[stop.id] ?? {});
-  const moments = stops.flatMap((stop) => stop.moments);
-  const name = kept.find((each) => each.name)?.name;
-  const isOrdered = kept.some((each) => each.photoOrder);
-  const merged = keep(trip, stops[0], {
-    ...(name && { name }),
-    ...(isOrdered && { photoOrder: moments.map((moment) => moment.item.id) }),
+/** In each run of stops the earliest takes in the others, with the first name that the user gave. */
+export function mergeRuns(trip, runs) {
+  const takerIds = new Map();
+  const keepings = runs.map((refs) => {
+    const stops = sortBy(uniq(refs.map((ref) => requireStop(trip, ref))), 'orderAt');
+    if (stops.some((stop) => takerIds.has(stop.id))) {
+      throw new Refusal('STOP_GONE', 'Those stops have changed since.');
+    }
+    for (const stop of stops) takerIds.set(stop.id, stops[0].id);
+    const kept = stops.map((stop) => trip.keptStops[stop.id] ?? {});
+    const moments = stops.flatMap((stop) => stop.moments);
+    const name = kept.find((each) => each.name)?.name;
+    const isOrdered = kept.some((each) => each.photoOrder);
+    const decisions = {
+      ...(name && { name }),
+      ...(isOrdered && { photoOrder: moments.map((moment) => moment.item.id) }),
+    };
+    return { stop: stops[0], others: moments, decisions };
   });
-
-  const { id } = stops[0];
-  const gone = new Set(stops.map((stop) => stop.id));
-  const repoint = (...ends) => ends.map((end) => (gone.has(end) ? id : end));
-  return repointModes(assign(merged, moments, id), repoint);
+  const repoint = (...ends) => ends.map((end) => takerIds.get(end) ?? end);
+  return repointModes(keepAll(trip, keepings), repoint);
 }
 
 /** The photos from `itemId` on become a new stop, which takes the edit's id. */
@@ -71,15 +84,19 @@ function splitStop(trip, { id, itemId }) {
   ]);
 }
 
-function setMode(trip, edit) {
-  const { stops } = layOutTrip(trip);
-  const from = requireStop(trip, edit.from);
-  const to = requireStop(trip, edit.to);
-  if (stops.indexOf(from) >= stops.indexOf(to)) {
+/** Sets the `mode` of all the way `from` one stop `to` a later one, for each of `legs`. */
+export function setModes(trip, legs) {
+  const orders = new Map(layOutTrip(trip).stops.map((stop, order) => [stop, order]));
+  const ends = legs.map((leg) => [requireStop(trip, leg.from), requireStop(trip, leg.to)]);
+  if (ends.some(([from, to]) => orders.get(from) >= orders.get(to))) {
     throw new Refusal('LEG_GONE', 'That leg is no longer part of the trip.');
   }
-  return put(keepInPlace(trip, [from, to]), 'legModes', legKey(from.id, to.id), edit.mode);
+  const rows = ends.map(([from, to], at) => [legKey(from.id, to.id), legs[at].mode]);
+  return write(keepInPlace(trip, ends.flat()), 'legModes', rows);
 }
+
+export const stopRun = z.array(field.stopRef).min(2).max(1000);
+export const legFields = { from: field.stopRef, to: field.stopRef, mode: z.enum(MODES) };
 
 export const STOP_EDITS = {
   renameStop: {
@@ -93,14 +110,14 @@ export const STOP_EDITS = {
     apply: orderPhotos,
   },
   mergeStops: {
-    fields: { stops: z.array(field.stopRef).min(2).max(1000) },
+    fields: { stops: stopRun },
     buddyMay: never,
-    apply: mergeStops,
+    apply: (trip, { stops }) => mergeRuns(trip, [stops]),
   },
   splitStop: { fields: { itemId: field.id }, buddyMay: never, apply: splitStop },
   setMode: {
-    fields: { from: field.stopRef, to: field.stopRef, mode: z.enum(MODES) },
+    fields: legFields,
     buddyMay: always,
-    apply: setMode,
+    apply: (trip, leg) => setModes(trip, [leg]),
   },
 };

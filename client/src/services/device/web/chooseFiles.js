@@ -1,10 +1,9 @@
 import { fromByteArray } from 'base64-js';
 import partition from 'lodash/partition';
 import { isMediaFile, isSidecar, openSidecars, readMedia, withoutLiveClips } from '#core/media';
-import { readCapture } from '#core/route';
-import { toDeviceTime } from '../../../utils/deviceTime';
 import { ExpectedError } from '../../../utils/errors';
 import { readEach } from '../readEach';
+import { findShownTime } from '../shownTime';
 import { addChosen, chosenAsset } from './chosenAssets';
 import { openBytes, openFile, UNREACHABLE } from './openFile';
 
@@ -39,12 +38,6 @@ async function contentId(file, head) {
   return `${fromByteArray(new Uint8Array(hash, 0, ID_BYTES))}-${file.size}`;
 }
 
-/** For the grid alone: the camera's clock read as this device's, so that it shows the day there. */
-function shownTime(reading) {
-  const { wallClock, utc } = readCapture(reading);
-  return wallClock === null ? utc : toDeviceTime(wallClock);
-}
-
 // Unlike `file.text()`, a FileReader also decodes the UTF-16 that Windows programs save.
 const readText = ({ file }, maxBytes) =>
   new Promise((resolve, reject) => {
@@ -62,7 +55,7 @@ async function toAsset({ name, file }, sidecars) {
     localAssetId,
     kind: reading.kind,
     name,
-    createdAt: shownTime({ ...reading, name }),
+    createdAt: findShownTime({ ...reading, name }),
     isScreenshot: reading.isScreenshot,
     reading: { ...reading, localAssetId, name },
     file,
@@ -70,13 +63,10 @@ async function toAsset({ name, file }, sidecars) {
 }
 
 /**
- * Opens the browser's dialog, so call it from a press, and adds the files to the library. Resolves
- * to `{ assets, skipped }`, or to null if the user chose nothing. `checkCount` may throw, to refuse
- * the choice before any file is read. `signal` drops the rest and rejects, but what was added stays.
+ * Adds files to the library, and resolves to `{ assets, skipped }`. `checkCount` may throw, to refuse
+ * them before any is read. `signal` drops the rest and rejects, but what was added stays.
  */
-export async function chooseFiles({ folder = false, checkCount, onProgress, signal } = {}) {
-  const files = await openDialog(folder);
-  if (!files) return null;
+export async function addFiles(files, { folder = false, checkCount, onProgress, signal } = {}) {
   const [beside, others] = partition(
     files.map((file) => ({ name: file.webkitRelativePath || file.name, file })),
     ({ name }) => isSidecar(name),
@@ -104,4 +94,10 @@ export async function chooseFiles({ folder = false, checkCount, onProgress, sign
     assets: [...ids].map(chosenAsset).filter(Boolean),
     skipped: [...skipped, ...sidecars.skipped],
   };
+}
+
+/** As `addFiles`, for what the user chooses in the browser's dialog, or null. Call it from a press. */
+export async function chooseFiles(options = {}) {
+  const files = await openDialog(options.folder ?? false);
+  return files && addFiles(files, options);
 }

@@ -1,0 +1,110 @@
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
+import { ownInstant } from '../../route/instants.js';
+import { layOutTrip } from '../../route/layout.js';
+import { byInstant, byWallClock, nearestBy, putInOrder } from '../../route/sorted.js';
+import { cameraKey } from '../../route/trip.js';
+import { MINUTE_MS, wallClockAt } from '../../time/index.js';
+import { spread } from '../runs.js';
+import { fitClock } from './fit.js';
+import { buildTimeline } from './timeline.js';
+
+// A phone sets its clock from the network.
+const PHONE =
+  /iphone|ipad|pixel|galaxy|\bsm-|xiaomi|redmi|oneplus|huawei|honor|oppo|vivo|moto|nokia/i;
+const TOGETHER_MS = 30 * MINUTE_MS;
+
+const isFix = ({ placement, takenAt }) => placement === 'gps' && takenAt !== null;
+
+function toWitness({ takenAt, position: { lat, lon, timeZone } }) {
+  const wallClock = wallClockAt(takenAt, timeZone);
+  return { takenAt, wallClock, offsetMs: wallClock - takenAt, lat, lon };
+}
+
+/** A camera is judged by the located photos of those that rank higher: phones, then the busiest. */
+function rankClock(moments) {
+  const { camera } = moments[0].item;
+  const fixCount = moments.filter(isFix).length;
+  return fixCount > 0 && (camera === null || PHONE.test(camera)) ? Infinity : fixCount;
+}
+
+/** The local time that an item's own clock gives, before any shift and even if it lies ahead. */
+function readClock(item, fixes) {
+  const position = item.lat === null ? null : item;
+  const instant = ownInstant({ wallClock: item.wallClock, utc: item.utc, item, position });
+  const wallClock =
+    instant === null ? item.wallClock : instant + nearestBy(fixes, 'takenAt', instant).offsetMs;
+  return { id: item.id, wallClock, position };
+}
+
+function examineClocks(trip) {
+  const dated = layOutTrip(trip).moments.filter(
+    ({ item }) => (item.wallClock ?? item.utc) !== null,
+  );
+  const cameras = groupBy(dated, ({ item }) => cameraKey(item));
+  const ranks = mapValues(cameras, rankClock);
+  const witnessesAbove = memoize((rank) => {
+    const moments = dated.filter((each) => isFix(each) && ranks[cameraKey(each.item)] > rank);
+    const fixes = putInOrder(moments, byInstant).map(toWitness);
+    return { fixes, timeline: fixes.length && buildTimeline(putInOrder([...fixes], byWallClock)) };
+  });
+
+  return memoize((key) => {
+    // Files that name no camera come from many.
+    if (!cameras[key]?.[0].item.camera || ranks[key] === Infinity) return null;
+    const { fixes, timeline } = witnessesAbove(ranks[key]);
+    if (fixes.length === 0) return null;
+    const photos = cameras[key].map(({ item }) => readClock(item, fixes));
+    const minutes = fitClock(putInOrder(photos, byWallClock), timeline);
+    if (minutes === null) return null;
+    const isTogether = ({ wallClock }) => {
+      const shifted = wallClock + minutes * MINUTE_MS;
+      const witness = nearestBy(timeline.witnesses, 'wallClock', shifted);
+      return Math.abs(witness.wallClock - shifted) <= TOGETHER_MS;
+    };
+    return { minutes, photos, togetherCount: photos.filter(isTogether).length };
+  });
+}
+
+const lastExams = new WeakMap();
+
+/** Fitting is the slow part of suggesting, and only new items or a shifted clock change it. */
+function findClockError(trip, key) {
+  if (lastExams.get(trip.items)?.clockShifts !== trip.clockShifts) {
+    lastExams.set(trip.items, { clockShifts: trip.clockShifts, examine: examineClocks(trip) });
+  }
+  return lastExams.get(trip.items).examine(key);
+}
+
+/**
+ * The shift, in minutes, that a camera's clock most likely needs. Null if it has that shift already,
+ * or if the photos do not tell.
+ * @param {import('../../route/types.js').Trip} trip
+ * @param {string} key The `key` of one of `listCameras`.
+ */
+export function likelyShift(trip, key) {
+  const minutes = findClockError(trip, key)?.minutes ?? null;
+  return minutes === trip.clockShifts[key] ? null : minutes;
+}
+
+/** A suggestion for each of `cameras` whose clock seems wrong. */
+export function suggestClocks(trip, cameras) {
+  return cameras.flatMap(({ key, addedBy, camera }) => {
+    const error = findClockError(trip, key);
+    if (!error) return [];
+    const { minutes, photos, togetherCount } = error;
+    const itemIds = photos.map(({ id }) => id);
+    return {
+      id: `clock/${key}`,
+      kind: 'clock',
+      addedBy,
+      camera,
+      minutes,
+      evidence: `${togetherCount} of its ${photos.length} photos then line up with your others`,
+      itemIds,
+      subjectIds: spread(itemIds, 5),
+      movesStops: photos.some(({ position }) => position),
+    };
+  });
+}
