@@ -74,6 +74,8 @@ export function forecastTrip(assets, userId, trip = createTrip({ ownerId: userId
   const items = readable.map(({ item }) => item);
   const route = buildRoute(applyEdit(trip, { type: 'addItems', items }, userId));
   const added = readable.filter(({ item }) => route.items[item.id]);
-  const waitingCount = added.filter(({ item }) => !route.items[item.id].stopId).length;
+  // The tray shows one picture of a stack.
+  const waits = ({ stopId, sameShotAs }) => !stopId && !sameShotAs;
+  const waitingCount = added.filter(({ item }) => waits(route.items[item.id])).length;
   return { added, repeatCount: items.length - added.length, waitingCount, route };
 }
