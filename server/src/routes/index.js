@@ -8,6 +8,7 @@ import { pathRoutes } from './paths.js';
 import { peopleRoutes } from './people.js';
 import { placeRoutes } from './places.js';
 import { providerRoutes } from './provider.js';
+import { reshapingRoutes } from './reshaping.js';
 import { restoringRoutes } from './restoring.js';
 import { sharingRoutes } from './sharing.js';
 import { tripRoutes } from './trips.js';
@@ -22,6 +23,7 @@ export const API_ROUTES = [
   restoringRoutes,
   tripRoutes,
   pathRoutes,
+  reshapingRoutes,
   mediaRoutes,
   sharingRoutes,
   peopleRoutes,

@@ -40,6 +40,22 @@ export async function writePictures(context, tripId, itemId, jpegsBySize) {
   }
 }
 
+/** Gives a second trip an item's files, if it has any. A link takes no time and no room. */
+export async function linkPictures(context, itemId, fromTripId, toTripId) {
+  if (!(await hasPictures(context, fromTripId, itemId))) return;
+  const [from, to] = [fromTripId, toTripId].map((tripId) => pathOf(context, tripId, itemId));
+  await fs.mkdir(to, { recursive: true });
+  for (const size of Object.keys(PICTURE_SIDES)) {
+    const files = [from, to].map((folder) => path.join(folder, `${size}.jpg`));
+    await fs.link(...files).catch((error) => {
+      if (error.code === 'EEXIST') return undefined;
+      // Network shares and FAT disks have no links.
+      if (!['EPERM', 'ENOTSUP', 'EXDEV'].includes(error.code)) throw error;
+      return fs.copyFile(...files);
+    });
+  }
+}
+
 /** Notes folders for removal along with their rows, so that a crash cannot leave files behind. */
 export const discardFolders = (trx, folders) =>
   trx('discarded_folders')

@@ -5,15 +5,18 @@ import { discardFolders, mediaFolder, removeDiscardedFolders } from './mediaFile
 import { changeTrip } from './tripChanges.js';
 import { hashOwnership } from './tripStanding.js';
 
-/** Deletes a trip with its files. Its id is remembered, so that no late edit creates it again. */
+/** Deletes a trip. Its id is remembered, so that no late edit creates it again. */
+export async function deleteTripIn(trx, tripId) {
+  const row = await trx('trips').where({ id: tripId }).first('owner_id');
+  await trx('trips').where({ id: tripId }).delete();
+  const deleted = { id: tripId, owner_digest: hashOwnership(tripId, row?.owner_id) };
+  await trx('deleted_trips').insert(deleted).onConflict().ignore();
+  await discardFolders(trx, [mediaFolder(tripId)]);
+}
+
+/** Deletes a trip with its files. */
 export async function deleteTrip(context, tripId) {
-  await context.db.transaction(async (trx) => {
-    const row = await trx('trips').where({ id: tripId }).first('owner_id');
-    await trx('trips').where({ id: tripId }).delete();
-    const deleted = { id: tripId, owner_digest: hashOwnership(tripId, row?.owner_id) };
-    await trx('deleted_trips').insert(deleted).onConflict().ignore();
-    await discardFolders(trx, [mediaFolder(tripId)]);
-  });
+  await context.db.transaction((trx) => deleteTripIn(trx, tripId));
   await removeDiscardedFolders(context);
 }
 

@@ -41,12 +41,17 @@ async function isGone(db, tripId, user, ownerId) {
 /**
  * Where a user stands with the trip of which they hold a copy: 'member', 'gone' if it was deleted or
  * they were taken off it, and else 'unknown'. A trip of that id with another owner than the copy's
- * is another trip. A member also learns which of `editIds` the server lacks.
+ * is another trip. A member also learns which of `editIds` the server lacks. A trip that
+ * is gone into another of the user's names that one as `joinedTo`.
  */
 export async function findStanding(db, tripId, user, { ownerId, editIds }) {
   if (await findJoinedTrip(db, tripId, user).where({ owner_id: ownerId }).first('id')) {
     const applied = await db('applied_edits').where({ trip_id: tripId }).pluck('edit_id');
     return { standing: 'member', missingEditIds: difference(editIds, applied) };
+  }
+  const [joinedTo] = await db('deleted_trips').where({ id: tripId }).pluck('joined_to');
+  if (joinedTo && (await findJoinedTrip(db, joinedTo, user).first('id'))) {
+    return { standing: 'gone', joinedTo };
   }
   return { standing: (await isGone(db, tripId, user, ownerId)) ? 'gone' : 'unknown' };
 }

@@ -11,6 +11,7 @@ import { PhotoViewer } from './PhotoViewer';
 import { PinOrderSheet } from './PinOrderSheet';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 import { RangeSheet } from './RangeSheet';
+import { JoinTripsSheet, SplitTripSheet } from './ReshapingSheets';
 import { SplitSheet } from './SplitSheet';
 import { StackSheet } from './StackSheet';
 import { KnownPhotoSheet, TakenAtSheet } from './TakenAtSheets';
@@ -22,6 +23,7 @@ const DIALOGS = {
   chooseStop: ChooseStopSheet,
   clock: ClockSheet,
   deleteTrip: DeleteTripSheet,
+  joinTrips: JoinTripsSheet,
   knownPhoto: KnownPhotoSheet,
   menu: TripMenuSheet,
   merge: MergeSheet,
@@ -34,6 +36,7 @@ const DIALOGS = {
   search: PlaceSearchSheet,
   share: ShareSheet,
   split: SplitSheet,
+  splitTrip: SplitTripSheet,
   stack: StackSheet,
   suggestions: SuggestionsSheet,
   takenAt: TakenAtSheet,

@@ -55,5 +55,6 @@ export function useEditor({ trip, route, isOwner }) {
     open: (type, props) => setDialogs((open) => [...open, { type, ...props }]),
     replace: (type, props) => setDialogs((open) => [...open.slice(0, -1), { type, ...props }]),
     close,
+    closeAll: () => setDialogs([]),
   };
 }

@@ -35,6 +35,11 @@ export const fetchStanding = (tripId, body, signal) =>
   api(`${tripPath(tripId)}/standing`, { method: 'POST', body, signal });
 export const deleteTrip = (tripId, signal) => api(tripPath(tripId), { method: 'DELETE', signal });
 
+export const splitTrip = (tripId, body) =>
+  api(`${tripPath(tripId)}/split`, { method: 'POST', body });
+export const joinTrips = (tripId, body) =>
+  api(`${tripPath(tripId)}/join`, { method: 'POST', body });
+
 export const fetchPicture = (tripId, itemId, size) =>
   apiBytes(withQuery(mediaPath(tripId, itemId), { size }));
 export const fetchWanted = (check, signal) =>

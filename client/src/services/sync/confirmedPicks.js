@@ -76,8 +76,42 @@ export function createConfirmedPicks(userId) {
 
   const free = (localAssetIds) => freeAssets(localAssetIds, [...trips.values()].flat());
 
+  function addPicks(tripId, assetsById, fields) {
+    for (const some of chunk(assetsById, ITEMS_PER_RECORD)) {
+      const key = recordKey('picks', userId, tripId, `${randomUUID()}.json`);
+      const pick = { key, assets: Object.fromEntries(some), outcomes: {}, ...fields };
+      include(tripId, pick);
+      unsaved.add(pick);
+    }
+  }
+
+  function setUploaded(tripId, itemId) {
+    const pick = findPick(tripId, itemId);
+    if (!pick) return;
+    pick.outcomes[itemId] = 'uploaded';
+    unsaved.add(pick);
+  }
+
+  /** Forgets items that have left a trip for good: those named, or else all of them. */
+  async function release(tripId, itemIds = listItemIds(tripId)) {
+    const leaving = new Set(itemIds);
+    const assetIds = picksOf(tripId).flatMap((pick) => {
+      const { assets, outcomes } = pick;
+      const gone = Object.keys(assets).filter((id) => leaving.has(id));
+      if (gone.length > 0)
+        update(pick, { assets: omit(assets, gone), outcomes: omit(outcomes, gone) });
+      return gone.map((id) => assets[id]);
+    });
+    for (const itemId of itemIds) picksByItem.get(tripId)?.delete(itemId);
+    // This is how a full disk gets room again, so it goes on whatever could not be saved.
+    await inTurn(save).catch(orLog('Saving a pick'));
+    await free(assetIds);
+  }
+
   return {
     free,
+    release,
+    setUploaded,
     listItemIds,
     /** Rises with every change but `setUploaded`. */
     revision: () => revision,
@@ -89,13 +123,22 @@ export function createConfirmedPicks(userId) {
 
     confirm(tripId, items) {
       const fresh = items.filter((item) => !findPick(tripId, item.id));
-      for (const some of chunk(fresh, ITEMS_PER_RECORD)) {
-        const key = recordKey('picks', userId, tripId, `${randomUUID()}.json`);
-        const assets = Object.fromEntries(some.map((item) => [item.id, item.localAssetId]));
-        const pick = { key, assets, outcomes: {}, isHeld: true };
-        include(tripId, pick);
-        unsaved.add(pick);
-      }
+      addPicks(
+        tripId,
+        fresh.map((item) => [item.id, item.localAssetId]),
+        { isHeld: true },
+      );
+    },
+
+    /** Files items under the trip that they have moved to. That record is saved first. */
+    async move(tripId, toTripId, itemIds) {
+      const fresh = itemIds.filter((id) => !findPick(toTripId, id));
+      addPicks(
+        toTripId,
+        fresh.map((id) => [id, findPick(tripId, id).assets[id]]),
+      );
+      for (const id of fresh) if (isUploaded(findPick(tripId, id), id)) setUploaded(toTripId, id);
+      await release(tripId, itemIds);
     },
 
     endHold(tripId) {
@@ -113,13 +156,6 @@ export function createConfirmedPicks(userId) {
     hasUploaded: (tripId) =>
       picksOf(tripId).some(({ outcomes }) => Object.values(outcomes).includes('uploaded')),
 
-    setUploaded(tripId, itemId) {
-      const pick = findPick(tripId, itemId);
-      if (!pick) return;
-      pick.outcomes[itemId] = 'uploaded';
-      unsaved.add(pick);
-    },
-
     /** Counts items as not uploaded: those named, or else all. Returns whether any had been. */
     reopen(tripId, itemIds = listItemIds(tripId)) {
       const lost = itemIds.filter((id) => isUploaded(findPick(tripId, id), id));
@@ -129,22 +165,6 @@ export function createConfirmedPicks(userId) {
         update(pick);
       }
       return lost.length > 0;
-    },
-
-    /** Forgets items that have left a trip for good: those named, or else all of them. */
-    async release(tripId, itemIds = listItemIds(tripId)) {
-      const leaving = new Set(itemIds);
-      const assetIds = picksOf(tripId).flatMap((pick) => {
-        const { assets, outcomes } = pick;
-        const gone = Object.keys(assets).filter((id) => leaving.has(id));
-        if (gone.length > 0)
-          update(pick, { assets: omit(assets, gone), outcomes: omit(outcomes, gone) });
-        return gone.map((id) => assets[id]);
-      });
-      for (const itemId of itemIds) picksByItem.get(tripId)?.delete(itemId);
-      // This is how a full disk gets room again, so it goes on whatever could not be saved.
-      await inTurn(save).catch(orLog('Saving a pick'));
-      await free(assetIds);
     },
   };
 }

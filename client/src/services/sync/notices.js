@@ -47,6 +47,10 @@ export function createNotices(userId, notify, findTitle) {
       if (findTitle(tripId)) notify(`${nameTrip(tripId)} is no longer available${loss}.`);
     },
 
+    joined(tripId, joinedTo) {
+      if (findTitle(tripId)) notify(`${nameTrip(tripId)} is now part of ${nameTrip(joinedTo)}.`);
+    },
+
     stuck(error) {
       const kept = 'Your changes are kept on this device, but could not be sent yet.';
       notify(OUTDATED[error.code] ?? `${kept} ${error.message}`);

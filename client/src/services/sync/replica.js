@@ -13,8 +13,8 @@ const MOST_PATIENCE = 16;
 
 /**
  * One trip on this device: the server's copy with the outbox's edits applied on top. It tells `on`
- * of each `change`, `answer`, `loadFailure` and `saveFailure`, and when the trip is `gone`, is `restoring`, or is
- * `awaited` from its owner.
+ * of each `change`, `answer`, `loadFailure` and `saveFailure`, and when the trip is `gone`, is
+ * `joined` to another, is `restoring`, or is `awaited` from its owner.
  */
 export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   const outbox = createOutbox(userId, tripId);
@@ -94,6 +94,10 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   async function restore() {
     const [kept, answered] = [copy.current?.trip, await outbox.listAnswered()];
     const plan = await planRestore({ tripId, userId, kept, answered, signal });
+    if (plan.joinedTo) {
+      await on.joined(plan.joinedTo, [...outbox.edits()]);
+      return drop({ isExpected: true });
+    }
     if (plan.standing === 'gone') return drop({ isDeleted: kept?.ownerId === userId });
     if (plan.standing === 'awaited') {
       if (!kept && !hasUnsent() && answered.length === 0) return drop();

@@ -80,8 +80,12 @@ async function keepHidden(kept, stored, userId) {
 export async function planRestore({ tripId, userId, kept, answered, signal }) {
   const ownerId = kept?.ownerId ?? userId;
   const editIds = answered.map((edit) => edit.id);
-  const { standing, missingEditIds } = await fetchStanding(tripId, { ownerId, editIds }, signal);
-  if (standing === 'gone') return { standing };
+  const { standing, missingEditIds, joinedTo } = await fetchStanding(
+    tripId,
+    { ownerId, editIds },
+    signal,
+  );
+  if (standing === 'gone') return { standing, joinedTo };
   const isOwn = kept ? ownerId === userId : answered.some(({ type }) => type === 'createTrip');
   if (standing === 'unknown' && !isOwn) return { standing: 'awaited' };
 

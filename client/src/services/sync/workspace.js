@@ -12,6 +12,7 @@ import { findLostItems } from './cleanup';
 import { createConfirmedPicks } from './confirmedPicks';
 import { listDeletions, noteDeletion } from './deletions';
 import { createNamer } from './deviceNames';
+import { createFollower } from './following';
 import { createNotices } from './notices';
 import { editsAdding, tripsInOutbox } from './outbox';
 import { createPathLookups } from './pathLookups';
@@ -38,6 +39,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   const namer = createNamer(() => [...trips.keys()].forEach(show));
   const tell = createNotices(userId, host.notify, (tripId) => list.get(tripId)?.title);
   const askForPaths = createPathLookups({ signal, onFound: (tripId) => open(tripId).syncNow() });
+  const follower = createFollower(picks, open);
   const uploader = createUploader({
     ...{ picks, signal, isOnline, onChange: host.showUploads },
     findItems: (tripId) => open(tripId).replica.findItems(),
@@ -66,6 +68,8 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   async function takeAnswer(tripId, { before, after, edits, refusals }) {
     if (refusals.length > 0) tell.refused(refusals);
     if (after.uploadedCount < before?.uploadedCount) resendLostPictures();
+    await picksLoaded;
+    await follower.followSplit(after.trip);
     const lost = findLostItems(before?.trip, after.trip, edits);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];
@@ -110,6 +114,11 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
       change: () => show(tripId),
       answer: (answer) => takeAnswer(tripId, answer),
       gone: (how) => dropTrip(tripId, how),
+      async joined(joinedTo, edits) {
+        await picksLoaded;
+        await follower.followJoin(tripId, joinedTo, edits);
+        tell.joined(tripId, joinedTo);
+      },
       restoring: () => beginRestore(tripId),
       awaited: () => tell.awaited(tripId, replica.forget),
       saveFailure: tell.notSaved,

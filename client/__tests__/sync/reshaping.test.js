@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import {
+  call,
+  changeDevice,
+  FLORENCE,
+  launch,
+  library,
+  network,
+  newAccount,
+  onServer,
+  ROME,
+  unreachable,
+  until,
+  withBackend,
+} from './harness';
+
+const NAPLES = { lat: 40.85, lon: 14.27, localTime: '2025-06-01T10:00:00' };
+
+const backend = withBackend();
+let ana, ben, app;
+let count = 0;
+
+async function start(session) {
+  app = Object.assign(await launch(session), require('../../src/stores/reshaping'));
+}
+
+beforeEach(async () => {
+  count += 1;
+  [ana, ben] = await Promise.all([newAccount(`ana${count}`), newAccount(`ben${count}`)]);
+  await start(ana);
+});
+
+const untilSent = () => until(() => expect(app.hasUnsentWork()).toBe(false));
+const untilUploaded = (tripId, uploadedCount) =>
+  until(async () => expect(await onServer(ana, tripId)).toMatchObject({ uploadedCount }));
+const holdUploads = () =>
+  (network.fault = (request) => (/^PUT/.test(request) ? unreachable() : null));
+
+async function add(tripId, ...spots) {
+  await app.addConfirmedItems(
+    tripId,
+    spots.map((spot) => app.itemOf(spot)),
+  );
+  await app.startUploads(tripId);
+  return tripId;
+}
+
+const newTrip = (...spots) => add(app.startTrip(), ...spots);
+
+async function splitAtSecondStop(tripId) {
+  const newTripId = randomUUID();
+  await app.splitTrip(tripId, app.shown(tripId).route.stops[1], newTripId);
+  return newTripId;
+}
+
+test('photos that are not uploaded at a split go on to the new trip, after a restart too', async () => {
+  holdUploads();
+  const tripId = await newTrip(ROME, FLORENCE, FLORENCE);
+  const newTripId = await splitAtSecondStop(tripId);
+  expect(app.titles().sort()).toEqual(['Florence', 'Rome']);
+  app.quit();
+  network.fault = null;
+  await start();
+  await untilUploaded(newTripId, 2);
+  await untilUploaded(tripId, 1);
+  expect(library.forgetAssets.mock.calls.flat(2)).toEqual([]);
+});
+
+test("a buddy's photo that was added offline goes to the trip that theirs was joined to", async () => {
+  const [tripId, otherId] = [await newTrip(ROME), await newTrip(FLORENCE)];
+  await untilSent();
+  for (const id of [tripId, otherId]) {
+    await call(ana, 'POST', `/trips/${id}/people`, { handle: `ben${count}` });
+    await call(ben, 'PUT', `/invites/${id}`, { answer: 'accepted' });
+  }
+  await changeDevice();
+  await start(ben);
+  await app.syncTrip(otherId);
+  network.fault = unreachable;
+  app.useNetwork.setState({ isOnline: false });
+  await add(otherId, NAPLES);
+
+  await call(ana, 'POST', `/trips/${tripId}/join`, { otherTripId: otherId });
+  app.reconnect();
+  await untilUploaded(tripId, 3);
+  expect(app.notice()).toMatch(/is now part of/);
+  expect(app.titles()).toHaveLength(1);
+});
+
+test('a backup from before a split loses nothing of the new trip', async () => {
+  const tripId = await newTrip(ROME, FLORENCE);
+  await untilSent();
+  const restore = await backend.backUp();
+  const newTripId = await splitAtSecondStop(tripId);
+  await add(newTripId, NAPLES);
+  await untilSent();
+  await restore();
+  await app.refreshTrips();
+  await untilUploaded(newTripId, 2);
+});
+
+test('a backup from before a join loses nothing, and the other trip is not deleted unasked', async () => {
+  const [tripId, otherId] = [await newTrip(ROME), await newTrip(FLORENCE)];
+  await untilSent();
+  const restore = await backend.backUp();
+  await add(otherId, NAPLES);
+  await app.joinTrips(tripId, otherId);
+  await untilUploaded(tripId, 3);
+  await restore();
+  await app.refreshTrips();
+  await untilUploaded(tripId, 3);
+  await untilUploaded(otherId, 1);
+});

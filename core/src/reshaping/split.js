@@ -1,0 +1,120 @@
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+import { indexFileNumbers } from '../placing/fileNumbers.js';
+import { keepAll, requireStop } from '../route/edits/keeping.js';
+import { Refusal } from '../route/edits/refusal.js';
+import { write } from '../route/edits/tables.js';
+import { layOutTrip } from '../route/layout.js';
+import { chosenModes } from '../route/legs.js';
+import { findStop, makeStopRef } from '../route/stopRefs.js';
+import { createTrip, legEnds, legKey, TABLES } from '../route/trip.js';
+
+const listIds = (moments) => moments.map(({ item }) => item.id);
+
+/** A mode that was set across the cut is set again for each leg, so that both parts have it. */
+function cutModes(trip, at) {
+  const { stops } = layOutTrip(trip);
+  const earlier = new Set(stops.slice(0, at).map((stop) => stop.id));
+  const across = pickBy(trip.legModes, (_, key) => {
+    const [from, to] = legEnds(key);
+    return earlier.has(from) && !earlier.has(to);
+  });
+  const modes = chosenModes(stops, trip.legModes);
+  const legs = chosenModes(stops, across).flatMap((mode, order) =>
+    mode && order !== at - 1 ? { ends: stops.slice(order, order + 2), mode: modes[order] } : [],
+  );
+  const keepings = legs.flatMap(({ ends }) => ends.map((stop) => ({ stop })));
+  const rows = legs.map(({ ends: [from, to], mode }) => [legKey(from.id, to.id), mode]);
+  return write(keepAll(trip, keepings), 'legModes', rows);
+}
+
+/** The ids of the items from a stop on. One in the tray goes by its time, day or file number. */
+function findLaterIds(trip, at) {
+  const { stops, moments } = layOutTrip(trip);
+  const placed = stops.flatMap((stop) => stop.moments.map(({ item }) => item));
+  const laterIds = new Set(stops.slice(at).flatMap((stop) => listIds(stop.moments)));
+  const cutAt = ((stops[at - 1].departAt ?? stops[at - 1].orderAt) + stops[at].orderAt) / 2;
+  const findPlaced = indexFileNumbers(placed);
+  function isLater({ item, takenAt }) {
+    const time = takenAt ?? (item.namedDay && Date.parse(`${item.namedDay}T12:00Z`));
+    return time ? time >= cutAt : laterIds.has(findPlaced(item).find(Boolean)?.item.id);
+  }
+  const waiting = moments.filter((moment) => moment.stopId === null && isLater(moment));
+  return new Set([...laterIds, ...listIds(waiting)]);
+}
+
+/** The tables of a trip that has only the items for which `has(id)`. */
+function takeTables(trip, has) {
+  const tables = mapValues(TABLES, ({ byItem }, table) =>
+    byItem ? pickBy(trip[table], (_, id) => has(id)) : trip[table],
+  );
+  const stopIds = new Set(Object.values(tables.holds).map(({ stopId }) => stopId));
+  const keptStops = mapValues(
+    pickBy(trip.keptStops, (_, id) => stopIds.has(id)),
+    (kept) => (kept.photoOrder ? { ...kept, photoOrder: kept.photoOrder.filter(has) } : kept),
+  );
+  return {
+    ...tables,
+    keptStops,
+    legModes: pickBy(trip.legModes, (_, key) => legEnds(key).every((id) => stopIds.has(id))),
+    details: pickBy(trip.details, (value, key) => key !== 'coverItemId' || has(value)),
+  };
+}
+
+/**
+ * Holds the photos of each stop that would come out differently in its part: a bad GPS fix, say,
+ * which only a photo across the cut shows to be bad.
+ */
+function keepStopsWhole(trip, laterIds) {
+  const parts = [false, true].map((isLater) =>
+    layOutTrip({ ...trip, ...takeTables(trip, (id) => laterIds.has(id) === isLater) }),
+  );
+  const isWhole = (stop) => {
+    const part = parts[Number(laterIds.has(stop.moments[0].item.id))];
+    const ids = new Set(listIds(findStop(part, makeStopRef(stop))?.moments ?? []));
+    return ids.size === stop.moments.length && listIds(stop.moments).every((id) => ids.has(id));
+  };
+  const stirred = layOutTrip(trip).stops.filter((stop) => !isWhole(stop));
+  const keepings = stirred.map((stop) => ({ stop, others: stop.moments }));
+  return keepAll(trip, keepings);
+}
+
+/**
+ * Cuts a trip in two before a stop. The earlier part stays the trip that it was, and the later one
+ * is a new private draft. A Live Trip goes on with the later part, so there the earlier one leaves.
+ * @param {Trip} trip
+ * @param {string[]} stopRef The first stop of the later part.
+ * @param {string} newTripId
+ * @returns {{ kept: Trip, added: Trip }}
+ */
+export function splitTrip(trip, stopRef, newTripId) {
+  const { stops, moments } = layOutTrip(trip);
+  const at = stops.indexOf(requireStop(trip, stopRef));
+  if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That stop already starts the trip.');
+
+  const laterIds = findLaterIds(trip, at);
+  const whole = keepStopsWhole(cutModes(trip, at), laterIds);
+  const trayIds = new Set(listIds(moments.filter(({ stopId }) => stopId === null)));
+  const stays = (id) => laterIds.has(id) === (trip.status === 'live');
+  const leavingIds = new Set(Object.keys(trip.items).filter((id) => !stays(id)));
+
+  // Only members see the tray. A photo that would come out of it goes to the private part.
+  let kept;
+  let surfacing = [];
+  do {
+    for (const id of surfacing) leavingIds.add(id);
+    kept = { ...whole, ...takeTables(whole, (id) => !leavingIds.has(id)), undoLog: [] };
+    const placed = layOutTrip(kept).moments.filter(({ stopId }) => stopId !== null);
+    surfacing = listIds(placed).filter((id) => trayIds.has(id));
+  } while (surfacing.length > 0);
+
+  const movedItems = { ...trip.movedItems };
+  for (const id of leavingIds) movedItems[id] = newTripId;
+  const { details, ...tables } = takeTables(whole, (id) => leavingIds.has(id));
+  const added = createTrip({ id: newTripId, ownerId: trip.ownerId });
+  const untitled = pickBy(details, (_, key) => key !== 'title');
+  return {
+    kept: { ...kept, movedItems },
+    added: { ...added, ...tables, details: untitled, movedItems: {} },
+  };
+}
