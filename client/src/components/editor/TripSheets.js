@@ -23,6 +23,22 @@ export function TripMenuSheet({ editor }) {
     { icon: 'images', title: 'Add photos', onPress: editor.addPhotos },
     isOwner && { icon: 'pencil', title: 'Rename trip', onPress: () => replace('title') },
     { icon: 'time', title: "Shift a camera's clock", onPress: () => replace('clock') },
+    route.stops.length > 1 && {
+      icon: 'list',
+      title: 'Change several stops',
+      onPress: () => replace('range'),
+    },
+    isOwner &&
+      route.stops.length > 1 && {
+        icon: 'cut',
+        title: 'Split into two trips',
+        onPress: () => replace('splitTrip'),
+      },
+    isOwner && {
+      icon: 'git-merge',
+      title: 'Join with another trip',
+      onPress: () => replace('joinTrips'),
+    },
     { icon: 'reader', title: 'Trip page', onPress: leaveFor('TripPage') },
     { icon: 'film', title: 'Route video', onPress: leaveFor('VideoMaker') },
     { icon: 'image', title: 'Poster', onPress: leaveFor('PosterMaker') },

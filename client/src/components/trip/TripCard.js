@@ -33,7 +33,7 @@ export function TripCard({ summary, onPress }) {
     >
       <View style={styles.cover}>
         {cover ? (
-          <TripPhoto tripId={id} item={cover} size="full" style={styles.photo} />
+          <TripPhoto tripId={id} item={cover} isAwaited size="full" style={styles.photo} />
         ) : (
           <Icon name="map-outline" size={40} />
         )}
