@@ -95,14 +95,15 @@ test('sample photos go through Confirm, have things to check, and lead on to the
   await signUp(page);
   await button(page, 'Try sample photos').click();
   await expect(page.getByTestId('picked-count')).toHaveText('26 of 26 selected');
+  await expect(page.getByTestId('asset-tile').first().locator('img')).toBeVisible();
   await shoot(page, 'samples-picker');
   await confirmPick(page);
 
   await page.getByTestId('suggestions').click();
   await expect(page.getByTestId('suggestion-clock')).toContainText('6 hours slow');
   await shoot(page, 'samples-sheet');
-  await page.getByRole('button', { name: /^No: It seems that you walked/ }).click();
-  await expect(page.getByTestId('suggestions-sheet')).not.toContainText('walked');
+  await page.getByRole('button', { name: /^No: .* on foot$/ }).click();
+  await expect(page.getByTestId('suggestions-sheet')).not.toContainText('on foot');
   await page.getByTestId('accept-all').click();
   await expect(page.getByTestId('make-video')).toBeVisible();
   await expect(page.getByTestId('upload-status')).toBeHidden();

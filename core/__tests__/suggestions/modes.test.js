@@ -11,6 +11,7 @@ const onFoot = (km) => northOf(PARIS, km);
 test.each([
   ['a ferry', ['boat'], [['1 09:00', NAPLES], ['1 11:00', CAPRI]]],
   ['a ferry with a long way round by land', ['boat'], [['1 09:00', at(60.16, 24.956)], ['1 11:40', at(59.444, 24.76)]]],
+  ['a ferry from a harbour beside an airport', ['boat'], [['1 09:00', at(37.446, 25.328)], ['1 10:30', at(37.107, 25.373)]]],
   ['a photo on deck', ['boat', 'boat'], [['1 07:00', at(37.975, 23.73)], ['1 10:00', at(37.2, 24.75)], ['1 16:00', at(36.417, 25.432)]]],
   ['the nights of a cruise', ['boat', 'boat', 'boat'], [['1 16:00', at(41.375, 2.18)], ['2 09:00', at(39.56, 2.63)], ['2 14:00', at(39.561, 2.63)], ['3 12:00', at(39.21, 9.11)], ['4 09:00', at(38.127, 13.366)]]],
   ['a climb', ['walking'], [['1 09:00', up(0, 1300)], ['1 10:15', up(3, 1800)]]],

@@ -38,8 +38,8 @@ function findAlike(passages, isOpen, findPlace, withinKm) {
  * several of its sights. A hike, a boat ride or any leg with a mode of its own keeps them apart.
  */
 export function suggestMerges(trip, passages, verdicts, isUnanswered) {
-  // A stop that is not named after one of its items came from a split or a pin.
-  const isUsers = ({ id }) => !trip.items[id] || Boolean(trip.keptStops[id]?.name);
+  // A stop whose id is no item's came from a split or a pin.
+  const isUsers = ({ id, hasOwnName }) => !trip.items[id] || hasOwnName;
   const isOpen = ({ from, to, order, hours, isChosen, isInFlight, crossesSea }) =>
     isUnanswered(to) &&
     !(isChosen || isInFlight || crossesSea || verdicts[order] || isUsers(from) || isUsers(to)) &&

@@ -19,15 +19,15 @@ const listDates = ({ arriveAt, departAt, timeZone }) =>
  */
 export function suggestPlacings(trip, route, visits, { itemIds, merges, doubtedIds }) {
   if (itemIds.length === 0) return [];
-  const mergeOf = new Map(merges.flatMap((merge) => merge.stops.map((stop) => [stop, merge])));
+  const mergeByStop = new Map(merges.flatMap((merge) => merge.stops.map((stop) => [stop, merge])));
   const isOnePlace = (stops) =>
     stops.every(
       (stop) =>
         distanceKm(stop, stops[0]) <= STOP_RADIUS_KM ||
-        (mergeOf.has(stop) && mergeOf.get(stop) === mergeOf.get(stops[0])),
+        (mergeByStop.has(stop) && mergeByStop.get(stop) === mergeByStop.get(stops[0])),
     );
   const visitById = new Map(visits.map((visit) => [visit.id, visit]));
-  const stopOf = ({ id }) => visitById.get(route.items[id].stopId);
+  const findStop = ({ id }) => visitById.get(route.items[id].stopId);
   const indexPlaced = once(() => {
     const placedIds = visits.flatMap((visit) => visit.itemIds).filter((id) => !doubtedIds.has(id));
     return indexFileNumbers(placedIds.map((id) => trip.items[id]));
@@ -47,7 +47,7 @@ export function suggestPlacings(trip, route, visits, { itemIds, merges, doubtedI
       before.item.camera === after.item.camera;
     if (!isBetween) return null;
     const neighbours = [before.item, after.item];
-    const [first, last] = neighbours.map(stopOf);
+    const [first, last] = neighbours.map(findStop);
     const between = visits.slice(first.order, last.order + 1);
     const isOneStay =
       first === last || (between.length > 0 && last.arriveAt - first.departAt < DAY_MS);

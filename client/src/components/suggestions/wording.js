@@ -6,15 +6,6 @@ import { DAY, HOUR, YEAR } from '../editor/clockShifts';
 
 const LEGS_LISTED = 3;
 
-const WAYS = {
-  plane: 'flew',
-  train: 'took the train',
-  car: 'drove',
-  boat: 'went by boat',
-  bike: 'cycled',
-  walking: 'walked',
-};
-
 function describeClock({ camera, minutes, evidence }) {
   const size = Math.abs(minutes);
   const error = formatDuration({
@@ -26,20 +17,23 @@ function describeClock({ camera, minutes, evidence }) {
   return {
     icon: 'time',
     title: `${camera} seems ${error} ${minutes > 0 ? 'slow' : 'fast'}`,
-    lines: [`With its clock put right, ${evidence}`],
+    lines: [evidence],
   };
 }
 
+const describeLeg = ({ from, to }) =>
+  from.name === to.name ? `The way through ${to.name}` : `${from.name} to ${to.name}`;
+
 function describeMode({ mode, legs }) {
-  const way = ({ from, to }) => `${from.name} to ${to.name}`;
-  const { icon } = TRANSPORT_MODES[mode];
-  const opening = `It seems that you ${WAYS[mode]}`;
+  const { icon, label } = TRANSPORT_MODES[mode];
+  const how = mode === 'walking' ? 'on foot' : `by ${label.toLowerCase()}`;
   if (legs.length === 1) {
-    return { icon, title: `${opening} from ${way(legs[0])}`, lines: [legs[0].evidence] };
+    const title = `${describeLeg(legs[0])} seems to have been ${how}`;
+    return { icon, title, lines: [legs[0].evidence] };
   }
-  const lines = legs.slice(0, LEGS_LISTED).map((leg) => `${way(leg)}: ${leg.evidence}`);
+  const lines = legs.slice(0, LEGS_LISTED).map((leg) => `${describeLeg(leg)}: ${leg.evidence}`);
   if (legs.length > LEGS_LISTED) lines.push(`and ${legs.length - LEGS_LISTED} more`);
-  return { icon, title: `${opening} ${legs.length} stretches`, lines };
+  return { icon, title: `${legs.length} stretches seem to have been ${how}`, lines };
 }
 
 const DESCRIBERS = {

@@ -95,13 +95,14 @@ export function suggestClocks(trip, cameras) {
     if (!error) return [];
     const { minutes, photos, togetherCount } = error;
     const itemIds = photos.map(({ id }) => id);
+    const share = togetherCount === photos.length ? 'all' : `${togetherCount} of`;
     return {
       id: `clock/${key}`,
       kind: 'clock',
       addedBy,
       camera,
       minutes,
-      evidence: `${togetherCount} of its ${photos.length} photos then line up with your others`,
+      evidence: `once that is put right, ${share} its ${photos.length} photos line up with the others`,
       itemIds,
       subjectIds: spread(itemIds, 5),
       movesStops: photos.some(({ position }) => position),

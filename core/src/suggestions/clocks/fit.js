@@ -20,6 +20,7 @@ const SAME_ANSWER_MINUTES = 30;
 // A smaller error hardly ever moves a photo, and habit can mimic it: one camera first, then the other.
 const SMALLEST_MINUTES = 45;
 const DRIFT_MINUTES = 15;
+const ROUNDED_MINUTES = 20;
 const SAME_SPOT_KM = 3;
 // The place that a photo shares with a witness is evidence as well as the time.
 const SAME_SPOT_ODDS = 5;
@@ -38,7 +39,7 @@ const PRIOR = {
 };
 const ZONE_HOURS = 14;
 
-function priorOf(minutes, dayCount) {
+function findPrior(minutes, dayCount) {
   const isZoneApart = Math.abs(minutes) <= ZONE_HOURS * 60;
   if (Math.abs(minutes) <= DRIFT_MINUTES) return PRIOR.right / ((2 * DRIFT_MINUTES) / SLOT_MINUTES);
   let prior = PRIOR.neverSet / (dayCount * SLOTS_PER_DAY);
@@ -66,8 +67,8 @@ function sampleShots(photos) {
 /** Clocks are set by whole hours, or to a zone's odd half; the rest is the wait between two photos. */
 function roundShift(minutes, zoneMinutes) {
   const roundings = [
-    { step: 60, from: zoneMinutes, within: DRIFT_MINUTES },
-    { step: 60, from: 0, within: DRIFT_MINUTES },
+    { step: 60, from: zoneMinutes, within: ROUNDED_MINUTES },
+    { step: 60, from: 0, within: ROUNDED_MINUTES },
     { step: 30, from: 0, within: SLOT_MINUTES },
   ];
   const rounded = roundings
@@ -85,7 +86,7 @@ export function fitClock(photos, { witnesses, days, slots, odds, nearest, locate
   const shots = sampleShots(photos);
   if (shots.length < SHOTS.fewest) return null;
 
-  function oddsOf({ slot, position }, minutes) {
+  function findOdds({ slot, position }, minutes) {
     const shifted = slot + minutes / SLOT_MINUTES;
     const at = locate(shifted);
     const alone = SHARE_ALONE * busynessAt(shifted);
@@ -97,7 +98,8 @@ export function fitClock(photos, { witnesses, days, slots, odds, nearest, locate
   const sumLogs = (rate, some = shots) => sumBy(some, (shot) => shot.weight * Math.log(rate(shot)));
   const weigh = (some) => (minutes) => ({
     minutes,
-    score: Math.log(priorOf(minutes, days.length)) + sumLogs((shot) => oddsOf(shot, minutes), some),
+    score:
+      Math.log(findPrior(minutes, days.length)) + sumLogs((shot) => findOdds(shot, minutes), some),
   });
 
   const middle = shots[shots.length >> 1].slot;
@@ -124,7 +126,7 @@ export function fitClock(photos, { witnesses, days, slots, odds, nearest, locate
   if (support < SURE * total) return null;
 
   // A clock that was put right on the way has photos that no one shift suits.
-  const suits = (minutes) => (shot) => oddsOf(shot, minutes) > 1;
+  const suits = (minutes) => (shot) => findOdds(shot, minutes) > 1;
   const spoilt = shots.filter((shot) => suits(0)(shot) && !suits(best.minutes)(shot));
   const suited = shots.filter(suits(best.minutes));
   if (suited.length < shots.length / 2 || spoilt.length > shots.length / 5) return null;

@@ -5,7 +5,8 @@ import { findRuns } from '../runs.js';
 import { speedWords } from './words.js';
 
 const SHIP = { topKmh: 75, deckM: 300 };
-const AT_AIRPORT_KM = 2.5;
+// On a small island the harbour lies beside the runway, so only a photo right at it counts.
+const AT_AIRPORT_KM = 1.2;
 // Hardly anyone flies a shorter way than this.
 const SHORT_CROSSING_KM = 120;
 const FERRY = {
