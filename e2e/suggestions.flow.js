@@ -95,7 +95,7 @@ test('sample photos go through Confirm, have things to check, and lead on to the
   await signUp(page);
   await button(page, 'Try sample photos').click();
   await expect(page.getByTestId('picked-count')).toHaveText('26 of 26 selected');
-  await expect(page.getByTestId('asset-tile').first().locator('img')).toBeVisible();
+  await expect(page.getByTestId('asset-tile').first().getByTestId('photo-picture')).toBeVisible();
   await shoot(page, 'samples-picker');
   await confirmPick(page);
 
