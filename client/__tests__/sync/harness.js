@@ -152,7 +152,7 @@ export function withBackend({ data, findsPaths } = {}) {
     globalThis.fetch = (address, init) => {
       const request = `${init.method} ${address.split('/api')[1]}`;
       // A path arrives in its own time, and would change the trip under a test of something else.
-      if (request.endsWith('/paths') && !findsPaths) return unreachable();
+      if (request.endsWith('/paths') && !findsPaths) return failing();
       const send = () => realFetch(address, init);
       if (!init.signal.aborted) network.requests.push(request);
       return network.fault?.(request, send, init) ?? send();
