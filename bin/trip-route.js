@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 const USAGE = `Usage:
   trip-route                          serve the app (settings: PORT, DATA_DIR, or a .env file)
-  trip-route route [--read] PATH...   print the route of some photos as JSON`;
+  trip-route route [OPTION] PATH...   print the route of some photos as JSON or GPX`;
 
 const [command, ...args] = process.argv.slice(2);
 

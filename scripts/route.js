@@ -1,4 +1,4 @@
-// npm run -s route -- [--read] PATH... prints the route of photos, videos, folders or JSON lists.
+// npm run -s route -- [OPTION] PATH... prints the route of photos, videos, folders or JSON lists.
 import { installDependencies } from './setup/dependencies.js';
 import { bundleRouteCommand } from './setup/routeBundle.js';
 

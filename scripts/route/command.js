@@ -4,14 +4,21 @@ import { readFiles, withoutCopies } from './files.js';
 import { InputError } from './inputError.js';
 import { findInputs } from './paths.js';
 
-const USAGE = `Usage: route [--read] PATH...
+const USAGE = `Usage: route [--read | --paths | --gpx] PATH...
 
 Prints as JSON the route of the photos, videos, folders and .json lists given.
 
   --read   print what each file says, and build no route
+  --paths  give each leg the path that it likely took, as an encoded polyline
+  --gpx    print the route with its paths as a GPX file
   --help   print this`;
 
-const OPTIONS = { read: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
+const OPTIONS = {
+  read: { type: 'boolean' },
+  paths: { type: 'boolean' },
+  gpx: { type: 'boolean' },
+  help: { type: 'boolean', short: 'h' },
+};
 
 function parse(args) {
   try {
@@ -35,28 +42,48 @@ async function readInputs({ files, sidecars, listed, skipped }) {
   return { items: [...read.map(itemOf), ...listed], skipped: [...skipped, ...unread] };
 }
 
-async function routeInputs({ files, sidecars, listed, skipped }) {
+async function routeInputs({ files, sidecars, listed, skipped }, findsPaths) {
   const { requireRoomFor, routeItems } = await import('./trip.js');
   requireRoomFor(withoutLiveClips(files).length + listed.length);
   const { read, unread } = await readFiles(files, sidecars);
   const { originals, copies } = withoutCopies(read);
-  const { repeats, ...route } = await routeItems([...originals.map(itemOf), ...listed]);
-  return { ...route, skipped: [...skipped, ...unread, ...copies, ...repeats] };
+  const { repeats, ...routed } = await routeItems([...originals.map(itemOf), ...listed], {
+    findsPaths,
+  });
+  return { ...routed, skipped: [...skipped, ...unread, ...copies, ...repeats] };
 }
 
-async function answer(args) {
+const toJson = (value) => JSON.stringify(value, null, 2);
+
+/** GPX has no place for the files that were skipped, so they go to `warn`. */
+async function toGpx(route, skipped, warn) {
+  for (const { file, reason } of skipped) warn(`Skipped ${file}: ${reason}`);
+  if (route.stops.length === 0) {
+    throw new InputError('There is no route to export: no photo has both a position and a time.');
+  }
+  const { writeGpx } = await import('#core/paths');
+  return writeGpx(route).trimEnd();
+}
+
+async function answer(args, warn) {
   const { values, positionals } = parse(args);
   if (values.help) return USAGE;
+  const findsPaths = Boolean(values.paths || values.gpx);
+  if (values.read && findsPaths) {
+    throw new InputError('--read builds no route, so it does not go with --paths or --gpx.');
+  }
   if (positionals.length === 0) throw new InputError(`Name at least one path.\n\n${USAGE}`);
   const { lists, ...found } = findInputs(positionals);
   const inputs = { ...found, listed: await listedItems(lists) };
-  return JSON.stringify(await (values.read ? readInputs : routeInputs)(inputs), null, 2);
+  if (values.read) return toJson(await readInputs(inputs));
+  const { route, ...printed } = await routeInputs(inputs, findsPaths);
+  return values.gpx ? toGpx(route, printed.skipped, warn) : toJson(printed);
 }
 
 /** Runs the route command on its arguments, and resolves to its exit code. */
 export async function routeCommand(args, output = console) {
   try {
-    output.log(await answer(args));
+    output.log(await answer(args, output.error));
     return 0;
   } catch (error) {
     if (!(error instanceof InputError)) throw error;

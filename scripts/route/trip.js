@@ -52,23 +52,33 @@ function printer(part) {
     );
 }
 
-/** The route of `--read` items as the command prints it, and the `repeats` that it left out. */
-export async function routeItems(items) {
+/**
+ * The route of `--read` items as the command prints it, with the `repeats` that it left out and the
+ * `route` that it printed from.
+ */
+export async function routeItems(items, { findsPaths }) {
   const given = numbered(items);
   const trip = assembleTrip(given, await loadGazetteer());
-  const route = buildRoute(trip);
   const { suggestions, likelyModes, likelyStopIds } = await describeSuggestions(trip);
+  const route = findsPaths
+    ? (await import('./legPaths.js')).withFoundPaths(buildRoute(trip), likelyModes)
+    : buildRoute(trip);
   const printItem = printer('item');
   return {
     trip: printer('trip')(route),
     stops: route.stops.map(printer('stop')),
-    legs: route.legs.map((leg, at) => ({ ...printer('leg')(leg), likelyMode: likelyModes[at] })),
+    legs: route.legs.map((leg, at) => ({
+      ...printer('leg')(leg),
+      likelyMode: likelyModes[at],
+      ...(findsPaths && { path: leg.path }),
+    })),
     items: Object.values(route.items).map((item) => ({
       ...printItem(item),
       ...(item.sameShotAs && { sameShotAs: route.items[item.sameShotAs].localAssetId }),
       ...(likelyStopIds.has(item.id) && { likelyStopId: likelyStopIds.get(item.id) }),
     })),
     suggestions,
+    route,
     repeats: given
       .filter(({ tripItemId }) => !route.items[tripItemId])
       .map(({ id }) => ({ file: id, reason: 'It is listed twice.' })),
