@@ -1,18 +1,25 @@
 // Checks the table of sights and packs it with the holiday regions: `npm run data:sights`.
+// With `--check` it writes nothing, and fails if the packed table is out of date.
 import { checkSights } from './places/checkSights.js';
-import { readPacked, writePacked } from './places/packColumns.js';
+import { packWithChecksum, readPacked, writePacked } from './places/packColumns.js';
 import { sightColumns } from './places/packSights.js';
-import { readSights } from './places/sights.js';
+import { readCheckTables, readSights } from './places/sights.js';
+
+const FILE = 'core/data/sights.bin';
+
+function fail(message) {
+  console.error(message);
+  process.exit(1);
+}
 
 const sights = readSights();
-const tables = {
-  countries: readPacked('core/data/countries.bin'),
-  towns: readPacked('server/data/towns.bin'),
-  landmasses: readPacked('server/data/landmasses.bin'),
-};
-const faults = checkSights(sights, tables);
-for (const { sight, fault } of faults) {
-  console.error(`sights/${sight.countryCode}.tsv: ${sight.name} ${fault}.`);
-}
-if (faults.length > 0) process.exitCode = 1;
-else writePacked('core/data/sights.bin', sightColumns(sights, tables.towns));
+const tables = readCheckTables();
+const faults = checkSights(sights, tables).map(
+  ({ sight, fault }) => `sights/${sight.countryCode}.tsv: ${sight.name} ${fault}.`,
+);
+if (faults.length > 0) fail(faults.join('\n'));
+
+const columns = sightColumns(sights, tables.towns);
+if (!process.argv.includes('--check')) writePacked(FILE, columns);
+else if (packWithChecksum(columns).equals(readPacked(FILE))) console.log(`${FILE} is up to date.`);
+else fail(`${FILE} is out of date. Run "npm run data:sights".`);

@@ -293,3 +293,10 @@ test('a trip that is not on the device says so while offline', async () => {
   renderScreen(TripEditorScreen, { params: { tripId: itemOf({}).id } });
   expect(await screen.findByText('You are offline', {}, PATIENTLY)).toBeOnTheScreen();
 });
+
+test('Rename offers what lies around a stop, offline, and one tap takes it', async () => {
+  await openEditor(twoCities());
+  await actOnStop(1, 'Rename');
+  await press(await screen.findByLabelText('Rename to Florence Cathedral'));
+  expect(stopNames()).toEqual(['Rome', 'Florence Cathedral']);
+});

@@ -72,6 +72,12 @@ export const largePhotoStyles = StyleSheet.create({
   photo: { marginBottom: space.sm, width: '100%' },
 });
 
+export const nameChoicesStyles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 1 },
+  choices: { ...row, flexWrap: 'wrap', gap: space.sm },
+  choice: { maxWidth: '100%' },
+});
+
 export const photoRowStyles = StyleSheet.create({
   row: { ...row, flexGrow: 1, flexShrink: 1, gap: space.md },
   photo: { borderRadius: radius.chip, height: 60, overflow: 'hidden', width: 60 },

@@ -14,12 +14,18 @@ function formatStay({ arriveAt, departAt, timeZone, dayIndex, lastDayIndex }) {
   return from === to ? from : `${from} – ${to}`;
 }
 
+/** The city, or in the wild the park, unless the stop's name already says it. */
+function nameWhereabouts({ name, city, area }) {
+  const whole = city ?? area;
+  const isSaid = [whole, `Near ${whole}`].includes(name) || name.startsWith(`${whole}, `);
+  return isSaid ? null : whole;
+}
+
+/** "Louvre · Notre-Dame". Empty for a stop at one sight or none, or a non-member's. */
+export const listSights = ({ sights = [] }) => joined(...sights);
+
 export const stopDetail = (stop) =>
-  joined(
-    stop.city !== stop.name && stop.city,
-    formatStay(stop),
-    formatCount(stop.shotIds.length, 'photo'),
-  );
+  joined(nameWhereabouts(stop), formatStay(stop), formatCount(stop.shotIds.length, 'photo'));
 
 /** Tells a stop apart from the others in a list that has no day headings. */
 export const stopWithDay = (stop) =>

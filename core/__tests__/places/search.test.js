@@ -24,6 +24,8 @@ test.each([
   ['tuscany', 'Tuscany', 'Region, Italy'],
   ['majorca', 'Mallorca', 'Region, Spain'],
   ['eiffel', 'Eiffel Tower', 'Paris, France'],
+  ['algarve', 'Algarve', 'Region, Portugal'],
+  ['castle neuschwanstein', 'Neuschwanstein Castle', expect.stringContaining('Germany')],
   ['LHR', 'London Heathrow Airport', 'London, United Kingdom'],
 ])('"%s" finds %s first', (text, name, detail) => {
   expect(search(text)[0]).toMatchObject({ name, detail });
@@ -56,3 +58,12 @@ test('any text gives at most `limit` different places, whatever its case', () =>
   };
   fc.assert(fc.property(texts, fc.integer({ min: 1, max: 9 }), holds), { seed: 1, numRuns: 200 });
 });
+
+test.each(['New York', 'Springfield', 'Dragon Bridge', 'San Jose'])(
+  'no two results for "%s" read alike',
+  (text) => {
+    const lines = onServer.search(text).map(({ name, detail }) => `${name}, ${detail}`);
+    expect(lines.length).toBeGreaterThan(1);
+    expect(new Set(lines).size).toBe(lines.length);
+  },
+);

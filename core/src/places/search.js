@@ -1,8 +1,6 @@
-import intersection from 'lodash/intersection.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqWith from 'lodash/uniqWith.js';
-import xor from 'lodash/xor.js';
 import { distanceKm } from '../geo/index.js';
 import { isSearchWord } from './nameKeys.js';
 import { createShortlist, scoreMatch } from './ranking.js';
@@ -19,9 +17,9 @@ const REGION_WEIGHT = 3e6;
 /** A village that is also a sight, or an island that is also a province, is in two tables. */
 function isSamePlace(a, b) {
   const withinKm = Math.max(SAME_PLACE_KM, Math.min(a.radiusKm, b.radiusKm));
-  const areTowns = a.type === 'city' && b.type === 'city';
-  const isCityAndRegion = xor([a.type, b.type], ['city', 'region']).length === 0;
-  if (areTowns || isCityAndRegion || searchKey(a.name) !== searchKey(b.name)) return false;
+  const mayBeOne =
+    [a.type, b.type].includes('landmark') || [a.type, b.type].every((type) => type === 'region');
+  if (!mayBeOne || searchKey(a.name) !== searchKey(b.name)) return false;
   return distanceKm(a, b) < withinKm;
 }
 
@@ -84,15 +82,24 @@ export function createSearch({ columns, towns, sights, countries, countryOf, zon
     return shortlist.entries.map(({ id }) => id);
   }
 
-  /** The sights with all these words in their names, in any order: "castle Neuschwanstein". */
+  /**
+   * The sights that have the rarest of the words and at least one more, in any order:
+   * "castle Neuschwanstein", "Karnak temple complex".
+   */
   function findByWords(words, limit) {
-    const rowsByWord = words.filter(isSearchWord).map((word) => {
-      const rows = [];
-      sights.visitKeys(word, (row) => rows.push(row));
+    const matches = words.filter(isSearchWord).map((word) => {
+      const rows = new Set();
+      sights.visitKeys(word, (row) => rows.add(row));
       return rows;
     });
-    const rows = rowsByWord.length > 1 ? intersection(...rowsByWord) : [];
-    const bestFirst = sortBy(rows, (row) => sights.ranks[row]);
+    const [rarest = []] = sortBy(matches, 'size').filter(({ size }) => size > 0);
+    const countWords = (row) => matches.filter((rows) => rows.has(row)).length;
+    const found = [...rarest].filter((row) => countWords(row) > 1);
+    const bestFirst = sortBy(
+      found,
+      (row) => -countWords(row),
+      (row) => sights.ranks[row],
+    );
     return bestFirst.slice(0, limit).map((row) => sights.sightAt(row));
   }
 

@@ -1,4 +1,3 @@
-import { around } from 'geokdbush';
 import memoize from 'lodash/memoize.js';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS } from '../geo/index.js';
 import { openColumns, openSpatialIndex, textReader } from './columns.js';
@@ -48,16 +47,16 @@ export function openSights(columns) {
   }));
 
   /** The sights whose edge is within `marginKm` of a position, nearest middle first. */
-  function sightsReaching(position, marginKm) {
-    function reaches(row) {
-      const km = radiiM[row] / 1000 + marginKm;
-      // Most rows fail on their latitude alone, which is far cheaper to check.
-      const northKm = (index.coords[2 * row + 1] - position.lat) * KM_PER_DEGREE;
-      return northKm <= km && -northKm <= km && distanceKm(positionAt(row), position) <= km;
-    }
-    const withinKm = WIDEST_SIGHT_KM + marginKm;
-    const rows = around(index, position.lon, position.lat, Infinity, withinKm, reaches);
-    return rows.map((row) => sightAt(row));
+  function sightsReaching({ lat, lon }, marginKm) {
+    const high = (WIDEST_SIGHT_KM + marginKm) / KM_PER_DEGREE;
+    const wide = Math.min(180, high / Math.cos(Math.min(90, Math.abs(lat) + high) * RADIANS));
+    const middles = Math.abs(lon) + wide > 180 ? [lon, lon - 360 * Math.sign(lon)] : [lon];
+    const rows = middles.flatMap((x) => index.range(x - wide, lat - high, x + wide, lat + high));
+    return rows
+      .map((row) => ({ row, km: distanceKm(positionAt(row), { lat, lon }) }))
+      .filter(({ row, km }) => km <= radiiM[row] / 1000 + marginKm)
+      .sort((a, b) => a.km - b.km)
+      .map(({ row }) => sightAt(row));
   }
 
   return {

@@ -16,6 +16,8 @@ const NATIONAL_KINDS = ['park', 'island', 'valley'];
 const LANDSCAPE_KM = 1;
 // and from this size on its rim may lie outside the landscape altogether.
 const WIDE = { km: 5, core: 0.6 };
+// These are no landscapes, however large: Central Park is not just Manhattan.
+const OWN_GROUNDS = ['garden', 'palace', 'zoo', 'themePark'];
 
 /** Whether a sight is a stretch of country, with room for other sights and for villages. */
 export const isWide = ({ radiusKm }) => radiusKm > DISTRICT_KM;
@@ -33,7 +35,7 @@ export function createSurveyor({ towns, sights, countryAt, coast }) {
   }
 
   function givesWayTo({ town, airport, isInTown }, sight, stop) {
-    if (!town || sight.radiusKm <= LANDSCAPE_KM) return false;
+    if (!town || sight.radiusKm <= LANDSCAPE_KM || OWN_GROUNDS.includes(sight.kind)) return false;
     const km = distanceKm(sight, stop);
     const isOnRim = sight.radiusKm > WIDE.km && km > WIDE.core * sight.radiusKm;
     return isOnRim || ((isInTown || Boolean(airport)) && distanceKm(town, stop) < km);

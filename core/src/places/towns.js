@@ -16,11 +16,13 @@ export function openTowns(columns) {
   /** `cityRow` is the city that a district or an airport belongs to, and a city's own row. */
   function townAt(row) {
     const [countryCode, region] = areas[areaRows[row]];
+    const { lat, lon } = positionAt(row);
     return {
       row,
       id: String(ids[row]),
       kind: TOWN_KINDS[kinds[row]],
-      ...positionAt(row),
+      lat,
+      lon,
       population: populations[row],
       radiusKm: radii[row],
       cityRow: cityRows[row],

@@ -11,10 +11,13 @@ const SHARE = { atOne: 0.6, inside: 0.8, mention: 0.08 };
 const MOST_MENTIONS = 4;
 // By rank. Between two sights, a photo is likelier to be of the better known.
 const OBSCURITY = [null, 1, 1.3, 1.6, 1.9];
+// A photographer stands back from a building, and a fix between houses is off by a little more.
+const STANDING_BACK_KM = 0.1;
 // Of two sights with one middle, the smaller is the better name.
 const SIZE_PENALTY = 0.25;
 
-export const holds = (area, position) => distanceKm(area, position) <= area.radiusKm;
+export const holds = (area, position) =>
+  distanceKm(area, position) <= area.radiusKm + STANDING_BACK_KM;
 
 /** Of the sights around a photo, it is most likely of the one for which this is lowest. */
 export const weighDistance = (sight, position) =>

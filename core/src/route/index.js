@@ -11,7 +11,7 @@ export { checkAgainstClock } from './futureTimes.js';
 export { readCapture, createItem } from './items.js';
 export { layOutTrip } from './layout.js';
 export { withLandmark, withPlaces } from './lookups.js';
-export { labelStop, nameNewStop } from './names.js';
+export { labelRoute, labelStop, nameNewStop } from './names.js';
 export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
 export { withLooks } from './looks.js';
 export { buildRoute } from './route.js';

@@ -83,5 +83,19 @@ export function nameNewStop(place, stops) {
  */
 export function labelStop(stop, viewKm) {
   const isOwnNameBest = stop.hasOwnName && !stop.city;
-  return viewKm <= CLOSE_VIEW_KM || isOwnNameBest ? stop.name : (stop.area ?? stop.name);
+  return viewKm <= CLOSE_VIEW_KM || isOwnNameBest
+    ? stop.name
+    : (stop.area ?? stop.city ?? stop.name);
+}
+
+/**
+ * The route with its stops named as a picture of all of it shows them.
+ * @param {Route} route
+ */
+export function labelRoute(route) {
+  const spanKm = Math.max(0, ...route.stops.map((stop) => distanceKm(stop, route.stops[0])));
+  return {
+    ...route,
+    stops: route.stops.map((stop) => ({ ...stop, name: labelStop(stop, spanKm) })),
+  };
 }

@@ -62,17 +62,33 @@
  */
 
 /**
- * One stay in one place.
- * @typedef {object} Stop
- * @property {string} id Can change as photos are added or removed.
- * @property {string[]} ref A few of its item ids, by which an edit refers to it.
- * @property {number} order Its index in the route's stops.
- * @property {string} name
+ * What the gazetteer says of a stop.
+ * @typedef {object} Place
+ * @property {string} name The finest name, for where the sight or city alone would not tell stops apart.
+ * @property {?string} sight The sight that the photos lie at.
+ * @property {string[]} sights Other sights that they take in, in order of visit.
+ * @property {boolean} isAirport
+ * @property {boolean} isPublic Whether it is at an airport, a world-famous sight or one out of town.
+ * @property {?string} area What it goes by from afar: its city, or a better-known park or sight.
+ * @property {boolean} isAreaKnown Whether that is a larger town or a country's highlight.
+ * @property {string[]} regions The parks, islands and holiday regions around it, smallest first.
+ * @property {?string} state Only where travellers speak of states or provinces.
  * @property {?string} city
  * @property {?string} cityId
  * @property {?string} country
  * @property {?string} countryCode
  * @property {?string} landmass Tells which other stops can be reached over land.
+ * @property {number} [positionCount] How many photos' positions the answer rests on.
+ */
+
+/**
+ * One stay in one place.
+ * @typedef {object} Stop
+ * @property {string} id Can change as photos are added or removed.
+ * @property {string[]} ref A few of its item ids, by which an edit refers to it.
+ * @property {number} order Its index in the route's stops.
+ * @property {string} name The user's, or one from its `Place`, whose other fields it has too.
+ * @property {boolean} hasOwnName Whether the user named it.
  * @property {number} lat
  * @property {number} lon
  * @property {string} timeZone

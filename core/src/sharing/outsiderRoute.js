@@ -1,18 +1,29 @@
 // An allow-list: only members see a new field of a route until it is named here.
 import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
+import { distanceKm } from '../geo/index.js';
+import { STOP_RADIUS_KM } from '../route/rules.js';
 import { legKey } from '../route/trip.js';
 
 export const POSITION_DECIMALS = 2;
 
 const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'title', 'startDate', 'endDate'];
 const FIGURES = ['stopCount', 'countryCount', 'dayCount'];
-const PLACE_FIELDS = ['name', 'city', 'cityId', 'country', 'countryCode', 'isInFlight'];
+const PLACE_FIELDS = ['city', 'cityId', 'country', 'countryCode', 'isInFlight'];
 
 // A stop's real id is an item's id, and could reveal an item that has since been removed.
 const stopIdAt = (order) => `stop-${order}`;
 
-const outsiderStop = (stop) => ({
+/**
+ * A trip's first and last place may be a home, and the name of a small sight next door would say
+ * where that is more exactly than its position does. There the town stands in.
+ */
+function chooseShownName(stop, ends) {
+  const mayBeHome = !stop.isPublic && ends.some((end) => distanceKm(end, stop) <= STOP_RADIUS_KM);
+  return mayBeHome && !stop.hasOwnName ? (stop.city ?? stop.name) : stop.name;
+}
+
+const outsiderStop = (stop, _order, stops) => ({
   ...pick(
     stop,
     'order',
@@ -25,6 +36,7 @@ const outsiderStop = (stop) => ({
     PLACE_FIELDS,
   ),
   id: stopIdAt(stop.order),
+  name: chooseShownName(stop, [stops[0], stops.at(-1)]),
   lat: round(stop.lat, POSITION_DECIMALS),
   lon: round(stop.lon, POSITION_DECIMALS),
   isDated: false,

@@ -65,7 +65,7 @@ export function keyColumns(keysByRow) {
 }
 
 /** Packs a table with a `checksum`, by which stored trips learn that their names are out of date. */
-const packWithChecksum = (table) =>
+export const packWithChecksum = (table) =>
   packColumns({ ...table, checksum: crc32(packColumns(table)).toString(36) });
 
 const inProject = (file) => new URL(`../../../${file}`, import.meta.url);

@@ -4,6 +4,7 @@ import { distanceKm } from '../../../core/src/geo/index.js';
 import { MATCH } from '../../../core/src/places/nameKeys.js';
 import { isAirport, reachKm, remoteness } from '../../../core/src/places/reach.js';
 import { searchKey } from '../../../core/src/places/spelling.js';
+import { readPacked } from './packColumns.js';
 import { readTable } from './tables.js';
 
 const FOLDER = new URL('sights/', import.meta.url);
@@ -36,3 +37,10 @@ export function findCity(sight, towns) {
   const [town] = sortBy(close, isTail, (each) => remoteness(each, sight));
   return town && { ...towns.townAt(town.cityRow), name: towns.nameOf(town.cityRow) };
 }
+
+/** The packed tables that the rows are checked against. */
+export const readCheckTables = () => ({
+  countries: readPacked('core/data/countries.bin'),
+  towns: readPacked('server/data/towns.bin'),
+  landmasses: readPacked('server/data/landmasses.bin'),
+});

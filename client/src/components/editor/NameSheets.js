@@ -6,8 +6,9 @@ import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
+import { NameChoices } from './NameChoices';
 
-function NameSheet({ heading, label, initial, schema, onSave, onClose }) {
+function NameSheet({ heading, label, initial, schema, onSave, onClose, children }) {
   const [typed, setTyped] = useState(initial);
   const [error, setError] = useState();
   const [isLeaving, setIsLeaving] = useState(false);
@@ -32,6 +33,7 @@ function NameSheet({ heading, label, initial, schema, onSave, onClose }) {
           selectTextOnFocus
           testID="name-field"
         />
+        {children}
         <Button label="Save" onPress={save} />
       </Sheet>
       {isLeaving ? (
@@ -54,6 +56,7 @@ NameSheet.propTypes = {
   schema: PropTypes.object.isRequired,
   onSave: PropTypes.func.isRequired,
   onClose: PropTypes.func.isRequired,
+  children: PropTypes.node,
 };
 
 export function TitleSheet({ editor }) {
@@ -73,15 +76,18 @@ TitleSheet.propTypes = { editor: editorShape.isRequired };
 
 export function RenameSheet({ editor, stopId }) {
   const stop = editor.stopById(stopId);
+  const rename = (name) => editor.editAndClose({ type: 'renameStop', stop: stop.ref, name });
   return (
     <NameSheet
       heading="Rename stop"
       label="Name"
       initial={stop.name}
       schema={stopNameSchema}
-      onSave={(name) => editor.editAndClose({ type: 'renameStop', stop: stop.ref, name })}
+      onSave={rename}
       onClose={editor.close}
-    />
+    >
+      <NameChoices route={editor.route} stop={stop} onChoose={rename} />
+    </NameSheet>
   );
 }
 

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { stopsNear } from '#core/route';
+import { nameNewStop, stopsNear } from '#core/route';
 import { loadDevicePlaces } from '../../services/places';
 import { notify } from '../../stores/notices';
 import { pinPromptStyles as styles } from '../../styles/editor';
@@ -17,8 +17,8 @@ function outcomeWords(route, itemIds, pin, gazetteer) {
   if (!pin) return `Tap the map where you took ${photosWord(itemIds)}.`;
   const [near] = stopsNear(route.stops, pin, firstInstant(route, itemIds));
   if (near) return `This joins ${near.name}, day ${near.dayIndex}.`;
-  const place = gazetteer?.describe(pin);
-  return place ? `This makes a new stop: ${place.city ?? place.name}.` : 'This makes a new stop.';
+  if (!gazetteer) return 'This makes a new stop.';
+  return `This makes a new stop: ${nameNewStop(gazetteer.describe(pin), route.stops)}.`;
 }
 
 /** Stands in for the drawer while the user drops a pin. */

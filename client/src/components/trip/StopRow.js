@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { stopRowStyles as styles } from '../../styles/trip';
 import { text } from '../../theme';
-import { stopDetail } from '../../utils/routeWords';
+import { listSights, stopDetail } from '../../utils/routeWords';
 import { routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';
 import { PhotoStrip } from './PhotoStrip';
@@ -10,11 +10,13 @@ import { StopBadge } from './StopBadge';
 
 export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, onPhotosPress }) {
   const Head = onStopPress ? Touchable : View;
+  const sights = listSights(stop);
+  const spoken = [`Stop ${stop.order + 1}`, stop.name, sights, stopDetail(stop)];
   return (
     <View style={[styles.row, isSelected && styles.selected]} testID={`stop-${stop.order}`}>
       <Head
         style={styles.head}
-        aria-label={`Stop ${stop.order + 1}, ${stop.name}, ${stopDetail(stop)}`}
+        aria-label={spoken.filter(Boolean).join(', ')}
         aria-expanded={onStopPress && isSelected}
         onPress={onStopPress && (() => onStopPress(stop))}
         testID={`stop-head-${stop.order}`}
@@ -24,6 +26,11 @@ export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, on
           <Text style={text.heading} numberOfLines={1} testID="stop-name">
             {stop.name}
           </Text>
+          {sights ? (
+            <Text style={text.secondary} numberOfLines={2} testID="stop-sights">
+              {sights}
+            </Text>
+          ) : null}
           <Text style={text.secondary} numberOfLines={1}>
             {stopDetail(stop)}
           </Text>

@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import { findCentroid } from '#core/geo';
 import { traceRoute } from '#core/map';
+import { labelRoute } from '#core/route';
 import { listFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
 
@@ -49,11 +50,12 @@ const inWords = (figures) =>
 
 /** What posters say about a route that has at least one stop. */
 export function gatherFacts(route) {
-  const places = listPlaces(route);
+  const labelled = labelRoute(route);
+  const places = listPlaces(labelled);
   const figures = listFigures(route);
   const { lat, lon } = findCentroid(route.stops);
   return {
-    trace: traceRoute(route),
+    trace: traceRoute(labelled),
     places,
     figures,
     summary: inWords(figures),

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import pick from 'lodash/pick';
+import { labelRoute } from '#core/route';
 import { buildTimeline } from '#core/video';
 import { listFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
@@ -17,6 +18,7 @@ export function buildStoryboard(
   track,
   missingIds,
 ) {
+  const labelled = labelRoute(route).stops;
   return {
     aspect,
     style: mapStyleById(mapStyle),
@@ -24,8 +26,9 @@ export function buildStoryboard(
     title: route.title,
     dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
     figures: listFigures(route),
-    stops: route.stops.map((stop) => ({
+    stops: route.stops.map((stop, order) => ({
       ...pick(stop, 'order', 'name', 'lat', 'lon'),
+      label: labelled[order].name,
       detail: describeStop(stop),
     })),
     legs: route.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight', 'path')),

@@ -39,9 +39,9 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
   /** The closing view names the trip's own stops before any town. */
   function inOverview() {
     const { overview, pauses } = camera;
-    const named = uniqBy(pauses, 'name')
-      .filter(({ name }) => name.length <= LONGEST_NAME)
-      .map(({ name, x, y }) => ({ kind: 'city', minZoom: -Infinity, text: name, x, y }));
+    const named = uniqBy(pauses, 'label')
+      .filter(({ label }) => label.length <= LONGEST_NAME)
+      .map(({ label, x, y }) => ({ kind: 'city', minZoom: -Infinity, text: label, x, y }));
     const points = vehicles.map(({ point }) => point);
     const avoid = [frame.figures, ...boxesAt(overview, points, ICON_ROOM)];
     return setFor('overview', overview, { avoid, named });
