@@ -24,13 +24,11 @@ function makeOther(prepare, ...readings) {
 
 const listDecisions = (trip) => {
   const { stops, items } = buildRoute(trip);
-  return stops.map(({ id, itemIds, hasOwnOrder }) => [
+  return stops.map(({ id, itemIds }) => [
     trip.keptStops[id]?.name,
     // A time without a zone is read by its neighbours, so the order by time can change.
-    (hasOwnOrder ? itemIds : [...itemIds].sort()).map((itemId) => [
-      itemId,
-      items[itemId].isFavorite,
-    ]),
+    [...itemIds].sort().map((itemId) => [itemId, items[itemId].isFavorite]),
+    itemIds.filter((itemId) => trip.keptStops[id]?.photoOrder?.includes(itemId)),
   ]);
 };
 

@@ -1,4 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import partition from 'lodash/partition.js';
 import pickBy from 'lodash/pickBy.js';
 import { indexFileNumbers } from '../placing/fileNumbers.js';
 import { keepAll, requireStop } from '../route/edits/keeping.js';
@@ -61,22 +63,40 @@ function takeTables(trip, has) {
   };
 }
 
+/** Whether a part's layout has a stop with just the photos that it had in the whole trip. */
+function isWhole(stop, layout) {
+  const ids = new Set(listIds(findStop(layout, makeStopRef(stop))?.moments ?? []));
+  return ids.size === stop.moments.length && listIds(stop.moments).every((id) => ids.has(id));
+}
+
 /**
- * Holds the photos of each stop that would come out differently in its part: a bad GPS fix, say,
- * which only a photo across the cut shows to be bad.
+ * The tables of the part that stays and of the one that leaves. Photos help to place each other, so
+ * a part alone can come out differently: a bad GPS fix may be believed, say. Then the photos of each
+ * stop that would change are held in it. One that would come out of the tray, which only members
+ * see, goes to the private part.
  */
-function keepStopsWhole(trip, laterIds) {
-  const parts = [false, true].map((isLater) =>
-    layOutTrip({ ...trip, ...takeTables(trip, (id) => laterIds.has(id) === isLater) }),
-  );
-  const isWhole = (stop) => {
-    const part = parts[Number(laterIds.has(stop.moments[0].item.id))];
-    const ids = new Set(listIds(findStop(part, makeStopRef(stop))?.moments ?? []));
-    return ids.size === stop.moments.length && listIds(stop.moments).every((id) => ids.has(id));
-  };
-  const stirred = layOutTrip(trip).stops.filter((stop) => !isWhole(stop));
-  const keepings = stirred.map((stop) => ({ stop, others: stop.moments }));
-  return keepAll(trip, keepings);
+function takeParts(trip, { stops, moments }, leaves) {
+  const trayIds = new Set(listIds(moments.filter(({ stopId }) => stopId === null)));
+  const leavingIds = new Set(listIds(moments).filter(leaves));
+  let [held, unheld] = [trip, stops];
+  for (;;) {
+    const parts = [false, true].map((side) =>
+      takeTables(held, (id) => leavingIds.has(id) === side),
+    );
+    const [staying, leaving] = parts.map((part) => layOutTrip({ ...held, ...part }));
+    const [whole, stirred] = partition(unheld, (stop) =>
+      isWhole(stop, leavingIds.has(stop.moments[0].item.id) ? leaving : staying),
+    );
+    const placedIds = listIds(staying.moments.filter(({ stopId }) => stopId !== null));
+    const surfacing = placedIds.filter((id) => trayIds.has(id));
+    if (stirred.length + surfacing.length === 0) return parts;
+    for (const id of surfacing) leavingIds.add(id);
+    held = keepAll(
+      held,
+      stirred.map((stop) => ({ stop, others: stop.moments })),
+    );
+    unheld = whole;
+  }
 }
 
 /**
@@ -88,33 +108,21 @@ function keepStopsWhole(trip, laterIds) {
  * @returns {{ kept: Trip, added: Trip }}
  */
 export function splitTrip(trip, stopRef, newTripId) {
-  const { stops, moments } = layOutTrip(trip);
-  const at = stops.indexOf(requireStop(trip, stopRef));
+  const layout = layOutTrip(trip);
+  const at = layout.stops.indexOf(requireStop(trip, stopRef));
   if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That stop already starts the trip.');
 
   const laterIds = findLaterIds(trip, at);
-  const whole = keepStopsWhole(cutModes(trip, at), laterIds);
-  const trayIds = new Set(listIds(moments.filter(({ stopId }) => stopId === null)));
-  const stays = (id) => laterIds.has(id) === (trip.status === 'live');
-  const leavingIds = new Set(Object.keys(trip.items).filter((id) => !stays(id)));
-
-  // Only members see the tray. A photo that would come out of it goes to the private part.
-  let kept;
-  let surfacing = [];
-  do {
-    for (const id of surfacing) leavingIds.add(id);
-    kept = { ...whole, ...takeTables(whole, (id) => !leavingIds.has(id)), undoLog: [] };
-    const placed = layOutTrip(kept).moments.filter(({ stopId }) => stopId !== null);
-    surfacing = listIds(placed).filter((id) => trayIds.has(id));
-  } while (surfacing.length > 0);
-
-  const movedItems = { ...trip.movedItems };
-  for (const id of leavingIds) movedItems[id] = newTripId;
-  const { details, ...tables } = takeTables(whole, (id) => leavingIds.has(id));
-  const added = createTrip({ id: newTripId, ownerId: trip.ownerId });
-  const untitled = pickBy(details, (_, key) => key !== 'title');
+  const leaves = (id) => laterIds.has(id) !== (trip.status === 'live');
+  const [staying, leaving] = takeParts(cutModes(trip, at), layout, leaves);
+  const movedItems = { ...trip.movedItems, ...mapValues(leaving.items, () => newTripId) };
   return {
-    kept: { ...kept, movedItems },
-    added: { ...added, ...tables, details: untitled, movedItems: {} },
+    kept: { ...trip, ...staying, movedItems, undoLog: [] },
+    added: {
+      ...createTrip({ id: newTripId, ownerId: trip.ownerId }),
+      ...leaving,
+      details: omit(leaving.details, 'title'),
+      movedItems: {},
+    },
   };
 }

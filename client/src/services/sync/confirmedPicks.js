@@ -138,6 +138,7 @@ export function createConfirmedPicks(userId) {
         fresh.map((id) => [id, findPick(tripId, id).assets[id]]),
       );
       for (const id of fresh) if (isUploaded(findPick(tripId, id), id)) setUploaded(toTripId, id);
+      await inTurn(save);
       await release(tripId, itemIds);
     },
 
