@@ -14,11 +14,13 @@ const TOWN_WITHIN_KM = 40;
  */
 export function createNameSuggester({ survey, towns }) {
   return function suggestNames(stop) {
-    const { positions, sightsAround, localTowns, city, airport } = survey(stop);
+    const { positions, sightsAround, localTowns, city, airport, isInTown } = survey(stop);
     const weighNearest = (sight) => Math.min(...positions.map((at) => weighDistance(sight, at)));
     const within = (km) => localTowns.filter((town) => distanceKm(town, stop) <= km);
     const districts = within(DISTRICT_WITHIN_KM).filter(({ kind }) => kind === 'district');
-    const cities = [city, ...within(TOWN_WITHIN_KM)].filter((town) => town && !isAirport(town));
+    // Inside a town, nobody would go by the name of its suburbs.
+    const neighbours = isInTown ? [] : within(TOWN_WITHIN_KM);
+    const cities = [city, ...neighbours].filter((town) => town && !isAirport(town));
 
     const sightChoice = ({ name }) => ({ name, type: 'landmark' });
     const townChoice = (row) => ({ name: towns.nameOf(row), type: 'city' });

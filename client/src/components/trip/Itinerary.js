@@ -8,7 +8,7 @@ import { itineraryRows } from '../../utils/itineraryRows';
 import { routeShape } from '../../utils/shapes';
 import { CityRow, DayRow, StayRow } from './HeadingRows';
 import { LegRow } from './LegRow';
-import { StopRow } from './StopRow';
+import { countSightLines, StopRow } from './StopRow';
 
 // Each edit makes a new route, but a row depends only on its own stop and the trip's length.
 const shownBy = ({ route, ...own }) => [own, route.dayCount];
@@ -21,14 +21,17 @@ const ROWS = {
   stay: { Row: steady(StayRow), height: () => 36 },
   leg: { Row: steady(LegRow), height: () => 44 },
   night: { Row: steady(LegRow), height: () => 44 },
-  stop: { Row: steady(StopRow), height: (fontScale) => 80 + 38 * fontScale },
+  stop: {
+    Row: steady(StopRow),
+    height: (fontScale, stop) => 80 + (38 + 18 * countSightLines(stop)) * fontScale,
+  },
 };
 const LEAD_IN = 44;
 
 function measure(rows, fontScale) {
   let offset = 0;
   return rows.map((row, index) => {
-    const length = Math.round(ROWS[row.type].height(Math.max(1, fontScale)));
+    const length = Math.round(ROWS[row.type].height(Math.max(1, fontScale), row.stop));
     offset += length;
     return { ...row, index, length, offset: offset - length };
   });

@@ -8,6 +8,9 @@ import { Touchable } from '../common/Touchable';
 import { PhotoStrip } from './PhotoStrip';
 import { StopBadge } from './StopBadge';
 
+/** A line has room for about two sights. */
+export const countSightLines = ({ sights = [] }) => Math.ceil(sights.length / 2);
+
 export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, onPhotosPress }) {
   const Head = onStopPress ? Touchable : View;
   const sights = listSights(stop);
@@ -27,7 +30,7 @@ export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, on
             {stop.name}
           </Text>
           {sights ? (
-            <Text style={text.secondary} numberOfLines={2} testID="stop-sights">
+            <Text style={text.secondary} numberOfLines={countSightLines(stop)} testID="stop-sights">
               {sights}
             </Text>
           ) : null}
