@@ -7,7 +7,7 @@ const UNTRANSLATED = [
   '(geo)?kdbush',
   'tinyqueue',
   'exifreader',
-  'p-(limit|retry)',
+  'p-(limit|retry|timeout)',
   'yocto-queue',
   'is-network-error',
   'pbf',
