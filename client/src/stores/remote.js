@@ -1,6 +1,6 @@
 // What is read from the server to be shown, and never kept on the device.
 import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { fetchProvider } from '../services/api/accounts';
+import { fetchProvider, fetchStorage } from '../services/api/accounts';
 import * as sharing from '../services/api/sharing';
 import { fetchTrip } from '../services/api/trips';
 import { useNetwork } from './network';
@@ -32,6 +32,8 @@ function useRemote([name, ...args], fetcher, options) {
 }
 
 export const useProvider = () => useRemote(['provider'], fetchProvider).data?.provider;
+export const useCanSignUp = () => useRemote(['provider'], fetchProvider).data?.canSignUp ?? true;
+export const useStorage = () => useRemote(['storage'], fetchStorage).data;
 export const useLinkedTrip = (tripId) => useRemote(['trip', tripId], fetchTrip);
 export const useMembers = (tripId) =>
   useRemote(['members', tripId], sharing.fetchMembers).data?.people ?? [];

@@ -12,6 +12,7 @@ export const fetchProvider = (options) => api('/auth/provider', options);
 export const signInWithCode = (body) => api('/auth/provider', { method: 'POST', body });
 
 export const fetchAccount = () => api('/me');
+export const fetchStorage = (options) => api('/me/storage', options);
 export const saveProfile = (body) => api('/me', { method: 'PUT', body });
 export const saveAvatar = (jpeg) => api('/me/avatar', { method: 'PUT', body: { jpeg } });
 export const deleteAccount = () => api('/me', { method: 'DELETE', timeoutMs: DELETION_MS });
