@@ -1,5 +1,6 @@
 export { accessTo } from './access.js';
 export { buildOutsiderRoute } from './outsiderRoute.js';
+export { foldName } from './people.js';
 export { summarize } from './summary.js';
 export { MAGNET_MIN_PHOTOS, listMagnets } from './magnets.js';
 export { publishObstacle, VISIBILITIES } from './publishing.js';

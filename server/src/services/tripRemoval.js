@@ -20,7 +20,8 @@ export async function deleteTrip(context, tripId) {
   await removeDiscardedFolders(context);
 }
 
-function withoutTraveller(trip, userId) {
+/** The trip without a traveller's photos, and without a way to bring them back. */
+export function withoutTraveller(trip, userId) {
   const itemIds = Object.keys(trip.items).filter((id) => trip.items[id].addedBy === userId);
   return {
     ...applyEdit(trip, { type: 'removeItems', itemIds }, trip.ownerId),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { foldName } from '#core/sharing';
 import { emptyLog, isUniqueViolation } from '../database.js';
 import { HttpError } from '../errors.js';
 import { hashPassword, matchesPassword } from './passwords.js';
@@ -37,7 +38,7 @@ export async function userWithIdentity(db, identity) {
 export async function saveProfile(db, userId, { handle, displayName }) {
   const [row] = await db('users')
     .where({ id: userId })
-    .update({ handle, display_name: displayName })
+    .update({ handle, display_name: displayName, folded_name: foldName(displayName) })
     .returning('*')
     .catch(refuseRepeat('handle_taken', `@${handle} is taken. Try another handle.`));
   return toAccount(row);
