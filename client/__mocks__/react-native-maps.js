@@ -1,9 +1,24 @@
 import { Component } from 'react';
-import { Platform, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
 export const Marker = (props) => <View nativeID="marker" {...props} />;
 export const Polyline = (props) => <View nativeID="polyline" {...props} />;
+
+/**
+ * For a rendered marker, in points: the width of its `view`, of the widest thing `drawn` in it, and
+ * of what is `copied` to the map. As in the library on the New Architecture, Android copies 100 of
+ * the screen's pixels, whatever the view's size.
+ */
+export function measureMarker(marker) {
+  const styles = marker
+    .findAll(({ type }) => type === 'View')
+    .map(({ props }) => StyleSheet.flatten(props.style) ?? {});
+  const [view, ...inner] = styles.map(({ width }) => width).filter(Number.isFinite);
+  const scale = styles.find(({ transform }) => transform)?.transform[0].scale ?? 1;
+  const copied = Platform.OS === 'android' ? 100 / PixelRatio.get() : view;
+  return { view, drawn: Math.max(...inner) * scale, copied };
+}
 
 const rowOf = (latitude) => Math.asinh(Math.tan((latitude * Math.PI) / 180));
 const latitudeOf = (row) => (Math.atan(Math.sinh(row)) * 180) / Math.PI;

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { PixelRatio, Platform } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { measureMarker } from 'react-native-maps';
 import { MAP_STYLES } from '../../src/drawing/map/styles';
 import { useNetwork } from '../../src/stores/network';
 import {
   FLORENCE,
+  FLORENCE_ON_FOOT,
   pinIds,
   press,
   ROME,
@@ -17,6 +18,10 @@ import {
 } from './support';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+
+jest.mock('../../src/services/tripPictures', () => ({
+  tripPictureUri: async (_, { id }) => `file:///${id}.jpg`,
+}));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -116,4 +121,37 @@ test('offline, the own map takes over at the same view', async () => {
   await settle();
   expect(screen.queryByTestId('google-map')).toBeNull();
   expect(pinIds()).toEqual(['pin-0', 'pin-1']);
+});
+
+test('a trail gets its pictures without a marker coming or going', async () => {
+  const onPhotoPress = jest.fn();
+  const update = await showMap({ route: routeThrough(ROME, FLORENCE_ON_FOOT), onPhotoPress });
+  const count = markers().length;
+  expect(screen.getByTestId('map-trail').props.coordinates).toHaveLength(6);
+  expect(screen.queryByTestId('map-photo')).toBeNull();
+  await update({ selectedStopId: 's1' });
+  expect(screen.getAllByTestId('map-photo')).toHaveLength(6);
+  expect(markers()).toHaveLength(count);
+  fireEvent.press(screen.getByLabelText('Photo 3 of 6 at Florence'));
+  expect(onPhotoPress.mock.calls).toEqual([['p1.2']]);
+});
+
+test('a marker is copied again when its picture arrives late', async () => {
+  await showMap({ route: routeThrough(FLORENCE_ON_FOOT) });
+  const pin = () => screen.getByTestId('pin-0');
+  expect(pin().props.tracksViewChanges).toBe(false);
+  fireEvent(within(pin()).getByTestId('photo-picture'), 'display');
+  expect(pin().props.tracksViewChanges).toBe(true);
+});
+
+test.each([2, 2.625, 3.5])('markers are whole and centred at %s pixels a point', async (ratio) => {
+  const density = jest.spyOn(PixelRatio, 'get').mockReturnValue(ratio);
+  await showMap({ route: routeThrough(FLORENCE_ON_FOOT) });
+  for (const marker of [screen.getByTestId('pin-0'), screen.getAllByTestId('map-photo')[0]]) {
+    const { copied, view, drawn } = measureMarker(marker);
+    expect(view).toBeCloseTo(copied);
+    expect(drawn).toBeLessThanOrEqual(copied + 1e-9);
+    expect(drawn).toBeGreaterThanOrEqual(Math.min(44, copied) - 1e-9);
+  }
+  density.mockRestore();
 });

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { distanceKm } from '#core/geo';
 import {
   FLORENCE,
+  FLORENCE_ON_FOOT,
   INSETS,
   pinIds,
   press,
@@ -16,6 +17,10 @@ import {
   VATICAN,
   VENICE,
 } from './support';
+
+jest.mock('../../src/services/tripPictures', () => ({
+  tripPictureUri: async (_, { id }) => `file:///${id}.jpg`,
+}));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -214,10 +219,70 @@ test('inside one city, landmarks carry the map', async () => {
 });
 
 test('the map fits the route again when the selected stop is removed', async () => {
-  const shorter = { stops: ITALY.stops.slice(0, 2), legs: ITALY.legs.slice(0, 1) };
+  const shorter = { ...ITALY, stops: ITALY.stops.slice(0, 2), legs: ITALY.legs.slice(0, 1) };
   const change = await showMap({ route: shorter });
   const fitted = placeOf('pin-0');
   await change({ route: ITALY, selectedStopId: 's2' });
   await change({ route: shorter });
   expect(placeOf('pin-0')).toEqual(near(fitted));
+});
+
+test('a stop goes by its city from afar, and by its sight from close by', async () => {
+  const uffizi = { ...FLORENCE_ON_FOOT, name: 'Our gallery', area: 'Our town', city: 'Our town' };
+  await showMap({ route: routeThrough(uffizi) });
+  expect(labels()).toContain('Our gallery');
+  for (let step = 0; step < 7; step++) await press('map-zoom-out');
+  expect(labels()).toContain('Our town');
+  expect(labels()).not.toContain('Our gallery');
+});
+
+test('selecting a stop frames its trail, and a tapped picture reports its photo', async () => {
+  const onPhotoPress = jest.fn();
+  const update = await showMap({ route: routeThrough(ROME, FLORENCE_ON_FOOT), onPhotoPress });
+  expect(screen.queryByTestId('map-trail')).toBeNull();
+  expect(screen.queryByTestId('map-photo')).toBeNull();
+
+  await update({ selectedStopId: 's1' });
+  expect(screen.getByTestId('map-trail').props.d.match(/[ML]/g)).toHaveLength(6);
+  expect(screen.getAllByTestId('map-photo')).toHaveLength(6);
+  fireEvent.press(screen.getByLabelText('Photo 3 of 6 at Florence'));
+  expect(onPhotoPress.mock.calls).toEqual([['p1.2']]);
+
+  await update({ selectedStopId: 's0' });
+  expect(screen.getByLabelText('Scale: 5 km')).toBeOnTheScreen();
+});
+
+test('a pin shows its best photo only where it has room', async () => {
+  const [rome, vatican] = [ROME, VATICAN].map((place) => ({ ...place, photos: [place] }));
+  const pictureIn = (testID) => within(screen.getByTestId(testID)).queryByTestId('photo-picture');
+  await showMap({ route: routeThrough(rome, vatican) });
+  expect(pictureIn('pin-1').props.source.uri).toBe('file:///p1.0.jpg');
+  while (pinGap() > 100) await press('map-zoom-out');
+  await gesture('map-pinch', ...[1, 1, 48 / pinGap()].map((scale) => ({ scale })));
+  expect(['pin-0', 'pin-1'].map(pictureIn)).toEqual([null, null]);
+});
+
+test('nothing is drawn again while a finger holds the map, however far or slowly it moves', async () => {
+  await showMap({ route: ITALY });
+  const line = () => screen.getByTestId('map-line-car').props.d;
+  const before = line();
+  // `fireGestureHandler` always ends its gesture, so these events are sent one by one.
+  const { handlerTag } = getByGestureTestId('map-pan');
+  async function send(name, event) {
+    const still = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0 };
+    act(() => DeviceEventEmitter.emit(name, { handlerTag, ...still, ...event }));
+    await settle();
+  }
+  const change = (oldState, state) => send('onGestureHandlerStateChange', { oldState, state });
+
+  await change(State.UNDETERMINED, State.BEGAN);
+  await change(State.BEGAN, State.ACTIVE);
+  const start = placeOf('pin-1');
+  for (const translationY of [20, 150]) {
+    await send('onGestureHandlerEvent', { state: State.ACTIVE, translationY });
+  }
+  expect(placeOf('pin-1').y).toBeCloseTo(start.y + 150);
+  expect(line()).toBe(before);
+  await change(State.ACTIVE, State.END);
+  expect(line()).not.toBe(before);
 });

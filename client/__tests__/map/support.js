@@ -11,9 +11,29 @@ export const VATICAN = { name: 'Vatican', lat: 41.902, lon: 12.454 };
 export const FLORENCE = { name: 'Florence', lat: 43.77, lon: 11.26 };
 export const VENICE = { name: 'Venice', lat: 45.434, lon: 12.339 };
 
-/** A route through places. A place's `leg` holds the fields of the leg that reaches it. */
+/** Florence with six photos, taken 200 m apart on a zigzag from west to east. */
+export const FLORENCE_ON_FOOT = {
+  ...FLORENCE,
+  photos: [-3, -2, -1, 1, 2, 3].map((step) => ({
+    lat: FLORENCE.lat + (step % 2) * 0.001,
+    lon: FLORENCE.lon + step * 0.002,
+  })),
+};
+
+/**
+ * A route through places. A place's `leg` holds the fields of the leg that reaches it, and its
+ * `photos` are positions.
+ */
 export function routeThrough(...places) {
-  const stops = places.map(({ leg: _, ...place }, order) => ({ ...place, id: `s${order}`, order }));
+  const items = {};
+  const stops = places.map(({ leg: _, photos = [], ...place }, order) => {
+    const shotIds = photos.map((position, at) => {
+      const id = `p${order}.${at}`;
+      items[id] = { id, placement: 'gps', takenAt: at, ...position };
+      return id;
+    });
+    return { ...place, id: `s${order}`, order, shotIds, bestIds: shotIds.slice(0, 1) };
+  });
   const legs = stops.slice(1).map((to, order) => ({
     id: `s${order}>${to.id}`,
     fromStopId: stops[order].id,
@@ -23,7 +43,7 @@ export function routeThrough(...places) {
     isOvernight: false,
     ...places[order + 1].leg,
   }));
-  return { stops, legs };
+  return { id: 'trip', stops, legs, items };
 }
 
 /** Lets flights end and tiles load. The test must use fake timers. */

@@ -128,12 +128,12 @@ describe('the atlas', () => {
     expect(atlas.tilesIn(VIEW)[0].labels).toHaveLength(1);
   });
 
-  test('draws open sea where there is no pack, with a grid from close by', async () => {
+  test('draws open sea where there is no pack, from any distance', async () => {
     const atlas = createAtlas(async () => null);
     const close = { ...VIEW, zoom: 13 };
     await Promise.all([atlas.load(VIEW), atlas.load(close)]);
     expect(atlas.tilesIn(VIEW)[0].paths).toEqual({});
-    expect(Object.keys(atlas.tilesIn(close)[0].paths)).toEqual(['grid']);
+    expect(atlas.tilesIn(close)[0].paths).toEqual({});
   });
 });
 
@@ -142,6 +142,13 @@ describe('paints', () => {
 
   test('leave out what a style gives no colour, and put the coast under the land', () => {
     expect(listPaints(style, 3).map(({ id }) => id)).toEqual(['coast', 'land', 'desert']);
+  });
+
+  test('shade slopes in two tones of the relief’s colour, which fade before they blur', () => {
+    const shaded = { colors: { land: '#ffffff', relief: '#9b9b9b' } };
+    const tonesAt = (zoom) => listPaints(shaded, zoom).map(({ fill }) => fill);
+    expect(tonesAt(5).slice(1)).toEqual(['rgb(210, 210, 210)', 'rgb(155, 155, 155)']);
+    expect(tonesAt(8.5).slice(1)).toEqual(['rgb(255, 255, 255)', 'rgb(255, 255, 255)']);
   });
 
   test('melt rough outlines into the land from close by', () => {

@@ -10,7 +10,7 @@ export const LABEL_KINDS = {
   city: { size: 13, isBold: true, hasDot: true, color: 'label', maxZoom: 13 },
   town: { size: 11, hasDot: true, color: 'label' },
   district: { size: 10, isUpperCase: true, color: 'minorLabel' },
-  landmark: { size: 10.5, hasDot: true, color: 'route' },
+  landmark: { size: 10.5, hasDot: true, color: 'minorLabel' },
   stop: { size: 12, isBold: true, hasDot: true, color: 'label' },
 };
 
@@ -24,7 +24,9 @@ export const labelColor = (style, kind) => style.colors[LABEL_KINDS[kind].color]
 const LETTER_WIDTH = { upper: 0.7, mixed: 0.58 };
 const CLEARANCE_PX = 5;
 const DOT_GAP_PX = 6;
-const PIN_GAP_PX = 20;
+const ICON_PX = 12;
+const ICON_GAP_PX = 9;
+const PIN_GAP_PX = 23;
 const REPEAT_PX = 200;
 
 const overlap = (a, b) =>
@@ -88,10 +90,11 @@ export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } 
   const taken = [];
   const placed = [];
 
-  for (const { kind, point, text: name } of candidatesIn(view, tiles)) {
+  for (const { kind, sightKind, point, text: name } of candidatesIn(view, tiles)) {
     const { size, isBold = false, isUpperCase, hasDot } = LABEL_KINDS[kind];
     const at = toScreen(view, point);
-    const dotBox = boxAround(at, DOT_GAP_PX, DOT_GAP_PX);
+    const [dotSide, dotGap] = sightKind ? [ICON_PX, ICON_GAP_PX] : [DOT_GAP_PX, DOT_GAP_PX];
+    const dotBox = boxAround(at, dotSide, dotSide);
     if (!isWithin(view, dotBox) || hits(taken, dotBox)) continue;
 
     const text = isUpperCase ? name.toUpperCase() : name;
@@ -102,9 +105,7 @@ export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } 
     const width = text.length * size * LETTER_WIDTH[isUpperCase ? 'upper' : 'mixed'];
     const boxAt = (centre, by = 0) => boxAround(centre, width + 2 * by, size + 2 * by);
     const isCovered = hits(avoid, dotBox);
-    const options = hasDot
-      ? pointsAround(at, width, size, isCovered ? PIN_GAP_PX : DOT_GAP_PX)
-      : [at];
+    const options = hasDot ? pointsAround(at, width, size, isCovered ? PIN_GAP_PX : dotGap) : [at];
     const free = options.filter(
       (it) => isWithin(view, boxAt(it)) && !hits(taken, boxAt(it)) && !hits(avoid, boxAt(it)),
     );
@@ -117,7 +118,7 @@ export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } 
     taken.push(boxAt(centre, CLEARANCE_PX), dotBox);
     const dot = hasDot && !isCovered ? at : null;
     const id = `${point.x},${point.y},${kind}`;
-    placed.push({ id, text, kind, ...centre, size, isBold, dot, point });
+    placed.push({ id, text, kind, sightKind, ...centre, size, isBold, dot, point });
   }
   return placed;
 }

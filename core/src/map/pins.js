@@ -1,8 +1,10 @@
 import { worldPixels, zoomForWorldPixels } from './projection.js';
-import { MAX_ZOOM } from './views.js';
 
 /** Pins whose centres are closer than this would crowd each other and their touch targets. */
 export const PIN_SPACING_PX = 40;
+
+// Stops that part only when closer than this are at one address, as far as GPS can tell.
+const MAX_PARTING_ZOOM = 15;
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -11,9 +13,10 @@ const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
  * line. Only the zoom matters, so panning never regroups pins.
  * @param {View} view
  * @param {object[]} stops From `traceRoute`.
+ * @param {number} [spacingPx]
  */
-export function clusterPins({ zoom }, stops) {
-  const reach = PIN_SPACING_PX / worldPixels(zoom);
+export function clusterPins({ zoom }, stops, spacingPx = PIN_SPACING_PX) {
+  const reach = spacingPx / worldPixels(zoom);
   const clusters = [];
   const cells = new Map();
   for (const stop of stops) {
@@ -45,7 +48,7 @@ export function clusterPins({ zoom }, stops) {
 export const partingZooms = (point, stops) =>
   stops
     .map((stop) => zoomForWorldPixels((PIN_SPACING_PX + 1) / gap(point, stop)))
-    .filter((zoom) => zoom <= MAX_ZOOM);
+    .filter((zoom) => zoom <= MAX_PARTING_ZOOM);
 
 /**
  * The legs whose middle has room for an icon beside the pins. Longer legs come first.

@@ -15,6 +15,15 @@ function projectLeg(leg, from, to) {
   return points;
 }
 
+/** A stop at `point`, with its trail, if it has one, on the same copy of the world. */
+function placeStop(stop, point) {
+  const trail = (stop.trail ?? []).map((photo) => {
+    const { x, y } = project(photo);
+    return { id: photo.id, x: nearestCopy(x, point.x), y };
+  });
+  return { ...stop, ...point, trail };
+}
+
 /** The point that is half of a line's kilometres along it. */
 function findMiddle(points) {
   const positions = points.map(unproject);
@@ -37,16 +46,17 @@ export function traceRoute(route) {
   const legs = [];
   route.stops.forEach((stop, order) => {
     if (order === 0) {
-      stops.push({ ...stop, ...project(stop) });
+      stops.push(placeStop(stop, project(stop)));
       return;
     }
     const [from, leg] = [stops[order - 1], route.legs[order - 1]];
     const bed = { x: from.x, y: from.y };
     const points = leg.isOvernight ? [bed, bed, bed] : projectLeg(leg, from, stop);
-    stops.push({ ...stop, ...points[points.length - 1] });
+    stops.push(placeStop(stop, points[points.length - 1]));
     legs.push({ ...leg, points, middle: findMiddle(points) });
   });
-  return { stops, legs, points: legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops };
+  const course = legs.length > 0 ? legs.flatMap((leg) => leg.points) : stops;
+  return { stops, legs, points: course.concat(stops.flatMap((stop) => stop.trail)) };
 }
 
 // A trip once round the world is not folded: it looks best with home at both ends.
@@ -71,7 +81,10 @@ export function foldTrace(trace) {
   const west = emptiestMeridian(trace.stops);
   const turnsOf = ({ x }) => Math.floor(x - west);
   const fold = (point, by = point) => ({ ...point, x: point.x - turnsOf(by) });
-  const stops = trace.stops.map((stop) => fold(stop));
+  const stops = trace.stops.map((stop) => ({
+    ...fold(stop),
+    trail: stop.trail.map((photo) => fold(photo, stop)),
+  }));
   const legs = trace.legs.map((leg, order) => {
     const [from, to] = trace.stops.slice(order, order + 2);
     const lineBy = (end) => leg.points.map((point) => fold(point, end));

@@ -9,7 +9,7 @@ import {
   zoomForWorldPixels,
 } from './projection.js';
 
-export const MAX_ZOOM = 15;
+export const MAX_ZOOM = 17;
 
 const INHABITED_WORLD = [project({ lat: 70, lon: -130 }), project({ lat: -50, lon: 155 })];
 
@@ -18,7 +18,8 @@ const sidesOf = (padding) =>
     ? { top: padding, right: padding, bottom: padding, left: padding }
     : { top: 0, right: 0, bottom: 0, left: 0, ...padding };
 
-function findBounds(points) {
+/** @param {Point[]} points */
+export function findBounds(points) {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {
     bounds.left = Math.min(bounds.left, x);

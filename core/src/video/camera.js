@@ -1,12 +1,16 @@
 import clamp from 'lodash/clamp.js';
+import max from 'lodash/max.js';
 import maxBy from 'lodash/maxBy.js';
 import { distanceKm, RADIANS } from '../geo/index.js';
 import {
   alignView,
+  CLOSEST_VIEW_KM,
   fitView,
   flightBetween,
+  isWalk,
   toScreen,
   traceRoute,
+  unproject,
   worldPixels,
   zoomForKm,
   zoomForWorldPixels,
@@ -16,6 +20,8 @@ import { buildTrail } from './trail.js';
 
 /** How many km the view spans at a stop: a few times its shortest hop, within these limits. */
 const SPAN_KM = { least: 12, most: 240, alone: 60, perHop: 3 };
+/** The view of a walk spans this many times the way from its pin to its furthest photo. */
+const WALK_SPAN = 2.4;
 const EDGE_POINTS = 48;
 /** The Earth's radius in points as the dive begins, and how far it is tipped away and rolled. */
 const ORBIT = { radius: 430, tilt: 58 * RADIANS, roll: -14 * RADIANS };
@@ -25,6 +31,11 @@ const PULL_BACK_SHARE = 0.45;
 
 const isTravel = (scene) => scene?.kind === 'travel';
 
+function measureWalkKm(stop) {
+  const reachKm = max(stop.trail.map((photo) => distanceKm(stop, unproject(photo))));
+  return Math.max(CLOSEST_VIEW_KM, WALK_SPAN * reachKm);
+}
+
 /** For each scene, the stop at which the camera last came to rest, and its view. */
 function planRests(scenes, stops, frame) {
   const travels = scenes.filter(isTravel);
@@ -32,7 +43,7 @@ function planRests(scenes, stops, frame) {
     const stop = stops[order];
     const hopsKm = hops.filter(Boolean).map(({ from, to }) => distanceKm(stops[from], stops[to]));
     const wishKm = hopsKm.length > 0 ? Math.min(...hopsKm) * SPAN_KM.perHop : SPAN_KM.alone;
-    const km = clamp(wishKm, SPAN_KM.least, SPAN_KM.most);
+    const km = isWalk(stop) ? measureWalkKm(stop) : clamp(wishKm, SPAN_KM.least, SPAN_KM.most);
     const zoom = zoomForKm(km, Math.min(frame.width, frame.height), stop.y);
     const view = { x: stop.x, y: stop.y, zoom, width: frame.width, height: frame.height };
     return { stop, view: alignView(view, stop, frame.focus) };
@@ -46,8 +57,9 @@ function planRests(scenes, stops, frame) {
 }
 
 /** The whole route, in whichever of the frame's free boxes shows it largest. */
-function frameOverview({ points }, { width, height, overviews }, hasTravel) {
-  const minKm = hasTravel ? SPAN_KM.least : SPAN_KM.most;
+function frameOverview({ points, stops }, { width, height, overviews }, hasTravel) {
+  const widestKm = hasTravel ? SPAN_KM.least : SPAN_KM.most;
+  const minKm = stops.some(isWalk) ? CLOSEST_VIEW_KM : widestKm;
   const views = overviews.map((box) => {
     const padding = { ...box, right: width - box.right, bottom: height - box.bottom };
     return fitView(points, { width, height, padding, minKm });

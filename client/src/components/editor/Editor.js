@@ -88,6 +88,9 @@ export const Editor = memo(function Editor({ trip, route, isOwner }) {
         selectedStopId={onMap.markedId}
         draftPin={draftPin}
         onStopPress={pinning ? (stopId) => dropPin(editor.stopById(stopId)) : findRow}
+        onPhotoPress={(itemId) =>
+          pinning ? dropPin(route.items[itemId]) : editor.open('photo', { itemId })
+        }
         onLegPress={pinning ? undefined : (leg) => editor.open('mode', { legId: leg.id })}
         onMapPress={pinning ? dropPin : () => select(null)}
       />

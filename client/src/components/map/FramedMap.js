@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { foldTrace, MAP_CREDIT, traceRoute } from '#core/map';
+import { foldTrace, MAP_CREDIT, traceRoute, withTrails } from '#core/map';
 import { insetsShape, mapStyleShape } from '../../drawing/map/shapes';
 import { clusterView, findMapMiddle, paddingFor } from './framing';
 import { useGoogleMap } from './google/useGoogleMap';
@@ -12,10 +12,9 @@ import { useOfflinePacks } from './useOfflinePacks';
 /** What both maps share once the size is known: the camera, the controls and what a tap does. */
 export function FramedMap(props) {
   const { route, size, mapStyle, selectedStopId, draftPin } = props;
-  const { onStopPress, onLegPress, onMapPress } = props;
+  const { onStopPress, onPhotoPress, onLegPress, onMapPress } = props;
   const { top = 0, bottom = 0 } = props.insets;
-  const { stops, legs } = route;
-  const trace = useMemo(() => foldTrace(traceRoute({ stops, legs })), [stops, legs]);
+  const trace = useMemo(() => foldTrace(traceRoute(withTrails(route))), [route]);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const padding = useMemo(() => paddingFor(insets), [insets]);
   const { camera, showRoute } = useCamera({ trace, size, padding, selectedStopId, draftPin });
@@ -34,18 +33,20 @@ export function FramedMap(props) {
     onStopPress?.(pin.stops[next % pin.stops.length].id);
   }
 
-  const pressLeg = ({ id }) => onLegPress(legs.find((leg) => leg.id === id));
+  const pressLeg = ({ id }) => onLegPress(route.legs.find((leg) => leg.id === id));
 
   return (
     <>
       <Surface
         insets={insets}
         camera={camera}
+        route={route}
         trace={trace}
         mapStyle={mapStyle}
         selectedStopId={selectedStopId}
         draftPin={draftPin}
         onPinPress={pressPin}
+        onPhotoPress={onPhotoPress}
         onLegPress={onLegPress && pressLeg}
         onMapPress={onMapPress}
       />
@@ -69,6 +70,7 @@ FramedMap.propTypes = {
   selectedStopId: PropTypes.string,
   draftPin: PropTypes.shape({ lat: PropTypes.number, lon: PropTypes.number }),
   onStopPress: PropTypes.func,
+  onPhotoPress: PropTypes.func,
   onLegPress: PropTypes.func,
   onMapPress: PropTypes.func,
 };

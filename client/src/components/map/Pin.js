@@ -3,18 +3,32 @@ import { Text, View } from 'react-native';
 import { mapStyleShape } from '../../drawing/map/shapes';
 import { pinStyles as styles } from '../../styles/map';
 import { Icon } from '../common/Icon';
+import { TripPhoto } from '../photos/TripPhoto';
 
-/** A numbered dot. Its badge tells of a night spent there, or of more stops under it. */
-export function Pin({ number, others, isOvernight, isSelected, mapStyle }) {
+/**
+ * A numbered dot, or a picture with the number on its rim. Its badge tells of a night spent there,
+ * or of more stops under it.
+ */
+export function Pin({
+  pin: { number, others, isOvernight, isSelected, picture },
+  mapStyle,
+  onLoad,
+}) {
   const { pin, pinText, routeCasing } = mapStyle.colors;
   const [fill, ink] = isSelected ? [pinText, pin] : [pin, pinText];
   const paint = { backgroundColor: fill, borderColor: isSelected ? pin : routeCasing };
+  const shape = picture ? styles.onRim : [styles.dot, isSelected && styles.selected];
   return (
     <View style={styles.frame}>
-      <View style={[styles.dot, isSelected && styles.selected, paint]}>
+      {picture && (
+        <View style={[styles.portrait, { backgroundColor: pin }, isSelected && styles.wideRim]}>
+          <TripPhoto {...picture} style={styles.portrayed} onLoad={onLoad} />
+        </View>
+      )}
+      <View style={[shape, paint]}>
         <Text
           allowFontScaling={false}
-          style={[styles.number, number > 99 && styles.long, { color: ink }]}
+          style={[styles.number, (picture || number > 99) && styles.long, { color: ink }]}
         >
           {number}
         </Text>
@@ -29,9 +43,13 @@ export function Pin({ number, others, isOvernight, isSelected, mapStyle }) {
 }
 
 Pin.propTypes = {
-  number: PropTypes.number.isRequired,
-  others: PropTypes.number.isRequired,
-  isOvernight: PropTypes.bool,
-  isSelected: PropTypes.bool,
+  pin: PropTypes.shape({
+    number: PropTypes.number.isRequired,
+    others: PropTypes.number.isRequired,
+    isOvernight: PropTypes.bool,
+    isSelected: PropTypes.bool,
+    picture: PropTypes.object,
+  }).isRequired,
   mapStyle: mapStyleShape.isRequired,
+  onLoad: PropTypes.func,
 };

@@ -5,6 +5,7 @@ import { worldPixels, zoomView } from '#core/map';
 /**
  * Where the map looks. `view` is what is on screen now. Setting a `destination` asks whichever
  * map is showing to fly there. `isOnRoute` holds until the user takes the view elsewhere.
+ * `isHeld` says that a finger is moving the own map.
  */
 export function createCamera(view) {
   return createStore((set, get) => {
@@ -21,6 +22,7 @@ export function createCamera(view) {
       view,
       destination: null,
       isOnRoute: true,
+      isHeld: false,
       limits: { minZoom: 0, west: -Infinity, east: Infinity },
 
       /** A gesture cancels any camera flight that is under way. */

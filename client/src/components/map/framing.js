@@ -1,10 +1,12 @@
 import {
   centreView,
+  CLOSEST_VIEW_KM,
   fitView,
   partingZooms,
   PIN_SPACING_PX,
   project,
   toScreen,
+  zoomForKm,
   zoomForWorldPixels,
 } from '#core/map';
 import { space, TOUCH_SIZE } from '../../theme';
@@ -39,16 +41,28 @@ function worldView(size, padding) {
   );
 }
 
-export function routeView({ points, stops }, { width, height }, padding) {
-  if (stops.length === 0) return worldView({ width, height }, padding);
-  const isLone = partingZooms(stops[0], stops).length === 0;
-  return fitView(points, { width, height, padding, minKm: isLone ? LONE_PLACE_KM : ROUTE_MIN_KM });
+/** The map has no streets, so only a trail gives it something to show from very close. */
+function findLeastKm(stops) {
+  if (stops.some(({ trail }) => trail.length > 0)) return CLOSEST_VIEW_KM;
+  return partingZooms(stops[0], stops).length === 0 ? LONE_PLACE_KM : ROUTE_MIN_KM;
 }
 
-/** The view moved onto a stop, and closer where its pin is lost among others. */
+export function routeView({ points, stops }, { width, height }, padding) {
+  if (stops.length === 0) return worldView({ width, height }, padding);
+  return fitView(points, { width, height, padding, minKm: findLeastKm(stops) });
+}
+
+/**
+ * The view of a stop's trail. Without one, the view moves onto the stop: closer where its pin is
+ * lost among others, and further out where it comes from a close view of another place.
+ */
 export function stopView(view, stop, stops, padding) {
+  if (stop.trail.length > 0)
+    return routeView({ points: [stop, ...stop.trail], stops: [stop] }, view, padding);
   const apart = Math.min(Math.max(...partingZooms(stop, stops)), SELECTION_MAX_ZOOM);
-  return centreView({ ...view, zoom: Math.max(view.zoom, apart) }, stop, padding);
+  const loneZoom = zoomForKm(LONE_PLACE_KM, Math.min(view.width, view.height), stop.y);
+  const kept = isInSight(view, stop, padding) ? view.zoom : Math.min(view.zoom, loneZoom);
+  return centreView({ ...view, zoom: Math.max(kept, apart) }, stop, padding);
 }
 
 /** The view in which a cluster has come apart, or null when its stops are at one position. */

@@ -26,7 +26,7 @@ function useWaits(isWaiting) {
 /**
  * The picture that `findUri(signal)` resolves to, or a placeholder where there is none. A missing
  * one is looked for again when the connection returns or `retryKey` changes, and from time to time
- * if it `isAwaited`: another device may still be uploading it.
+ * if it `isAwaited`: another device may still be uploading it. Only a phone calls `onLoad`.
  */
 export function Photo({
   findUri,
@@ -36,6 +36,7 @@ export function Photo({
   label,
   style,
   testID,
+  onLoad,
 }) {
   const [found, setFound] = useState(null);
   const reconnections = useReconnections();
@@ -65,6 +66,7 @@ export function Photo({
           uri={uri}
           contentFit={contentFit}
           label={label}
+          onLoad={onLoad}
           onError={() => setFound({ by: findUri, occasion, uri: null })}
         />
       ) : null}
@@ -85,4 +87,5 @@ Photo.propTypes = {
   label: PropTypes.string,
   style: PropTypes.any,
   testID: PropTypes.string,
+  onLoad: PropTypes.func,
 };

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
 /** Fills its parent with an image, which expo-image decodes at the size of the view. */
-export function Picture({ uri, contentFit, label, onError }) {
+export function Picture({ uri, contentFit, label, onLoad, onError }) {
   return (
     <Image
       source={{ uri }}
@@ -13,6 +13,7 @@ export function Picture({ uri, contentFit, label, onError }) {
       contentFit={contentFit}
       style={StyleSheet.absoluteFill}
       testID="photo-picture"
+      onDisplay={onLoad}
       onError={onError}
     />
   );
@@ -22,5 +23,6 @@ Picture.propTypes = {
   uri: PropTypes.string.isRequired,
   contentFit: PropTypes.string.isRequired,
   label: PropTypes.string,
+  onLoad: PropTypes.func,
   onError: PropTypes.func.isRequired,
 };

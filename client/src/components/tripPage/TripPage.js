@@ -56,6 +56,7 @@ export function TripPage({ route, isMember, isOwner }) {
           insets={insets}
           selectedStopId={selectedStopId}
           onStopPress={findRow}
+          onPhotoPress={setPhotoId}
           onMapPress={() => setSelectedStopId(null)}
         />
       </View>

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import { findCentroid } from '#core/geo';
-import { traceRoute } from '#core/map';
+import { traceRoute, withPublicTrails } from '#core/map';
 import { labelRoute } from '#core/route';
 import { listFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
@@ -55,7 +55,7 @@ export function gatherFacts(route) {
   const figures = listFigures(route);
   const { lat, lon } = findCentroid(route.stops);
   return {
-    trace: traceRoute(labelled),
+    trace: traceRoute(withPublicTrails(labelled)),
     places,
     figures,
     summary: inWords(figures),

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import pick from 'lodash/pick';
+import { withPublicTrails } from '#core/map';
 import { labelRoute } from '#core/route';
 import { buildTimeline } from '#core/video';
 import { listFigures } from '../../utils/figures';
@@ -26,8 +27,8 @@ export function buildStoryboard(
     title: route.title,
     dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
     figures: listFigures(route),
-    stops: route.stops.map((stop, order) => ({
-      ...pick(stop, 'order', 'name', 'lat', 'lon'),
+    stops: withPublicTrails(route).stops.map((stop, order) => ({
+      ...pick(stop, 'order', 'name', 'lat', 'lon', 'trail'),
       label: labelled[order].name,
       detail: describeStop(stop),
     })),

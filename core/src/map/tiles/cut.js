@@ -1,5 +1,4 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
-import range from 'lodash/range.js';
 import { pathData } from '../paths.js';
 import { DATA_LEVELS, DATA_MARGIN } from './grid.js';
 import { AREA_LAYERS, LINE_LAYERS } from './pack.js';
@@ -11,21 +10,6 @@ export const PATH_EXTENT = 4096;
 const OVERLAP = 1 / 256;
 // Corners are rounded over so short a stretch that both sides of a data tile's edge agree.
 const ROUNDING = DATA_MARGIN / 4;
-const GRID_FROM_Z = 9;
-const GRID_STEP = PATH_EXTENT / 16;
-
-const GRID = pathData(
-  range(0, PATH_EXTENT, GRID_STEP).flatMap((at) => [
-    [
-      [at, 0],
-      [at, PATH_EXTENT],
-    ],
-    [
-      [0, at],
-      [PATH_EXTENT, at],
-    ],
-  ]),
-);
 
 function isNear(shape, [left, top, right, bottom]) {
   let sides = 0b1111;
@@ -82,7 +66,7 @@ export function cutTile(address, source, { shapes, labels }) {
     return near;
   }
 
-  const paths = address.z >= GRID_FROM_Z ? { grid: GRID } : {};
+  const paths = {};
   const scale = PATH_EXTENT / side;
   const toPath = (point) => [
     Math.round((point[0] - left) * scale),

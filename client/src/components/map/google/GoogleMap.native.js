@@ -7,6 +7,7 @@ import { surfaceProps } from '../../../drawing/map/shapes';
 import { toGoogleCamera, viewOfRegion } from './conversions';
 import { GoogleRoute } from './GoogleRoute';
 import { toGoogleStyle } from './googleStyle';
+import { listTrails } from './GoogleTrails';
 
 function MountedMap(props) {
   const { camera, mapStyle, insets, onMapPress } = props;
@@ -64,7 +65,8 @@ MountedMap.propTypes = surfaceProps;
 export function GoogleMap(props) {
   const { stops, legs } = props.trace;
   const dashes = legs.map(({ mode }) => (TRANSPORT_MODES[mode].line.dash ? 1 : 0)).join('');
-  return <MountedMap key={`${stops.length} ${dashes}`} {...props} />;
+  const key = [stops.length, listTrails(props.trace).length, dashes].join();
+  return <MountedMap key={key} {...props} />;
 }
 
 GoogleMap.propTypes = surfaceProps;

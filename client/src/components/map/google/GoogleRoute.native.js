@@ -4,25 +4,22 @@ import { Polyline } from 'react-native-maps';
 import { useStore } from 'zustand';
 import { project } from '#core/map';
 import { TRANSPORT_MODES } from '../../../data/transportModes';
-import { CASING_PX, markersAt, styleLine } from '../../../drawing/map/markers';
+import { CASING_PX, styleLine } from '../../../drawing/map/markers';
 import { surfaceProps } from '../../../drawing/map/shapes';
 import { DraftPin } from '../DraftPin';
 import { LegIcon } from '../LegIcon';
 import { Pin } from '../Pin';
+import { useMarkers } from '../useMarkers';
 import { toCoordinate, toDashPattern } from './conversions';
+import { GoogleTrails } from './GoogleTrails';
 import { SteadyMarker } from './SteadyMarker';
-
-const TIP = { x: 0.5, y: 1 };
 
 /** A line and a marker for every leg and a marker for every stop, whatever the zoom. */
 export function GoogleRoute(props) {
-  const { camera, trace, mapStyle, selectedStopId, draftPin } = props;
-  const { onPinPress, onLegPress, onGroundPress } = props;
+  const { camera, trace, mapStyle, draftPin } = props;
+  const { onPinPress, onPhotoPress, onLegPress, onGroundPress } = props;
   const view = useStore(camera, (state) => state.view);
-  const { pins, legIcons } = useMemo(
-    () => markersAt(view.zoom, trace, selectedStopId),
-    [view.zoom, trace, selectedStopId],
-  );
+  const { pins, legIcons, photos } = useMarkers(view, props);
   const lines = useMemo(() => trace.legs.map(({ points }) => points.map(toCoordinate)), [trace]);
   const pinOfStop = new Map(pins.flatMap((pin) => pin.stops.map(({ id }) => [id, pin])));
   const iconOfLeg = new Map(legIcons.map((legIcon) => [legIcon.leg.id, legIcon]));
@@ -48,6 +45,7 @@ export function GoogleRoute(props) {
     <>
       {trace.legs.map((leg, order) => lineFor(leg, order, true))}
       {trace.legs.map((leg, order) => lineFor(leg, order, false))}
+      <GoogleTrails {...{ trace, photos, mapStyle, onPhotoPress, onGroundPress }} />
       {trace.legs.map((leg, order) => {
         const legIcon = iconOfLeg.get(leg.id);
         return (
@@ -61,14 +59,13 @@ export function GoogleRoute(props) {
             zIndex={1}
             // Android lets a hidden marker be tapped, which the user means as a tap on the map.
             onPress={legIcon ? () => onLegPress?.(leg) : onGroundPress}
-          >
-            <LegIcon icon={TRANSPORT_MODES[leg.mode].icon} mapStyle={mapStyle} />
-          </SteadyMarker>
+            draw={() => <LegIcon icon={TRANSPORT_MODES[leg.mode].icon} mapStyle={mapStyle} />}
+          />
         );
       })}
       {trace.stops.map((stop) => {
         const pin = pinOfStop.get(stop.id);
-        const { number, others, isOvernight, isSelected } = pin;
+        const { number, others, isOvernight, isSelected, picture } = pin;
         const isShown = pin.order === stop.order;
         return (
           <SteadyMarker
@@ -77,12 +74,19 @@ export function GoogleRoute(props) {
             accessibilityLabel={isShown ? pin.label : undefined}
             point={pin}
             isShown={isShown}
-            look={[mapStyle.id, number, others, isOvernight, isSelected].join()}
+            look={[
+              mapStyle.id,
+              isShown,
+              number,
+              others,
+              isOvernight,
+              isSelected,
+              picture?.item.id,
+            ].join()}
             zIndex={isSelected ? 3 : 2}
             onPress={() => onPinPress(pin)}
-          >
-            <Pin {...{ number, others, isOvernight, isSelected, mapStyle }} />
-          </SteadyMarker>
+            draw={(onLoad) => isShown && <Pin pin={pin} mapStyle={mapStyle} onLoad={onLoad} />}
+          />
         );
       })}
       <SteadyMarker
@@ -90,10 +94,9 @@ export function GoogleRoute(props) {
         isShown={Boolean(draftPin)}
         look={`${mapStyle.id}`}
         zIndex={4}
-        anchor={TIP}
-      >
-        <DraftPin mapStyle={mapStyle} />
-      </SteadyMarker>
+        standsOnPoint
+        draw={() => <DraftPin mapStyle={mapStyle} />}
+      />
     </>
   );
 }

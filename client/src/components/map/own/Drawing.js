@@ -7,15 +7,16 @@ import { Labels } from '../../../drawing/map/Labels';
 import { RouteLines } from '../../../drawing/map/RouteLines';
 import { insetsShape, mapStyleShape, traceShape, viewShape } from '../../../drawing/map/shapes';
 import { Terrain } from '../../../drawing/map/Terrain';
+import { Trails } from '../../../drawing/map/Trails';
 import { MARGIN_PX } from './useDrawnView';
 
-const PIN_RADIUS = 16;
+const PIN_RADIUS = 18;
 const BUTTONS = { width: 60, height: 156 };
 const LEGEND = { width: 220, height: 36 };
 const CAPTION = { length: 24, omission: '…' };
 
 function measureMarkers(view, markers) {
-  return [...markers.pins, ...markers.legIcons].map((marker) => {
+  return [...markers.pins, ...markers.legIcons, ...markers.photos].map((marker) => {
     const { x, y } = toScreen(view, marker);
     return {
       left: x - PIN_RADIUS,
@@ -71,6 +72,7 @@ export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapS
     <Svg width={width} height={height} testID="map-drawing">
       <Rect width={width} height={height} fill={mapStyle.colors.water} />
       <Land tiles={tiles} mapStyle={mapStyle} zoom={zoom} />
+      <Trails view={view} stops={trace.stops} mapStyle={mapStyle} />
       <RouteLines view={view} legs={trace.legs} mapStyle={mapStyle} />
       <Labels labels={labels} mapStyle={mapStyle} />
     </Svg>

@@ -9,11 +9,12 @@ import { ownMapStyles as styles } from '../../../styles/map';
 import { Touchable } from '../../common/Touchable';
 import { DraftPin } from '../DraftPin';
 import { LegIcon } from '../LegIcon';
+import { MapPhoto } from '../MapPhoto';
 import { Pin } from '../Pin';
 import { Following } from './Following';
 
 const PinButton = memo(function PinButton({ pin, mapStyle, onPress }) {
-  const { order, number, others, isOvernight, isSelected, name, label } = pin;
+  const { order, isOvernight, isSelected, name, label } = pin;
   return (
     <>
       <Touchable
@@ -22,7 +23,7 @@ const PinButton = memo(function PinButton({ pin, mapStyle, onPress }) {
         aria-selected={isSelected}
         onPress={() => onPress(pin)}
       >
-        <Pin {...{ number, others, isOvernight, isSelected, mapStyle }} />
+        <Pin pin={pin} mapStyle={mapStyle} />
       </Touchable>
       {isSelected && (
         <View style={styles.calloutRoom} aria-hidden>
@@ -60,8 +61,24 @@ LegButton.propTypes = {
   onPress: PropTypes.func,
 };
 
-/** Pins and icons within the drawn view. They keep their size, so a zoom moves each by itself. */
-export function Markers({ camera, drawn, markers, draftPin, mapStyle, onPinPress, onLegPress }) {
+const PhotoButton = memo(function PhotoButton({ photo, mapStyle, onPress }) {
+  return (
+    <Touchable testID="map-photo" aria-label={photo.label} onPress={() => onPress(photo.id)}>
+      <MapPhoto picture={photo.picture} mapStyle={mapStyle} />
+    </Touchable>
+  );
+}, isEqual);
+
+PhotoButton.propTypes = {
+  photo: PropTypes.object.isRequired,
+  mapStyle: mapStyleShape.isRequired,
+  onPress: PropTypes.func.isRequired,
+};
+
+/** Pins, photos and icons in the drawn view. They keep their size, so a zoom moves each alone. */
+export function Markers(props) {
+  const { camera, drawn, markers, draftPin, mapStyle } = props;
+  const { onPinPress, onPhotoPress, onLegPress } = props;
   const zoom = useStore(camera, (state) => state.view.zoom);
   const isDrawn = (point) => {
     const { x, y } = toScreen(drawn, point);
@@ -75,6 +92,11 @@ export function Markers({ camera, drawn, markers, draftPin, mapStyle, onPinPress
 
   return (
     <Following camera={camera} drawn={drawn} isScaled={false} style={styles.markers}>
+      {markers.photos.map((photo) => (
+        <View key={photo.id} style={at(photo)}>
+          <PhotoButton photo={photo} mapStyle={mapStyle} onPress={onPhotoPress} />
+        </View>
+      ))}
       {markers.legIcons.filter(isDrawn).map((legIcon) => (
         <View key={legIcon.leg.id} style={at(legIcon)}>
           <LegButton legIcon={legIcon} mapStyle={mapStyle} onPress={onLegPress} />
@@ -101,5 +123,6 @@ Markers.propTypes = {
   draftPin: PropTypes.object,
   mapStyle: mapStyleShape.isRequired,
   onPinPress: PropTypes.func.isRequired,
+  onPhotoPress: PropTypes.func.isRequired,
   onLegPress: PropTypes.func,
 };

@@ -2,9 +2,9 @@ import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { markersAt } from '../../../drawing/map/markers';
 import { surfaceProps } from '../../../drawing/map/shapes';
 import { ownMapStyles as styles } from '../../../styles/map';
+import { useMarkers } from '../useMarkers';
 import { useTiles } from '../useTiles';
 import { Backdrop } from './Backdrop';
 import { Drawing } from './Drawing';
@@ -19,14 +19,11 @@ const NO_TILES = [];
 
 /** The app's own map. A gesture only moves what is drawn; the drawing catches up behind it. */
 export function OwnMap(props) {
-  const { camera, trace, mapStyle, insets, selectedStopId, draftPin } = props;
-  const { onPinPress, onLegPress, onMapPress } = props;
+  const { camera, trace, mapStyle, insets, draftPin } = props;
+  const { onPinPress, onPhotoPress, onLegPress, onMapPress } = props;
   const wanted = useDrawnView(camera);
   const { view, tiles } = useTiles(wanted) ?? { view: wanted, tiles: NO_TILES };
-  const markers = useMemo(
-    () => markersAt(view.zoom, trace, selectedStopId),
-    [view.zoom, trace, selectedStopId],
-  );
+  const markers = useMarkers(view, props);
 
   const pressMap = useLatestCallback((position) => onMapPress?.(position));
   const { moves, taps, wasDragged } = useMemo(
@@ -34,6 +31,7 @@ export function OwnMap(props) {
     [camera, pressMap],
   );
   const pressPin = useLatestCallback((pin) => wasDragged() || onPinPress(pin));
+  const pressPhoto = useLatestCallback((id) => wasDragged() || onPhotoPress?.(id));
   const pressLeg = useLatestCallback((leg) => wasDragged() || onLegPress(leg));
   const surface = useRef();
   useWheel(surface, camera);
@@ -61,6 +59,7 @@ export function OwnMap(props) {
             {...{ camera, markers, draftPin, mapStyle }}
             drawn={view}
             onPinPress={pressPin}
+            onPhotoPress={pressPhoto}
             onLegPress={onLegPress && pressLeg}
           />
         </View>

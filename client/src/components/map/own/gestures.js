@@ -24,8 +24,20 @@ export function createGestures(camera, onMapPress) {
   let draggedAt = -Infinity;
   let movedAt = -Infinity;
   let hasPinched = false;
+  const holders = new Set();
 
-  const pan = Gesture.Pan()
+  /** The map is held from the start of a drag or a pinch until both have ended. */
+  const holding = (gesture) =>
+    gesture
+      .onStart(() => {
+        holders.add(gesture);
+        camera.setState({ isHeld: true });
+      })
+      .onFinalize(() => {
+        if (holders.delete(gesture)) camera.setState({ isHeld: holders.size > 0 });
+      });
+
+  const pan = holding(Gesture.Pan())
     .withTestId('map-pan')
     .runOnJS(true)
     .minDistance(4)
@@ -45,7 +57,7 @@ export function createGestures(camera, onMapPress) {
       glideTo(shifted(view(), velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS));
     });
 
-  const pinch = Gesture.Pinch()
+  const pinch = holding(Gesture.Pinch())
     .withTestId('map-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) => {

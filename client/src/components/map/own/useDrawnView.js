@@ -24,20 +24,25 @@ function hasOutrun(view, drawn) {
   return drift > MARGIN_PX / 2 || Math.abs(view.zoom - drawn.zoom) > MOST_ZOOM_DRIFT;
 }
 
-/** The view to draw. It updates now and then while the camera moves, and again when it stops. */
+/**
+ * The view to draw. It updates now and then during a flight, and when the camera stops. It waits
+ * while a finger holds the map, because drawing and gestures share one thread.
+ */
 export function useDrawnView(camera) {
   const [drawnView, setDrawnView] = useState(() => withMargin(camera.getState().view));
 
   useEffect(() => {
     let drawn = camera.getState().view;
     function redraw() {
-      const { view } = camera.getState();
+      const { view, isHeld } = camera.getState();
+      if (isHeld) return;
       if (view !== drawn) setDrawnView(withMargin(view));
       drawn = view;
     }
     const atRest = debounce(redraw, REST_MS);
     const onTheWay = throttle(redraw, REDRAW_MS, { trailing: false });
-    const unsubscribe = camera.subscribe(({ view }) => {
+    const unsubscribe = camera.subscribe(({ view, isHeld }) => {
+      if (isHeld) return;
       if (hasOutrun(view, drawn)) onTheWay();
       atRest();
     });

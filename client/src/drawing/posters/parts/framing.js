@@ -1,22 +1,27 @@
 import mapValues from 'lodash/mapValues';
-import { fitView, toScreen } from '#core/map';
+import { CLOSEST_VIEW_KM, fitView, isWalk, toScreen } from '#core/map';
 
-// Zoomed in further than this, the map has too little detail.
+// Zoomed in further than this, the map has too little detail, unless a walk gives it some.
 const LEAST_KM = 40;
 const AROUND_LONE_STOP_KM = 110;
 
+function findLeastKm({ stops }) {
+  if (stops.some(isWalk)) return CLOSEST_VIEW_KM;
+  return stops.length === 1 ? AROUND_LONE_STOP_KM : LEAST_KM;
+}
+
 /**
- * The view that shows `points` in a box, inside `margins` (a number, or top, right, bottom, left),
+ * The view that shows a trace in a box, inside `margins` (a number, or top, right, bottom, left),
  * and `at`, which takes a point of the world to the sheet. A `coarseness` of 2 draws half the detail.
  */
-export function frameMap(points, box, { margins = 60, minKm, coarseness = 1 }) {
+export function frameMap(trace, box, { margins = 60, minKm, coarseness = 1 }) {
   const [x, y, width, height] = box;
   const [top, right = top, bottom = top, left = right] = [margins].flat();
-  const view = fitView(points, {
+  const view = fitView(trace.points, {
     width: width / coarseness,
     height: height / coarseness,
     padding: mapValues({ top, right, bottom, left }, (side) => side / coarseness),
-    minKm: minKm ?? (points.length === 1 ? AROUND_LONE_STOP_KM : LEAST_KM),
+    minKm: minKm ?? findLeastKm(trace),
   });
   return {
     box,

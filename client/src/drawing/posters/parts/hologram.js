@@ -12,7 +12,7 @@ export const hologram = (x, y, radius, style) =>
   async function drawHologram({ trace, coarseness, atlas }) {
     const { water, coast, route, border } = style.colors;
     const disc = boxAround(x, y, 2 * radius);
-    const frame = frameMap(trace.points, disc, { margins: 0.36 * radius, coarseness });
+    const frame = frameMap(trace, disc, { margins: 0.36 * radius, coarseness });
     const raised = (height) => (point) => {
       const [across, down] = frame.at(point);
       return [across, y + (down - y) * SQUASH - height];

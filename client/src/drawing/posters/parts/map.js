@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
-import { listPaints, placeLabels } from '#core/map';
+import { CLOSEST_VIEW_KM, listPaints, placeLabels, stopsUpClose } from '#core/map';
 import { MAP_STYLES } from '../../map/styles';
 import { boxAround, circle, findMiddle, inset, rect } from '../outlines';
 import { fill, group, placed, stroke } from './basics';
@@ -54,13 +54,14 @@ function townNames({ box: [x, y], view }, tiles, style, { taken, names }, bounds
     )
     .slice(0, MOST_TOWNS)
     .map((label) => ({ ...label, size: Math.min(9, 0.85 * label.size), isBold: false }));
-  const quiet = { ...style.colors, label: style.colors.minorLabel, route: style.colors.minorLabel };
+  const quiet = { ...style.colors, label: style.colors.minorLabel };
   return placed(x, y, 1, { type: 'labels', labels, mapStyle: { ...style, colors: quiet } });
 }
 
 /** The route in a style's colours. `names` is false, or changes to how stops' names are set. */
 export function routeOn(trace, frame, { colors }, { names, weight = 3.6, ...look }) {
   return routeDrawing(trace, frame.at, {
+    trails: stopsUpClose(frame.view, trace.stops).map(({ trail }) => trail),
     line: colors.route,
     casing: colors.routeCasing,
     pin: colors.pin,
@@ -99,8 +100,8 @@ export const map = (box, style, options = {}) =>
       decorate,
       ...look
     } = options;
-    const shown = stop ? { stops: [stop], legs: [], points: [stop] } : trace;
-    const frame = frameMap(shown.points, box, { margins, minKm, coarseness });
+    const shown = stop ? { stops: [stop], legs: [], points: [stop, ...stop.trail] } : trace;
+    const frame = frameMap(shown, box, { margins, minKm, coarseness });
     const tiles = await loadTiles(frame, atlas);
     const route = routeOn(shown, frame, style, look);
     const hasLabels = hasTowns && look.names !== false && coarseness === 1;
@@ -118,11 +119,11 @@ export const map = (box, style, options = {}) =>
 export const routeLine =
   (box, colors, { margins, ...look }) =>
   ({ trace }) => {
-    const frame = frameMap(trace.points, box, { margins, minKm: 1 });
+    const frame = frameMap(trace, box, { margins, minKm: CLOSEST_VIEW_KM });
     const reach = Math.min(...frame.inner.slice(2)) / 2;
     const rings = range(3, 9).map((ring) => circle(...findMiddle(frame.inner), (reach * ring) / 8));
     return [
-      trace.stops.length === 1 && stroke(rings.join(''), colors.route, look.weight / 3),
+      trace.points.length === 1 && stroke(rings.join(''), colors.route, look.weight / 3),
       routeOn(trace, frame, { colors }, look).parts,
     ];
   };

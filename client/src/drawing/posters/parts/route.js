@@ -35,13 +35,26 @@ function findFootprint(courses) {
   return uniqBy(cells, String).map(([x, y]) => boxAround(x, y, CELL));
 }
 
-function drawMarks({ stops }, at, { pin, casing, weight }) {
+/** The walks inside stops: a finer line, with a dot for each photo. */
+function drawWalks(walks, { line: color, casing, weight }) {
+  const course = walks.map((points) => line(...points)).join('');
+  const dots = (radius) =>
+    walks.flatMap((points) => points.map(([x, y]) => circle(x, y, radius))).join('');
+  return [
+    stroke(course, casing, 1.5 * weight),
+    stroke(course, color, 0.7 * weight, { dash: [1.2 * weight, 1.5 * weight] }),
+    fill(dots(1.4 * weight), casing),
+    fill(dots(weight), color),
+  ];
+}
+
+function drawMarks({ stops, points }, at, { pin, casing, weight }) {
   const radius = weight * (stops.length > 12 ? 1.1 : 1.6);
   const ends = [stops[0], stops[stops.length - 1]].map(at);
-  const dots = (points, r) => points.map(([x, y]) => circle(x, y, r)).join('');
+  const dots = (centres, r) => centres.map(([x, y]) => circle(x, y, r)).join('');
   const all = (more) => dots(stops.map(at), radius + more) + dots(ends, 2.2 * weight + more);
   const halo =
-    stops.length === 1 && [5, 9].map((size) => fill(dots([ends[0]], size * weight), pin, 0.14));
+    points.length === 1 && [5, 9].map((size) => fill(dots([ends[0]], size * weight), pin, 0.14));
   return [
     halo,
     fill(all(weight / 2), casing),
@@ -51,10 +64,11 @@ function drawMarks({ stops }, at, { pin, casing, weight }) {
 }
 
 /**
- * The route through `at`: its line (flights dashed), its pins, and the names that fit in `bounds`
- * clear of `avoid`. `taken` are the boxes that it covers.
+ * The route through `at`: its line (flights dashed), any `trails`, its pins, and the names that fit
+ * in `bounds` clear of `avoid`. `taken` are the boxes that it covers.
  */
-export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, isSolid, ...look }) {
+export function routeDrawing(trace, at, options) {
+  const { bounds, avoid = [], trails = [], names, isDashed, isSolid, ...look } = options;
   const isDense = trace.stops.length > MANY_STOPS;
   const weight = look.weight * (isDense ? 0.6 : 1);
   const courses = trace.legs.map((leg) => plotCourse(leg, at, isDense));
@@ -64,7 +78,8 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
       .join('');
   const hasDashes = ({ mode }) => isDashed || (mode === 'plane' && !isSolid);
   const dash = [1.8 * weight, 2.2 * weight];
-  const course = findFootprint(courses);
+  const walks = trails.map((trail) => trail.map(at));
+  const course = findFootprint([...courses, ...walks]);
   const pins = uniqBy(trace.stops.map(at), (point) =>
     point.map((it) => Math.round(it / weight)).join(),
   );
@@ -73,6 +88,7 @@ export function routeDrawing(trace, at, { bounds, avoid = [], names, isDashed, i
   const labels = names ? stopNames(trace.stops, at, { taken, course, bounds, gap }, names) : [];
 
   const parts = [
+    drawWalks(walks, { ...look, weight }),
     look.glow &&
       [7, 4].map((size) => stroke(joinPaths(Boolean), look.line, size * weight, { opacity: 0.13 })),
     stroke(

@@ -44,7 +44,7 @@ export const instants = {
   name: 'Pinboard',
   photoCount: 4,
   parts: [
-    map(SHEET, styled('Terrain', { grid: null }), { margins: [270, 80, 280] }),
+    map(SHEET, styled('Terrain'), { margins: [270, 80, 280] }),
     instant(0, [22, 24, 172, 200], -6),
     instant(1, [408, 26, 172, 200], 5),
     tilted(

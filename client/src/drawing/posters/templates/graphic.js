@@ -32,7 +32,7 @@ export const blueprint = {
   name: 'Blueprint',
   parts: [
     paper('#12408a'),
-    map([30, 30, 540, 600], styled('Blueprint', { grid: null }), {
+    map([30, 30, 540, 600], styled('Blueprint'), {
       weight: 2.6,
       names: { font: 'mono', isUpperCase: true },
     }),
@@ -112,7 +112,7 @@ export const numbers = {
         river: '#7fa394',
         land: '#f4f0e1',
         highland: '#e4e3cb',
-        grid: null,
+        relief: null,
         halo: '#f4f0e1',
       }),
       { margins: [90, 56] },
@@ -162,7 +162,7 @@ export const bauhaus = {
         river: '#1d4e9e',
         land: '#fbf7ec',
         urban: '#efe6cf',
-        grid: null,
+        relief: null,
         route: '#d9392a',
       }),
       { margins: 56, hasTowns: false, isSolid: true },

@@ -13,7 +13,7 @@ const shoreBands = (...colors) =>
     width: 30 - 9 * at,
   }));
 
-const BARE = { grid: null, region: null, rail: null, shallows: null };
+const BARE = { relief: null, region: null, rail: null, shallows: null };
 
 export const pastel = {
   name: 'Pastel map',

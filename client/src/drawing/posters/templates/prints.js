@@ -45,7 +45,7 @@ export const blackAndWhite = {
         pin: '#000000',
         road: '#777777',
         urban: '#dcdcdc',
-        grid: null,
+        relief: null,
       }),
       { isSolid: true, hasTowns: false },
     ),
@@ -102,7 +102,7 @@ export const oldAtlas = {
   name: 'Old atlas',
   parts: [
     paper('#ead9b0'),
-    map([38, 38, 524, 724], styled('Parchment', { grid: null }), {
+    map([38, 38, 524, 724], styled('Parchment'), {
       margins: [205, 70, 150],
       isDashed: true,
       names: { font: 'serif', size: 15 },

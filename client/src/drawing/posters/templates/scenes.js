@@ -79,7 +79,7 @@ const PROJECTED = styled('Neon', {
   highland: '#0e4a74',
   glacier: '#17618c',
   urban: '#17618c',
-  grid: null,
+  relief: null,
   river: '#1d8fbf',
   region: '#1a6d9c',
   rail: null,

@@ -55,7 +55,7 @@ const TERMINAL = styled('Midnight', {
   desert: null,
   glacier: null,
   urban: '#41454b',
-  grid: null,
+  relief: null,
   river: '#26282c',
   road: '#464a50',
   highway: '#585d64',

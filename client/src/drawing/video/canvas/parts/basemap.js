@@ -1,5 +1,6 @@
 import { labelColor, listPaints, toScreen } from '#core/map';
 import { fonts } from '../../../../theme';
+import { findSightIcon, ICON_UNITS } from '../../../map/sightIcons';
 import { drawDot, drawText } from './ink';
 
 /** Round corners are slow to draw, and show only on lines wider than this. */
@@ -44,12 +45,21 @@ export function drawBasemap(ctx, { view, tiles, style }) {
   if (iceFrom < view.height) ctx.fillRect(0, iceFrom, view.width, view.height - iceFrom);
 }
 
+function drawSightIcon(ctx, { sightKind, size }, { x, y }, color) {
+  ctx.save();
+  ctx.transform(size / ICON_UNITS, 0, 0, size / ICON_UNITS, x, y);
+  ctx.fillStyle = color;
+  ctx.fill(new Path2D(findSightIcon(sightKind)));
+  ctx.restore();
+}
+
 /** Labels that were placed for one view keep to their points in the world when seen in another. */
 export function drawLabels(ctx, { view: placedIn, labels }, { view, style }) {
-  for (const { text, kind, size, isBold, point, dot, x, y } of labels) {
+  for (const { text, kind, sightKind, size, isBold, point, dot, x, y } of labels) {
     const [then, now] = [toScreen(placedIn, point), toScreen(view, point)];
     const color = labelColor(style, kind);
-    if (dot) drawDot(ctx, now, 2, color);
+    if (dot && sightKind) drawSightIcon(ctx, { sightKind, size }, now, color);
+    else if (dot) drawDot(ctx, now, 2, color);
     const place = { x: now.x + x - then.x, y: now.y + y - then.y, color, halo: style.colors.halo };
     drawText(ctx, { text, size, font: isBold ? fonts.semibold : fonts.regular }, place);
   }

@@ -1,4 +1,4 @@
-import { clusterPins, legsWithRoom, linePath, toScreen } from '#core/map';
+import { clusterPins, legsWithRoom, linePath, stopsUpClose, toScreen } from '#core/map';
 import { TRANSPORT_MODES } from '../../../../data/transportModes';
 import { drawDot, drawIcon } from './ink';
 
@@ -29,7 +29,12 @@ export function drawPin(ctx, pixel, radius, { colors }) {
   drawDot(ctx, pixel, radius, colors.pin);
 }
 
+/** The stops' pins, and from close by their trails, with a dot for each photo. */
 export function drawPins(ctx, stops, { view, style }) {
+  for (const { trail } of stopsUpClose(view, stops)) {
+    drawLines(ctx, [{ mode: 'walking', points: trail }], { view, style });
+    for (const photo of trail) drawDot(ctx, toScreen(view, photo), 2.6, style.colors.route);
+  }
   for (const stop of stops) drawPin(ctx, toScreen(view, stop), 4, style);
 }
 
