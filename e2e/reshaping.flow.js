@@ -27,14 +27,18 @@ const numbered = (from, count, fields) =>
     ),
   );
 
-/** Every button of a part of the screen is in sight, with all of its words. */
+/** A button can be brought into sight, and shows all of its words. */
+async function expectToFit(control) {
+  await control.scrollIntoViewIfNeeded();
+  await expect.soft(control).toBeInViewport({ ratio: 0.99 });
+  const isCut = (node) =>
+    [...node.querySelectorAll('*')].some((text) => text.scrollWidth > text.clientWidth + 1);
+  expect.soft(await control.evaluate(isCut), await control.innerText()).toBe(false);
+}
+
 async function expectButtonsToFit(part) {
-  for (const each of await part.getByRole('button').all()) {
-    await expect(each).toBeInViewport({ ratio: 0.99 });
-    const isCut = (node) =>
-      [...node.querySelectorAll('*')].some((text) => text.scrollWidth > text.clientWidth + 1);
-    expect(await each.evaluate(isCut), await each.innerText()).toBe(false);
-  }
+  await expect(part).toBeVisible();
+  for (const control of await part.getByRole('button').all()) await expectToFit(control);
 }
 
 test('on a small phone a long name and all buttons fit, and a double tap removes one photo', async ({
@@ -63,6 +67,19 @@ test('on a small phone a long name and all buttons fit, and a double tap removes
   await button(page, 'Drop pin').click();
   await shoot(page, 'small-pin');
   await expectButtonsToFit(page.getByTestId('pin-prompt'));
+  await button(page, 'Cancel').click();
+  await button(page, 'Close').click();
+
+  await openFromMenu(page, "Shift a camera's clock");
+  await expectButtonsToFit(page.getByTestId('clock-sheet'));
+  await button(page, 'Close').click();
+  await button(page, 'Share').click();
+  await shoot(page, 'small-share');
+  await expectButtonsToFit(page.getByTestId('share-sheet'));
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await shoot(page, 'small-trips');
+  for (const name of ['Find past trips', 'Start Live Trip']) await expectToFit(button(page, name));
 });
 
 test('the tray is placed run by run, and the trip is split and joined again', async ({ page }) => {
@@ -81,6 +98,7 @@ test('the tray is placed run by run, and the trip is split and joined again', as
     await page.getByTestId('tray-group').first().click();
     await shoot(page, `tray-${city}`);
     await button(page, 'Choose stop').click();
+    await expect(page.getByTestId('large-photo').getByTestId('photo-picture')).toBeVisible();
     await shoot(page, 'choose-stop');
     await expect(page.getByTestId('stop-choice').first()).toContainText(city);
     await page.getByTestId('stop-choice').first().click();

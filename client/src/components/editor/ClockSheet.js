@@ -11,6 +11,7 @@ import { takenWords } from '../../utils/routeWords';
 import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { cameraName, DAY, HOUR, shiftWords, YEAR } from './clockShifts';
 
@@ -62,8 +63,9 @@ function CameraClock({ editor, clock }) {
         </View>
       ))}
       {likely === null ? null : (
-        <Button
-          label={`Best fit: ${shiftWords(likely).toLowerCase()}`}
+        <ListRow
+          icon="sparkles"
+          title={`Best fit: ${shiftWords(likely).toLowerCase()}`}
           onPress={() => shiftTo(likely)}
         />
       )}
