@@ -5,6 +5,7 @@ import { choosePhotos } from '#core/route';
 import { layOutPoster } from '../drawing/posters/prepare';
 import { TYPEFACES } from '../drawing/posters/typefaces';
 import { orLog } from '../utils/errors';
+import { MOST_PICTURE_PIXELS } from './device/capture';
 import { loadTypefaces } from './device/typefaces';
 import { atlas } from './mapPacks';
 import { tripPictureJpeg } from './tripPictures';
@@ -63,10 +64,14 @@ export async function loadPhotos(route, count, side) {
 
 export const keepTypefaces = () => loadTypefaces(Object.values(TYPEFACES));
 
+/** The longer side for each of a poster's photos, where a lone one would have `pixels`. */
+export const choosePhotoSide = (count, pixels) =>
+  Math.round(Math.min(count > 4 ? 0.75 * pixels : pixels, Math.sqrt(MOST_PICTURE_PIXELS / count)));
+
 /** Loads all that a design needs and lays it out, so that it then renders at once and whole. */
 export async function preparePoster(design, route, { pixels, coarseness }) {
   const { photoCount = 0 } = design;
-  const side = Math.round(photoCount > 4 ? 0.75 * pixels : pixels);
+  const side = choosePhotoSide(photoCount, pixels);
   const [photos] = await Promise.all([loadPhotos(route, photoCount, side), keepTypefaces()]);
   return layOutPoster(design, route, { photos, atlas, coarseness });
 }

@@ -1,18 +1,8 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
+import { whileAwake } from '../../services/device/awake';
 import { runExport } from '../../services/video/exportJob';
-import { orLog } from '../../utils/errors';
 
-const AWAKE_TAG = 'video-export';
 const NOT_BEGUN = { stageProps: null, progress: 0 };
-
-/** A locked screen would stop the WebView. A browser may refuse to stay awake, and goes on anyway. */
-async function whileAwake(work) {
-  activateKeepAwakeAsync(AWAKE_TAG).catch(orLog('Staying awake'));
-  return work().finally(() =>
-    deactivateKeepAwake(AWAKE_TAG).catch(orLog('Letting the screen sleep')),
-  );
-}
 
 /** Runs exports and records how they end. An interrupted one stays saved as "rendering". */
 export function useExport({ change, ...subject }) {

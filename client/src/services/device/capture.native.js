@@ -1,5 +1,11 @@
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+
+/**
+ * How many pixels the pictures of one captured view may have together. On Android an SVG leaves out
+ * any that is not in the image cache, which holds 48 MB on a modest phone, at four bytes a pixel.
+ */
+export const MOST_PICTURE_PIXELS = Platform.OS === 'android' ? 11_000_000 : Infinity;
 
 /**
  * The width to lay a view out at, for a capture of at least `pixels`. view-shot's own size options

@@ -1,5 +1,7 @@
 import { fontFacesFor } from './typefaces.web';
 
+export const MOST_PICTURE_PIXELS = Infinity;
+
 /** The width to lay a view out at, for a capture of at least `pixels`. */
 export const layoutWidthFor = (pixels) => pixels;
 

@@ -3,7 +3,10 @@
 import { useFonts } from 'expo-font';
 import * as mediabunny from 'mediabunny';
 import { fontFiles } from '../../../theme/fontFiles';
+import { HAD_PROPS } from './firstProps';
 import { Stage } from './Stage';
+
+window[HAD_PROPS] = '$$EXPO_INITIAL_PROPS' in window;
 
 const loadMediabunny = async () => mediabunny;
 

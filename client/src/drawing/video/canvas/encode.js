@@ -1,8 +1,8 @@
 import { FRAMES_PER_SEC } from '#core/video';
 import { orLog } from '../../../utils/errors';
 
-/** H.264 High, level 4: what phones and short-video apps all take. */
-const CODEC = 'avc1.640028';
+/** H.264 at level 4, which short-video apps all take: High, Main, and Baseline, the best first. */
+const CODECS = ['avc1.640028', 'avc1.4d0028', 'avc1.42e028'];
 /** 16 Mbit/s at 1080 × 1920. Half of that smears the moving map. */
 const BITS_PER_PIXEL_SEC = 7.7;
 const CHUNK_BYTES = 2 ** 19;
@@ -32,9 +32,12 @@ async function buildSoundtrack(mediabunny, trackBytes, durationSec) {
   };
 }
 
-export async function requireEncoder(size) {
-  const wanted = { ...size, codec: CODEC, bitrate: bitrateOf(size) };
-  if ((await globalThis.VideoEncoder?.isConfigSupported(wanted))?.supported) return;
+/** The best codec that this device encodes at a size. An Android phone may offer only Baseline. */
+export async function chooseCodec(size) {
+  for (const codec of CODECS) {
+    const wanted = { ...size, codec, bitrate: bitrateOf(size) };
+    if ((await globalThis.VideoEncoder?.isConfigSupported(wanted))?.supported) return codec;
+  }
   throw new Error(
     globalThis.isSecureContext
       ? 'This device has no video encoder. Export needs iOS 16.4 or later, or an up-to-date Android System WebView or browser.'
@@ -47,7 +50,7 @@ export async function requireEncoder(size) {
  * whole. `drawFrame(frame)` paints the canvas for each frame.
  */
 export async function encodeVideo(mediabunny, job) {
-  const { canvas, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
+  const { canvas, codec, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
   const { CanvasSource, EncodedAudioPacketSource, Mp4OutputFormat, Output, StreamTarget } =
     mediabunny;
   const frameCount = Math.floor(durationSec * FRAMES_PER_SEC + 1e-6);
@@ -59,7 +62,7 @@ export async function encodeVideo(mediabunny, job) {
   });
   const video = new CanvasSource(canvas, {
     codec: 'avc',
-    fullCodecString: CODEC,
+    fullCodecString: codec,
     bitrate: bitrateOf(canvas),
   });
   const audio = new EncodedAudioPacketSource('aac');

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { VIDEO_FORMATS } from '#core/video';
-import { encodeVideo, requireEncoder } from './encode';
+import { chooseCodec, encodeVideo } from './encode';
 import { createLayer, releaseLayer } from './parts/ink';
 import { sizeForScreen } from './previewVideo';
 import { createRenderer } from './renderer';
@@ -10,7 +10,7 @@ const FRAMES_PER_REPORT = 15;
 /** Draws and encodes every frame off screen, and shows one now and then. */
 export async function exportVideo(storyboard, { canvas, sources, signal, host }) {
   const size = VIDEO_FORMATS[storyboard.aspect];
-  await requireEncoder(size);
+  const codec = await chooseCodec(size);
   const [mediabunny, trackBytes] = await Promise.all([
     host().loadMediabunny(),
     sources.readSound(),
@@ -26,6 +26,7 @@ export async function exportVideo(storyboard, { canvas, sources, signal, host })
   try {
     await encodeVideo(mediabunny, {
       canvas: layer.canvas,
+      codec,
       drawFrame: renderer.drawFrame,
       durationSec: storyboard.timeline.durationSec,
       trackBytes,
