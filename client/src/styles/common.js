@@ -93,7 +93,6 @@ export const messageCardStyles = StyleSheet.create({
 });
 
 export const noticeBarStyles = StyleSheet.create({
-  aboveButtons: { bottom: 72 },
   action: { minHeight: TOUCH_SIZE },
 });
 

@@ -10,6 +10,12 @@ export const finishedVideoStyles = StyleSheet.create({
   video: { height: '100%', width: '100%' },
 });
 
+export const mapSwatchStyles = StyleSheet.create({
+  sea: { borderColor: colors.border, borderRadius: 6, borderWidth: 1, overflow: 'hidden' },
+  land: { ...centred, borderTopLeftRadius: 14, height: 18, marginLeft: 6, marginTop: 6, width: 18 },
+  route: { borderRadius: 2, height: 3, transform: [{ rotate: '-40deg' }], width: 13 },
+});
+
 export const playBarStyles = StyleSheet.create({
   bar: {
     ...row,

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A small label, or with `onPress` a choice. Give `selected` where it is one of a set. */
-export function Chip({ label, icon, selected, onPress, style, ...rest }) {
+export function Chip({ label, icon, swatch, selected, onPress, style, ...rest }) {
   const Box = onPress ? Touchable : View;
   const color = selected ? colors.onPrimary : colors.title;
   return (
@@ -17,6 +17,7 @@ export function Chip({ label, icon, selected, onPress, style, ...rest }) {
       {...rest}
     >
       {icon ? <Icon name={icon} size={15} color={color} /> : null}
+      {swatch}
       <Text style={[text.label, styles.label, { color }]} numberOfLines={1}>
         {label}
       </Text>
@@ -27,6 +28,7 @@ export function Chip({ label, icon, selected, onPress, style, ...rest }) {
 Chip.propTypes = {
   label: PropTypes.string.isRequired,
   icon: PropTypes.string,
+  swatch: PropTypes.node,
   selected: PropTypes.bool,
   onPress: PropTypes.func,
   style: PropTypes.any,

@@ -1,12 +1,31 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keepNoticesAbove } from '../../stores/notices';
 import { pageStyles as styles } from '../../styles/common';
 import { colors, space, text } from '../../theme';
 import { goBack } from '../../utils/goBack';
 import { IconButton } from './IconButton';
+
+function Footer({ children }) {
+  const [height, setHeight] = useState(0);
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? keepNoticesAbove(height) : undefined), [isFocused, height]);
+  return (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      testID="page-footer"
+    >
+      {children}
+    </View>
+  );
+}
+
+Footer.propTypes = { children: PropTypes.node };
 
 /**
  * A screen under the burgundy header. A tab's page has no back button; `scroll` pads and scrolls
@@ -43,7 +62,7 @@ export function Page({ title, isTab, onBack, actions, scroll, footer, children, 
         ) : (
           <View style={styles.page}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );

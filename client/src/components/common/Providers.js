@@ -17,9 +17,11 @@ const paperSettings = {
 };
 
 const SHOWN_MS = 6000;
+/** Clears the tab bar, or one row of buttons. */
+const TAB_BAR_ROOM = 72;
 
 function NoticeBar() {
-  const notice = useNotices((state) => state.notice);
+  const { notice, footerHeight } = useNotices();
   // A Snackbar is announced as a live region, which iOS does not support.
   useAnnouncement(Platform.OS === 'ios' && notice?.message);
   if (!notice) return null;
@@ -31,7 +33,7 @@ function NoticeBar() {
         duration={SHOWN_MS}
         action={notice.action && { ...notice.action, contentStyle: styles.action }}
         onDismiss={dismissNotice}
-        wrapperStyle={styles.aboveButtons}
+        wrapperStyle={{ bottom: Math.max(TAB_BAR_ROOM, footerHeight) }}
         testID="notice"
       >
         {notice.message}
