@@ -19,6 +19,8 @@ const HIGH_SPEED_RAIL = new Set(
 const listAirportEnds = ({ left, reached }, terrain) =>
   [left, reached].filter(({ position }) => terrain.isNearAirport(position, PLANE.atAirportKm));
 
+const isInPassing = ({ arriveAt, departAt }) => departAt - arriveAt <= TRAIN.windowMs;
+
 const isRailCity = ({ city, countryCode }) => city !== null && HIGH_SPEED_RAIL.has(countryCode);
 
 function isTooFastForCar({ from, to, gapKm, kmh }) {
@@ -44,7 +46,7 @@ function findTrains(passages, terrain) {
     passage.kmh >= CAR.slowestKmh &&
     followsRails(passage, terrain) &&
     listAirportEnds(passage, terrain).length < 2;
-  const isFromWindow = (_, { from }) => from.departAt - from.arriveAt <= TRAIN.windowMs;
+  const isFromWindow = (_, { from }) => isInPassing(from);
   return findRuns(passages, isRailway, isFromWindow).flatMap((ride) => {
     const proofs = ride.filter(
       (each) => isTooFastForCar(each) && (each.km <= FLY_ABOVE_KM || !couldFly(each, terrain)),
@@ -90,7 +92,11 @@ function judgeDrive(passage, passages, terrain) {
   const drivesBeside = [-1, 1].filter((step) => hasDriveBeside(passage, passages, step)).length;
   const signs = remoteEnds + drivesBeside + (passage.kmh >= CAR.slowestKmh ? 1 : -1);
   if (signs < 2) return null;
-  return `${progressWords(passage)}, ${remoteEnds ? 'out in the country' : 'on a road trip'}`;
+  if (remoteEnds > 0) return `${progressWords(passage)}, out in the country`;
+  // Between two cities with airports, only a stop too short to fly in for shows a way over land.
+  return [passage.from, passage.to].some(isInPassing)
+    ? `${progressWords(passage)}, on a road trip`
+    : null;
 }
 
 /** The long legs whose mode the photos give away, each as `[passage, mode, evidence]`. */

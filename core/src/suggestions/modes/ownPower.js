@@ -11,8 +11,8 @@ import { speedWords } from './words.js';
 const WALK = { topKmh: 7, longestKm: 15, longestHours: 5, gpsErrorKm: 0.2 };
 // In town a ride is always at hand, so a walk must show more clearly.
 const PACE = {
-  inTown: { slowestKmh: 2.3, topKmh: 5.5, spurt: 1.3 },
-  inTheWild: { slowestKmh: 1.5, topKmh: 5.8, spurt: 1.5 },
+  inTown: { slowestKmh: 2.3, topKmh: 5.5, spurt: 1.3, longestGapKm: 3 },
+  inTheWild: { slowestKmh: 1.5, topKmh: 5.8, spurt: 1.5, longestGapKm: WALK.longestKm },
 };
 const CLIMB = { leastM: 150, slope: 0.04, slowestMPerHour: 100, fastestMPerHour: 900 };
 const RIDE = { fewestLegs: 4, slowestKmh: 10, topKmh: 26, longestHours: 1, unevenness: 0.2 };
@@ -60,9 +60,14 @@ function judgeTrail({ from, to, km, gapKm }) {
 function judgePace(run) {
   const kmh = measurePace(run);
   const betweenStopsKmh = sumBy(run, 'gapKm') / sumBy(run, 'hours');
-  const { slowestKmh, topKmh, spurt } = run.every(isWild) ? PACE.inTheWild : PACE.inTown;
+  const { slowestKmh, topKmh, spurt, longestGapKm } = run.every(isWild)
+    ? PACE.inTheWild
+    : PACE.inTown;
   const isKeptUp =
-    run.length >= 2 && kmh >= slowestKmh && betweenStopsKmh <= Math.min(topKmh, spurt * kmh);
+    run.length >= 2 &&
+    run.every(({ gapKm }) => gapKm <= longestGapKm) &&
+    kmh >= slowestKmh &&
+    betweenStopsKmh <= Math.min(topKmh, spurt * kmh);
   return isKeptUp ? `${speedWords(kmh)}, hour after hour` : null;
 }
 
