@@ -66,7 +66,8 @@ test('new photos take no name away and move nothing that was placed by hand', ()
         .map((stop) => stop.id)
         .sort(),
       Object.values(items)
-        .filter((item) => item.placement === 'manual')
+        // A copy shows its original's placement, but was not placed itself.
+        .filter((item) => item.placement === 'manual' && trip.trip.holds[item.id])
         .map((item) => `${item.id} ${item.stopId}`)
         .sort(),
     ];

@@ -1,7 +1,7 @@
 // The fixture is a trip as release 0.1.0 stored it, with six edits that can still be undone.
 import fs from 'node:fs';
 import { createTrip, lastUndoable, NewerFormat, TRIP_FORMAT, upgradeTrip } from '#core/route';
-import { makeTrip, OWNER } from '../support/trips.js';
+import { makeTrip, OWNER, photo, ROME } from '../support/trips.js';
 
 const readFixture = () =>
   JSON.parse(fs.readFileSync(new URL('../fixtures/0.1.0/edited-trip.json', import.meta.url)));
@@ -40,4 +40,13 @@ test("an upgrade gives all of today's tables, and leaves the stored trip alone",
 
 test('a trip of a later format is refused', () => {
   expect(() => upgradeTrip({ format: TRIP_FORMAT + 1 })).toThrow(NewerFormat);
+});
+
+test('a camera on home time that was shifted in format 1 is not corrected twice', () => {
+  // Its clock is on New York time, six hours behind Rome.
+  const facts = { camera: 'Leica', utcTime: '2026-05-01T08:00:00Z' };
+  const subject = makeTrip(photo('a', '1 04:00', ROME, facts));
+  const clockShifts = { [`${OWNER}/Leica`]: 6 * 60 };
+  subject.trip = upgradeTrip({ ...subject.trip, format: 1, clockShifts });
+  expect(subject.item('a').takenAt).toBe(Date.parse(facts.utcTime));
 });

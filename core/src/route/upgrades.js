@@ -1,6 +1,11 @@
 // Brings a trip that an earlier release stored up to date. The device and the server both do so.
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
-import { createTables, TABLES, TRIP_FORMAT } from './trip.js';
+import pickBy from 'lodash/pickBy.js';
+import { instantAt, MINUTE_MS } from '../time/index.js';
+import { ownInstant } from './instants.js';
+import { cameraKey, createTables, TABLES, TRIP_FORMAT } from './trip.js';
 
 /** A trip that a later release stored, which this one would damage by changing it. */
 export class NewerFormat extends Error {
@@ -35,9 +40,38 @@ function separateKeeping(step, at, log) {
   return { ...step, changes, kept: mayBeBuiltOn ? { stops: [], itemIds: [] } : kept };
 }
 
+/**
+ * In format 1 a located photo was always in the zone of its position, so users shifted a camera that
+ * was left on home time. Its GPS time now does that, and the shift must not do it again.
+ */
+function discountShifts({ items, clockShifts }) {
+  const located = Object.values(items).filter(
+    (item) =>
+      item.lat !== null &&
+      item.utc !== null &&
+      item.wallClock !== null &&
+      item.offsetMinutes === null,
+  );
+  const cameras = groupBy(located, cameraKey);
+  return pickBy(
+    mapValues(clockShifts, (minutes, key) => {
+      const gained = (cameras[key] ?? []).map(
+        (item) =>
+          ownInstant({ ...item, item, position: item }) -
+          instantAt(item.wallClock, item.timeZone, item.utc),
+      );
+      return minutes - (gained.find(Boolean) ?? 0) / MINUTE_MS;
+    }),
+  );
+}
+
 /** Each step takes a trip of its format to the next. A new table needs none: it starts empty. */
 const STEPS = {
-  1: (trip) => ({ ...trip, undoLog: trip.undoLog.map(separateKeeping) }),
+  1: (trip) => ({
+    ...trip,
+    undoLog: trip.undoLog.map(separateKeeping),
+    clockShifts: discountShifts(trip),
+  }),
 };
 
 /**
