@@ -30,6 +30,12 @@ export async function join(owner, trip, buddy) {
   await answer(buddy, trip, 'accepted').expect(204);
 }
 
+export const requireApproval = (user, approvesFollowers = true) =>
+  user.put('/api/me/approval').send({ approvesFollowers }).expect(204);
+
+export const decide = (user, follower, decision) =>
+  user.put(`/api/me/followers/${follower.id}`).send({ decision }).expect(204);
+
 export const profileOf = async (person, viewer = person) =>
   (await viewer.get(`/api/people/${person.handle}`).expect(200)).body;
 

@@ -25,8 +25,8 @@ test('an outsider gets these fields of a stop, a leg and a photo, and no others'
   const [a] = trip.ids('a');
   const { stops, legs, items, distanceKm } = buildOutsiderRoute(trip.route);
   expect(stops[0]).toEqual({
-    ...{ id: 'stop-0', order: 0, lat: 41.9, lon: 12.48, itemIds: [a], isInFlight: false },
-    ...{ shotIds: [a], bestIds: [a] },
+    ...{ id: 'stop-0', order: 0, lat: 41.9, lon: 12.5, itemIds: [a], isInFlight: false },
+    ...{ shotIds: [a], bestIds: [a], videoCount: 0 },
     ...{ name: 'Rome', city: 'Rome', cityId: 'Rome', country: 'Italy', countryCode: 'IT' },
     ...{
       date: '2026-05-01',
@@ -40,10 +40,10 @@ test('an outsider gets these fields of a stop, a leg and a photo, and no others'
   expect(legs).toEqual([
     {
       ...{ id: 'stop-0>stop-1', fromStopId: 'stop-0', toStopId: 'stop-1' },
-      ...{ mode: 'car', distanceKm: 230, crossesSea: false, isOvernight: false },
+      ...{ mode: 'car', distanceKm: 233, isOvernight: false },
     },
   ]);
-  expect([items[a], distanceKm]).toEqual([{ id: a, kind: 'photo', stopId: 'stop-0' }, 230]);
+  expect([items[a], distanceKm]).toEqual([{ id: a, kind: 'photo', stopId: 'stop-0' }, 233]);
 });
 
 test('a cover from the tray gives way to a photo on the route', () => {

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
+import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { distanceKm, RADIANS } from '../geo/index.js';
@@ -100,6 +101,24 @@ export function createDescriber({ survey, towns, sights, coast }) {
     return uniq(sortBy(wholes, 'radiusKm').map(({ name }) => name));
   }
 
+  /** Depends only on which town, sight or 0.1° square a stop is in, and not on where in it. */
+  function chooseStandIn(stop, publicSight, { airport, city, country }) {
+    const at = ({ lat, lon }, decimals) => ({
+      lat: round(lat, decimals),
+      lon: round(lon, decimals),
+    });
+    const square = at(stop, 1);
+    // People live in parks and on islands, and under an airport's approach.
+    if (publicSight) {
+      return { name: publicSight.name, ...(isWide(publicSight) ? square : at(publicSight, 2)) };
+    }
+    if (airport) return { name: nameOf(airport.row), ...at(airport, 2) };
+    if (city) return { name: city.name, city: city.name, cityId: city.id, ...at(city, 2) };
+    const isLocal = ({ countryCode }) => countryCode === country?.code;
+    const town = findNearTown(square, townsNear(square, FAR_NEIGHBOURS).filter(isLocal));
+    return { name: town ? `Near ${town}` : (country?.name ?? 'At sea'), ...square };
+  }
+
   return function describe(stop) {
     const landmass = coast.landmassAt(stop);
     const around = survey(stop);
@@ -120,13 +139,15 @@ export function createDescriber({ survey, towns, sights, coast }) {
       return neighbour ? `Near ${neighbour}` : (country?.name ?? 'At sea');
     }
 
+    const isPublic = sight ? sight.rank === 1 || !around.isInTown : Boolean(airport);
     const others = visits.map((visit) => visit.sight).filter((each) => each !== sight);
     return {
       name: chooseName(),
       sight: sight?.name ?? null,
       sights: others.filter((each) => !isWide(each)).map(({ name }) => name),
       isAirport: !sight && Boolean(airport),
-      isPublic: sight ? sight.rank === 1 || !around.isInTown : Boolean(airport),
+      isPublic,
+      standIn: chooseStandIn(stop, isPublic && sight, around),
       area: area?.name ?? neighbour ?? null,
       isAreaKnown: area?.rank <= 2 || area?.population >= SMALL_TOWN,
       regions: listRegions(stop, around),

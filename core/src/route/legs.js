@@ -18,9 +18,11 @@ function defaultMode(km, hasLandRoute) {
   return km < WALK_BELOW_KM - TOLERANCE_KM ? 'walking' : 'car';
 }
 
-function spansNight(from, to) {
+function spansOneNight(from, to) {
   const nightsBefore = (instant) => localDay(instant - DEAD_OF_NIGHT_MS, from.timeZone);
-  return from.isDated && to.isDated && nightsBefore(to.arriveAt) > nightsBefore(from.departAt);
+  return (
+    from.isDated && to.isDated && nightsBefore(to.arriveAt) === nightsBefore(from.departAt) + 1
+  );
 }
 
 /**
@@ -54,7 +56,7 @@ export function buildLegs(stops, legModes) {
       isModeChosen: chosen !== null,
       distanceKm: km,
       crossesSea: isOverSea,
-      isOvernight: km <= SAME_PLACE_KM && spansNight(from, to),
+      isOvernight: km <= SAME_PLACE_KM && spansOneNight(from, to),
     };
   });
 }

@@ -9,6 +9,7 @@ export const NOWHERE = {
   sights: [],
   isAirport: false,
   isPublic: false,
+  standIn: null,
   area: null,
   isAreaKnown: false,
   regions: [],

@@ -42,7 +42,8 @@ function listPhotos({ id, moments }, trip, items) {
   const hasOwnOrder = Boolean(trip.keptStops[id]?.photoOrder);
   const best = choosePhotos(shots, MAX_BEST_PHOTOS, hasOwnOrder);
   const [itemIds, shotIds, bestIds] = [all, shots, best].map((list) => list.map((item) => item.id));
-  return { itemIds, hasOwnOrder, shotIds, bestIds };
+  const videoCount = shots.filter((item) => item.kind === 'video').length;
+  return { itemIds, hasOwnOrder, shotIds, bestIds, videoCount };
 }
 
 function placedStop(stop, order, place, day, photos) {
@@ -84,6 +85,7 @@ function deriveRoute(trip) {
     status: trip.status,
     visibility: trip.visibility,
     title: findTitle(trip),
+    hasOwnTitle: Boolean(trip.details.title),
     coverItemId: findCoverId(trip),
     startDate,
     endDate: trip.status === 'live' ? null : endDate,

@@ -120,6 +120,12 @@ function leaveHome(stops) {
 }
 
 /**
+ * A title that says where a trip went from home.
+ * @param {(Stop & { photoCount: number })[]} stops In travel order.
+ */
+export const titleStops = (stops) => titlePlaces(leaveHome(filter(stops, 'country'))) ?? 'New trip';
+
+/**
  * The trip's title: the user's, or else one that says where it went.
  * @param {Trip} trip
  */
@@ -130,5 +136,5 @@ export function findTitle(trip) {
     const { lat, lon, arriveAt, departAt, moments } = stops[order];
     return { ...place, lat, lon, arriveAt, departAt, photoCount: moments.length };
   });
-  return titlePlaces(leaveHome(filter(visits, 'country'))) ?? 'New trip';
+  return titleStops(visits);
 }

@@ -45,6 +45,7 @@
  * `ownerId`, `status` and `visibility`.
  * @typedef {object} Route
  * @property {string} title
+ * @property {boolean} hasOwnTitle Whether the user gave it.
  * @property {?string} coverItemId
  * @property {?string} startDate
  * @property {?string} endDate Null while the trip is live.
@@ -69,6 +70,7 @@
  * @property {string[]} sights Other sights that they take in, in order of visit.
  * @property {boolean} isAirport
  * @property {boolean} isPublic Whether it is at an airport, a world-famous sight or one out of town.
+ * @property {?StandIn} standIn
  * @property {?string} area What it goes by from afar: its city, or a better-known park or sight.
  * @property {boolean} isAreaKnown Whether that is a larger town or a country's highlight.
  * @property {string[]} regions The parks, islands and holiday regions around it, smallest first.
@@ -79,6 +81,16 @@
  * @property {?string} countryCode
  * @property {?string} landmass Tells which other stops can be reached over land.
  * @property {number} [positionCount] How many photos' positions the answer rests on.
+ */
+
+/**
+ * What non-members get in place of a stop that may be a home: its town, airport or public sight at
+ * the middle of that, or in the wild a position to 0.1°.
+ * @typedef {object} StandIn
+ * @property {string} name
+ * @property {number} lat
+ * @property {number} lon
+ * @property {string} [city] With `cityId`, for a town.
  */
 
 /**
@@ -102,7 +114,8 @@
  * @property {string[]} itemIds In the order in which they are shown.
  * @property {boolean} hasOwnOrder Whether the user set that order.
  * @property {string[]} shotIds The same, with only the best file of each stack.
- * @property {string[]} bestIds Up to five of those, the best first.
+ * @property {number} videoCount How many of those are videos.
+ * @property {string[]} bestIds Up to five of the shots, the best first.
  */
 
 /**
@@ -116,7 +129,7 @@
  * @property {number} distanceKm Along the great circle.
  * @property {?string} path An encoded polyline for its mode, or null for the great circle.
  * @property {boolean} crossesSea Whether no land route joins its stops.
- * @property {boolean} isOvernight Whether it is only a night spent in one place.
+ * @property {boolean} isOvernight Whether it is only one night spent in one place.
  */
 
 /**

@@ -1,18 +1,14 @@
-import round from 'lodash/round.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { POSITION_DECIMALS } from './outsiderRoute.js';
+import { findStandIn } from './homes.js';
 
 export const MAGNET_MIN_PHOTOS = 10;
 
-function placesAt({ city, cityId, country, countryCode, lat, lon }) {
-  // People outside the trip see magnets, so the position is rounded as it is for them.
-  const position = {
-    country,
-    countryCode,
-    lat: round(lat, POSITION_DECIMALS),
-    lon: round(lon, POSITION_DECIMALS),
-  };
+function placesAt(stop) {
+  const { city, cityId, country, countryCode } = stop;
+  // People outside the trip see magnets, and on a small country's outline a star could mark a street.
+  const { lat, lon } = findStandIn(stop);
+  const position = { country, countryCode, lat, lon };
   return [
     { ...position, type: 'city', placeKey: cityId, name: city },
     { ...position, type: 'country', placeKey: countryCode, name: country },

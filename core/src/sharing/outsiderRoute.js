@@ -1,74 +1,68 @@
 // An allow-list: only members see a new field of a route until it is named here.
 import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
+import sumBy from 'lodash/sumBy.js';
 import { distanceKm } from '../geo/index.js';
-import { STOP_RADIUS_KM } from '../route/rules.js';
+import { SAME_PLACE_KM } from '../route/rules.js';
+import { titleStops } from '../route/title.js';
 import { legKey } from '../route/trip.js';
+import { hideHomes } from './homes.js';
 
-export const POSITION_DECIMALS = 2;
+const POSITION_DECIMALS = 2;
 
-const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'title', 'startDate', 'endDate'];
+const TRIP_FIELDS = ['id', 'ownerId', 'status', 'visibility', 'startDate', 'endDate'];
 const FIGURES = ['stopCount', 'countryCount', 'dayCount'];
+const DAY_FIELDS = ['date', 'dayIndex', 'lastDayIndex'];
+const PHOTO_FIELDS = ['itemIds', 'shotIds', 'bestIds', 'videoCount'];
 const PLACE_FIELDS = ['city', 'cityId', 'country', 'countryCode', 'isInFlight'];
 
 // A stop's real id is an item's id, and could reveal an item that has since been removed.
 const stopIdAt = (order) => `stop-${order}`;
 
-/**
- * A trip's first and last place may be a home, and the name of a small sight next door would say
- * where that is more exactly than its position does. There the town stands in.
- */
-function chooseShownName(stop, ends) {
-  const mayBeHome = !stop.isPublic && ends.some((end) => distanceKm(end, stop) <= STOP_RADIUS_KM);
-  return mayBeHome && !stop.hasOwnName ? (stop.city ?? stop.name) : stop.name;
-}
-
-const outsiderStop = (stop, _order, stops) => ({
-  ...pick(
-    stop,
-    'order',
-    'date',
-    'dayIndex',
-    'lastDayIndex',
-    'itemIds',
-    'shotIds',
-    'bestIds',
-    PLACE_FIELDS,
-  ),
+const outsiderStop = (shown, stop) => ({
+  ...pick(shown, 'order', DAY_FIELDS, PHOTO_FIELDS, PLACE_FIELDS),
   id: stopIdAt(stop.order),
-  name: chooseShownName(stop, [stops[0], stops.at(-1)]),
-  lat: round(stop.lat, POSITION_DECIMALS),
-  lon: round(stop.lon, POSITION_DECIMALS),
+  name: stop.hasOwnName ? stop.name : shown.name,
+  lat: round(shown.lat, POSITION_DECIMALS),
+  lon: round(shown.lon, POSITION_DECIMALS),
   isDated: false,
   arriveAt: null,
   departAt: null,
 });
 
-const outsiderLeg = (leg, order) => ({
-  ...pick(leg, 'mode', 'crossesSea', 'isOvernight'),
+const outsiderLeg = ({ mode, isOvernight }, order, km) => ({
   id: legKey(stopIdAt(order), stopIdAt(order + 1)),
   fromStopId: stopIdAt(order),
   toStopId: stopIdAt(order + 1),
-  distanceKm: Math.round(leg.distanceKm),
+  mode,
+  distanceKm: Math.round(km),
+  isOvernight: isOvernight && km <= SAME_PLACE_KM,
 });
 
 /**
- * The route that non-members get: stops to about a kilometre, dates without times, and for each
- * item only its kind and its stop. The map and the itinerary show it like any other route.
+ * The route that non-members get: stops to about a kilometre and a home as its town, dates without
+ * times, and for each item only its kind and its stop. The map and the itinerary show it like any
+ * other route.
  * @param {Route} route
  */
 export function buildOutsiderRoute(route) {
-  const stops = route.stops.map(outsiderStop);
+  // Distances and a title that came from the real stops would lead back to the home.
+  const shown = hideHomes(route.stops);
+  const legsKm = route.legs.map((_, order) => distanceKm(shown[order], shown[order + 1]));
+  const visits = shown.map((stop) => ({ ...stop, photoCount: stop.itemIds.length }));
+
+  const stops = shown.map((stop, order) => outsiderStop(stop, route.stops[order]));
   const placed = stops.flatMap((stop) =>
     stop.itemIds.map((id) => ({ id, kind: route.items[id].kind, stopId: stop.id })),
   );
   const cover = placed.find((item) => item.id === route.coverItemId) ?? placed[0];
   return {
     ...pick(route, TRIP_FIELDS, FIGURES),
+    title: route.hasOwnTitle ? route.title : titleStops(visits),
     coverItemId: cover?.id ?? null,
-    distanceKm: Math.round(route.distanceKm),
+    distanceKm: Math.round(sumBy(legsKm)),
     stops,
-    legs: route.legs.map(outsiderLeg),
+    legs: route.legs.map((leg, order) => outsiderLeg(leg, order, legsKm[order])),
     items: Object.fromEntries(placed.map((item) => [item.id, item])),
     trayItemIds: [],
   };

@@ -29,6 +29,7 @@ const TABLES = [
   'follows',
   'media',
   'magnets',
+  'magnet_trips',
 ];
 
 const tablesNaming = async (id) => {

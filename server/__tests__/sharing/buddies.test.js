@@ -9,7 +9,14 @@ import {
   tripPath,
   uploadAll,
 } from '../../../test-support/server/sharing.js';
-import { newTrip } from '../../../test-support/server/trips.js';
+import {
+  edit,
+  itemsAt,
+  mediaFiles,
+  newTrip,
+  ROME,
+  sendEdits,
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
 const invitesOf = async (user) => (await user.get('/api/invites').expect(200)).body.invites;
@@ -71,6 +78,36 @@ test('a buddy can leave, and the owner cannot', async () => {
   await ben.get(tripPath(trip)).expect(404);
   await ana.delete(tripPath(trip, `/people/${ana.id}`)).expect(409);
   expect(await statesIn(trip, ana)).toEqual(['accepted']);
+});
+
+test.each(['left', 'was removed'])('a buddy who %s can take their photos out', async (how) => {
+  const listLeft = async () => (await ben.get('/api/me/left-trips').expect(200)).body.trips;
+  const takeOut = () => ben.delete(`/api/me/left-trips/${trip.id}`);
+  const items = itemsAt(ROME, 2);
+  await join(ana, trip, ben);
+  await sendEdits(ben, trip.id, [edit('addItems', { items })]).expect(200);
+  await uploadAll(ben, trip, items);
+  expect(await listLeft()).toEqual([]);
+  await takeOut().expect(404);
+
+  await (how === 'left' ? ben : ana).delete(tripPath(trip, `/people/${ben.id}`)).expect(204);
+  // The owner's Undo must not bring one of them back.
+  await sendEdits(ana, trip.id, [
+    edit('setTitle', { title: 'Without Ben' }),
+    edit('removeItems', { itemIds: [items[0].id], undoable: true }),
+  ]);
+  expect(await listLeft()).toMatchObject([
+    { tripId: trip.id, title: 'Rome and Florence', owner: { handle: ana.handle }, itemCount: 2 },
+  ]);
+
+  await takeOut().expect(204);
+  const after = (await ana.get(tripPath(trip))).body.trip;
+  expect(Object.keys(after.items).sort()).toEqual(trip.items.map(({ id }) => id).sort());
+  expect([after.undoLog, await mediaFiles(server, trip.id), await listLeft()]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test("a buddy's profile shows the trip to the owner's followers, not to their own", async () => {

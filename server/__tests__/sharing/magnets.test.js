@@ -1,4 +1,5 @@
 import pRetry from 'p-retry';
+import { DAY_MS } from '#core/time';
 import { drawMagnetArt } from '../../src/services/landShapes.js';
 import { serveForTests } from '../../../test-support/server/server.js';
 import {
@@ -78,6 +79,76 @@ test('a photo of a published trip that is placed later earns, once Undo cannot t
   await sendEdits(ana, trip.id, [edit('closeUndo')]);
   expect(names(await fridgeOf(ana))).toEqual([...ITALY, 'France', 'Paris'].sort());
 });
+
+describe('a stray photo that is added to a published trip', () => {
+  const WITH_PARIS = [...ITALY, 'France', 'Paris'].sort();
+  let ana, trip, stray;
+  const remove = (more) =>
+    sendEdits(ana, trip.id, [edit('removeItems', { itemIds: [stray.id], ...more })]).expect(200);
+  const bothFridges = async () =>
+    [await fridgeOf(ana), await fridgeOf(ana, server.visitor)].map(names);
+
+  beforeEach(async () => {
+    ana = await server.newUser();
+    trip = await uploadedTrip(ana);
+    await show(ana, trip, 'public');
+    await publish(ana, trip).expect(200);
+    [stray] = itemsAt(PARIS, 1, 9);
+    await addPhotos(ana, trip, [stray]);
+    await eventually(async () => expect(await bothFridges()).toEqual([WITH_PARIS, WITH_PARIS]));
+  });
+
+  test('takes its magnets along, and Undo brings them back', async () => {
+    await remove({ undoable: true });
+    expect(await bothFridges()).toEqual([ITALY, ITALY]);
+    const { editId } = (await ana.get(tripPath(trip))).body.trip.undoLog[0];
+    await sendEdits(ana, trip.id, [edit('undo', { editId })]).expect(200);
+    expect(await bothFridges()).toEqual([WITH_PARIS, WITH_PARIS]);
+  });
+
+  test('leaves them to their owner alone after a day', async () => {
+    await server.db('magnets').where({ user_id: ana.id }).decrement('kept_from', DAY_MS);
+    await remove();
+    expect(await bothFridges()).toEqual([WITH_PARIS, ITALY]);
+  });
+});
+
+test('an upload earns nothing while Undo can move its photo', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana);
+  await publish(ana, trip).expect(200);
+  const items = [itemAt()];
+  const pin = { ...PARIS, timeZone: 'Europe/Paris' };
+  await sendEdits(ana, trip.id, [
+    edit('addItems', { items }),
+    edit('pinItems', { itemIds: [items[0].id], pin, undoable: true }),
+  ]);
+  await uploadAll(ana, trip, items);
+  const checked = server.db('magnet_trips').where({ trip_id: trip.id, place_key: 'FR' });
+  await eventually(async () => expect(await checked.clone()).toHaveLength(1));
+  expect(names(await fridgeOf(ana))).toEqual(ITALY);
+});
+
+test.each(['private', 'deleted'])(
+  'a magnet from a %s trip shows once a public trip goes there, as that trip’s',
+  async (fate) => {
+    const ana = await server.newUser();
+    const [first, second] = [await uploadedTrip(ana), await uploadedTrip(ana)];
+    await publish(ana, first).expect(200);
+    await server.db('magnets').where({ user_id: ana.id }).update({ earned_at: 1000 });
+    if (fate === 'deleted') await ana.delete(tripPath(first)).expect(204);
+    await show(ana, second, 'public');
+    expect((await publish(ana, second)).body.magnets).toEqual([]);
+
+    const shown = await fridgeOf(ana, server.visitor);
+    expect(names(shown)).toEqual(ITALY);
+    expect(shown.filter((each) => each.trip.id !== second.id || each.earnedAt === 1000)).toEqual(
+      [],
+    );
+    await show(ana, second, 'private');
+    expect(await fridgeOf(ana, server.visitor)).toEqual([]);
+  },
+);
 
 test('Publish waits for the owner’s photos on the route, not for the tray or a buddy', async () => {
   const [ana, ben] = [await server.newUser(), await server.newUser()];

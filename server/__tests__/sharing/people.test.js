@@ -32,7 +32,34 @@ test('a search finds handles by their start, and takes no wildcards', async () =
     (await me.get('/api/people').query({ q }).expect(200)).body.people.map((p) => p.handle).sort();
   expect(await found(' @MA')).toEqual(['ma_r', 'maya', 'mazr']);
   expect(await found('ma_')).toEqual(['ma_r']);
-  for (const nothing of ['%', '', 'ma\u0000']) expect(await found(nothing)).toEqual([]);
+  for (const nothing of ['%', '', '!', 'ma\u0000x']) expect(await found(nothing)).toEqual([]);
+});
+
+test('a search finds any word of a name, in any case and without its accents, after the handles', async () => {
+  const [me, zoe] = [await server.newUser('zoey'), await server.newUser('globetrotter')];
+  await zoe.put('/api/me').send({ handle: zoe.handle, displayName: 'Zoë Saint-Éloi' }).expect(200);
+  const found = async (q) =>
+    (await me.get('/api/people').query({ q }).expect(200)).body.people.map((p) => p.handle);
+  expect(await found('ZOE')).toEqual(['zoey', 'globetrotter']);
+  for (const q of ['éLOI', 'zoe  saint', 'saint-el']) expect(await found(q)).toEqual([zoe.handle]);
+  expect(await found('aint')).toEqual([]);
+});
+
+test('Explore lists a public Live Trip until it is finished, and again once published', async () => {
+  const ana = await server.newUser();
+  const trip = await uploadedTrip(ana, { items: itemsAt(ROME, 1), status: 'live' });
+  const isListed = async () => (await server.visitor.get('/api/explore')).text.includes(trip.id);
+  const seen = [await isListed()];
+  for (const step of [
+    () => show(ana, trip, 'public'),
+    () => ana.post(`/api/trips/${trip.id}/finish`).expect(204),
+    () => publish(ana, trip).expect(200),
+    () => show(ana, trip, 'private'),
+  ]) {
+    await step();
+    seen.push(await isListed());
+  }
+  expect(seen).toEqual([false, true, false, true, false]);
 });
 
 test.each(['nobody', 'no%20such%00handle'])(
@@ -59,7 +86,7 @@ test('Explore pages through every public trip once, while new ones arrive', asyn
   await server.visitor.get('/api/explore?after=yesterday').expect(400);
 });
 
-test('a published trip is out of Explore while it has no stop', async () => {
+test('a published trip is out of Explore and off the profile while it has no stop', async () => {
   const ana = await server.newUser();
   const id = await publicTrip(ana);
   const isListed = async () => (await server.visitor.get('/api/explore')).text.includes(id);
@@ -70,6 +97,7 @@ test('a published trip is out of Explore while it has no stop', async () => {
   const removal = edit('removeItems', { itemIds, undoable: true });
   await sendEdits(ana, id, [removal]);
   expect([await isListed(), await stopCount()]).toEqual([false, 0]);
+  expect((await profileOf(ana, server.visitor)).trips).toEqual([]);
   await sendEdits(ana, id, [edit('undo', { editId: removal.id })]);
   expect([await isListed(), await stopCount()]).toEqual([true, 1]);
 });

@@ -2,11 +2,29 @@
 import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '../../src/routes/index.js';
 import { serveForTests } from '../../../test-support/server/server.js';
-import { invite, join, publish, uploadedTrip } from '../../../test-support/server/sharing.js';
-import { edit, plainImage, setSharing } from '../../../test-support/server/trips.js';
+import {
+  decide,
+  invite,
+  join,
+  publish,
+  requireApproval,
+  tripPath,
+  uploadedTrip,
+} from '../../../test-support/server/sharing.js';
+import {
+  edit,
+  itemAt,
+  newTrip,
+  plainImage,
+  sendEdits,
+  setSharing,
+} from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
-const CALLERS = ['owner', 'buddy', 'invitee', 'follower', 'stranger', 'visitor'];
+const CALLERS = [
+  ...['owner', 'buddy', 'invitee', 'formerBuddy'],
+  ...['follower', 'requester', 'removedFollower', 'stranger', 'visitor'],
+];
 const [MEMBERS, EVERYONE] = [['owner', 'buddy'], CALLERS];
 const FOLLOWERS = [...MEMBERS, 'follower'];
 
@@ -33,9 +51,10 @@ const READS = [`GET ${TRIP}`, `GET ${TRIP}/people`, `GET ${ITEM}`];
 const LISTS = {
   'GET /people/:handle': ({ sees }) => sees,
   'GET /people/:handle/magnets': ({ sees }) => sees,
-  'GET /explore': ({ status, visibility }) => status === 'published' && visibility === 'public',
+  'GET /explore': ({ status, visibility }) => status !== 'draft' && visibility === 'public',
   'GET /trips': ({ who }) => MEMBERS.includes(who),
   'GET /invites': ({ who }) => who === 'invitee',
+  'GET /me/left-trips': ({ who }) => who === 'formerBuddy',
 };
 
 const firstItem = (_cast, { itemId }) => ({ itemIds: [itemId] });
@@ -44,6 +63,18 @@ const firstItem = (_cast, { itemId }) => ({ itemIds: [itemId] });
 const GUARDED = {
   [`GET ${TRIP}/landmarks`]: { owner: 200, buddy: 200 },
   [`POST ${TRIP}/edits`]: { owner: 200, buddy: 200, body: () => ({ edits: [edit('closeUndo')] }) },
+  [`POST ${TRIP}/paths`]: { owner: 200, buddy: 200 },
+  // The owner gets as far as the rules: no stop comes before the first, and the buddies differ.
+  [`POST ${TRIP}/split`]: {
+    owner: 409,
+    buddy: 403,
+    body: (_cast, { itemId }) => ({ stop: [itemId], newTripId: randomUUID() }),
+  },
+  [`POST ${TRIP}/join`]: {
+    owner: 409,
+    buddy: 403,
+    body: (_cast, { otherTripId }) => ({ otherTripId }),
+  },
   [`POST ${ITEM}/slot`]: { owner: 200, buddy: 403 },
   [`PUT ${ITEM}`]: { owner: 204, buddy: 403, body: () => jpeg },
   [`POST ${ITEM}/uploaded`]: { owner: 204, buddy: 403 },
@@ -56,6 +87,7 @@ const GUARDED = {
   },
   [`DELETE ${TRIP}/people/:userId`]: { owner: 204, buddy: 403 },
   'PUT /invites/:tripId': { invitee: 204, body: () => ({ answer: 'declined' }) },
+  'DELETE /me/left-trips/:tripId': { formerBuddy: 204 },
   [`POST ${TRIP}/finish`]: { owner: 204, buddy: 403 },
   [`POST ${TRIP}/publish`]: { owner: 200, buddy: 403 },
   [`PUT ${TRIP}/visibility`]: { owner: 204, buddy: 403, body: () => ({ visibility: 'private' }) },
@@ -65,6 +97,12 @@ const GUARDED = {
 const NEED_AN_ACCOUNT = [
   ...['GET /me', 'PUT /me', 'DELETE /me', 'PUT /me/avatar', 'POST /auth/sign-out'],
   ...['GET /people', 'PUT /people/:handle/follow', 'DELETE /people/:handle/follow'],
+  ...[
+    'GET /me/follows/:list',
+    'PUT /me/followers/:userId',
+    'PUT /me/approval',
+    'GET /me/left-trips',
+  ],
   ...['GET /trips', 'GET /invites', 'GET /uploads/wanted', `POST ${TRIP}/standing`],
 ];
 const ABOUT_NO_TRIP = /^\w+ \/(auth|avatars|places|music)\b/;
@@ -72,14 +110,22 @@ const ABOUT_NO_TRIP = /^\w+ \/(auth|avatars|places|music)\b/;
 async function setScene(status, visibility) {
   const cast = { visitor: server.visitor };
   for (const who of [...CALLERS.slice(0, -1), 'extra']) cast[who] = await server.newUser();
-  const { owner, buddy, invitee, follower, extra } = cast;
+  const { owner, buddy, invitee, formerBuddy, follower, requester, removedFollower, extra } = cast;
   const trip = await uploadedTrip(owner);
   await join(owner, trip, buddy);
   await invite(owner, trip, invitee.handle).expect(204);
-  await follower.put(`/api/people/${owner.handle}/follow`).expect(204);
+  await join(owner, trip, formerBuddy);
+  await sendEdits(formerBuddy, trip.id, [edit('addItems', { items: [itemAt()] })]).expect(200);
+  await owner.delete(tripPath(trip, `/people/${formerBuddy.id}`)).expect(204);
+  const follow = (user) => user.put(`/api/people/${owner.handle}/follow`).expect(204);
+  await follow(follower);
+  await follow(removedFollower);
+  await decide(owner, removedFollower, 'remove');
   // Being followed by the owner, or following a buddy, gives no right.
   await owner.put(`/api/people/${cast.stranger.handle}/follow`).expect(204);
   await cast.stranger.put(`/api/people/${buddy.handle}/follow`).expect(204);
+  await requireApproval(owner);
+  await follow(requester);
   await publish(owner, trip).expect(200);
   await setSharing(server, trip.id, { status, visibility });
   const params = {
@@ -87,6 +133,7 @@ async function setScene(status, visibility) {
     itemId: trip.items[0].id,
     handle: owner.handle,
     userId: extra.id,
+    otherTripId: (await newTrip(owner)).id,
   };
   return { cast, params };
 }
@@ -135,9 +182,16 @@ test('a hidden trip answers just as a missing one', async () => {
 });
 
 test.each(NEED_AN_ACCOUNT)('%s needs an account', async (route) => {
-  expect((await call(server.visitor, route, { handle: 'ana', tripId: randomUUID() })).status).toBe(
-    401,
-  );
+  expect(
+    (
+      await call(server.visitor, route, {
+        handle: 'ana',
+        list: 'followers',
+        tripId: randomUUID(),
+        userId: randomUUID(),
+      })
+    ).status,
+  ).toBe(401);
 });
 
 test('no route is missing from these tables', () => {

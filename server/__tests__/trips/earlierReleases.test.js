@@ -53,6 +53,22 @@ async function signIn(handle) {
   return callerOf(server.url, body.token);
 }
 
+test("a visitor gets 0.1.0's trip and magnets by today's rules, and its people by name", async () => {
+  const { trips, magnetCount } = (await server.visitor.get('/api/people/ana').expect(200)).body;
+  const { route } = (await server.visitor.get(`/api/trips/${trips[0].id}`).expect(200)).body;
+  const { trip } = (await (await signIn('ana')).get(`/api/trips/${route.id}`)).body;
+  const standIns = buildRoute(trip).stops.map(({ standIn: { lat, lon } }) => ({ lat, lon }));
+  expect(route.stops).toMatchObject(standIns);
+  expect([trips[0].distanceKm, magnetCount]).toEqual([route.distanceKm, 3]);
+  const shown = await server.db('magnet_trips').distinct('lat', 'lon').orderBy('lat');
+  expect(shown).toEqual(standIns);
+
+  const users = await server.db('users').orderBy('handle');
+  expect(users.map((row) => row.folded_name)).toEqual(
+    users.map((row) => row.display_name.toLowerCase()),
+  );
+});
+
 test('a data folder from 0.1.0 opens, with its accounts, trip, pictures and magnets', async () => {
   const [ana, ben] = [await signIn('ana'), await signIn('ben')];
   const [{ id, cover }] = (await ben.get('/api/trips').expect(200)).body.trips;

@@ -48,8 +48,10 @@ test('an outsider gets the rounded route, and no picture from the tray', async (
   await setSharing(server, id, PUBLIC);
 
   const { body, text } = await server.visitor.get(`/api/trips/${id}?known=${version}`).expect(200);
-  expect(Object.keys(body)).toEqual(['access', 'route']);
-  expect(body.route.stops).toMatchObject([{ name: 'Rome', lat: 41.89, lon: 12.49 }]);
+  expect(Object.keys(body)).toEqual(['access', 'version', 'uploadedCount', 'route']);
+  expect(body.route.stops).toMatchObject([{ name: 'Rome', lat: 41.89, lon: 12.51 }]);
+  const again = await server.visitor.get(`/api/trips/${id}?known=${body.version}`).expect(200);
+  expect(again.body).toEqual({ access: 'outsider', version: body.version, uploadedCount: 1 });
   expect(text).not.toMatch(inTray.id);
   await server.visitor.get(mediaPath(id, placed.id)).expect(200);
   await server.visitor.get(mediaPath(id, inTray.id)).expect(404);

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth.js';
 import { avatarRoutes } from './avatars.js';
+import { followRoutes } from './follows.js';
 import { landmarkRoutes } from './landmarks.js';
 import { meRoutes } from './me.js';
 import { musicRoutes } from './music.js';
@@ -27,6 +28,7 @@ export const API_ROUTES = [
   mediaRoutes,
   sharingRoutes,
   peopleRoutes,
+  followRoutes,
   placeRoutes,
   landmarkRoutes,
 ];

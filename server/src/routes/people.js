@@ -1,26 +1,21 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { cleanHandle, handleSchema } from '#core/accounts';
+import { handleSchema } from '#core/accounts';
 import { notAvailable } from '../errors.js';
 import { requireProfile } from '../middleware/auth.js';
 import { publicTrips } from '../services/explore.js';
-import {
-  findPeople,
-  follow,
-  readFridge,
-  personWithHandle,
-  readProfile,
-  unfollow,
-} from '../services/profiles.js';
+import { follow, unfollow } from '../services/follows.js';
+import { findPeople, personWithHandle, readFridge, readProfile } from '../services/profiles.js';
 
-const searchSchema = z.object({ q: z.string().max(100).transform(cleanHandle) });
+const searchSchema = z.object({ q: z.string().max(100) });
 const cursorSchema = z
   .string()
   .regex(/^\d{1,15}_[0-9a-f-]{36}$/, 'Give the `next` of the page before.')
   .transform((cursor) => [parseInt(cursor, 10), cursor.slice(-36)]);
 const exploreSchema = z.object({ after: cursorSchema.optional() });
 
-export function peopleRoutes({ db }) {
+export function peopleRoutes(context) {
+  const { db } = context;
   const router = Router();
 
   function personAt({ params }) {
@@ -30,24 +25,24 @@ export function peopleRoutes({ db }) {
   }
 
   router.get('/explore', async (request, response) => {
-    response.json(await publicTrips(db, exploreSchema.parse(request.query).after));
+    response.json(await publicTrips(context, exploreSchema.parse(request.query).after));
   });
 
   router.get('/people', requireProfile, async (request, response) => {
     const { q } = searchSchema.parse(request.query);
-    response.json({ people: /^\w+$/.test(q) ? await findPeople(db, q) : [] });
+    response.json({ people: await findPeople(db, q) });
   });
 
   router.get('/people/:handle', async (request, response) => {
-    response.json(await readProfile(db, await personAt(request), request.user));
+    response.json(await readProfile(context, await personAt(request), request.user));
   });
 
   router.get('/people/:handle/magnets', async (request, response) => {
-    response.json({ magnets: await readFridge(db, await personAt(request), request.user) });
+    response.json({ magnets: await readFridge(context, await personAt(request), request.user) });
   });
 
   const changeFollow = (change) => async (request, response) => {
-    await change(db, request.user.id, (await personAt(request)).id);
+    await change(db, request.user.id, await personAt(request));
     response.status(204).end();
   };
   router.put('/people/:handle/follow', requireProfile, changeFollow(follow));

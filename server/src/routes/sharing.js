@@ -10,6 +10,7 @@ import {
   peopleOfTrip,
   removeBuddy,
 } from '../services/buddies.js';
+import { listLeftTrips, takeOutPhotos } from '../services/leftTrips.js';
 import { finishTrip, publishTrip, setVisibility } from '../services/publishing.js';
 import { requireAccess, requireMember, requireOwner } from '../services/tripAccess.js';
 import { requireId } from './ids.js';
@@ -56,6 +57,15 @@ export function sharingRoutes(context) {
     const isLeaving = params.userId === user.id;
     await (isLeaving ? requireMember : requireOwner)(db, params.tripId, user);
     await removeBuddy(context, params.tripId, params.userId);
+    response.status(204).end();
+  });
+
+  router.get('/me/left-trips', requireProfile, async ({ user }, response) => {
+    response.json({ trips: await listLeftTrips(db, user.id) });
+  });
+
+  router.delete('/me/left-trips/:tripId', requireProfile, async ({ params, user }, response) => {
+    await takeOutPhotos(context, params.tripId, user.id);
     response.status(204).end();
   });
 

@@ -1,4 +1,4 @@
-import { applyEdit, lastUndoable } from '#core/route';
+import { applyEdit, findTitle, lastUndoable } from '#core/route';
 import { HttpError, notAvailable } from '../errors.js';
 import { PERSON_COLUMNS, toPerson } from './people.js';
 import { changeTrip } from './tripChanges.js';
@@ -73,7 +73,8 @@ export function removeBuddy(context, tripId, userId) {
     const member = { trip_id: tripId, user_id: userId };
     // The note lets their devices tell this from a server that has lost the trip.
     if (await trx('trip_members').where(member).delete()) {
-      await trx('former_members').insert(member).onConflict().ignore();
+      const note = { ...member, title: findTitle(trip) };
+      await trx('former_members').insert(note).onConflict(['trip_id', 'user_id']).merge();
     }
     return lastUndoable(trip, userId) ? applyEdit(trip, { type: 'closeUndo' }, userId) : trip;
   }

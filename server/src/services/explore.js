@@ -1,25 +1,34 @@
 import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
 import { PERSON_COLUMNS, toPerson } from './people.js';
 import { accessColumns } from './tripAccess.js';
+import { refreshTrips } from './tripRefresh.js';
 
 const PAGE_SIZE = 24;
 
-/**
- * A page of public, published trips, newest first. `after` is `[publishedAt, id]` of the last trip
- * of the page before, so that a deep page costs the same as the first, and none repeats a trip.
- * A trip that has lost its last stop is passed over.
- */
-export async function publicTrips(db, after) {
+function selectPage(db, after) {
   const query = db('trips')
-    .join('users', 'users.id', 'trips.owner_id')
-    .where({ status: 'published', visibility: 'public' })
+    .where({ visibility: 'public' })
+    .whereNot({ status: 'draft' })
+    .whereNotNull('published_at')
     .orderByRaw('published_at desc, trips.id desc')
-    .limit(PAGE_SIZE + 1)
+    .limit(PAGE_SIZE + 1);
+  return after ? query.whereRaw('(published_at, trips.id) < (?, ?)', after) : query;
+}
+
+/**
+ * A page of public trips, published or live, newest first. `after` is `[publishedAt, id]` of the last
+ * trip of the page before, so that a deep page costs the same as the first, and none repeats a trip.
+ * A trip without a stop is passed over.
+ */
+export async function publicTrips(context, after) {
+  const { db } = context;
+  await refreshTrips(context, db('trips').whereIn('id', selectPage(db, after).select('id')));
+  const rows = await selectPage(db, after)
+    .join('users', 'users.id', 'trips.owner_id')
     .select(...PERSON_COLUMNS, ...SUMMARY_COLUMNS, 'published_at', {
       trip_id: 'trips.id',
       ...accessColumns(db, null),
     });
-  const rows = await (after ? query.whereRaw('(published_at, trips.id) < (?, ?)', after) : query);
   const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
   return {
     trips: rows

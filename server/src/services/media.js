@@ -1,9 +1,8 @@
 import { notAvailable } from '../errors.js';
 import { readPicture } from './mediaFiles.js';
+import { AUDIENCES } from './mediaRows.js';
 import { requireAccess } from './tripAccess.js';
 import { checkFiles } from './uploads.js';
-
-const AUDIENCES = { member: ['members', 'outsiders'], outsider: ['outsiders'] };
 
 /** A picture that turns out to be missing is noted, so that its device sends it again. */
 export async function pictureFor(context, { tripId, itemId }, user, size) {

@@ -60,10 +60,13 @@ export async function alignMedia(trx, before, after) {
   return lost.length > 0;
 }
 
-export async function countUploaded(db, tripId) {
+/** The audiences whose pictures each kind of viewer gets. */
+export const AUDIENCES = { member: ['members', 'outsiders'], outsider: ['outsiders'] };
+
+export async function countUploaded(db, tripId, access = 'member') {
   const [{ count }] = await db('media')
     .where({ trip_id: tripId, state: 'uploaded' })
-    .whereNot({ audience: 'nobody' })
+    .whereIn('audience', AUDIENCES[access])
     .count({ count: '*' });
   return count;
 }

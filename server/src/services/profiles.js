@@ -1,8 +1,12 @@
-import { HttpError, notAvailable } from '../errors.js';
-import { toMagnet, visibleMagnets } from './magnets.js';
+import { cleanHandle } from '#core/accounts';
+import { foldName } from '#core/sharing';
+import { notAvailable } from '../errors.js';
+import { describeFollows } from './follows.js';
+import { toMagnet, visibleMagnets } from './fridges.js';
 import { readSummary, SUMMARY_COLUMNS } from './outsiders.js';
 import { PERSON_COLUMNS, toPerson } from './people.js';
 import { accessColumns } from './tripAccess.js';
+import { refreshTrips } from './tripRefresh.js';
 
 const NEWEST_MAGNETS = 3;
 const MOST_FOUND = 20;
@@ -13,58 +17,57 @@ export async function personWithHandle(db, handle) {
   return toPerson(row);
 }
 
-/** People whose handle begins with `start`, which may contain only a handle's characters. */
-export async function findPeople(db, start) {
+const escapeLike = (text) => text.replace(/[!%_]/g, '!$&');
+
+/** People whose handle begins with what was typed, and then those with a name that does. */
+export async function findPeople(db, typed) {
+  const start = escapeLike(foldName(cleanHandle(typed)));
+  if (!start) return [];
+  const byHandle = db.raw(`handle like ? escape '!'`, [`${start}%`]);
+  const byName = db.raw(`' ' || folded_name like ? escape '!'`, [`% ${start}%`]);
   const rows = await db('users')
-    .whereRaw('substr(handle, 1, ?) = ?', [start.length, start])
-    .where('handle', '>=', start)
-    .orderBy('handle')
+    .where(byHandle)
+    .orWhere(byName)
+    .orderByRaw('? desc, handle', [byHandle])
     .limit(MOST_FOUND)
     .select(PERSON_COLUMNS);
   return rows.map(toPerson);
 }
 
-async function visibleTrips(db, userId, viewer) {
-  const rows = await db({ theirs: 'trip_members' })
+const selectJoined = (db, userId) =>
+  db({ theirs: 'trip_members' })
     .join('trips', 'trips.id', 'theirs.trip_id')
-    .where({ 'theirs.user_id': userId, 'theirs.invite_state': 'accepted' })
+    .where({ 'theirs.user_id': userId, 'theirs.invite_state': 'accepted' });
+
+/** A published trip that has lost its last stop is left out. */
+async function visibleTrips(db, userId, viewer) {
+  const rows = await selectJoined(db, userId)
     .orderByRaw('start_date desc nulls first, trips.id')
     .select(...SUMMARY_COLUMNS, accessColumns(db, viewer));
-  return rows.map(readSummary).filter(Boolean);
+  return rows
+    .map(readSummary)
+    .filter((trip) => trip && (trip.stopCount > 0 || trip.status !== 'published'));
 }
 
-async function readFollows(db, userId, viewer) {
-  const count = (where) => db('follows').where(where).count('*');
-  const row = await db.first({
-    followerCount: count({ followee_id: userId }),
-    followingCount: count({ follower_id: userId }),
-    isFollowed: count({ followee_id: userId, follower_id: viewer?.id ?? '' }),
-  });
-  return { ...row, isFollowed: row.isFollowed > 0 };
-}
+/** What an earlier release worked out for others may tell more than today's rules allow. */
+const refreshTripsOf = (context, person) =>
+  refreshTrips(context, selectJoined(context.db, person.id));
 
-export async function readProfile(db, person, viewer) {
+export async function readProfile(context, person, viewer) {
+  const { db } = context;
+  await refreshTripsOf(context, person);
   const magnets = await visibleMagnets(db, person.id, viewer);
   return {
     person,
-    ...(await readFollows(db, person.id, viewer)),
+    ...(await describeFollows(db, person.id, viewer)),
     trips: await visibleTrips(db, person.id, viewer),
     magnetCount: magnets.length,
     newestMagnets: magnets.slice(0, NEWEST_MAGNETS).map(toMagnet),
   };
 }
 
-export async function readFridge(db, person, viewer) {
-  const rows = await visibleMagnets(db, person.id, viewer);
+export async function readFridge(context, person, viewer) {
+  await refreshTripsOf(context, person);
+  const rows = await visibleMagnets(context.db, person.id, viewer);
   return rows.map((row) => ({ ...toMagnet(row), trip: row.trip }));
 }
-
-export async function follow(db, followerId, followeeId) {
-  if (followerId === followeeId)
-    throw new HttpError(409, 'own_profile', 'You cannot follow yourself.');
-  const row = { follower_id: followerId, followee_id: followeeId, created_at: Date.now() };
-  await db('follows').insert(row).onConflict().ignore();
-}
-
-export const unfollow = (db, followerId, followeeId) =>
-  db('follows').where({ follower_id: followerId, followee_id: followeeId }).delete();

@@ -1,7 +1,8 @@
 import { buildRoute } from '#core/route';
 import { publishObstacle } from '#core/sharing';
 import { HttpError } from '../errors.js';
-import { awardMagnets, toMagnet } from './magnets.js';
+import { toMagnet } from './fridges.js';
+import { awardAtPublish } from './magnets.js';
 import { countAwaited } from './mediaRows.js';
 import { changeTrip } from './tripChanges.js';
 
@@ -18,12 +19,9 @@ export async function publishTrip(context, tripId) {
   await changeTrip(context, tripId, async (trip, trx) => {
     const obstacle = publishObstacle(buildRoute(trip)) ?? (await uploadObstacle(trx, trip));
     if (obstacle) throw new HttpError(409, 'cannot_publish', obstacle);
-    // Publishing again does not lift a trip to the top of Explore.
-    const unpublished = trx('trips').where({ id: tripId, published_at: null });
-    await unpublished.update({ published_at: Date.now() });
 
     const published = { ...trip, status: 'published' };
-    const { photoCount, added } = await awardMagnets(trx, published);
+    const { photoCount, added } = await awardAtPublish(trx, published);
     const magnets = added.filter((row) => row.user_id === trip.ownerId).map(toMagnet);
     answer = { photoCount, magnets };
     return published;

@@ -7,7 +7,11 @@ const VERSION_COLUMNS = ['version', 'updated_at', 'edition', 'changes_end'];
 export function accessColumns(db, user) {
   const userId = user?.id ?? '';
   const membership = { trip_id: db.ref('trips.id'), user_id: userId, invite_state: 'accepted' };
-  const following = { follower_id: userId, followee_id: db.ref('trips.owner_id') };
+  const following = {
+    follower_id: userId,
+    followee_id: db.ref('trips.owner_id'),
+    state: 'following',
+  };
   return {
     status: 'trips.status',
     visibility: 'trips.visibility',

@@ -4,12 +4,13 @@ import { dropStalePaths } from '#core/paths';
 import { buildRoute, layOutTrip, withPlaces } from '#core/route';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
-import { awardMagnets } from './magnets.js';
+import { awardAfterChange } from './magnets.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
 import { alignMedia } from './mediaRows.js';
 import { loadGazetteer } from './places.js';
 import {
   findEdition,
+  findPublishedAt,
   patchSummaryColumns,
   toSummaryColumns,
   toVersionColumns,
@@ -66,11 +67,12 @@ export async function commitDraft(trx, draft, { isQuiet, isErasure } = {}) {
   if (!changes && !isErasure) return { row: before.row, hasLostItems: false };
 
   const hasLostItems = !isSmall && (await alignMedia(trx, before.trip, trip));
-  // Magnets are permanent, so a photo placed later earns one only when Undo cannot move it.
-  const mayEarn = trip.undoLog.length === 0 && (!isSmall || before.trip.undoLog.length > 0);
-  if (mayEarn && before.trip.status === 'published') await awardMagnets(trx, trip);
+  const mayEarn = !isSmall || (trip.undoLog.length === 0 && before.trip.undoLog.length > 0);
+  const staysPublished = [before.trip, trip].every(({ status }) => status === 'published');
+  if (mayEarn && staysPublished) await awardAfterChange(trx, trip);
 
   const columns = { ...draft.columns, ...toVersionColumns(trip) };
+  columns.published_at = findPublishedAt(before.row, trip);
   // A device takes an earlier time than it has seen for a restored backup, so clocks must not lower it.
   const { updated_at: updatedAt } = before.row;
   columns.updated_at = isQuiet ? updatedAt : Math.max(columns.updated_at, updatedAt + 1);

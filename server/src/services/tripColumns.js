@@ -27,6 +27,13 @@ export function toVersionColumns(trip) {
   return { version: randomUUID(), updated_at: now, undoable_since: undoableSince };
 }
 
+/** A trip's place in Explore: when it was first published or, while it is live, made public. */
+export function findPublishedAt(row, { status, visibility }) {
+  if (status === 'draft') return null;
+  const isOut = status === 'published' || visibility === 'public';
+  return row.published_at ?? (isOut ? Date.now() : null);
+}
+
 export function toSummaryColumns(trip, edition) {
   const route = buildRoute(trip);
   return {

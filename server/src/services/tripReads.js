@@ -31,15 +31,25 @@ async function answerMember(db, latest, known) {
 }
 
 // Working out a route costs far more than sending it, and one link can bring many visitors.
-const outsiderAnswers = new QuickLRU({ maxSize: 20 });
+const outsiderRoutes = new QuickLRU({ maxSize: 20 });
 
-async function answerOutsider(db, { id, version }) {
-  const known = outsiderAnswers.get(id);
-  if (known?.version === version) return known.text;
-  const { row, trip } = await requireOpen(db, id);
-  const text = JSON.stringify({ access: 'outsider', route: viewFromOutside(trip).route });
-  outsiderAnswers.set(id, { version: row.version, text });
-  return text;
+async function findOutsiderRoute(db, { id, version }) {
+  if (outsiderRoutes.get(id)?.version !== version) {
+    const { row, trip } = await requireOpen(db, id);
+    outsiderRoutes.set(id, {
+      version: row.version,
+      text: JSON.stringify(viewFromOutside(trip).route),
+    });
+  }
+  return outsiderRoutes.get(id);
+}
+
+/** An open page asks every few seconds, and is sent no route while it has the latest. */
+async function answerOutsider(db, row, known) {
+  const uploadedCount = await countUploaded(db, row.id, 'outsider');
+  const { version, text } = known === row.version ? row : await findOutsiderRoute(db, row);
+  const head = JSON.stringify({ access: 'outsider', version, uploadedCount });
+  return text ? `${head.slice(0, -1)},"route":${text}}` : head;
 }
 
 /** As JSON text: for a member the trip or its changes since `known`, for others the route. */
@@ -50,7 +60,7 @@ export async function readTrip(context, tripId, user, known) {
     await refreshTrip(context, tripId);
     ({ access, row } = await requireAccess(db, tripId, user));
   }
-  return access === 'member' ? answerMember(db, row, known) : answerOutsider(db, row);
+  return (access === 'member' ? answerMember : answerOutsider)(db, row, known);
 }
 
 /** The summaries of the trips that a user owns or has joined, latest first. */
