@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
-async function sendCredentials(page, { email, password }) {
+export async function sendCredentials(page, { email, password }) {
   const form = page.getByTestId('sign-in').filter({ visible: true });
   await form.getByLabel('Email', { exact: true }).fill(email);
   await form.getByLabel('Password', { exact: true }).fill(password);
@@ -12,7 +12,7 @@ export async function setUpProfile(page, { handle, displayName }) {
   await page.getByLabel('Handle', { exact: true }).fill(handle);
   await page.getByLabel('Name', { exact: true }).fill(displayName);
   await page.getByTestId('save-profile').click();
-  await expect(page.getByTestId('tab-trips')).toBeVisible();
+  await expect(page.getByTestId('profile-setup')).toHaveCount(0);
 }
 
 /** Makes an account through the screens, ends on Trips, and returns what signs in to it. */
@@ -27,6 +27,7 @@ export async function signUp(page, { handle = `t_${randomUUID().slice(0, 8)}`, d
   await page.getByTestId('switch-mode').click();
   await sendCredentials(page, account);
   await setUpProfile(page, account);
+  await expect(page.getByTestId('tab-trips')).toBeVisible();
   return account;
 }
 

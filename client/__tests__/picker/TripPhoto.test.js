@@ -20,7 +20,11 @@ let mine;
 
 beforeEach(async () => {
   library.reset();
-  keepPicturesFor('ana', () => false);
+  keepPicturesFor(
+    'ana',
+    () => false,
+    async () => true,
+  );
   apiBytes.mockReset().mockResolvedValue(UPLOADED);
   mine = {
     id: 'item',
@@ -52,6 +56,16 @@ test('a deleted asset is left out, but one out of reach comes from its upload', 
   library.access = 'all';
   library.remove(mine.localAssetId);
   expect(await tripPictureJpeg('trip', mine, 40)).toBeNull();
+});
+
+test('an own photo that the device let go of on leaving the trip comes from its upload', async () => {
+  keepPicturesFor(
+    'ana',
+    () => false,
+    async () => false,
+  );
+  library.remove(mine.localAssetId);
+  expect(await tripPictureJpeg('trip', mine, 40)).toEqual(UPLOADED);
 });
 
 test('a placeholder gives way to the picture once it is uploaded', async () => {

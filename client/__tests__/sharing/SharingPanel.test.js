@@ -1,14 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { applyEdit } from '#core/route';
 import { InviteList } from '../../src/components/sharing/InviteList';
 import { whatPublishEarned, whyNotPublish } from '../../src/components/sharing/publishWords';
 import { SharingPanel } from '../../src/components/sharing/SharingPanel';
 import { StartLiveTripButton } from '../../src/components/sharing/StartLiveTripButton';
 import { useNetwork } from '../../src/stores/network';
+import { refreshRemote } from '../../src/stores/remote';
 import { useWorkspace } from '../../src/stores/workspace';
 import { destination, press, pressElement, pressLabel } from '../support/acting';
-import { backend, callsTo, refusal, withStandInBackend } from '../support/backend';
+import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
 import { renderInApp, renderScreen } from '../support/render';
-import { actAsNewUser } from '../support/trips';
+import { actAsNewUser, itemOf } from '../support/trips';
 import { BEN, magnet, serveToMember, makeTrip } from './fixtures';
 
 withStandInBackend();
@@ -62,12 +65,46 @@ test('Publish says why it earned nothing', () => {
   expect(whatPublishEarned({ magnets: [], photoCount: 10 })).toMatch('each place earns only one');
 });
 
-test('finishing a Live Trip offers Publish at once', async () => {
-  const { change, path } = openPanel({ status: 'live', visibility: 'followers' });
-  backend.routes[`POST ${path}/finish`] = () => change({ status: 'draft' });
-  await press('Finish trip');
-  await screen.findByText(/followers see it again once you publish/);
-  expect(screen.getByTestId('publish')).toBeEnabled();
+test('the sheet has the link, and neither finishes nor publishes a Live Trip', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { path } = openPanel({ status: 'live', visibility: 'public' });
+  await press('Send link');
+  expect(share.mock.lastCall[0].message).toMatch(path);
+  expect(screen.getByTestId('publish')).toBeDisabled();
+  expect(screen.queryByText('Finish trip')).not.toBeOnTheScreen();
+});
+
+test('choosing Followers says who that is', async () => {
+  backend.routes['GET /people/ana'] = { followerCount: 5, approvesFollowers: false };
+  const people = ['ben', 'cy', 'dee', 'eve', 'flo'].map((handle) => ({ handle }));
+  backend.routes['GET /me/follows/followers'] = { people, next: null };
+  openPanel({ visibility: 'followers' });
+  await screen.findByText(
+    /^Your followers: @ben, @cy, @dee and 2 more. Anyone with an account can/,
+  );
+});
+
+test('Publish mentions the photos in the tray', async () => {
+  const user = actAsNewUser();
+  const items = [itemOf({}, 'elsewhere'), itemOf({}, 'elsewhere')];
+  const trip = applyEdit(makeTrip(user.id), { type: 'addItems', items }, user.id);
+  serveToMember(trip);
+  renderInApp(<SharingPanel tripId={trip.id} navigation={{}} />);
+  await screen.findByText(/“Needs placing” still has 2 photos/);
+});
+
+test('the buddy list is read again, and offline shows as it was last seen', async () => {
+  const { path, navigation } = openPanel({ people: [{ ...BEN, inviteState: 'pending' }] });
+  await screen.findByText('@ben · Invited');
+  backend.routes[`GET ${path}/people`] = { people: [{ ...BEN, inviteState: 'accepted' }] };
+  await screen.findByText('@ben · Buddy');
+
+  screen.unmount();
+  await act(refreshRemote);
+  backend.routes[`GET ${path}/people`] = unreachable;
+  renderInApp(<SharingPanel tripId={path.split('/').pop()} navigation={navigation} />);
+  await screen.findByText(/offline, so this list may have changed/);
+  expect(screen.getByText('@ben · Buddy')).toBeOnTheScreen();
 });
 
 test('the owner invites by handle, and can withdraw the invite', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { buildRoute } from '#core/route';
 import { buildOutsiderRoute, summarize } from '#core/sharing';
+import { Magnet } from '../../src/components/fridge/Magnet';
 import { ExploreScreen } from '../../src/screens/ExploreScreen';
 import { FridgeScreen } from '../../src/screens/FridgeScreen';
 import { MyProfileScreen } from '../../src/screens/MyProfileScreen';
@@ -10,7 +11,7 @@ import { UserProfileScreen } from '../../src/screens/UserProfileScreen';
 import { refreshRemote } from '../../src/stores/remote';
 import { destination, press, pressLabel, type } from '../support/acting';
 import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
-import { renderScreen } from '../support/render';
+import { renderInApp, renderScreen } from '../support/render';
 import { actAsNewUser } from '../support/trips';
 import { BEN, magnet, serveToMember, makeTrip } from './fixtures';
 
@@ -72,8 +73,24 @@ describe('the trip page', () => {
     backend.routes[path] = refusal(404);
     await act(refreshRemote);
     await screen.findByText('Not available');
+    backend.routes[path] = unreachable;
+    await act(refreshRemote);
+    expect(screen.queryByText('Spring in Italy')).not.toBeOnTheScreen();
     await press('Sign in');
     expect(await destination()).toEqual(['SignIn', null]);
+  });
+
+  test('asks its owner before it finishes a Live Trip, and then offers Publish', async () => {
+    const trip = makeTrip(actAsNewUser().id, { status: 'live', visibility: 'followers' });
+    const change = serveToMember(trip);
+    const finish = `POST /trips/${trip.id}/finish`;
+    backend.routes[finish] = () => change({ status: 'draft' });
+    renderScreen(TripPageScreen, { params: { tripId: trip.id } });
+    await press('Finish trip');
+    await screen.findByText(/Your followers see it again only once you publish it/);
+    expect(callsTo(finish)).toEqual([]);
+    await press('Finish');
+    expect(await screen.findByTestId('publish')).toBeEnabled();
   });
 
   test('gives its owner the visibility chip and Edit', async () => {
@@ -138,6 +155,35 @@ test('a magnet shows its place and its trip, if that is still there', async () =
   expect(await destination()).toEqual(['TripPage', { tripId: 'spring' }]);
 });
 
+test('an open Fridge loses a magnet, and its sheet, when the trip goes private', async () => {
+  const trip = { id: 'spring', title: 'Spring in Italy' };
+  backend.routes['GET /people/ben/magnets'] = { magnets: [magnet('Rome', { trip })] };
+  renderScreen(FridgeScreen, { params: { handle: 'ben' } });
+  await pressLabel('Rome magnet');
+  await screen.findByText('Spring in Italy');
+  backend.routes['GET /people/ben/magnets'] = { magnets: [] };
+  await screen.findByText('No magnets');
+  expect(screen.queryByText('Spring in Italy')).not.toBeOnTheScreen();
+});
+
+test("the smallest magnet's name can be read", () => {
+  renderInApp(<Magnet magnet={magnet('Rome')} size={86} />);
+  expect(screen.getByText('Rome')).toHaveStyle({ fontSize: 11 });
+});
+
+test('a former buddy takes their photos out from their profile', async () => {
+  backend.routes['GET /people/ana'] = profile({ person: actAsNewUser() });
+  const listing = (trips) => void (backend.routes['GET /me/left-trips'] = { trips });
+  listing([{ tripId: 'spring', title: null, owner: BEN, itemCount: 3 }]);
+  backend.routes['DELETE /me/left-trips/spring'] = () => listing([]);
+  renderScreen(MyProfileScreen);
+  await pressLabel('Take out your photos from Ben’s trip');
+  await screen.findByText('Take out your 3 photos?');
+  await press('Take out for good');
+  await waitFor(() => expect(screen.queryByTestId('left-trips')).not.toBeOnTheScreen());
+  expect(callsTo('DELETE /me/left-trips/spring')).toHaveLength(1);
+});
+
 test('Explore loads page after page, and finds a handle', async () => {
   actAsNewUser();
   const page = (title, next) => ({
@@ -155,7 +201,7 @@ test('Explore loads page after page, and finds a handle', async () => {
   await waitFor(() => expect(screen.getAllByTestId('trip-tile')).toHaveLength(2));
 
   await type('Find a traveller', 'zz');
-  await screen.findByText(/No handle starts with “zz”/);
+  await screen.findByText(/No name or handle starts with “zz”/);
   await type('Find a traveller', ' @Be');
   await press('Ben');
   expect(await destination()).toEqual(['UserProfile', { handle: 'ben' }]);

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import difference from 'lodash/difference';
@@ -51,8 +51,20 @@ export function RootNavigator() {
   // A public page stays open through a sign-in, but not through the end of a session.
   const sessionKey = useSession((state) => String(state.endedCount));
   const linking = useMemo(() => createLinking(firstScreen), [firstScreen]);
+  const navigation = useNavigationContainerRef();
+
+  /** A newcomer's set-up lies over the public page that they came from, and leaves them on it. */
+  function coverWithSetup() {
+    if (role === 'newcomer' && navigation.getCurrentRoute().name !== 'ProfileSetup') {
+      navigation.navigate('ProfileSetup');
+    }
+  }
+
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={coverWithSetup}
+      onStateChange={coverWithSetup}
       theme={navigationTheme}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}

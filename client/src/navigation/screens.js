@@ -2,6 +2,7 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { BuildingScreen } from '../screens/BuildingScreen';
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { FinderScreen } from '../screens/FinderScreen';
+import { FollowersScreen } from '../screens/FollowersScreen';
 import { FridgeScreen } from '../screens/FridgeScreen';
 import { MyProfileScreen } from '../screens/MyProfileScreen';
 import { PhotoPickerScreen } from '../screens/PhotoPickerScreen';
@@ -15,7 +16,7 @@ import { TripsScreen } from '../screens/TripsScreen';
 import { UserProfileScreen } from '../screens/UserProfileScreen';
 import { VideoMakerScreen } from '../screens/VideoMakerScreen';
 
-const ANYONE = ['visitor', 'traveller'];
+const ANYONE = ['visitor', 'newcomer', 'traveller'];
 
 /**
  * Every screen. `path` is the link that opens it, and an `icon` makes it a tab. `openTo` defaults
@@ -35,6 +36,7 @@ export const SCREENS = [
   { name: 'VideoMaker', component: VideoMakerScreen, path: 'trips/:tripId/video' },
   { name: 'PosterMaker', component: PosterMakerScreen, path: 'trips/:tripId/poster' },
   { name: 'Account', component: AccountScreen, path: 'account' },
+  { name: 'Followers', component: FollowersScreen, path: 'followers' },
   { name: 'TripPage', component: TripPageScreen, path: 'trips/:tripId', openTo: ANYONE },
   { name: 'UserProfile', component: UserProfileScreen, path: 'people/:handle', openTo: ANYONE },
   { name: 'Fridge', component: FridgeScreen, path: 'people/:handle/fridge', openTo: ANYONE },

@@ -5,7 +5,7 @@ import { Button } from '../components/common/Button';
 import { Page } from '../components/common/Page';
 import { RemoteState } from '../components/common/RemoteState';
 import { TextField } from '../components/common/TextField';
-import { useRefreshOnReturn } from '../components/common/useRefreshOnReturn';
+import { useWatch } from '../components/common/useWatch';
 import { PeopleFound } from '../components/people/PeopleFound';
 import { TripGrid } from '../components/people/TripGrid';
 import { usePublicTrips } from '../stores/remote';
@@ -13,7 +13,7 @@ import { exploreScreenStyles as styles } from '../styles/people';
 
 function PublicTrips() {
   const query = usePublicTrips();
-  useRefreshOnReturn(query);
+  useWatch(query);
   if (!query.data) return <RemoteState query={query} />;
 
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
@@ -41,9 +41,9 @@ export function ExploreScreen() {
       <View style={styles.search}>
         <TextField
           label="Find a traveller"
-          placeholder="@handle"
+          placeholder="Name or @handle"
           value={typed}
-          maxLength={30}
+          maxLength={50}
           autoCapitalize="none"
           autoCorrect={false}
           clearButtonMode="while-editing"

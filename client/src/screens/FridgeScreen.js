@@ -9,6 +9,7 @@ import { Page } from '../components/common/Page';
 import { RemoteState } from '../components/common/RemoteState';
 import { Sheet } from '../components/common/Sheet';
 import { Touchable } from '../components/common/Touchable';
+import { useWatch } from '../components/common/useWatch';
 import { Magnet } from '../components/fridge/Magnet';
 import { useMagnets } from '../stores/remote';
 import { fridgeScreenStyles as styles } from '../styles/people';
@@ -45,11 +46,13 @@ MagnetSheet.propTypes = {
 
 export function FridgeScreen({ route: { params }, navigation }) {
   const query = useMagnets(params.handle);
-  const [shown, setShown] = useState(null);
+  useWatch(query);
+  const [shownId, setShownId] = useState(null);
+  const shown = query.data?.magnets.find(({ id }) => id === shownId);
   const size = Math.min(LARGEST, useWindowDimensions().width / COLUMNS - 16);
 
   function openTrip(tripId) {
-    setShown(null);
+    setShownId(null);
     navigation.navigate('TripPage', { tripId });
   }
 
@@ -57,7 +60,7 @@ export function FridgeScreen({ route: { params }, navigation }) {
     <Touchable
       aria-label={`${item.name} magnet`}
       style={styles.cell}
-      onPress={() => setShown(item)}
+      onPress={() => setShownId(item.id)}
     >
       <Magnet magnet={item} size={size} />
     </Touchable>
@@ -86,7 +89,7 @@ export function FridgeScreen({ route: { params }, navigation }) {
         <RemoteState query={query} />
       )}
       {shown ? (
-        <MagnetSheet magnet={shown} onOpenTrip={openTrip} onClose={() => setShown(null)} />
+        <MagnetSheet magnet={shown} onOpenTrip={openTrip} onClose={() => setShownId(null)} />
       ) : null}
     </Page>
   );

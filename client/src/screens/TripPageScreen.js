@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Page } from '../components/common/Page';
 import { RemoteState } from '../components/common/RemoteState';
-import { useRefreshOnReturn } from '../components/common/useRefreshOnReturn';
+import { useWatch } from '../components/common/useWatch';
 import { TripPage } from '../components/tripPage/TripPage';
 import { useLinkedTrip } from '../stores/remote';
 import { useTrip, useTripSummaries } from '../stores/trips';
@@ -23,7 +23,7 @@ MemberPage.propTypes = { tripId: PropTypes.string.isRequired };
 
 function LinkedPage({ tripId }) {
   const query = useLinkedTrip(tripId);
-  useRefreshOnReturn(query);
+  useWatch(query);
   if (!query.data) return waiting(query);
   if (query.data.access === 'member') return <MemberPage tripId={tripId} />;
   return <TripPage route={query.data.route} />;

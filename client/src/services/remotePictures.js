@@ -12,13 +12,17 @@ const limit = pLimit(6);
 const thumbUris = new QuickLRU({ maxSize: 300 });
 let shelf = null;
 
-/** Pictures of the trips for which `isMine(tripId)` holds are kept on the device, for use offline. */
-export function keepPicturesFor(userId, isMine) {
-  shelf = userId && { userId, isMine };
+/**
+ * Pictures of the trips for which `isMine(tripId)` holds are kept on the device, for use offline.
+ * `isPicked(tripId, itemId)` resolves to whether the device has a record of picking an item.
+ */
+export function keepPicturesFor(userId, isMine, isPicked) {
+  shelf = userId && { userId, isMine, isPicked };
   thumbUris.clear();
 }
 
 export const viewerId = () => shelf?.userId;
+export const isPickedHere = (tripId, itemId) => shelf?.isPicked(tripId, itemId);
 
 export async function forgetPictures(userId, tripId, itemIds) {
   for (const itemId of itemIds) await removeFolder(recordKey('pictures', userId, tripId, itemId));

@@ -28,7 +28,10 @@ export const finishTrip = whileInSync(sharing.finishTrip);
 export const setVisibility = whileInSync(sharing.setVisibility);
 export const inviteBuddy = whileInSync(sharing.inviteBuddy);
 export const removeBuddy = thenRefresh(sharing.removeMember);
+export const takeOutPhotos = thenRefresh(sharing.takeOutPhotos);
 export const setFollowing = thenRefresh(sharing.setFollowing);
+export const decideOnFollower = thenRefresh(sharing.decideOnFollower);
+export const setApproval = thenRefresh(sharing.setApproval);
 
 export async function leaveTrip(tripId, userId) {
   await syncTrip(tripId);

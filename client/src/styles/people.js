@@ -5,6 +5,15 @@ export const exploreScreenStyles = StyleSheet.create({
   search: { padding: space.lg },
 });
 
+export const followsStyles = StyleSheet.create({
+  header: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  lists: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  inert: { pointerEvents: 'none' },
+  list: { paddingHorizontal: space.lg },
+  row: { ...row, columnGap: space.xs, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  person: { flexBasis: 170, flexGrow: 1 },
+});
+
 export const fridgeScreenStyles = StyleSheet.create({
   door: { backgroundColor: colors.chip },
   magnets: { gap: space.lg, paddingHorizontal: space.sm, paddingVertical: space.xl },
@@ -41,8 +50,8 @@ export const magnetStyles = StyleSheet.create({
     borderRadius: 6,
     borderWidth: 1.5,
     bottom: '4%',
-    maxWidth: '96%',
-    paddingHorizontal: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.xs,
     paddingVertical: 2,
     position: 'absolute',
   },

@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { bottomCard, colors, radius, row, space, TOUCH_SIZE } from '../theme';
 
 export const photoSheetStyles = StyleSheet.create({
-  photo: { borderRadius: radius.button, flexShrink: 1, height: 440 },
+  photo: { flex: 1, marginHorizontal: -space.lg },
   steps: { ...row, justifyContent: 'space-between' },
 });
 
 export const photoWallStyles = StyleSheet.create({
   row: { paddingHorizontal: space.lg - 2 },
-  cell: { aspectRatio: 1, padding: 2, width: '33.33%' },
+  cell: { aspectRatio: 1, padding: 2, width: '50%' },
   photo: { borderRadius: 6, flex: 1 },
 });
 

@@ -1,3 +1,5 @@
+import { SAME_PLACE_KM } from '#core/route';
+
 /**
  * For each stop, the stops of its visit: its neighbours in the same city on the same day. A leg
  * whose transport the user chose ends a visit, since merging would lose it.
@@ -20,8 +22,8 @@ function listVisits({ stops, legs }) {
 export const sameVisit = (route, stop) => listVisits(route)[stop.order];
 
 /**
- * The itinerary as a flat list: days, cities with several stops in a row, stops and legs. A night
- * closes the day before it; any other leg opens the day on which it arrives. A stop that lasts past
+ * The itinerary as a flat list: days, cities with several stops in a row, stops and legs. A night,
+ * or days in one place, close the day before; any other leg opens the day on which it arrives. A stop that lasts past
  * midnight shows again, as a `stay`, under its later days.
  */
 export function itineraryRows(route) {
@@ -42,10 +44,14 @@ export function itineraryRows(route) {
     ];
     const previous = stops[order - 1];
     const isNewDay = ![previous?.dayIndex, previous?.lastDayIndex].includes(dayIndex);
+    const gap = [previous?.lastDayIndex, dayIndex];
+    const isPause =
+      leg?.isOvernight ||
+      (leg?.distanceKm <= SAME_PLACE_KM && !leg.isModeChosen && gap[1] - gap[0] > 1);
     return [
-      leg?.isOvernight && { type: 'night' },
+      isPause && { type: 'night', days: gap },
       isNewDay && { type: 'day', days: [dayIndex, dayIndex] },
-      leg && !leg.isOvernight && { type: 'leg', leg },
+      leg && !isPause && { type: 'leg', leg },
       visit[0] === stop && visit.length > 1 && { type: 'city', stopCount: visit.length },
       { type: 'stop' },
       ...(staysOn ? laterDays : []),

@@ -24,8 +24,16 @@ function nameWhereabouts({ name, city, area }) {
 /** "Louvre · Notre-Dame". Empty for a stop at one sight or none, or a non-member's. */
 export const listSights = ({ sights = [] }) => joined(...sights);
 
+function countShots({ shotIds, videoCount = 0 }) {
+  const photoCount = shotIds.length - videoCount;
+  return joined(
+    photoCount && formatCount(photoCount, 'photo'),
+    videoCount && formatCount(videoCount, 'video'),
+  );
+}
+
 export const stopDetail = (stop) =>
-  joined(nameWhereabouts(stop), formatStay(stop), formatCount(stop.shotIds.length, 'photo'));
+  joined(nameWhereabouts(stop), formatStay(stop), countShots(stop));
 
 /** Tells a stop apart from the others in a list that has no day headings. */
 export const stopWithDay = (stop) =>

@@ -5,6 +5,7 @@ import { routeListStyles as styles } from '../../styles/editor';
 import { sameVisit } from '../../utils/itineraryRows';
 import { editorShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
+import { FinishTrip } from '../sharing/FinishTrip';
 import { NextStep } from '../suggestions/NextStep';
 import { Figures } from '../trip/Figures';
 import { Itinerary } from '../trip/Itinerary';
@@ -49,6 +50,7 @@ export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
       {route.stops.length + route.trayItemIds.length === 0 ? (
         <Button icon="images" label="Add your first photos" onPress={editor.addPhotos} />
       ) : null}
+      {editor.isOwner ? <FinishTrip route={route} /> : null}
     </View>
   );
   return (

@@ -8,6 +8,8 @@ import { ENAMELS } from '../../theme/enamels';
 
 const STAR = 'M0-9L2.5-3.4 8.6-2.8 4 1.3 5.3 7.3 0 4.2-5.3 7.3-4 1.3-8.6-2.8-2.5-3.4z';
 
+const SMALLEST_LETTERS = 11;
+
 const hashPlace = (placeKey) => sumBy([...placeKey], (letter) => letter.charCodeAt(0) ** 2);
 
 /** A country is cut out along its own border. */
@@ -51,7 +53,7 @@ export function Magnet({ magnet, size }) {
         <Text
           allowFontScaling={false}
           numberOfLines={2}
-          style={[styles.name, { fontSize: size / 9 }]}
+          style={[styles.name, { fontSize: Math.max(SMALLEST_LETTERS, size / 9) }]}
         >
           {magnet.name}
         </Text>

@@ -23,7 +23,9 @@ export function PeopleFound({ start }) {
         />
       )}
       ListEmptyComponent={
-        <Text style={text.secondary}>No handle starts with “{start}”. Check the spelling.</Text>
+        <Text style={text.secondary}>
+          No name or handle starts with “{start}”. Check the spelling.
+        </Text>
       }
     />
   );

@@ -5,15 +5,16 @@ import { useSession } from '../../stores/session';
 import { profileStyles as styles } from '../../styles/people';
 import { text } from '../../theme';
 import { RemoteState } from '../common/RemoteState';
-import { useRefreshOnReturn } from '../common/useRefreshOnReturn';
+import { useWatch } from '../common/useWatch';
 import { FridgeDoor } from '../fridge/FridgeDoor';
+import { LeftTrips } from './LeftTrips';
 import { ProfileHeading } from './ProfileHeading';
 import { TripGrid } from './TripGrid';
 
 /** A traveller, with the trips and magnets that the viewer may see. */
 export function Profile({ handle }) {
   const query = useProfile(handle);
-  useRefreshOnReturn(query);
+  useWatch(query);
   const profile = query.data;
   const isOwn = useSession((state) => state.user?.id === profile?.person.id);
   if (!profile) return <RemoteState query={query} />;
@@ -27,6 +28,7 @@ export function Profile({ handle }) {
         <View style={styles.header}>
           <ProfileHeading profile={profile} />
           <FridgeDoor profile={profile} isOwn={isOwn} />
+          {isOwn ? <LeftTrips /> : null}
           <Text role="heading" style={text.heading}>
             Trips
           </Text>

@@ -10,11 +10,18 @@ import { Avatar } from '../account/Avatar';
 import { Button } from '../common/Button';
 import { useAction } from '../common/useAction';
 
+function nameFollowButton({ isFollowed, isRequested, approvesFollowers }) {
+  if (isFollowed) return 'Unfollow';
+  if (isRequested) return 'Withdraw request';
+  return approvesFollowers ? 'Ask to follow' : 'Follow';
+}
+
 export function ProfileHeading({ profile }) {
-  const { person, trips, followerCount, followingCount, isFollowed } = profile;
+  const { person, trips, followerCount, followingCount, requestCount } = profile;
+  const hasAsked = profile.isFollowed || profile.isRequested;
   const navigation = useNavigation();
   const user = useSession((state) => state.user);
-  const [toggle, isBusy] = useAction(() => setFollowing(person.handle, !isFollowed));
+  const [toggle, isBusy] = useAction(() => setFollowing(person.handle, !hasAsked));
   const counts = [
     formatCount(trips.length, 'trip'),
     formatCount(followerCount, 'follower'),
@@ -34,10 +41,16 @@ export function ProfileHeading({ profile }) {
           </Text>
         </View>
       </View>
-      {user?.id === person.id ? null : (
+      {user?.id === person.id ? (
         <Button
-          kind={isFollowed ? 'outlined' : 'filled'}
-          label={isFollowed ? 'Unfollow' : 'Follow'}
+          kind={requestCount > 0 ? 'filled' : 'outlined'}
+          label={requestCount > 0 ? formatCount(requestCount, 'follow request') : 'Followers'}
+          onPress={() => navigation.navigate('Followers')}
+        />
+      ) : (
+        <Button
+          kind={hasAsked ? 'outlined' : 'filled'}
+          label={nameFollowButton(profile)}
           busy={isBusy}
           onPress={user ? toggle : () => navigation.navigate('SignIn')}
         />

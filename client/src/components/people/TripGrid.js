@@ -41,9 +41,7 @@ function TripTile({ trip }) {
           {mark ? <Chip label={mark.label} icon={mark.icon} /> : null}
         </View>
       </View>
-      <Text style={text.heading} numberOfLines={2}>
-        {trip.title}
-      </Text>
+      <Text style={text.heading}>{trip.title}</Text>
       <Text style={text.secondary} numberOfLines={1}>
         {trip.owner ? `@${trip.owner.handle}` : formatDateRange(trip.startDate, trip.endDate)}
       </Text>

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { useMembers } from '../../stores/remote';
+import { useMembers } from '../../stores/members';
 import { useSession } from '../../stores/session';
 import { leaveTrip, removeBuddy } from '../../stores/sharing';
 import { useUploads } from '../../stores/uploads';
@@ -12,28 +12,33 @@ import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 import { useAction } from '../common/useAction';
+import { useWatch } from '../common/useWatch';
 import { PersonRow } from '../people/PersonRow';
 import { InviteForm } from './InviteForm';
 
 const NOTES = { pending: 'Invited', accepted: 'Buddy', declined: 'Declined' };
+const MAY_BE_OLD = 'You are offline, so this list may have changed.';
+const NOT_SEEN = 'You are offline. The list loads when the connection is back.';
 
 const leaving = ({ total, done }) => ({
   title: 'Leave this trip?',
   message:
     done < total
       ? `${formatCount(total - done, 'photo')} of yours would never be uploaded. Let the uploads finish, or remove those photos, before you leave.`
-      : 'It goes from your trips. The photos that you added stay, unless you remove them first.',
+      : 'It goes from your trips. The photos that you added stay, and you can take them out on your Profile.',
   confirmLabel: 'Leave',
 });
 const removing = ({ displayName }) => ({
   title: `Remove ${displayName}?`,
-  message: 'They can no longer open or change this trip. Any photos that they added stay.',
+  message:
+    'They can no longer open or change this trip. Any photos that they added stay, unless they take them out.',
   confirmLabel: 'Remove',
 });
 
 export function Buddies({ tripId, isOwner, onLeft }) {
   const user = useSession((state) => state.user);
-  const people = useMembers(tripId);
+  const members = useMembers(tripId);
+  useWatch(members);
   const uploads = useUploads(tripId);
   const [going, setGoing] = useState(null);
   const [confirm, isBusy] = useAction(async () => {
@@ -51,8 +56,11 @@ export function Buddies({ tripId, isOwner, onLeft }) {
       <Text role="heading" style={text.heading}>
         Travel Buddies
       </Text>
-      {people
-        .filter((person) => person.id !== user?.id)
+      {members.error?.status === 0 ? (
+        <Text style={text.secondary}>{members.people ? MAY_BE_OLD : NOT_SEEN}</Text>
+      ) : null}
+      {members.people
+        ?.filter((person) => person.id !== user?.id)
         .map((person) => (
           <PersonRow
             key={person.id}

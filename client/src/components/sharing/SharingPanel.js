@@ -1,14 +1,36 @@
 import PropTypes from 'prop-types';
-import { ScrollView, Text } from 'react-native';
+import { Platform, ScrollView, Text, View } from 'react-native';
+import { tripLink } from '../../stores/sharing';
 import { useTrip } from '../../stores/trips';
 import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
+import { Button } from '../common/Button';
 import { audienceWords } from './audienceWords';
 import { Buddies } from './Buddies';
 import { Publishing } from './Publishing';
+import { useShareLink } from './useShareLink';
 import { VisibilityChoice } from './VisibilityChoice';
 
-/** The content of the Share sheet. A buddy gets only who sees the trip, its people and a way out. */
+function Link({ route }) {
+  const share = useShareLink(route);
+  return (
+    <View style={styles.section}>
+      <Button
+        kind="outlined"
+        icon="link-outline"
+        label={Platform.OS === 'web' ? 'Copy link' : 'Send link'}
+        onPress={share}
+      />
+      <Text selectable style={text.secondary} testID="trip-link">
+        {tripLink(route.id)}
+      </Text>
+    </View>
+  );
+}
+
+Link.propTypes = { route: PropTypes.object.isRequired };
+
+/** The content of the Share sheet. A buddy can change nothing here, and may leave. */
 export function SharingPanel({ tripId, navigation }) {
   const { route, isOwner } = useTrip(tripId);
   if (!route) return null;
@@ -20,6 +42,7 @@ export function SharingPanel({ tripId, navigation }) {
         <Text style={text.body}>{audienceWords(route)}</Text>
       )}
       {isOwner ? <Publishing route={route} /> : null}
+      <Link route={route} />
       <Buddies tripId={tripId} isOwner={isOwner} onLeft={() => navigation.popTo('Tabs')} />
     </ScrollView>
   );

@@ -2,20 +2,23 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { VISIBILITIES } from '#core/sharing';
 import { VISIBILITY_LOOKS } from '../../data/visibilities';
+import { useSession } from '../../stores/session';
 import { setVisibility } from '../../stores/sharing';
 import { sharingPanelStyles as styles } from '../../styles/sharing';
 import { text } from '../../theme';
 import { Chip } from '../common/Chip';
 import { useAction } from '../common/useAction';
+import { FollowersNote } from './FollowersNote';
 
 function explain({ status, visibility }) {
   const { audience } = VISIBILITY_LOOKS[visibility];
   if (visibility === 'private') return `Seen by ${audience}.`;
   const when = status === 'draft' ? 'Once published, it is seen' : 'Seen';
-  return `${when} by ${audience}. Only buddies get exact positions and times.`;
+  return `${when} by ${audience}. Only buddies get exact positions and times, and a start or end at home shows as the town.`;
 }
 
 export function VisibilityChoice({ route }) {
+  const handle = useSession((state) => state.user?.handle);
   const [choose, isBusy] = useAction((visibility) => setVisibility(route.id, visibility));
   return (
     <View style={styles.section}>
@@ -36,6 +39,7 @@ export function VisibilityChoice({ route }) {
         ))}
       </View>
       <Text style={text.secondary}>{explain(route)}</Text>
+      {route.visibility === 'followers' && handle ? <FollowersNote handle={handle} /> : null}
     </View>
   );
 }

@@ -20,10 +20,12 @@ export function whatPublishEarned({ magnets, photoCount }) {
   return `No magnets yet: they take ${MAGNET_MIN_PHOTOS} uploaded photos, and this trip has ${photoCount}.`;
 }
 
-export function whatPublishDoes({ status, visibility }, wasLive) {
+export function whatStaysInTray({ trayItemIds, items }) {
+  const count = trayItemIds.filter((id) => !items[id].sameShotAs).length;
+  return `“Needs placing” still has ${formatCount(count, 'photo')}. Only placed photos are on the trip page.`;
+}
+
+export function whatPublishDoes({ status }) {
   if (status === 'published') return 'Your changes show on the trip page as you make them.';
-  if (wasLive && visibility !== 'private') {
-    return 'Finished. It is a draft now: followers see it again once you publish.';
-  }
   return `With ${MAGNET_MIN_PHOTOS} photos or more, publishing earns a magnet for each city and country.`;
 }

@@ -7,16 +7,21 @@ import { formatKm } from '../../utils/format';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-const NIGHT = { icon: 'moon', words: 'Overnight', testID: 'leg-overnight' };
+function describePause([before, after]) {
+  const words = after - before > 1 ? `${after - before} days later` : 'Overnight';
+  return { icon: 'moon', words, testID: 'leg-overnight' };
+}
 
 function describeLeg({ mode, distanceKm }) {
   const { icon, label } = TRANSPORT_MODES[mode];
-  return { icon, words: `${label} · ${formatKm(distanceKm)}`, testID: `leg-icon-${mode}` };
+  // Non-members get whole kilometres, so for them a short walk has no length.
+  const words = distanceKm < 0.05 ? label : `${label} · ${formatKm(distanceKm)}`;
+  return { icon, words, testID: `leg-icon-${mode}` };
 }
 
-/** The row before `stop`: its leg or, if there is none, a night spent in the same place. */
-export function LegRow({ leg, stop, onLegPress }) {
-  const { icon, words, testID } = leg ? describeLeg(leg) : NIGHT;
+/** The row before `stop`: its leg or, if there is none, the `days` between two stays in one place. */
+export function LegRow({ leg, stop, days, onLegPress }) {
+  const { icon, words, testID } = leg ? describeLeg(leg) : describePause(days);
   const onPress = leg && onLegPress && (() => onLegPress(leg));
   const Row = onPress ? Touchable : View;
   return (
@@ -40,5 +45,6 @@ export function LegRow({ leg, stop, onLegPress }) {
 LegRow.propTypes = {
   leg: PropTypes.object,
   stop: PropTypes.object.isRequired,
+  days: PropTypes.arrayOf(PropTypes.number),
   onLegPress: PropTypes.func,
 };

@@ -17,6 +17,7 @@ export function PhotoSheet({ route, itemId, onShow }) {
   );
   return (
     <Sheet
+      isTall
       title={route.stops.find(({ id }) => id === item.stopId).name}
       onClose={() => onShow(null)}
     >

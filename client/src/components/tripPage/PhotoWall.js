@@ -4,12 +4,16 @@ import { photoWallStyles as styles } from '../../styles/tripPage';
 import { Touchable } from '../common/Touchable';
 import { TripPhoto } from '../photos/TripPhoto';
 
-const COLUMNS = 3;
+const COLUMNS = 2;
+const KINDS = { photo: 'Photo', video: 'Video' };
 
 /** Every photo on the route, in travel order. A stack shows as its best file. */
 export function PhotoWall({ route, header, onPhotoPress }) {
   const photos = route.stops.flatMap((stop) =>
-    stop.shotIds.map((id, at) => ({ id, label: `Photo ${at + 1}, ${stop.name}` })),
+    stop.shotIds.map((id, at) => ({
+      id,
+      label: `${KINDS[route.items[id].kind]} ${at + 1}, ${stop.name}`,
+    })),
   );
   return (
     <FlatList

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { useMembers } from '../../stores/remote';
+import { useMembers } from '../../stores/members';
 import { tripBylineStyles as styles } from '../../styles/tripPage';
 import { text } from '../../theme';
 import { Avatar } from '../account/Avatar';
@@ -10,11 +10,11 @@ import { Touchable } from '../common/Touchable';
 /** Who went on the trip. Each leads to their profile. */
 export function TripByline({ tripId }) {
   const navigation = useNavigation();
-  const people = useMembers(tripId);
+  const { people } = useMembers(tripId);
   return (
     <View style={styles.people}>
       {people
-        .filter((person) => person.inviteState === 'accepted' && person.handle)
+        ?.filter((person) => person.inviteState === 'accepted' && person.handle)
         .map((person) => (
           <Touchable
             key={person.id}

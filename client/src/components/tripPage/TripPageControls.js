@@ -2,25 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { accessTo } from '#core/sharing';
-import { shareLink } from '../../services/device/link';
-import { notify } from '../../stores/notices';
-import { tripLink } from '../../stores/sharing';
 import { tripPageControlsStyles as styles } from '../../styles/tripPage';
 import { goBack } from '../../utils/goBack';
 import { IconButton } from '../common/IconButton';
-import { useAction } from '../common/useAction';
-
-const MEMBERS_ONLY = 'Only you and your buddies can open that link for now.';
+import { useShareLink } from '../sharing/useShareLink';
 
 export function TripPageControls({ route, isMember }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const [share] = useAction(async () => {
-    const outcome = await shareLink(tripLink(route.id));
-    const warning = accessTo(route, { isFollower: true }) ? null : MEMBERS_ONLY;
-    if (outcome || warning) notify([outcome, warning].filter(Boolean).join(' '));
-  });
+  const share = useShareLink(route);
   const edit = () => navigation.navigate('TripEditor', { tripId: route.id }, { pop: true });
 
   return (

@@ -8,6 +8,7 @@ import { text } from '../../theme';
 import { formatDateRange } from '../../utils/format';
 import { Chip } from '../common/Chip';
 import { Sheet } from '../common/Sheet';
+import { FinishTrip } from '../sharing/FinishTrip';
 import { SharingPanel } from '../sharing/SharingPanel';
 import { Figures } from '../trip/Figures';
 
@@ -21,7 +22,7 @@ export function TripPageHeading({ route, isOwner }) {
     <View style={styles.heading}>
       <View style={styles.top}>
         <View style={styles.words}>
-          <Text role="heading" style={text.title} numberOfLines={2} testID="page-title">
+          <Text role="heading" style={text.title} testID="page-title">
             {route.title}
           </Text>
           <Text style={text.secondary}>
@@ -33,6 +34,7 @@ export function TripPageHeading({ route, isOwner }) {
         ) : null}
       </View>
       <Figures route={route} />
+      {isOwner ? <FinishTrip route={route} /> : null}
       {isSharing ? (
         <Sheet title="Share" onClose={() => setIsSharing(false)} testID="share-sheet">
           <SharingPanel tripId={route.id} navigation={navigation} />

@@ -17,6 +17,8 @@ export const inviteBuddy = (tripId, handle) =>
   api(`${tripPath(tripId)}/people`, { method: 'POST', body: { handle } });
 export const removeMember = (tripId, userId) =>
   api(`${tripPath(tripId)}/people/${userId}`, { method: 'DELETE' });
+export const fetchLeftTrips = (options) => api('/me/left-trips', options);
+export const takeOutPhotos = (tripId) => api(`/me/left-trips/${tripId}`, { method: 'DELETE' });
 export const fetchInvites = (options) => api('/invites', options);
 export const answerInvite = (tripId, answer) =>
   api(`/invites/${tripId}`, { method: 'PUT', body: { answer } });
@@ -25,5 +27,11 @@ export const fetchPublicTrips = (after, options) => api(withQuery('/explore', { 
 export const findPeople = (q, options) => api(withQuery('/people', { q }), options);
 export const fetchProfile = (handle, options) => api(personPath(handle), options);
 export const fetchMagnets = (handle, options) => api(`${personPath(handle)}/magnets`, options);
+export const fetchFollows = (list, after, options) =>
+  api(withQuery(`/me/follows/${list}`, { after }), options);
+export const decideOnFollower = (userId, decision) =>
+  api(`/me/followers/${userId}`, { method: 'PUT', body: { decision } });
+export const setApproval = (approvesFollowers) =>
+  api('/me/approval', { method: 'PUT', body: { approvesFollowers } });
 export const setFollowing = (handle, isFollowing) =>
   api(`${personPath(handle)}/follow`, { method: isFollowing ? 'PUT' : 'DELETE' });

@@ -10,7 +10,8 @@ let hasServerAgreed = false;
 const callTrips = (path, options) =>
   api(path, { ...options, headers: { 'Trip-Format': String(TRIP_FORMAT) } });
 
-export const fetchTrip = (tripId, options) => api(tripPath(tripId), options);
+export const fetchTrip = (tripId, known, options) =>
+  api(withQuery(tripPath(tripId), { known }), options);
 
 /** Release 0.1.0 refuses no format, and is known by naming none. */
 export async function fetchTrips(options) {

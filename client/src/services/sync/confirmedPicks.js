@@ -113,6 +113,7 @@ export function createConfirmedPicks(userId) {
     release,
     setUploaded,
     listItemIds,
+    has: (tripId, itemId) => Boolean(findPick(tripId, itemId)),
     /** Rises with every change but `setUploaded`. */
     revision: () => revision,
     tripIds: () => [...trips.keys()],

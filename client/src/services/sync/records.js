@@ -8,7 +8,7 @@ import { removeVideos } from '../device/studioFiles';
 const FORMAT = 1;
 // The outbox goes last: should the app die halfway, a queued deletion is still there to finish.
 const KINDS = [
-  ...['posters', 'video-projects', 'pictures', 'picks'],
+  ...['posters', 'video-projects', 'members', 'pictures', 'picks'],
   ...['deletions', 'journal', 'copies', 'outbox'],
 ];
 

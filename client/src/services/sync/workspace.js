@@ -203,7 +203,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   const listLoaded = list.load();
   const picksLoaded = listLoaded.then(() => picks.load()).catch(orLog('Reading picks'));
   const started = listLoaded.then(resume);
-  keepPicturesFor(userId, list.get);
+  keepPicturesFor(userId, list.get, (...ids) => picksLoaded.then(() => picks.has(...ids)));
 
   return {
     userId,
