@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import express, { Router } from 'express';
@@ -17,8 +18,9 @@ const previewTrip = (context) => async (request, response, next) => {
   const { data: tripId } = z.uuid().safeParse(request.params.tripId);
   const origin = `${request.protocol}://${request.host}`;
   const tags = tripId && (await writePreviewTags(context, tripId, origin));
-  if (!tags) return next();
-  const page = await readFile(path.join(context.config.webDir, 'index.html'), 'utf8');
+  const file = path.join(context.config.webDir, 'index.html');
+  if (!tags || !existsSync(file)) return next();
+  const page = await readFile(file, 'utf8');
   // Replaced by a function, or a "$&" in a title would be taken for a pattern.
   const tagged = page.replace('</head>', (end) => tags + end);
   return response.set('Cache-Control', 'no-store').type('html').send(tagged);
