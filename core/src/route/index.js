@@ -6,6 +6,7 @@ export { applyEdit, applyInParts } from './edits/apply.js';
 export { lastUndoable, undoableItemIds } from './edits/undo.js';
 export { Refusal } from './edits/refusal.js';
 export { stopNameSchema, titleSchema } from './edits/fields.js';
+export { listOf } from './edits/lists.js';
 export { editSchema } from './edits/schema.js';
 export { checkAgainstClock } from './futureTimes.js';
 export { readCapture, createItem } from './items.js';

@@ -7,6 +7,7 @@ import {
   MAX_TRIP_ITEMS,
   SHOWS_SOMETHING,
 } from '../rules.js';
+import { listOf } from './lists.js';
 
 /** One line of the user's text, however it was typed or pasted. */
 const line = (what) =>
@@ -22,8 +23,8 @@ export const stopNameSchema = line('name');
 
 // Ids name files, and some file systems ignore case.
 export const id = z.uuid().lowercase();
-export const itemIds = z.array(id).min(1).max(MAX_TRIP_ITEMS);
-export const stopRef = z.array(id).min(1).max(10);
+export const itemIds = listOf(id, MAX_TRIP_ITEMS);
+export const stopRef = listOf(id, 10);
 export const camera = z.string().max(100).nullable();
 export const lat = z.number().min(-90).max(90);
 export const lon = z.number().min(-180).max(180);

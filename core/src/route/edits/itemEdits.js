@@ -7,6 +7,7 @@ import { findStop } from '../stopRefs.js';
 import { cameraKey } from '../trip.js';
 import { admit } from './admission.js';
 import * as field from './fields.js';
+import { listOf } from './lists.js';
 import { keepRemains, releaseGuesses } from './keeping.js';
 import { Refusal } from './refusal.js';
 import { always, toOwnCamera, toOwnItems } from './rights.js';
@@ -60,7 +61,7 @@ function shiftClock(trip, edit) {
 
 export const ITEM_EDITS = {
   addItems: {
-    fields: { items: z.array(field.item).min(1).max(MAX_TRIP_ITEMS) },
+    fields: { items: listOf(field.item, MAX_TRIP_ITEMS) },
     buddyMay: always,
     apply: addItems,
     isFinal: true,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_BATCH_EDITS } from '../rules.js';
 import { EDITS } from './catalog.js';
 import { id } from './fields.js';
+import { listOf } from './lists.js';
 
 const describeEdit = ([type, { fields }]) =>
   z.object({ id, type: z.literal(type), undoable: z.boolean().optional(), ...fields });
@@ -15,5 +16,5 @@ const batched = oneOf(entries.filter(([, { isFinal }]) => !isFinal));
 export const editSchema = oneOf([
   ...entries,
   ['createTrip', { fields: { tripId: id, status: z.enum(['draft', 'live']) } }],
-  ['batch', { fields: { edits: z.array(batched).min(1).max(MAX_BATCH_EDITS) } }],
+  ['batch', { fields: { edits: listOf(batched, MAX_BATCH_EDITS) } }],
 ]);

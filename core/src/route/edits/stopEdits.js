@@ -6,6 +6,7 @@ import { layOutTrip } from '../layout.js';
 import { MODES } from '../rules.js';
 import { legEnds, legKey } from '../trip.js';
 import * as field from './fields.js';
+import { listOf } from './lists.js';
 import {
   assign,
   keep,
@@ -95,7 +96,7 @@ export function setModes(trip, legs) {
   return write(keepInPlace(trip, ends.flat()), 'legModes', rows);
 }
 
-export const stopRun = z.array(field.stopRef).min(2).max(1000);
+export const stopRun = listOf(field.stopRef, 1000, 2);
 export const legFields = { from: field.stopRef, to: field.stopRef, mode: z.enum(MODES) };
 
 export const STOP_EDITS = {

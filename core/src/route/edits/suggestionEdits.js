@@ -6,11 +6,12 @@ import { MAX_TRIP_ITEMS } from '../rules.js';
 import { findStop } from '../stopRefs.js';
 import * as field from './fields.js';
 import { keepAll, requireStop } from './keeping.js';
+import { listOf } from './lists.js';
 import { always, never, toOwnItems } from './rights.js';
 import { legFields, mergeRuns, setModes, stopRun } from './stopEdits.js';
 import { write } from './tables.js';
 
-const many = (each) => z.array(each).min(1).max(MAX_TRIP_ITEMS);
+const many = (each) => listOf(each, MAX_TRIP_ITEMS);
 
 /** A photo that somebody has placed meanwhile stays where it is. */
 function placeFromTray(trip, { placings }) {
