@@ -5,13 +5,12 @@ import express from 'express';
 import { notAvailable } from './errors.js';
 import { answerErrors } from './middleware/answerErrors.js';
 import { identify } from './middleware/auth.js';
+import { queueLargeBodies, readJson } from './middleware/bodies.js';
+import { freeRoomToWrite } from './middleware/room.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
+import { answerHealth } from './routes/health.js';
 import { API_ROUTES } from './routes/index.js';
 import { webAppRoutes } from './routes/webApp.js';
-
-const visitorJson = express.json({ limit: '16kb' });
-const userJson = express.json({ limit: '8mb' });
-const readJson = (request, ...rest) => (request.user ? userJson : visitorJson)(request, ...rest);
 
 // Every answer is compressed on the fly. This level is 3% larger for a third of the work.
 const QUICKLY = { level: 1, brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } } };
@@ -42,16 +41,15 @@ export function createApp(context) {
   // Any origin may call: a token travels in a header that the caller sets, never in a cookie.
   app.use(logRequests(log), securityHeaders(), cors({ maxAge: 600 }));
 
-  app.get('/health', keepOutOfCaches, async (_request, response) => {
-    await db.raw('select 1');
-    response.json({ status: 'ok' });
-  });
+  app.get('/health', keepOutOfCaches, answerHealth(context));
   const routers = API_ROUTES.map((routes) => routes(context));
   app.use(
     '/api',
     compression(QUICKLY),
     keepOutOfCaches,
+    freeRoomToWrite(config),
     identify(db),
+    queueLargeBodies(),
     readJson,
     routers,
     refuseUnknown,

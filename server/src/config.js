@@ -9,11 +9,14 @@ const settingsSchema = z
   .object({
     PORT: whole.max(65535).default(3000),
     HOST: z.string().optional(),
+    API_URL: z.url('must be an address such as https://trips.example.com').optional(),
     DATA_DIR: z.string().default('.data'),
     DATABASE_URL: z.string().startsWith('postgres', 'must be a postgres:// address').optional(),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
     TRUST_PROXY: whole.default(0),
+    SIGN_UP: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
     SIGN_UPS_PER_HOUR: whole.default(200),
+    QUOTA_GB: z.coerce.number('must be a number').positive('must be above 0').default(50),
     LANDMARK_MODEL: z
       .string()
       .regex(/^\w[\w.-]*\/\w[\w.-]*$/, 'must be a name such as owner/model')
@@ -29,6 +32,12 @@ const settingsSchema = z
     path: ['OIDC_ISSUER'],
     error: 'and OIDC_CLIENT_ID must be set together',
   });
+
+/** Where a browser on this machine finds the server. */
+export function formatUrl(host, port) {
+  if (!host || host === '0.0.0.0') return `http://localhost:${port}`;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
 
 const readProvider = (env) => ({
   issuer: env.OIDC_ISSUER,
@@ -54,13 +63,16 @@ export function readConfig(variables) {
   return {
     port: env.PORT,
     host: env.HOST,
+    publicUrl: env.API_URL?.replace(/\/+$/, '') ?? formatUrl(env.HOST, env.PORT),
     dataDir,
     databaseUrl: env.DATABASE_URL,
     databaseFile: path.join(dataDir, 'trip-route.sqlite'),
     webDir: fileURLToPath(new URL('../../client/dist', import.meta.url)),
     logLevel: env.LOG_LEVEL,
     trustProxy: env.TRUST_PROXY,
+    canSignUp: env.SIGN_UP === 'open',
     signUpsPerHour: env.SIGN_UPS_PER_HOUR,
+    quotaBytes: Math.round(env.QUOTA_GB * 1e9),
     landmarkModel: readLandmarkModel(env, dataDir),
     provider: env.OIDC_ISSUER ? readProvider(env) : null,
   };

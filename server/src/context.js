@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import pino from 'pino';
 import { openDatabase } from './database.js';
+import { freeSpareRoom } from './services/disk.js';
 
 /**
  * What routes and services share. Work that goes on between requests registers with `onClose`, and
@@ -8,6 +9,7 @@ import { openDatabase } from './database.js';
  */
 export async function openContext(config, log = pino({ level: config.logLevel, base: null })) {
   await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await freeSpareRoom(config);
   const db = await openDatabase(config);
   const closers = [];
   return {

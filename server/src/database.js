@@ -59,3 +59,5 @@ export async function emptyLog(db) {
 
 export const isUniqueViolation = ({ code }) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
+
+export const isDiskFull = ({ code }) => ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(code);

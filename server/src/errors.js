@@ -19,3 +19,9 @@ export const appOutdated = () =>
 
 export const serverOutdated = () =>
   new HttpError(409, 'server_outdated', 'The server needs an update. Your trips are safe.');
+
+export const storageFull = () =>
+  new HttpError(507, 'storage_full', 'The server has no storage left. Try again later.');
+
+export const signUpClosed = () =>
+  new HttpError(403, 'sign_up_closed', 'This server takes no new accounts. Ask whoever runs it.');

@@ -16,6 +16,8 @@ try {
   const shutDown = once(() => stop().then(() => process.exit(0)));
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
   console.log(`Trip Route is running at ${url}`);
+  if (!process.env.HOST)
+    console.log('It serves this machine alone. For a phone, set HOST=0.0.0.0.');
 } catch (error) {
   console.error(`Trip Route could not start. ${describeFailure(error)}`);
   process.exit(1);

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createApp } from './app.js';
+import { formatUrl } from './config.js';
 import { keepHouse } from './services/housekeeping.js';
 import { startMeasuring } from './services/looks/queue.js';
 
+const LOOPBACK = '127.0.0.1';
 const GRACE_MS = 10_000;
 const SWEEP_MS = 50;
 
@@ -12,7 +14,7 @@ export async function listen(context) {
   const { port, host } = context.config;
   // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
   const server = http.createServer({ keepAliveTimeout: 65_000 }, createApp(context));
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host ?? LOOPBACK), 'listening');
   keepHouse(context);
   startMeasuring(context);
 
@@ -25,6 +27,5 @@ export async function listen(context) {
     await context.close();
   }
 
-  const name = host?.includes(':') ? `[${host}]` : host;
-  return { url: `http://${name ?? 'localhost'}:${server.address().port}`, stop };
+  return { url: formatUrl(host, server.address().port), stop };
 }

@@ -6,7 +6,14 @@ import path from 'node:path';
 import { ROOT } from '../paths.js';
 
 // Set but empty, so that a developer's .env cannot point a flow at their own data or provider.
-const BLANK = { DATABASE_URL: '', OIDC_ISSUER: '', OIDC_CLIENT_ID: '', SIGN_UPS_PER_HOUR: '' };
+const BLANK = {
+  DATABASE_URL: '',
+  OIDC_ISSUER: '',
+  OIDC_CLIENT_ID: '',
+  SIGN_UPS_PER_HOUR: '',
+  SIGN_UP: '',
+  QUOTA_GB: '',
+};
 
 function waitForAddress(child) {
   return new Promise((resolve, reject) => {
@@ -40,6 +47,7 @@ export async function startBackend(env = {}, root = ROOT) {
         env: { ...process.env, ...BLANK, ...place, ...env, ...more },
         stdio: ['ignore', 'pipe', 'inherit'],
       });
+      backend.pid = child.pid;
       backend.url = await waitForAddress(child);
     },
     stop: () => end('SIGTERM'),

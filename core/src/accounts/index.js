@@ -4,6 +4,9 @@ import { SHOWS_SOMETHING } from '../route/rules.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
+/** How many of its ended sessions a device reports in one call. */
+export const MAX_DEPARTURES = 100;
+
 const ONE_LINE = /^\P{Cc}*$/u;
 const INVALID_EMAIL = 'Enter a valid email address.';
 
@@ -23,6 +26,12 @@ export const signInSchema = z.object({ email, password: password.min(1, 'Enter y
 export const signUpSchema = z.object({
   email,
   password: password.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+});
+
+export const newPasswordSchema = signUpSchema.pick({ password: true });
+
+export const passwordChangeSchema = newPasswordSchema.extend({
+  currentPassword: signInSchema.shape.password,
 });
 
 /**

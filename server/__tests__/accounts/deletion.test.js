@@ -76,6 +76,18 @@ test('a buddy who added no photo leaves no trace in the trip either', async () =
   expect(await tablesNaming(ben.id)).toEqual([]);
 });
 
+test('a deleted account is told apart from one that a restored backup never knew', async () => {
+  const users = [await server.newUser(), await server.newUser(), await server.newUser()];
+  const [deleted, unknown] = users;
+  await deleted.delete('/api/me').expect(204);
+  await server.db('users').where({ id: unknown.id }).delete();
+
+  const departures = users.map(({ id }) => ({ userId: id, tokenDigest: '0'.repeat(64) }));
+  const { body } = await server.visitor.post('/api/auth/departures').send({ departures });
+  expect(body).toEqual({ deletedUserIds: [deleted.id] });
+  expect(JSON.stringify(await server.db('deleted_users'))).not.toContain(deleted.id);
+});
+
 const onSqlite = process.env.TEST_DATABASE_URL ? test.skip : test;
 
 onSqlite('what is deleted cannot be read from the database’s files', async () => {

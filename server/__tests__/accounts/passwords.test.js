@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { startReset } from '../../src/services/passwordChanges.js';
 import { callerOf, serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
@@ -71,4 +73,54 @@ test('a session lasts while it is used, and ends after half a year without use',
   }
   await age(181);
   expect((await user.get('/api/me')).status).toBe(401);
+});
+
+test('a device that signed out offline ends its session later, without the token', async () => {
+  const [phone, other] = [await server.newUser(), await server.newUser()];
+  const tokenDigest = createHash('sha256').update(phone.token).digest('hex');
+  await post('departures', { departures: [{ userId: phone.id, tokenDigest }] }).expect(200);
+  await phone.get('/api/me').expect(401);
+  await other.get('/api/me').expect(200);
+});
+
+test('changing the password takes the current one, and ends other sessions and links', async () => {
+  const phone = callerFrom(await signUp('fay@example.com'));
+  const tablet = callerFrom(await signIn('fay@example.com'));
+  const token = await startReset(server.db, 'fay@example.com');
+  const change = (currentPassword, password) =>
+    phone.put('/api/me/password').send({ currentPassword, password });
+
+  expect((await change('a guess', 'battery staple').expect(403)).body.error.code).toBe(
+    'wrong_password',
+  );
+  await change(PASSWORD, 'short').expect(400);
+  await tablet.get('/api/me').expect(200);
+  await change(PASSWORD, 'battery staple').expect(204);
+
+  await phone.get('/api/me').expect(200);
+  await tablet.get('/api/me').expect(401);
+  await signIn('fay@example.com').expect(401);
+  await signIn('fay@example.com', 'battery staple').expect(200);
+  await post('reset-password', { token, password: PASSWORD }).expect(410);
+});
+
+test('only the newest link resets a password, once and within a day', async () => {
+  const stolen = callerFrom(await signUp('gus@example.com'));
+  const start = () => startReset(server.db, 'gus@example.com');
+  const reset = (token, password = 'battery staple') => post('reset-password', { token, password });
+  const stale = await start();
+  await server.db('password_resets').decrement('expires_at', 86_400_000);
+  await reset(stale).expect(410);
+  const [replaced, token] = [await start(), await start()];
+  expect(JSON.stringify(await server.db('password_resets'))).not.toContain(token);
+  await reset(replaced).expect(410);
+  await reset(token, 'short').expect(400);
+
+  const answers = await Promise.all([reset(token), reset(token)]);
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 410]);
+  await callerFrom(answers.find(({ ok }) => ok))
+    .get('/api/me')
+    .expect(200);
+  await stolen.get('/api/me').expect(401);
+  await signIn('gus@example.com', 'battery staple').expect(200);
 });

@@ -91,6 +91,6 @@ test('without a provider there is none to offer, and one that is down is named',
   const [none, down] = await Promise.all(servers.map((s) => s.visitor.get('/api/auth/provider')));
   await Promise.all(servers.map((one) => one.stop()));
 
-  expect(none.body).toEqual({ provider: null });
+  expect(none.body).toEqual({ provider: null, canSignUp: true });
   expect(down.body.error.message).toBe('Example ID is not answering. Try again.');
 });

@@ -31,3 +31,11 @@ test('one address makes only so many accounts an hour', async () => {
   }
   expect(statuses).toEqual([201, 201, 429]);
 });
+
+test('a signed-in device has ten guesses at the current password', async () => {
+  const user = await server.newUser();
+  const guess = () =>
+    user.put('/api/me/password').send({ currentPassword: 'no', password: account.password });
+  const answers = await Promise.all(Array.from({ length: 11 }, guess));
+  expect(answers.map(({ status }) => status).sort()).toEqual([...Array(10).fill(403), 429]);
+});

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import http from 'node:http';
@@ -18,6 +18,7 @@ import {
 import { edit, itemAt, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
 
 const ENTRY = fileURLToPath(new URL('../../src/index.js', import.meta.url));
+const COMMAND = fileURLToPath(new URL('../../../bin/trip-route.js', import.meta.url));
 const account = { email: 'ana@example.com', password: 'correct horse' };
 const children = [];
 let database;
@@ -35,8 +36,10 @@ afterEach(async () => {
   await fs.rm(dataDir, { recursive: true });
 });
 
+const listSettings = () => ({ DATA_DIR: dataDir, DATABASE_URL: database.url ?? '' });
+
 function launch(PORT = '0') {
-  const env = { PORT, HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: database.url ?? '' };
+  const env = { PORT, HOST: '127.0.0.1', ...listSettings() };
   children.push(spawn(process.execPath, [ENTRY], { env }));
   return children.at(-1);
 }
@@ -104,4 +107,28 @@ test('a port that is taken is named', async () => {
   expect(await text(launch(port).stderr)).toBe(
     `Trip Route could not start. Port ${port} is in use. Set PORT to another.\n`,
   );
+});
+
+test('reset-password prints a link that the running server takes', async () => {
+  const url = await urlOf(launch());
+  await callerOf(url).post('/api/auth/sign-up').send(account).expect(201);
+  function run(email, more) {
+    const env = { ...listSettings(), API_URL: 'https://trips.example.com/', ...more };
+    return spawnSync(process.execPath, [COMMAND, 'reset-password', email], {
+      env,
+      encoding: 'utf8',
+    });
+  }
+
+  const { stdout } = run('Ana@Example.com');
+  const [, token] = stdout.match(/^https:\/\/trips.example.com\/reset-password\?token=(\S+)\n$/);
+  const reset = { token, password: 'battery staple' };
+  await callerOf(url).post('/api/auth/reset-password').send(reset).expect(200);
+
+  expect(run('ben@example.com')).toMatchObject({
+    status: 1,
+    stderr: 'No account has the address ben@example.com.\n',
+  });
+  const elsewhere = { DATA_DIR: path.join(dataDir, 'other'), DATABASE_URL: '' };
+  expect(run(account.email, elsewhere).stderr).toMatch(/^There is no database in/);
 });

@@ -6,10 +6,11 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import knex from 'knex';
+import sumBy from 'lodash/sumBy.js';
 import { buildRoute } from '#core/route';
 import { emptyDatabase } from '../../../test-support/server/database.js';
 import { callerOf, startTestServer } from '../../../test-support/server/server.js';
-import { edit, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
+import { edit, mediaFiles, mediaPath, sendEdits } from '../../../test-support/server/trips.js';
 
 const MIGRATIONS = { directory: fileURLToPath(new URL('../../src/migrations', import.meta.url)) };
 
@@ -86,4 +87,13 @@ test('a data folder from 0.1.0 opens, with its accounts, trip, pictures and magn
 
   const { body } = await sendEdits(ana, id, [edit('setTitle', { title: 'Italy' })]).expect(200);
   expect(body.trip.details.title).toBe('Italy');
+});
+
+test('the pictures that 0.1.0 stored count towards their accounts’ quotas', async () => {
+  const files = (await mediaFiles({ dataDir })).map((file) => path.join(dataDir, 'media', file));
+  const onDisk = sumBy(await Promise.all(files.map((file) => fs.stat(file))), 'size');
+  const readUse = async (handle) => (await (await signIn(handle)).get('/api/me/storage')).body;
+  const uses = [await readUse('ana'), await readUse('ben')];
+  // Eleven items and one trip are charged beside the files.
+  expect(sumBy(uses, 'usedBytes')).toBe(onDisk + 11 * 1000 + 10_000);
 });

@@ -133,7 +133,7 @@ test('a full disk is named, leaves no part of a file, and the next try works', a
 
 test('a picture that arrives after its trip was deleted leaves no file', async () => {
   await ana.delete(`/api/trips/${id}`).expect(204);
-  const storing = storePicture(server.context, { tripId: id, itemId }, await jpeg());
+  const storing = storePicture(server.context, { tripId: id, itemId }, await jpeg(), ana.id);
   await expect(storing).rejects.toMatchObject({ status: 404 });
   expect(await mediaFiles(server, id)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { ZodError } from 'zod';
-import { HttpError } from '../errors.js';
+import { isDiskFull } from '../database.js';
+import { HttpError, storageFull } from '../errors.js';
 
 function invalid({ issues: [{ path, message }] }) {
   const field = path.length > 0 ? `${path.join('.')}: ` : '';
@@ -9,6 +10,7 @@ function invalid({ issues: [{ path, message }] }) {
 function toRefusal(error) {
   if (error instanceof HttpError) return error;
   if (error instanceof ZodError) return invalid(error);
+  if (isDiskFull(error)) return storageFull();
   if (error.type === 'entity.too.large') {
     return new HttpError(413, 'too_large', `The request is larger than ${error.limit} bytes.`);
   }

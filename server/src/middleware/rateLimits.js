@@ -37,3 +37,7 @@ export const limitPasswordGuesses = (context) => [
   }),
   failures(context, 'email', { limit: 100, keyGenerator: emailOf }),
 ];
+
+/** A borrowed phone must not be a way to guess its owner's password. */
+export const limitGuessesByUser = (context) =>
+  failures(context, 'user', { limit: 10, keyGenerator: (request) => request.user.id });

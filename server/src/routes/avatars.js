@@ -1,18 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { notAvailable } from '../errors.js';
-import { requireUser } from '../middleware/auth.js';
-import { findAvatar, saveAvatar } from '../services/avatars.js';
-
-const avatarSchema = z.object({ jpeg: z.base64().max(4_000_000) });
+import { findAvatar } from '../services/avatars.js';
 
 export function avatarRoutes({ db }) {
   const router = Router();
-
-  router.put('/me/avatar', requireUser, async (request, response) => {
-    const bytes = Buffer.from(avatarSchema.parse(request.body).jpeg, 'base64');
-    response.json({ user: await saveAvatar(db, request.user.id, bytes) });
-  });
 
   router.get('/avatars/:avatarId', async (request, response) => {
     const jpeg = await findAvatar(db, z.uuid().parse(request.params.avatarId));

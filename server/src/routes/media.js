@@ -1,5 +1,6 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
+import { listOf } from '#core/route';
 import { MAX_SLOTS_PER_CALL, PICTURE_SIDES } from '#core/sync';
 import { HttpError, notAvailable } from '../errors.js';
 import { requireUser } from '../middleware/auth.js';
@@ -19,7 +20,7 @@ const MEDIA = '/trips/:tripId/media';
 const ITEM = `${MEDIA}/:itemId`;
 const MAX_BYTES = 20 * 2 ** 20;
 
-const itemsSchema = z.object({ itemIds: z.array(z.uuid()).min(1).max(MAX_SLOTS_PER_CALL) });
+const itemsSchema = z.object({ itemIds: listOf(z.uuid(), MAX_SLOTS_PER_CALL) });
 const wantedSchema = z.object({ check: z.uuid().optional() });
 const pictureSchema = z.object({ size: z.enum(Object.keys(PICTURE_SIDES)).default('full') });
 const readBytes = express.raw({ type: () => true, limit: MAX_BYTES, inflate: false });
@@ -66,7 +67,8 @@ export function mediaRoutes(context) {
 
   router.put(ITEM, asUploader, requireSlot, readBytes, async ({ params, body }, response) => {
     // Devices keep what they have fetched, so a picture never changes once it is uploaded.
-    if (response.locals.rows[0].state !== 'uploaded') await storePicture(context, params, body);
+    const [row] = response.locals.rows;
+    if (row.state !== 'uploaded') await storePicture(context, params, body, row.added_by);
     response.status(204).end();
   });
 

@@ -18,7 +18,8 @@ export function providerRoutes(context) {
   const router = Router();
 
   router.get('/auth/provider', async (_request, response) => {
-    response.json({ provider: provider && (await provider.describe()) });
+    const { canSignUp } = config;
+    response.json({ provider: provider && (await provider.describe()), canSignUp });
   });
 
   // Providers return only to web addresses, so the phone's browser comes back through here.
@@ -29,7 +30,7 @@ export function providerRoutes(context) {
   router.post('/auth/provider', limitFailuresByAddress(context), async (request, response) => {
     if (!provider) throw notAvailable();
     const identity = await provider.identityOf(grantSchema.parse(request.body));
-    const user = await userWithIdentity(db, identity);
+    const user = await userWithIdentity(db, identity, config.canSignUp);
     response.json({ token: await startSession(db, user.id), user });
   });
 

@@ -1,11 +1,12 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { listOf } from '#core/route';
 import { requireUser } from '../middleware/auth.js';
 import { joinTripWith, splitTripAt } from '../services/tripReshaping.js';
 import { requireId } from './ids.js';
 
 const id = z.uuid().lowercase();
-const splitSchema = z.object({ newTripId: id, stop: z.array(id).min(1).max(10) });
+const splitSchema = z.object({ newTripId: id, stop: listOf(id, 10) });
 const joinSchema = z.object({ otherTripId: id });
 
 export function reshapingRoutes(context) {

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { listOf } from '#core/route';
 import { requireUser } from '../middleware/auth.js';
 import { findStanding, refuseIfBehind } from '../services/tripStanding.js';
 import { requireId } from './ids.js';
@@ -8,7 +9,10 @@ const seenSchema = z.object({
   lastEditId: z.uuid().optional(),
   updatedAt: z.coerce.number().optional(),
 });
-const standingSchema = z.object({ ownerId: z.uuid(), editIds: z.array(z.uuid()).default([]) });
+const standingSchema = z.object({
+  ownerId: z.uuid(),
+  editIds: listOf(z.uuid(), Infinity, 0).default([]),
+});
 
 /** Must come before the trip's own routes, so that no edit is applied to a trip that is behind. */
 export function restoringRoutes({ db }) {

@@ -1,8 +1,9 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { TRIP_FORMAT } from '#core/route';
+import { listOf, TRIP_FORMAT } from '#core/route';
 import { MAX_EDITS_PER_CALL } from '#core/sync';
 import { requireUser } from '../middleware/auth.js';
+import { requireRoomForEdits } from '../middleware/room.js';
 import { requireSameFormat } from '../middleware/tripFormat.js';
 import { requireOwner } from '../services/tripAccess.js';
 import { applyEdits } from '../services/tripEdits.js';
@@ -13,10 +14,7 @@ import { requireId } from './ids.js';
 const readSchema = z.object({ known: z.uuid().optional() });
 // Each edit is checked by itself later, so that a bad one does not hold up the others.
 const editsSchema = readSchema.extend({
-  edits: z
-    .array(z.looseObject({ id: z.uuid() }))
-    .min(1)
-    .max(MAX_EDITS_PER_CALL),
+  edits: listOf(z.looseObject({ id: z.uuid() }), MAX_EDITS_PER_CALL),
 });
 
 export function tripRoutes(context) {
@@ -34,7 +32,9 @@ export function tripRoutes(context) {
   });
 
   router.post('/trips/:tripId/edits', requireUser, async ({ params, body, user }, response) => {
-    response.json(await applyEdits(context, params.tripId, user, editsSchema.parse(body)));
+    const call = editsSchema.parse(body);
+    await requireRoomForEdits(context, user, call.edits);
+    response.json(await applyEdits(context, params.tripId, user, call));
   });
 
   router.delete('/trips/:tripId', requireUser, async ({ params, user }, response) => {

@@ -1,31 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { HttpError } from '../errors.js';
-import { toAccount } from './people.js';
 
-const SIDE = 256;
-const MAX_PIXELS = 25_000_000;
-const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-
-/** Upright and square. sharp writes no metadata unless it is asked to. */
-async function cropSquare(bytes) {
-  const refuse = (cause) => {
-    throw new HttpError(400, 'not_an_image', 'Send a JPEG of at most 25 megapixels.', { cause });
-  };
-  if (!bytes.subarray(0, 3).equals(JPEG_START)) refuse();
-  const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true });
-  return image.resize(SIDE, SIDE).jpeg().toBuffer().catch(refuse);
-}
-
-/** Each picture gets a new id, so that no cache can show the one before it. */
-export async function saveAvatar(db, userId, bytes) {
-  const jpeg = await cropSquare(bytes);
-  return db.transaction(async (trx) => {
-    await trx('avatars').insert({ user_id: userId, jpeg }).onConflict('user_id').merge();
-    const change = { avatar_id: randomUUID() };
-    const [row] = await trx('users').where({ id: userId }).update(change).returning('*');
-    return toAccount(row);
-  });
+/**
+ * Stores a user's picture, or with null removes it. Resolves to its id, which is new each time so
+ * that no cache can show the one before.
+ */
+export async function replaceAvatar(trx, userId, jpeg) {
+  if (jpeg) await trx('avatars').insert({ user_id: userId, jpeg }).onConflict('user_id').merge();
+  else await trx('avatars').where({ user_id: userId }).delete();
+  return jpeg && randomUUID();
 }
 
 export async function findAvatar(db, avatarId) {

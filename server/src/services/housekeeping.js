@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '#core/time';
 import { emptyLog } from '../database.js';
-import { removeDiscardedFolders } from './mediaFiles.js';
+import { holdSpareRoom } from './disk.js';
+import { removeDiscardedFolders, removePartials } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 import { refreshTrips } from './tripRefresh.js';
 
@@ -18,6 +19,7 @@ export async function tidyUp(context, now = Date.now(), signal = undefined) {
   await removeDiscardedFolders(context);
   await closeAbandonedUndo(context, now);
   await emptyLog(context.db);
+  await holdSpareRoom(context.config);
   if (await context.db('trips').first('id'))
     await refreshTrips(context, context.db('trips'), signal);
 }
@@ -25,17 +27,17 @@ export async function tidyUp(context, now = Date.now(), signal = undefined) {
 /** Tidies up at the start and every hour. Several servers may do so at once. */
 export function keepHouse(context) {
   const closing = new AbortController();
+  const logFailure = ({ stack }) => context.log.error({ stack }, 'tidying failed');
+  const sweep = removePartials(context, Date.now(), closing.signal).catch(logFailure);
   let round;
   function begin() {
-    round = tidyUp(context, Date.now(), closing.signal).catch(({ stack }) =>
-      context.log.error({ stack }, 'tidying failed'),
-    );
+    round = tidyUp(context, Date.now(), closing.signal).catch(logFailure);
   }
   begin();
   const timer = setInterval(begin, HOUR_MS).unref();
   context.onClose(() => {
     clearInterval(timer);
     closing.abort();
-    return round;
+    return Promise.all([sweep, round]);
   });
 }

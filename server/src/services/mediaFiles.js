@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import sumBy from 'lodash/sumBy.js';
 import { PICTURE_SIDES } from '#core/sync';
 
 const FOLDERS_AT_ONCE = 500;
@@ -13,11 +14,19 @@ const pathOf = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...p
 export const readPicture = (context, tripId, itemId, size) =>
   fs.readFile(pathOf(context, tripId, itemId, `${size}.jpg`));
 
+const ifMissing = (fallback) => (error) => {
+  if (!['ENOENT', 'ENOTDIR'].includes(error.code)) throw error;
+  return fallback;
+};
+
+/** The bytes of an item's files. */
+export async function weighPictures(context, tripId, itemId) {
+  const stat = (size) => fs.stat(pathOf(context, tripId, itemId, `${size}.jpg`)).catch(ifMissing());
+  return sumBy(await Promise.all(Object.keys(PICTURE_SIDES).map(stat)), 'size') ?? 0;
+}
+
 export async function hasPictures(context, tripId, itemId) {
-  const names = await fs.readdir(pathOf(context, tripId, itemId)).catch((error) => {
-    if (error.code !== 'ENOENT') throw error;
-    return [];
-  });
+  const names = await fs.readdir(pathOf(context, tripId, itemId)).catch(ifMissing([]));
   return Object.keys(PICTURE_SIDES).every((size) => names.includes(`${size}.jpg`));
 }
 
@@ -36,6 +45,22 @@ export async function writePictures(context, tripId, itemId, jpegsBySize) {
     } catch (error) {
       await fs.rm(partial, { force: true });
       throw error;
+    }
+  }
+}
+
+/** Removes the half-written files that a crash has left. Those begun after `before` are in use. */
+export async function removePartials(context, before, signal) {
+  const list = (...ids) => fs.readdir(pathOf(context, ...ids)).catch(ifMissing([]));
+  for (const tripId of await list()) {
+    for (const itemId of await list(tripId)) {
+      if (signal.aborted) return;
+      for (const name of await list(tripId, itemId)) {
+        if (!name.endsWith('.partial')) continue;
+        const file = pathOf(context, tripId, itemId, name);
+        const stats = await fs.stat(file).catch(ifMissing());
+        if (stats?.mtimeMs < before) await fs.rm(file, { force: true });
+      }
     }
   }
 }

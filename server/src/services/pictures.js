@@ -3,11 +3,18 @@ import sharp from 'sharp';
 import { PICTURE_SIDES } from '#core/sync';
 import { HttpError } from '../errors.js';
 
-const MAX_PIXELS = 100_000_000;
+// A baseline JPEG is shrunk as it is read. The other kinds may be held whole, at up to 8 bytes a pixel.
+const MAX_MEGAPIXELS = { baseline: 100, other: 25 };
+const MAX_SIDE = 32_768;
+const AVATAR_SIDE = 256;
 // sharp reads many more formats, some of which, like SVG, are documents.
 const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 // sharp shares Node's four threads with files and compression, which must not wait behind it.
 const inTurn = pLimit(2);
+const oneAtATime = pLimit(1);
+
+// No picture is read twice, so the cache would only hold on to memory.
+sharp.cache(false);
 
 function refuseUnreadable() {
   throw new HttpError(415, 'not_an_image', 'Send a whole JPEG, PNG or WebP image.');
@@ -17,28 +24,43 @@ function refuseUnreadable() {
 async function checkHeader(bytes) {
   if (!Buffer.isBuffer(bytes) || !SIGNATURES.test(bytes.toString('hex', 0, 12))) refuseUnreadable();
   const header = sharp(bytes, { limitInputPixels: false }).metadata();
-  const { width, height } = await header.catch(refuseUnreadable);
-  if (width * height > MAX_PIXELS) {
-    throw new HttpError(413, 'too_large', 'A picture can have up to 100 megapixels.');
+  const { width, height, format, isProgressive } = await header.catch(refuseUnreadable);
+  const { baseline, other } = MAX_MEGAPIXELS;
+  const megapixels = format === 'jpeg' && !isProgressive ? baseline : other;
+  const side = Math.max(width, height);
+  if (width * height > megapixels * 1e6 || side > MAX_SIDE) {
+    const limits = `${baseline} megapixels as a baseline JPEG, ${other} otherwise`;
+    const message = `A picture can have up to ${limits}, and ${MAX_SIDE} pixels a side.`;
+    throw new HttpError(413, 'too_large', message);
   }
-  return Math.max(width, height);
+  return side;
 }
 
-/** Upright and in sRGB. sharp writes no metadata unless it is asked to. */
-const jpegWithin = (bytes, side) =>
+/** Runs `work(side)` in its turn. Pictures larger than the app sends go one at a time. */
+async function withPicture(bytes, work) {
+  const side = await checkHeader(bytes);
+  return side > PICTURE_SIDES.full ? oneAtATime(inTurn, work, side) : inTurn(work, side);
+}
+
+/** Upright, opaque and in sRGB. sharp writes no metadata unless it is asked to. */
+const encode = (bytes, side, fitting = { fit: 'inside', withoutEnlargement: true }) =>
   sharp(bytes, { autoOrient: true })
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, fitting)
     .flatten({ background: '#ffffff' })
     .jpeg({ quality: 82 })
     .toBuffer()
     .catch(refuseUnreadable);
 
 /** `{ full, thumb }`, both encoded afresh, so that nothing but the pixels of an upload is stored. */
-export async function picturesFrom(bytes) {
-  const side = await checkHeader(bytes);
-  return inTurn(async () => {
-    const full = await jpegWithin(bytes, PICTURE_SIDES.full);
-    const thumb = side > PICTURE_SIDES.thumb ? await jpegWithin(full, PICTURE_SIDES.thumb) : full;
+export const encodeUpload = (bytes) =>
+  withPicture(bytes, async (side) => {
+    const full = await encode(bytes, PICTURE_SIDES.full);
+    const thumb = side > PICTURE_SIDES.thumb ? await encode(full, PICTURE_SIDES.thumb) : full;
     return { full, thumb };
   });
-}
+
+/** A small square. An avatar is a field of a request, so a bad one makes that a bad request. */
+export const encodeAvatar = (bytes) =>
+  withPicture(bytes, () => encode(bytes, AVATAR_SIDE, { fit: 'cover' })).catch((error) => {
+    throw error instanceof HttpError ? new HttpError(400, 'not_an_image', error.message) : error;
+  });

@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
-import { hashText } from './digest.js';
+import { isDiskFull } from '../database.js';
+import { hashText, makeToken } from './digest.js';
 import { toAccount } from './people.js';
 
 const DAY = 86_400_000;
@@ -7,7 +7,7 @@ const IDLE_LIMIT = 180 * DAY;
 
 /** Returns the new session's token. Only its digest is stored. */
 export async function startSession(db, userId) {
-  const token = randomBytes(32).toString('base64url');
+  const token = makeToken();
   const now = Date.now();
   await db('sessions')
     .where({ user_id: userId })
@@ -26,7 +26,12 @@ export async function userOfSession(db, token) {
     .where('used_at', '>=', now - IDLE_LIMIT)
     .first('users.*', 'used_at');
   if (!row) return null;
-  if (row.used_at < now - DAY) await db('sessions').where(session).update({ used_at: now });
+  if (row.used_at < now - DAY) {
+    await db('sessions')
+      .where(session)
+      .update({ used_at: now })
+      .catch((error) => isDiskFull(error) || Promise.reject(error));
+  }
   return toAccount(row);
 }
 
@@ -35,4 +40,14 @@ export const endSession = (db, token) =>
     .where({ token_digest: hashText(token) })
     .delete();
 
-export const endAllSessions = (db, userId) => db('sessions').where({ user_id: userId }).delete();
+/** Takes the SHA-256 of tokens in hex, which is all that a device keeps once it has signed out. */
+export function endSessionsByDigest(db, digests) {
+  const stored = digests.map((hex) => Buffer.from(hex, 'hex').toString('base64url'));
+  return db('sessions').whereIn('token_digest', stored).delete();
+}
+
+export const endAllSessions = (db, userId, keptToken = '') =>
+  db('sessions')
+    .where({ user_id: userId })
+    .whereNot({ token_digest: hashText(keptToken) })
+    .delete();

@@ -5,7 +5,8 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { MAX_SLOTS_PER_CALL } from '#core/sync';
-import { forbidden, HttpError, notAvailable } from '../errors.js';
+import { forbidden, notAvailable } from '../errors.js';
+import { requireDiskRoom } from './disk.js';
 import {
   discardFolders,
   hasPictures,
@@ -14,7 +15,8 @@ import {
   removePictures,
   writePictures,
 } from './mediaFiles.js';
-import { picturesFrom } from './pictures.js';
+import { encodeUpload } from './pictures.js';
+import { claimQuota } from './quota.js';
 import { requireMember } from './tripAccess.js';
 
 const UNDER_WAY = ['uploading', 'stored'];
@@ -28,7 +30,7 @@ const pluckIds = (rows) => rows.map((row) => row.item_id);
 async function advance(db, tripId, itemIds, from, to) {
   if (itemIds.length === 0) return [];
   const rows = selectRows(db, tripId, itemIds).whereIn('state', from);
-  return pluckIds(await rows.update({ state: to }, ['item_id']));
+  return pluckIds(await rows.update({ state: to, bytes: null }, ['item_id']));
 }
 
 /** Brings the states of `rows` in line with the disk, and resolves to the rows as they then are. */
@@ -70,14 +72,12 @@ export async function openSlots(context, tripId, rows) {
   return wantedIds;
 }
 
-function refuseOnFullDisk(error) {
-  if (!['ENOSPC', 'EDQUOT'].includes(error.code)) throw error;
-  throw new HttpError(507, 'storage_full', 'The server has no storage left. Try again later.');
-}
-
-export async function storePicture(context, { tripId, itemId }, bytes) {
+export async function storePicture(context, { tripId, itemId }, bytes, userId) {
   const { db } = context;
-  await writePictures(context, tripId, itemId, await picturesFrom(bytes)).catch(refuseOnFullDisk);
+  const jpegs = await encodeUpload(bytes);
+  await requireDiskRoom(context.config);
+  await claimQuota(context, userId, jpegs.full.length + jpegs.thumb.length);
+  await writePictures(context, tripId, itemId, jpegs);
   if (await selectRows(db, tripId, [itemId]).first('state')) return;
 
   // The item or its whole trip was deleted while the picture was on its way.

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { foldName } from '#core/sharing';
 import { emptyLog, isUniqueViolation } from '../database.js';
-import { HttpError } from '../errors.js';
+import { HttpError, signUpClosed } from '../errors.js';
+import { replaceAvatar } from './avatars.js';
+import { hashText } from './digest.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { toAccount } from './people.js';
+import { encodeAvatar } from './pictures.js';
 import { removeTravellerFromTrips } from './tripRemoval.js';
 
 const newUser = (columns) => ({ id: randomUUID(), created_at: Date.now(), ...columns });
@@ -30,23 +33,46 @@ export async function userWithPassword(db, { email, password }) {
  * The user behind a provider's identity, made on first sight. It is never matched by email: nobody
  * has proved that they own the address of a password account.
  */
-export async function userWithIdentity(db, identity) {
-  await db('users').insert(newUser({ identity })).onConflict('identity').ignore();
-  return toAccount(await db('users').where({ identity }).first());
+export async function userWithIdentity(db, identity, canSignUp = true) {
+  if (canSignUp) await db('users').insert(newUser({ identity })).onConflict('identity').ignore();
+  const row = await db('users').where({ identity }).first();
+  if (!row) throw signUpClosed();
+  return toAccount(row);
 }
 
-export async function saveProfile(db, userId, { handle, displayName }) {
-  const [row] = await db('users')
-    .where({ id: userId })
-    .update({ handle, display_name: displayName, folded_name: foldName(displayName) })
-    .returning('*')
+/** Saves the parts that are given, all or none. An `avatar` of null removes the picture. */
+export async function saveProfile(db, userId, { handle, displayName, avatar }) {
+  const jpeg = avatar && (await encodeAvatar(avatar));
+  async function save(trx) {
+    const changes = {
+      ...(handle && { handle }),
+      ...(displayName && { display_name: displayName, folded_name: foldName(displayName) }),
+      ...(jpeg !== undefined && { avatar_id: await replaceAvatar(trx, userId, jpeg) }),
+    };
+    if (Object.keys(changes).length > 0) await trx('users').where({ id: userId }).update(changes);
+    return toAccount(await trx('users').where({ id: userId }).first());
+  }
+  return db
+    .transaction(save)
     .catch(refuseRepeat('handle_taken', `@${handle} is taken. Try another handle.`));
-  return toAccount(row);
 }
 
 /** The user goes last, so that a deletion that was cut off can be asked for again. */
 export async function deleteUser(context, userId) {
   await removeTravellerFromTrips(context, userId);
-  await context.db('users').where({ id: userId }).delete();
+  await context.db.transaction(async (trx) => {
+    await trx('users').where({ id: userId }).delete();
+    await trx('deleted_users')
+      .insert({ id_digest: hashText(userId) })
+      .onConflict()
+      .ignore();
+  });
   await emptyLog(context.db);
+}
+
+/** Those of the accounts that were deleted here. One that a backup never knew is not among them. */
+export async function listDeletedUsers(db, userIds) {
+  const rows = db('deleted_users').whereIn('id_digest', userIds.map(hashText));
+  const digests = await rows.pluck('id_digest');
+  return [...new Set(userIds)].filter((id) => digests.includes(hashText(id)));
 }
