@@ -7,7 +7,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
 import { preloadDevicePlaces } from './src/services/places';
 import { watchNetwork } from './src/stores/network';
-import { restoreSession, useSession } from './src/stores/session';
+import { restoreSession, useSession, watchSession } from './src/stores/session';
 import { fontFiles } from './src/theme/fontFiles';
 
 /** Fetches what offline use needs, which any earlier would compete with the first screen's fonts. */
@@ -28,6 +28,7 @@ export function App() {
     restoreSession();
     return watchNetwork();
   }, []);
+  useEffect(watchSession, []);
 
   const isReady = isRestored && (hasFonts || fontError);
   return <Providers>{isReady ? <ReadyApp /> : <LoadingScreen />}</Providers>;

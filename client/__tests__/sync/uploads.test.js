@@ -247,6 +247,7 @@ test('a forgotten account leaves nothing on the device', async () => {
   library.keptAssetIds.mockResolvedValue(['left by a build that was cut off']);
   await uploadAll();
   await app.remotePictureJpeg(tripId, items[0].id, 'full');
+  await app.endSession();
   await app.forgetAccount(ana.user.id);
   expect([...disk.files.keys()].filter((file) => file.includes(ana.user.id))).toEqual([]);
   expect(await require('@react-native-async-storage/async-storage').getAllKeys()).toEqual([]);

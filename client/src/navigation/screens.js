@@ -8,6 +8,7 @@ import { MyProfileScreen } from '../screens/MyProfileScreen';
 import { PhotoPickerScreen } from '../screens/PhotoPickerScreen';
 import { PosterMakerScreen } from '../screens/PosterMakerScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { StudioScreen } from '../screens/StudioScreen';
 import { TripEditorScreen } from '../screens/TripEditorScreen';
@@ -37,6 +38,7 @@ export const SCREENS = [
   { name: 'PosterMaker', component: PosterMakerScreen, path: 'trips/:tripId/poster' },
   { name: 'Account', component: AccountScreen, path: 'account' },
   { name: 'Followers', component: FollowersScreen, path: 'followers' },
+  { name: 'ResetPassword', component: ResetPasswordScreen, path: 'reset-password', openTo: ANYONE },
   { name: 'TripPage', component: TripPageScreen, path: 'trips/:tripId', openTo: ANYONE },
   { name: 'UserProfile', component: UserProfileScreen, path: 'people/:handle', openTo: ANYONE },
   { name: 'Fridge', component: FridgeScreen, path: 'people/:handle/fridge', openTo: ANYONE },

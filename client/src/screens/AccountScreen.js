@@ -1,13 +1,15 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { PasswordSheet } from '../components/account/PasswordSheet';
 import { ProfileForm } from '../components/account/ProfileForm';
+import { StorageRow } from '../components/account/StorageRow';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { ListRow } from '../components/common/ListRow';
 import { Page } from '../components/common/Page';
 import { useAction } from '../components/common/useAction';
 import { deleteAccount, signOut, signOutEverywhere } from '../stores/account';
-import { useSession } from '../stores/session';
+import { refreshAccount, useSession } from '../stores/session';
 import { hasUnsentWork } from '../stores/trips';
 import { goBack } from '../utils/goBack';
 
@@ -34,7 +36,9 @@ const DELETION = {
 export function AccountScreen({ navigation }) {
   const user = useSession((state) => state.user);
   const [question, setQuestion] = useState(null);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
   const [confirm, isBusy] = useAction(() => question.act());
+  useEffect(() => void refreshAccount(), []);
   if (!user) return null;
 
   const row = (icon, title, onPress, detail) => <ListRow {...{ icon, title, onPress, detail }} />;
@@ -43,10 +47,15 @@ export function AccountScreen({ navigation }) {
     <Page title="Account" scroll testID="account">
       <ProfileForm user={user} submitLabel="Save" onSaved={() => goBack(navigation)} />
       <View>
+        <StorageRow />
+        {user.email
+          ? row('key-outline', 'Change password', () => setIsChangingPassword(true))
+          : null}
         {row('log-out-outline', 'Sign out', leave, user.email)}
         {row('phone-portrait-outline', 'Sign out on all devices', () => setQuestion(EVERYWHERE))}
         {row('trash-outline', 'Delete my account', () => setQuestion(DELETION))}
       </View>
+      {isChangingPassword ? <PasswordSheet onClose={() => setIsChangingPassword(false)} /> : null}
       {question ? (
         <ConfirmSheet
           {...question}

@@ -1,12 +1,27 @@
 import PropTypes from 'prop-types';
+import { useEffect } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { Page } from '../components/common/Page';
 import { Profile } from '../components/people/Profile';
-import { useSession } from '../stores/session';
+import { isRefusal, useProfile } from '../stores/remote';
+import { refreshAccount, useSession } from '../stores/session';
 import { colors } from '../theme';
 
+/** The handle may have changed on another device. It then finds nobody, or somebody else. */
+function OwnProfile({ user }) {
+  const { data, error } = useProfile(user.handle);
+  const person = data?.person;
+  const isLost = isRefusal(error) || (person && person.id !== user.id);
+  useEffect(() => {
+    if (isLost || person) refreshAccount();
+  }, [isLost, person, error]);
+  return isLost ? null : <Profile handle={user.handle} />;
+}
+
+OwnProfile.propTypes = { user: PropTypes.object.isRequired };
+
 export function MyProfileScreen({ navigation }) {
-  const handle = useSession((state) => state.user?.handle);
+  const user = useSession((state) => state.user);
   const settings = (
     <IconButton
       icon="settings-outline"
@@ -17,7 +32,7 @@ export function MyProfileScreen({ navigation }) {
   );
   return (
     <Page title="Profile" isTab actions={settings}>
-      {handle ? <Profile handle={handle} /> : null}
+      {user?.handle ? <OwnProfile user={user} /> : null}
     </Page>
   );
 }

@@ -1,32 +1,37 @@
+import { useNavigationState } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
-import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '#core/accounts';
+import { Text } from 'react-native';
+import { signInSchema, signUpSchema } from '#core/accounts';
 import { FormError } from '../components/account/FormError';
+import { PasswordField } from '../components/account/PasswordField';
 import { RouteSketch } from '../components/account/RouteSketch';
 import { useForm } from '../components/account/useForm';
 import { WelcomeLink } from '../components/account/WelcomeLink';
 import { WelcomePage } from '../components/account/WelcomePage';
 import { Button } from '../components/common/Button';
+import { Sheet } from '../components/common/Sheet';
 import { TextField } from '../components/common/TextField';
 import { useAction } from '../components/common/useAction';
 import { signIn, signInWithProvider, signUp } from '../stores/account';
-import { useProvider } from '../stores/remote';
+import { useCanSignUp, useProvider } from '../stores/remote';
+import { text } from '../theme';
 
 const RETURNING = {
   schema: signInSchema,
   send: signIn,
   label: 'Sign in',
   other: 'New here? Create an account',
-  autoComplete: 'current-password',
 };
 const NEW = {
   schema: signUpSchema,
   send: signUp,
   label: 'Create account',
   other: 'Have an account? Sign in',
-  autoComplete: 'new-password',
-  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
 };
+
+const FORGOTTEN =
+  'Ask whoever runs this server for a link that sets a new one. They make it with “trip-route reset-password” and your email address.';
 
 /** Social sign-in, where the server has a provider for it. */
 function ProviderButton() {
@@ -43,8 +48,12 @@ function ProviderButton() {
   );
 }
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
   const [mode, setMode] = useState(RETURNING);
+  const [isForgotten, setIsForgotten] = useState(false);
+  const canSignUp = useCanSignUp();
+  // Just after a sign-out, `canGoBack` still answers for the screens that have gone.
+  const isFirst = useNavigationState((state) => state.routes[0].key === route.key);
   const passwordInput = useRef(null);
   const form = useForm({
     schema: mode.schema,
@@ -76,15 +85,12 @@ export function SignInScreen({ navigation }) {
         enterKeyHint="next"
         onSubmitEditing={() => passwordInput.current.focus()}
       />
-      <TextField
+      <PasswordField
         {...form.field('password')}
         ref={passwordInput}
         label="Password"
-        hint={mode.hint}
+        isNew={mode === NEW}
         onPrimary
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete={mode.autoComplete}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
@@ -97,10 +103,23 @@ export function SignInScreen({ navigation }) {
         testID="submit-credentials"
       />
       <ProviderButton />
-      <WelcomeLink label={mode.other} onPress={switchMode} testID="switch-mode" />
-      {navigation.canGoBack() ? <WelcomeLink label="Not now" onPress={navigation.goBack} /> : null}
+      {canSignUp || mode === NEW ? (
+        <WelcomeLink label={mode.other} onPress={switchMode} testID="switch-mode" />
+      ) : null}
+      {mode === NEW ? null : (
+        <WelcomeLink label="Forgot your password?" onPress={() => setIsForgotten(true)} />
+      )}
+      {isFirst ? null : <WelcomeLink label="Not now" onPress={navigation.goBack} />}
+      {isForgotten ? (
+        <Sheet title="Forgot your password?" onClose={() => setIsForgotten(false)}>
+          <Text style={text.body}>{FORGOTTEN}</Text>
+        </Sheet>
+      ) : null}
     </WelcomePage>
   );
 }
 
-SignInScreen.propTypes = { navigation: PropTypes.object.isRequired };
+SignInScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  route: PropTypes.object.isRequired,
+};

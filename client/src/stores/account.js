@@ -1,9 +1,16 @@
 // What the user can do to their own account.
 import * as accounts from '../services/api/accounts';
 import { sessionFromProvider } from '../services/providerSignIn';
-import { orLog } from '../utils/errors';
-import { beginSession, endSession, updateUser, useSession } from './session';
-import { forgetAccount } from './trips';
+import {
+  beginSession,
+  endSession,
+  forgetAccount,
+  settleDepartures,
+  updateUser,
+  useSession,
+} from './session';
+
+export { changePassword } from '../services/api/accounts';
 
 export const signUp = async (credentials) => beginSession(await accounts.signUp(credentials));
 export const signIn = async (credentials) => beginSession(await accounts.signIn(credentials));
@@ -13,21 +20,26 @@ export async function signInWithProvider(provider) {
   if (session) await beginSession(session);
 }
 
-/** Saves the picture first: saving the handle closes the set-up screen, which shows any error. */
-export async function saveProfile(profile, avatarJpeg) {
-  if (avatarJpeg) await accounts.saveAvatar(avatarJpeg);
-  const { user } = await accounts.saveProfile(profile);
-  await updateUser(user);
+/** Signs in as the link's account, in place of whoever is signed in here. */
+export async function resetPassword(token, password) {
+  const session = await accounts.resetPassword({ token, password });
+  await endSession();
+  await beginSession(session);
+  settleDepartures();
 }
 
-/** Works offline too: the device forgets the token, whether or not the server hears of it. */
-export function signOut() {
-  accounts.signOut().catch(orLog('Signing out'));
-  return endSession();
+/** Takes only what has changed, so that it undoes nothing that another device has saved. */
+export const saveProfile = async (changes) =>
+  updateUser((await accounts.saveProfile(changes)).user);
+
+/** Works offline too: the device forgets the token now, and tells the server when it can. */
+export async function signOut() {
+  await endSession();
+  await settleDepartures();
 }
 
 export async function signOutEverywhere() {
-  await accounts.signOut({ everywhere: true });
+  await accounts.signOutEverywhere();
   await endSession();
 }
 

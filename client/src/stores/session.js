@@ -1,10 +1,19 @@
 import isEqual from 'lodash/isEqual';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { fetchAccount } from '../services/api/accounts';
 import { listenToApi, setApiToken } from '../services/api/request';
+import { forgetDepartures, noteDeparture, sendDepartures } from '../services/departures';
 import { forgetSession, loadSavedSession, saveSession } from '../services/savedSession';
+import { eraseWorkspace } from '../services/sync/cleanup';
 import { logError, orLog } from '../utils/errors';
+import { useReconnections } from './network';
 import { notify } from './notices';
+
+const SIGNED_OUT = 'You were signed out. Sign in again: your unsent changes are kept.';
+const DELETED = 'Your account was deleted, so its trips were removed from this device.';
+
+const deletedUserIds = new Set();
 
 /** `user` is null when signed out, and has no `handle` until the profile is set up. */
 export const useSession = create(() => ({
@@ -28,10 +37,10 @@ export async function beginSession(session) {
 }
 
 export async function endSession() {
-  const { token } = useSession.getState();
+  const { token, user } = useSession.getState();
   show({ token: null, user: null });
   useSession.setState(({ endedCount }) => ({ endedCount: endedCount + 1 }));
-  await forgetSession(token);
+  await Promise.all([user && noteDeparture({ token, user }), forgetSession(token)]);
 }
 
 /** Stores the server's newer copy of the user, unless they have signed out meanwhile. */
@@ -43,17 +52,55 @@ export async function updateUser(user) {
   await saveSession({ token, user }).catch(orLog('Saving the session'));
 }
 
+/** Takes a deleted account's trips off this device, once its session has ended. */
+export async function forgetAccount(userId) {
+  deletedUserIds.add(userId);
+  // Another user of the device would take this to be about their own account.
+  if (!useSession.getState().user) notify(DELETED);
+  await eraseWorkspace(userId);
+  await forgetDepartures(userId);
+}
+
+/** Tells the server of the sessions that ended here, and drops the accounts that it has deleted. */
+export async function settleDepartures() {
+  const findUserId = () => useSession.getState().user?.id;
+  for (const id of await sendDepartures(findUserId()).catch(orLog('Reporting sign-outs', []))) {
+    if (id !== findUserId()) await forgetAccount(id).catch(orLog('Removing an account'));
+  }
+}
+
 listenToApi({
-  onSignedOut() {
-    notify('You were signed out. Sign in again: your unsent changes are kept.');
-    endSession();
+  async onSignedOut() {
+    const { user } = useSession.getState();
+    await endSession();
+    await settleDepartures();
+    if (!deletedUserIds.has(user.id) && !useSession.getState().user) notify(SIGNED_OUT);
   },
 });
+
+/** Takes over what another device has changed in the account. */
+export async function refreshAccount() {
+  const before = useSession.getState().user;
+  const answer = before && (await fetchAccount().catch(orLog('Refreshing the account', null)));
+  // A save that was answered meanwhile is newer.
+  if (answer && useSession.getState().user === before) await updateUser(answer.user);
+}
+
+const catchUp = () => Promise.all([refreshAccount(), settleDepartures()]);
 
 /** Opens the app as the last user at once, and then asks the server whether that still holds. */
 export async function restoreSession() {
   const saved = await loadSavedSession().catch(orLog('Reading the session', null));
   show(saved ?? { token: null, user: null });
-  const answer = saved && (await fetchAccount().catch(orLog('Refreshing the account', null)));
-  if (answer) await updateUser(answer.user);
+  await catchUp();
+}
+
+/** Asks again whenever the app or the connection comes back. Returns a function that stops it. */
+export function watchSession() {
+  const subscription = AppState.addEventListener('change', (to) => to === 'active' && catchUp());
+  const unsubscribe = useReconnections.subscribe(catchUp);
+  return () => {
+    subscription.remove();
+    unsubscribe();
+  };
 }

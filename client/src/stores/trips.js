@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { lastUndoable } from '#core/route';
-import { eraseWorkspace } from '../services/sync/cleanup';
 import { currentWorkspace, useWorkspace } from './workspace';
 
 const NOTHING = { trip: null, route: null, isOwner: false, isAway: false, hasUnsent: false };
@@ -57,12 +56,6 @@ export const deleteTrip = (tripId) => currentWorkspace().remove(tripId);
 
 /** Takes a trip that the user has left off this device. */
 export const forgetTrip = (tripId) => currentWorkspace().forget(tripId);
-
-/** Takes a deleted account's trips off this device. */
-export function forgetAccount(userId) {
-  if (currentWorkspace()?.userId === userId) currentWorkspace().close();
-  return eraseWorkspace(userId);
-}
 
 const isAnyUnsent = ({ trips, uploads }) =>
   Object.values(trips).some((trip) => trip.hasUnsent) ||

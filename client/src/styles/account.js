@@ -10,6 +10,7 @@ export const avatarStyles = StyleSheet.create({
   },
   initial: { color: colors.primaryDark, fontFamily: fonts.bold },
   picture: StyleSheet.absoluteFillObject,
+  unsaved: { backgroundColor: colors.surface },
 });
 
 export const formErrorStyles = StyleSheet.create({
@@ -22,6 +23,8 @@ export const formErrorStyles = StyleSheet.create({
   },
   message: { color: colors.error, flex: 1 },
 });
+
+export const passwordSheetStyles = StyleSheet.create({ fields: { gap: space.lg } });
 
 export const profileFormStyles = StyleSheet.create({
   picture: { alignItems: 'center', alignSelf: 'center', gap: space.sm },

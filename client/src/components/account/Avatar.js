@@ -18,7 +18,13 @@ export function Avatar({ person, uri, size = 40 }) {
       ) : (
         <Icon name="person" size={size * 0.46} />
       )}
-      {source ? <Image source={{ uri: source }} style={styles.picture} testID="avatar" /> : null}
+      {source ? (
+        <Image
+          source={{ uri: source }}
+          style={[styles.picture, uri && styles.unsaved]}
+          testID="avatar"
+        />
+      ) : null}
     </View>
   );
 }

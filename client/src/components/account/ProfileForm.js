@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text } from 'react-native';
@@ -13,34 +14,41 @@ import { Touchable } from '../common/Touchable';
 import { Avatar } from './Avatar';
 import { FormError } from './FormError';
 import { useForm } from './useForm';
+import { WelcomeLink } from './WelcomeLink';
 
 /** Picture, name and handle. The picture stays on the device until the form is saved. */
 export function ProfileForm({ user, submitLabel, onPrimary, onSaved }) {
-  const [jpeg, setJpeg] = useState(null);
+  // Undefined leaves the picture as it is, and null removes it.
+  const [picked, setPicked] = useState();
   const form = useForm({
     schema: profileSchema,
     initial: { displayName: user.displayName ?? '', handle: user.handle ?? '' },
     fieldOfCode: { handle_taken: 'handle' },
-    onSubmit: (profile) => saveProfile(profile, jpeg).then(onSaved),
+    onSubmit(profile) {
+      const changes = pickBy(profile, (value, name) => value !== user[name]);
+      return saveProfile({ ...changes, avatar: picked && picked.base64 }).then(onSaved);
+    },
   });
 
   const choosePicture = () =>
     pickAvatar().then(
-      (picked) => picked && setJpeg(picked),
+      (picture) => picture && setPicked(picture),
       () => notify('That photo could not be read. Choose another.'),
     );
 
-  const pictureLabel = jpeg || user.avatarUrl ? 'Change photo' : 'Add a photo';
+  const avatarUrl = picked === null ? null : user.avatarUrl;
+  const hasPicture = Boolean(picked ?? avatarUrl);
+  const pictureLabel = hasPicture ? 'Change photo' : 'Add a photo';
+  const QuietButton = onPrimary ? WelcomeLink : Button;
   return (
     <>
       <Touchable style={styles.picture} onPress={choosePicture} testID="choose-avatar">
-        <Avatar
-          person={{ ...user, ...form.values }}
-          uri={jpeg ? `data:image/jpeg;base64,${jpeg}` : undefined}
-          size={88}
-        />
+        <Avatar person={{ ...user, ...form.values, avatarUrl }} uri={picked?.uri} size={88} />
         <Text style={[text.label, onPrimary ? styles.onPrimary : styles.link]}>{pictureLabel}</Text>
       </Touchable>
+      {hasPicture ? (
+        <QuietButton kind="text" label="Remove photo" onPress={() => setPicked(null)} />
+      ) : null}
       <TextField
         {...form.field('displayName')}
         label="Name"

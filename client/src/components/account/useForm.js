@@ -3,10 +3,12 @@ import { logError } from '../../utils/errors';
 
 /**
  * A form whose rules are a zod schema. `fieldOfCode` names the field beside which a refusal of the
- * server belongs; any other failure is the form's `error`.
+ * server belongs; any other failure is the form's `error`. A field follows `initial` until it is
+ * typed in.
  */
 export function useForm({ schema, initial, fieldOfCode = {}, onSubmit }) {
-  const [values, setValues] = useState(initial);
+  const [typed, setTyped] = useState({});
+  const values = { ...initial, ...typed };
   const [errors, setErrors] = useState({});
   const [isBusy, setIsBusy] = useState(false);
 
@@ -30,7 +32,7 @@ export function useForm({ schema, initial, fieldOfCode = {}, onSubmit }) {
     value: values[name],
     error: errors[name],
     onChangeText(value) {
-      setValues((before) => ({ ...before, [name]: value }));
+      setTyped((before) => ({ ...before, [name]: value }));
       setErrors((before) => ({ ...before, [name]: undefined, form: undefined }));
     },
   });
@@ -42,6 +44,6 @@ export function useForm({ schema, initial, fieldOfCode = {}, onSubmit }) {
     isBusy,
     error: errors.form,
     clearErrors: () => setErrors({}),
-    reset: () => setValues(initial),
+    reset: () => setTyped({}),
   };
 }

@@ -68,9 +68,9 @@ async function sendOnce(url, { signal, timeoutMs = TIMEOUT_MS, patience = 1, ...
 
 const mayPass = ({ status, code }) => code !== 'cancelled' && (status === 0 || status >= 500);
 
-async function send(path, { method = 'GET', headers, ...rest }, read) {
+async function send(path, { method = 'GET', headers, asVisitor, ...rest }, read) {
   // Retries reuse this token, so that a request is never sent as a user who signed in later.
-  const sentToken = token;
+  const sentToken = asVisitor ? null : token;
   const options = { ...rest, method, headers: { ...bearer(sentToken), ...headers } };
   const tryOnce = () => sendOnce(`${API_URL}/api${path}`, options, read);
   try {

@@ -12,13 +12,12 @@ const TAIL_BYTES = 16 * 1024;
 const ID_BYTES = 15;
 const FIRST_BATCH = 200;
 
-function openDialog(folder) {
-  // No `accept`: asked for images, Android's browsers hand them over without their position.
+/** The files chosen in the browser's dialog, or null. `attributes` are those of a file input. */
+export function openDialog(attributes) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    multiple: true,
     hidden: true,
-    webkitdirectory: folder,
+    ...attributes,
   });
   document.body.append(input);
   return new Promise((resolve) => {
@@ -98,6 +97,7 @@ export async function addFiles(files, { folder = false, checkCount, onProgress, 
 
 /** As `addFiles`, for what the user chooses in the browser's dialog, or null. Call it from a press. */
 export async function chooseFiles(options = {}) {
-  const files = await openDialog(options.folder ?? false);
+  // No `accept`: asked for images, Android's browsers hand them over without their position.
+  const files = await openDialog({ multiple: true, webkitdirectory: options.folder ?? false });
   return files && addFiles(files, options);
 }
