@@ -96,6 +96,7 @@ const GUARDED = {
 
 const NEED_AN_ACCOUNT = [
   ...['GET /me', 'PUT /me', 'DELETE /me', 'PUT /me/avatar', 'POST /auth/sign-out'],
+  ...['PATCH /me', 'PUT /me/password', 'GET /me/storage'],
   ...['GET /people', 'PUT /people/:handle/follow', 'DELETE /people/:handle/follow'],
   ...[
     'GET /me/follows/:list',
