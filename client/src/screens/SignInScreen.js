@@ -13,8 +13,8 @@ import { Button } from '../components/common/Button';
 import { Sheet } from '../components/common/Sheet';
 import { TextField } from '../components/common/TextField';
 import { useAction } from '../components/common/useAction';
-import { signIn, signInWithProvider, signUp } from '../stores/account';
-import { useCanSignUp, useProvider } from '../stores/remote';
+import { signIn, signInWithProvider, signUp, useCanSignUp } from '../stores/account';
+import { useProvider } from '../stores/remote';
 import { text } from '../theme';
 
 const RETURNING = {

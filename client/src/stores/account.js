@@ -1,6 +1,7 @@
 // What the user can do to their own account.
 import * as accounts from '../services/api/accounts';
 import { sessionFromProvider } from '../services/providerSignIn';
+import { useRemote } from './remote';
 import {
   beginSession,
   endSession,
@@ -11,6 +12,10 @@ import {
 } from './session';
 
 export { changePassword } from '../services/api/accounts';
+
+export const useCanSignUp = () =>
+  useRemote(['provider'], accounts.fetchProvider).data?.canSignUp ?? true;
+export const useStorage = () => useRemote(['storage'], accounts.fetchStorage).data;
 
 export const signUp = async (credentials) => beginSession(await accounts.signUp(credentials));
 export const signIn = async (credentials) => beginSession(await accounts.signIn(credentials));

@@ -1,4 +1,4 @@
-import { useStorage } from '../../stores/remote';
+import { useStorage } from '../../stores/account';
 import { ListRow } from '../common/ListRow';
 
 const formatBytes = (bytes) =>
