@@ -8,7 +8,7 @@ const CLIENT = { client_id: 'trip-route', client_secret: 'a secret: with +/ sign
 const LIFETIMES = { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 600 };
 const LOGIN_PAGE = '<form><input name="as" aria-label="Username"><button>Log in</button></form>';
 
-function configuration(redirectUris) {
+function configuration(redirectUris, authMethod) {
   // By way of PEM: Node can deadlock while it exports a key that it has just generated.
   const privateKeyEncoding = { type: 'pkcs8', format: 'pem' };
   const pair = generateKeyPairSync('rsa', { modulusLength: 2048, privateKeyEncoding });
@@ -16,7 +16,8 @@ function configuration(redirectUris) {
   return {
     // Chosen outright, so that the provider does not warn of falling back to it.
     adapter: class extends MemoryAdapter {},
-    clients: [{ ...CLIENT, redirect_uris: redirectUris }],
+    clients: [{ ...CLIENT, redirect_uris: redirectUris, token_endpoint_auth_method: authMethod }],
+    clientAuthMethods: [authMethod],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()] },
     features: { devInteractions: { enabled: false } },
@@ -36,11 +37,16 @@ async function logIn(provider, request, response) {
 }
 
 /** A real OpenID Connect provider on a free port, and the settings that point the server at it. */
-export async function startProvider(redirectUris) {
+export async function startProvider(redirectUris, authMethod = 'client_secret_basic') {
   const server = http.createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const issuer = `http://127.0.0.1:${server.address().port}`;
-  const provider = new Provider(issuer, configuration(redirectUris));
+  const provider = new Provider(issuer, configuration(redirectUris, authMethod));
+  // oidc-provider takes a secret in either place, but Apple overlooks the header.
+  provider.use((context, next) => {
+    if (authMethod === 'client_secret_post') delete context.req.headers.authorization;
+    return next();
+  });
   const serve = provider.callback();
   server.on('request', (request, response) =>
     request.url.startsWith('/interaction/')

@@ -15,12 +15,12 @@ beforeAll(async () => {
 afterAll(() => Promise.all([server.stop(), provider.stop()]));
 
 /** What the app holds after the user has logged in at the provider. */
-async function grantFor(username) {
-  const { body } = await server.visitor.get('/api/auth/provider').expect(200);
+async function grantFor(username, { visitor } = server, { env } = provider) {
+  const { body } = await visitor.get('/api/auth/provider').expect(200);
   const [codeVerifier, nonce] = [randomUUID() + randomUUID(), randomUUID()];
-  const browser = supertest.agent(provider.env.OIDC_ISSUER);
+  const browser = supertest.agent(env.OIDC_ISSUER);
   const visit = async (address, query = {}) => {
-    const { pathname } = new URL(address, provider.env.OIDC_ISSUER);
+    const { pathname } = new URL(address, env.OIDC_ISSUER);
     return (await browser.get(pathname).query(query).expect(303)).headers.location;
   };
   const loginPage = await visit(body.provider.authorizationEndpoint, {
@@ -63,6 +63,15 @@ test.each(['code', 'codeVerifier', 'nonce', 'redirectUri'])(
     expect(answer.body.error.code).toBe('provider_refused');
   },
 );
+
+test('a provider that takes the secret only in the body, as Apple does, gets it there', async () => {
+  const apple = await startProvider([redirectUri], 'client_secret_post');
+  const other = await startTestServer({ env: apple.env });
+  const grant = await grantFor('ana', other, apple);
+  const { status } = await other.visitor.post('/api/auth/provider').send(grant);
+  await Promise.all([other.stop(), apple.stop()]);
+  expect(status).toBe(200);
+});
 
 test('a code serves once', async () => {
   const grant = await grantFor('ana');

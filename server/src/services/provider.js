@@ -3,6 +3,7 @@ import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { HttpError } from '../errors.js';
 
 const TIMEOUT_MS = 10_000;
+const BASIC = 'client_secret_basic';
 
 export function connectProvider({ issuer, clientId, clientSecret, name }) {
   const away = (cause) =>
@@ -30,8 +31,13 @@ export function connectProvider({ issuer, clientId, clientSecret, name }) {
     return known;
   }
 
-  const secret = `${encodeURIComponent(clientId)}:${encodeURIComponent(clientSecret)}`;
-  const headers = clientSecret ? { Authorization: `Basic ${btoa(secret)}` } : {};
+  /** The secret goes in a header, unless the provider takes it only in the body, as Apple does. */
+  function presentSecret({ token_endpoint_auth_methods_supported: methods = [BASIC] }) {
+    if (!clientSecret) return {};
+    if (!methods.includes(BASIC)) return { fields: { client_secret: clientSecret } };
+    const pair = `${encodeURIComponent(clientId)}:${encodeURIComponent(clientSecret)}`;
+    return { headers: { Authorization: `Basic ${btoa(pair)}` } };
+  }
 
   return {
     async describe() {
@@ -42,7 +48,9 @@ export function connectProvider({ issuer, clientId, clientSecret, name }) {
     /** Redeems a code with the provider, and gives the user's identity as "issuer subject". */
     async identityOf({ code, codeVerifier, redirectUri, nonce }) {
       const { document, keys } = await discover();
+      const { headers, fields } = presentSecret(document);
       const body = new URLSearchParams({
+        ...fields,
         grant_type: 'authorization_code',
         client_id: clientId,
         code,
