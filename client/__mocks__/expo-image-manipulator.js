@@ -1,6 +1,7 @@
 // Follows ImageManipulatorModule in Swift and Kotlin: loading starts at once, and fails at render.
 import { randomUUID } from 'node:crypto';
 import { encode } from 'jpeg-js';
+import { Platform } from 'react-native';
 import { writeFile } from './expo-file-system/disk';
 import { library } from './expo-media-library/library';
 
@@ -31,22 +32,43 @@ const imageRef = (picture) => ({
 });
 
 /** Given a width alone, the height keeps the picture's proportions. */
-const sizeOf = ({ width, height }, size) =>
-  size && { height: Math.round((height * size.width) / width), ...size };
+const resize = (size) => (picture) => ({
+  ...picture,
+  height: Math.round((picture.height * size.width) / picture.width),
+  ...size,
+});
+
+const crop =
+  ({ originX, originY, width, height }) =>
+  (picture) => {
+    if (originX + width > picture.width || originY + height > picture.height) {
+      throw new Error('Invalid crop options');
+    }
+    return { width, height, greyAt: (x, y) => picture.greyAt(x + originX, y + originY) };
+  };
+
+/** iOS decodes an asset whole, and then redraws it in its own depth, which fails for 10 bits. */
+async function load(source) {
+  const picture = typeof source === 'string' ? await library.pictureAt(source) : source;
+  if (Platform.OS !== 'ios') return picture;
+  if (source.startsWith?.('ph://')) library.wholeDecodes += 1;
+  if (picture.isHdr) throw new Error('Image context has been lost');
+  return picture;
+}
 
 export const ImageManipulator = {
   manipulate(source) {
-    let size;
-    return {
+    const steps = [];
+    let loading;
+    const context = {
       release: jest.fn(),
-      resize(wanted) {
-        size = wanted;
-        return this;
-      },
+      resize: (size) => steps.push(resize(size)) && context,
+      crop: (box) => steps.push(crop(box)) && context,
       async renderAsync() {
-        const picture = typeof source === 'string' ? library.pictureAt(source) : source;
-        return imageRef({ ...picture, ...sizeOf(picture, size) });
+        loading ??= load(source);
+        return imageRef(steps.reduce((picture, step) => step(picture), await loading));
       },
     };
+    return context;
   },
 };

@@ -1,6 +1,7 @@
 // Follows MediaLibraryModule.swift and MediaLibraryUtilities.swift.
 import { randomUUID } from 'node:crypto';
 import { pathToFileURL } from 'node:url';
+import times from 'lodash/times';
 import { disk } from '../expo-file-system/disk';
 
 export const exportAsset = (asset) => ({
@@ -38,6 +39,7 @@ function imageProperties(tags) {
   return properties;
 }
 
+/** Called once for each quality in which the system delivers a Live Photo. The first call answers. */
 function copyClip() {
   const path = `/app/tmp/${randomUUID()}.MOV`;
   disk.files.set(path, Buffer.from('clip'));
@@ -56,9 +58,11 @@ export function exportInfo(asset, { shouldDownloadFromNetwork }) {
   if (asset.isInCloud && !shouldDownloadFromNetwork) {
     return { ...info, localUri: null, isNetworkAsset: true };
   }
-  if (mediaSubtypes.includes('highFrameRate')) throw new Error("Couldn't export video");
+  // It renders a composed video, to a path that is no file URL.
+  const isComposed = asset.isComposed || mediaSubtypes.includes('highFrameRate');
+  if (isComposed) throw new Error("Couldn't export video");
   const localUri = pathToFileURL(asset.path).href;
   if (asset.mediaType === 'video') return { ...info, localUri: `${localUri}#YnBsaXN0MDDRAQ` };
-  const pairedVideoAsset = mediaSubtypes.includes('livePhoto') ? copyClip() : null;
+  const [pairedVideoAsset = null] = mediaSubtypes.includes('livePhoto') ? times(2, copyClip) : [];
   return { ...info, localUri, exif: imageProperties(asset.tags), pairedVideoAsset };
 }

@@ -8,6 +8,10 @@ const EMPTY = {
   /** What the user answers when asked. */
   answer: 'all',
   isOffline: false,
+  /** The id of the asset that the user takes in the system's picker. */
+  choice: null,
+  /** How often iOS has decoded an asset at its full size. */
+  wholeDecodes: 0,
   lastNumber: 0,
 };
 
@@ -15,18 +19,23 @@ globalThis.mockLibrary ??= {
   ...EMPTY,
   assets: new Map(),
   listeners: new Set(),
+  /** What the image files outside the library show, by address. */
+  pictureFiles: new Map(),
 
   reset() {
     Object.assign(this, EMPTY);
     this.assets.clear();
+    this.pictureFiles.clear();
+    this.announceChange();
   },
 
   /**
    * Adds an asset and returns its id. All is optional: `filename`, `mediaType`, `creationTime`,
    * `location` as `{ latitude, longitude }`, `tags` (EXIF by their standard names, numbers as
    * numbers), `bytes` (else the file is out of reach), `width`, `height`, `duration`, `isShared`
-   * (under limited access), `greyAt(x, y)` (its picture); for iOS `mediaSubtypes`, `isFavorite` and
-   * `isInCloud`; for Android `album`.
+   * (under limited access), `greyAt(x, y)` (its picture), `neverArrives` (its picture is waited for
+   * without end); for iOS `mediaSubtypes`, `isFavorite`, `isInCloud`, `isHdr` (10 bits) and
+   * `isComposed` (a video that is put together as it plays); for Android `album`.
    */
   add(fields = {}) {
     this.lastNumber += 1;
@@ -55,6 +64,7 @@ globalThis.mockLibrary ??= {
   remove(id) {
     disk.files.delete(this.assets.get(id).path);
     this.assets.delete(id);
+    this.announceChange();
   },
 
   announceChange() {
@@ -70,11 +80,15 @@ globalThis.mockLibrary ??= {
     return asset && this.isVisible(asset) ? asset : null;
   },
 
-  /** The picture behind a `ph://` or `content://` address. */
-  pictureAt(uri) {
-    const asset = this.find(uri.replace(/^(ph:\/\/|content:\/\/media\/external\/file\/)/, ''));
+  findAt(uri) {
+    return this.find(uri.replace(/^(ph:\/\/|content:\/\/media\/external\/file\/)/, ''));
+  },
+
+  /** The picture behind a `ph://`, `content://` or file address. */
+  async pictureAt(uri) {
+    const asset = this.pictureFiles.get(uri) ?? this.findAt(uri);
     if (!asset || (asset.isInCloud && this.isOffline)) throw new Error('Image cannot be found');
-    return asset;
+    return asset.neverArrives ? new Promise(() => {}) : asset;
   },
 };
 

@@ -1,6 +1,5 @@
 import '../support/wholeApp';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
@@ -12,7 +11,6 @@ import { press, pressElement, pressLabel, type } from '../support/acting';
 import { backend, callsTo, refusal, unreachable, withStandInBackend } from '../support/backend';
 import { itemOf, tripWith } from '../support/trips';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession() {},
   openAuthSessionAsync: jest.fn(),
@@ -74,9 +72,7 @@ test('a newcomer signs up, sets up a profile, and arrives at Trips', async () =>
   await type('Password', 'a long way round');
   await press('Create account');
 
-  const uri = 'file:///app/cache/ImagePicker/me.jpg';
-  jest.spyOn(library, 'pictureAt').mockReturnValueOnce({ width: 640, height: 40 });
-  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+  library.choice = library.add({ width: 640, height: 40 });
   await press('Add a photo');
   await screen.findByText('Change photo');
   expect(callsTo('PUT /me/avatar')).toEqual([]);

@@ -194,9 +194,25 @@ if (isIos) {
     expect(disk.files.size).toBe(0);
   });
 
-  test('slow motion, about which iOS fails to answer, keeps its time', async () => {
-    const slow = { mediaType: 'video', mediaSubtypes: ['highFrameRate'], creationTime: SAVED_AT };
-    expect(await readOne(slow)).toMatchObject({ kind: 'video', utcTime: '2025-01-02T03:04:05Z' });
+  describe.each([
+    ['slow motion', { mediaSubtypes: ['highFrameRate'] }],
+    ['an edited video', { isComposed: true }],
+  ])('%s, about which iOS fails to answer,', (_, fields) => {
+    const video = { mediaType: 'video', creationTime: SAVED_AT, ...fields };
+
+    test('has the time and the position of its original', async () => {
+      const keys = appleKeys({
+        creationdate: '2024-05-06T07:08:09+1000',
+        'location.ISO6709': '-33.8600+151.2100+045.000/',
+      });
+      const reading = await readOne({ ...video, bytes: videoBytes({ inside: [keys] }) });
+      expect(reading).toMatchObject({ localTime: '2024-05-06T07:08:09', lat: -33.86 });
+    });
+
+    test("has the library's time and position while it is only in iCloud", async () => {
+      const reading = await readOne({ ...video, isInCloud: true, location: SYDNEY });
+      expect(reading).toMatchObject({ utcTime: '2025-01-02T03:04:05Z', lat: -33.86 });
+    });
   });
 } else {
   test('a broken file is named with its cause', async () => {

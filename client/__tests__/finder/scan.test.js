@@ -81,3 +81,13 @@ test.each([
   const { last, error } = await scan();
   expect([last.entries.length, error]).toEqual([2, undefined]);
 });
+
+test('what an earlier scan cached is not shown once access is limited', async () => {
+  const [shared] = [1, 2].map((day) => takePhoto(`2025-05-0${day}T10:00:00`, ROME));
+  await scan();
+  library.access = 'limited';
+  library.assets.get(shared).isShared = true;
+
+  const { last, readIds } = await scan();
+  expect([last.entries.map(({ id }) => id), readIds]).toEqual([[shared], []]);
+});

@@ -5,6 +5,7 @@ import intersectionBy from 'lodash/intersectionBy';
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
 import { createItem } from '#core/route';
+import { whileAwake } from '../services/device/awake';
 import { loadDeviceId } from '../services/device/deviceId';
 import { keepAssets, readAssets } from '../services/device/library';
 import { loadDevicePlaces } from '../services/places';
@@ -45,11 +46,7 @@ async function createItems(readings, favoriteIds) {
   return items;
 }
 
-/**
- * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
- * is null if nothing could be read or `signal` aborted first. Makes no upload call.
- */
-export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
+async function runSteps({ assets, tripId, favoriteIds }, signal) {
   reportProgress('reading')(0, assets.length);
   showProgress.flush();
   const { readings, skipped } = await readAssets(assets, {
@@ -83,3 +80,9 @@ export async function buildTrip({ assets, tripId, favoriteIds }, signal) {
   });
   return { tripId: id, skipped };
 }
+
+/**
+ * Turns a confirmed pick into a trip, or adds it to one. Resolves `{ tripId, skipped }`; `tripId`
+ * is null if nothing could be read or `signal` aborted first. Makes no upload call.
+ */
+export const buildTrip = (pick, signal) => whileAwake(() => runSteps(pick, signal));

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { dismissNotice, useNotices } from '../../stores/notices';
 import { noticeBarStyles as styles } from '../../styles/common';
 import { paperTheme } from '../../theme/libraryThemes';
+import { Easel } from '../photos/Easel';
 import { DoubleTapShield } from './doubleTap';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Icon } from './Icon';
@@ -53,6 +54,7 @@ export function Providers({ children }) {
           </PaperProvider>
         </ErrorBoundary>
         <DoubleTapShield />
+        <Easel />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,15 +1,23 @@
 import { File } from 'expo-file-system';
-import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { getAssetInfoAsync } from 'expo-media-library';
+import { addListener } from 'expo-media-library';
 import decodeJpeg from 'jpeg-js/lib/decoder';
-import pLimit from 'p-limit';
+import once from 'lodash/once';
+import QuickLRU from 'quick-lru';
 import { Platform } from 'react-native';
 import { findOwnFileUri } from './ownFiles';
-import { fitWithin, JPEG_QUALITY, SIDES, toGrey } from './pixels';
+import { drawInTurn } from './phone/pictureQueue';
+import { shrink } from './phone/shrinking';
+import { fetchInfo } from './phone/systemInfo';
+import { JPEG_QUALITY, SIDES, toGrey } from './pixels';
 
-// iOS decodes a photo at full size, which at 48 megapixels takes 200 MB, twice over.
-const oneAtATime = pLimit(1);
+const LARGEST_CACHED = 1024;
+// JavaScript decodes a strip without a break. A multiple of 16 keeps JPEG's blocks whole.
+const STRIP_ROWS = 32;
+
+// The library announces a deletion, but not an edit: that shows after a minute.
+const cache = new QuickLRU({ maxSize: 48, maxAge: 60_000 });
+const followLibrary = once(() => addListener(() => cache.clear()));
 
 const addressOf = (id) =>
   findOwnFileUri(id) ??
@@ -21,43 +29,66 @@ const addressOf = (id) =>
  */
 export const pictureUri = async (localAssetId) => addressOf(localAssetId);
 
-/** Android can decode straight to a smaller size, though not an animation. */
-async function loadSource(uri, maxSide, hold) {
-  if (Platform.OS === 'ios') return uri;
-  const image = hold(await Image.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide }));
-  return image.isAnimated ? uri : image;
-}
-
-async function drawJpeg(localAssetId, maxSide) {
-  // The garbage collector would free native bitmaps too late.
-  const held = [];
-  const hold = (object) => held[held.push(object) - 1];
-  try {
-    const source = await loadSource(addressOf(localAssetId), maxSide, hold);
-    const context = hold(ImageManipulator.manipulate(source));
-    const upright = hold(await context.renderAsync());
-    const resized = hold(await context.resize(fitWithin(upright, maxSide)).renderAsync());
-    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    const file = new File(uri);
-    return await file.bytes().finally(() => file.delete());
-  } finally {
-    held.forEach((object) => object.release());
+/** What `convert(image, hold)` makes of an asset's picture, or null for a deleted asset. */
+async function convertPicture(localAssetId, maxSide, convert) {
+  async function draw() {
+    // The garbage collector would free native bitmaps too late.
+    const held = [];
+    const hold = (object) => held[held.push(object) - 1];
+    try {
+      return await convert(await shrink(addressOf(localAssetId), maxSide, hold), hold);
+    } finally {
+      held.forEach((object) => object.release());
+    }
   }
-}
-
-/** An upright JPEG without metadata, or null for a deleted asset. Any other failure rejects. */
-export async function pictureJpeg(localAssetId, maxSide) {
   try {
-    return await oneAtATime(drawJpeg, localAssetId, Math.min(maxSide, SIDES.full));
+    return await drawInTurn(draw);
   } catch (error) {
-    if (findOwnFileUri(localAssetId)) throw error;
     // An iCloud photo that is out of reach fails just as a deleted one does.
-    if (await getAssetInfoAsync(localAssetId, { shouldDownloadFromNetwork: false })) throw error;
+    if (findOwnFileUri(localAssetId) || (await fetchInfo({ localAssetId }))) throw error;
     return null;
   }
 }
 
-export async function pictureGrey(localAssetId, side) {
-  const jpeg = await pictureJpeg(localAssetId, side);
-  return jpeg && toGrey(decodeJpeg(jpeg, { useTArray: true }));
+async function encodeJpeg(image) {
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const file = new File(uri);
+  return file.bytes().finally(() => file.delete());
 }
+
+/** An upright JPEG without metadata, or null for a deleted asset. Any other failure rejects. */
+export async function pictureJpeg(localAssetId, maxSide) {
+  const draw = () => convertPicture(localAssetId, Math.min(maxSide, SIDES.full), encodeJpeg);
+  if (maxSide > LARGEST_CACHED || findOwnFileUri(localAssetId)) return draw();
+
+  const key = `${maxSide} ${localAssetId}`;
+  if (cache.has(key)) return cache.get(key);
+  const drawing = draw();
+  cache.set(key, drawing);
+  let jpeg;
+  try {
+    jpeg = await drawing;
+    return jpeg;
+  } finally {
+    // Listening needs access to the library, which a picture has just proved.
+    if (jpeg) followLibrary();
+    else cache.delete(key);
+  }
+}
+
+/** No library here hands over pixels, so they come as JPEGs, in strips to keep the screen alive. */
+async function readGrey(image, hold) {
+  const { width, height } = image;
+  const pixels = new Uint8Array(width * height);
+  for (let top = 0; top < height; top += STRIP_ROWS) {
+    const box = { originX: 0, originY: top, width, height: Math.min(STRIP_ROWS, height - top) };
+    const strip = hold(await hold(ImageManipulator.manipulate(image)).crop(box).renderAsync());
+    pixels.set(
+      toGrey(decodeJpeg(await encodeJpeg(strip), { useTArray: true })).pixels,
+      top * width,
+    );
+  }
+  return { pixels, width, height };
+}
+
+export const pictureGrey = (localAssetId, side) => convertPicture(localAssetId, side, readGrey);

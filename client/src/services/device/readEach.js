@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { whileAwake } from './awake';
 
 /**
  * Reads files or assets a few at a time. One that cannot be read is listed with its cause and stops
@@ -22,7 +23,9 @@ export async function readEach(sources, read, { concurrency, onProgress, signal 
     }
   }
 
-  const results = await Promise.all(sources.map((source) => limit(readOne, source)));
+  const results = await whileAwake(() =>
+    Promise.all(sources.map((source) => limit(readOne, source))),
+  );
   if (signal?.aborted) throw Object.assign(new Error('Cancelled.'), { name: 'AbortError' });
   return { results: results.flat(), skipped };
 }

@@ -5,6 +5,7 @@ import pRetry from 'p-retry';
 import { MAX_SLOTS_PER_CALL } from '#core/sync';
 import { logError, orLog } from '../../utils/errors';
 import { fetchWanted } from '../api/trips';
+import { whileAwake } from '../device/awake';
 import { createUploadGate } from './uploadGate';
 import { createUploadLedger } from './uploadLedger';
 import { runUploadRound } from './uploadRound';
@@ -44,7 +45,8 @@ export function createUploader({ picks, findItems, signal, isOnline, onChange, o
       show(tripId);
     }
     try {
-      await runUploadRound(tripId, itemIds, { ledger, send, inTurn, signal, onStep });
+      const means = { ledger, send, inTurn, signal, onStep };
+      await whileAwake(() => runUploadRound(tripId, itemIds, means));
     } catch (error) {
       ledger.noteDelay([], error.message);
       show(tripId);

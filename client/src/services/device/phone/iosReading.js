@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Asset } from 'expo-media-library/next';
 import { readingFromExif } from '#core/media';
 import { orLog } from '../../../utils/errors';
 import { fetchInfo, GONE, readingAt, readLibraryFile, withLibraryInfo } from './systemInfo';
@@ -17,22 +17,9 @@ function flatTags({ '{TIFF}': tiff, '{Exif}': exif = {}, '{GPS}': gps = {} }) {
   };
 }
 
-/** Asking about a Live Photo copies its clip, and asking about slow motion renders the video. */
-function deleteCopies({ pairedVideoAsset, localUri }) {
-  const rendered = localUri?.match(/\/MediaLibrary\/slowMoVideo-\d+\.mov$/)?.[0];
-  const copies = [
-    pairedVideoAsset && new File(pairedVideoAsset.uri),
-    rendered && new File(Paths.cache, rendered),
-  ];
-  copies.filter((copy) => copy?.exists).forEach((copy) => copy.delete());
-}
-
-/** Null for an asset whose file is only in iCloud, or that iOS does not open to the app. */
-async function ownReading(asset, { exif, localUri }) {
-  if (exif) return readingFromExif(flatTags(exif));
-  if (!localUri || asset.subtypes.includes('highFrameRate')) return null;
-  return readLibraryFile(asset.name, localUri).catch(orLog('Reading a file', null));
-}
+/** Null for a file that is only in iCloud, or that iOS does not open to the app. */
+const readFile = ({ name }, uri) =>
+  uri ? readLibraryFile(name, uri).catch(orLog('Reading a file', null)) : null;
 
 /** Without the file, trust the library's time only for camera shots. Others have a save time. */
 function libraryReading(asset, { location }) {
@@ -40,13 +27,30 @@ function libraryReading(asset, { location }) {
   return readingAt(isFromCamera ? asset.createdAt : null);
 }
 
-export async function readOnIos(asset) {
-  const info = await fetchInfo(asset).catch((error) => {
-    if (asset.subtypes.includes('highFrameRate')) return {};
-    throw error;
+/** The address of a video as it was shot, before any edit. Null while it is only in iCloud. */
+const findOriginal = ({ localAssetId }) =>
+  new Asset(localAssetId).getUri().catch((error) => {
+    if (error.code === 'ERR_ASSET_NOT_FOUND') throw new Error(GONE);
+    return null;
   });
+
+/** To give the details of slow motion or of some edits, the library renders the video, and fails. */
+async function inspectVideo(asset) {
+  const original = await findOriginal(asset);
+  const isSlowMotion = original && asset.subtypes.includes('highFrameRate');
+  const info = isSlowMotion ? {} : await fetchInfo(asset).catch(orLog('Asking about a video', {}));
+  return { info, own: await readFile(asset, original) };
+}
+
+async function inspectPhoto(asset) {
+  const info = await fetchInfo(asset);
+  const own = info?.exif ? readingFromExif(flatTags(info.exif)) : readFile(asset, info?.localUri);
+  return { info, own: await own };
+}
+
+export async function readOnIos(asset) {
+  const { info, own } = await (asset.kind === 'video' ? inspectVideo(asset) : inspectPhoto(asset));
   if (!info) throw new Error(GONE);
-  deleteCopies(info);
-  const reading = (await ownReading(asset, info)) ?? libraryReading(asset, info);
+  const reading = own ?? libraryReading(asset, info);
   return { ...withLibraryInfo(reading, info), isFavorite: Boolean(info.isFavorite) };
 }

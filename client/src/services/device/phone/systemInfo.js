@@ -1,19 +1,34 @@
 import { toByteArray } from 'base64-js';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { getAssetInfoAsync } from 'expo-media-library';
 import { isPosition } from '#core/geo';
 import { readingFromExif, readMedia } from '#core/media';
-import { ExpectedError } from '../../../utils/errors';
+import { ExpectedError, orLog } from '../../../utils/errors';
+
+const CLIP = /^[\da-f-]{36}\.mov$/i;
 
 export const GONE = 'It is no longer in the photo library.';
 
 /** The system would not hand over a file's bytes, which says nothing about the file. */
 export class OutOfReach extends ExpectedError {}
 
+/**
+ * Asked about a Live Photo, iOS copies its clip to the temp folder, perhaps twice, and names one copy
+ * at most. A copy that comes after the answer goes with the next Live Photo's.
+ */
+async function deleteClips() {
+  const entries = new Directory(Paths.document, '../tmp').list();
+  entries.filter(({ name }) => CLIP.test(name)).forEach((clip) => clip.delete());
+}
+
 /** What the library knows of an asset, or nothing once it is deleted. Downloads nothing. */
-export const fetchInfo = ({ localAssetId }) =>
-  getAssetInfoAsync(localAssetId, { shouldDownloadFromNetwork: false });
+export async function fetchInfo({ localAssetId }) {
+  const info = await getAssetInfoAsync(localAssetId, { shouldDownloadFromNetwork: false });
+  if (info?.mediaSubtypes?.includes('livePhoto'))
+    await deleteClips().catch(orLog('Deleting clips'));
+  return info;
+}
 
 /** Reads a file of the library with the same reader as the web build. */
 export async function readLibraryFile(name, uri) {

@@ -1,0 +1,19 @@
+import { decode } from 'jpeg-js';
+import { disk } from '../../__mocks__/expo-file-system/disk';
+import { library } from '../../__mocks__/expo-media-library/library';
+import { pickAvatar } from '../../src/services/device/avatarPicker';
+
+beforeEach(() => {
+  disk.reset();
+  library.reset();
+});
+
+test('an avatar is a small JPEG, and needs no access to the library', async () => {
+  Object.assign(library, { access: 'none', choice: library.add({ width: 3000, height: 3000 }) });
+  const { width, height } = decode(Buffer.from(await pickAvatar(), 'base64'));
+  expect([width, height]).toEqual([512, 512]);
+});
+
+test('closing the picker gives no avatar', async () => {
+  expect(await pickAvatar()).toBeNull();
+});
