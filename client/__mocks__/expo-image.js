@@ -1,5 +1,5 @@
 import { createElement, useEffect } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { library } from './expo-media-library/library';
 
 function shrink(picture, maxWidth, maxHeight) {
@@ -7,7 +7,7 @@ function shrink(picture, maxWidth, maxHeight) {
   return { width: Math.round(picture.width * scale), height: Math.round(picture.height * scale) };
 }
 
-/** The pictures on screen, by the props of the view that holds each. */
+/** The pictures on screen, by address and width of the view. */
 export const displayed = (globalThis.mockDisplayed ??= new Map());
 
 /**
@@ -18,9 +18,9 @@ function display({ source, style, onLoad, onDisplay, onError }) {
   const asset = library.findAt(source.uri);
   if (!asset) return onError({ error: 'Asset not found in the Photo Library' });
   if (asset.neverArrives || (asset.isInCloud && library.isOffline)) return undefined;
-  const side = PixelRatio.getPixelSizeForLayoutSize(StyleSheet.flatten(style).width);
+  const side = PixelRatio.getPixelSizeForLayoutSize(style.width);
   const size = shrink(asset, side, side);
-  displayed.set(source.uri, { ...size, side, greyAt: asset.greyAt });
+  displayed.set(`${source.uri} ${style.width}`, { ...size, side, greyAt: asset.greyAt });
   onLoad({ source: size });
   return onDisplay();
 }

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { Children } from 'react';
+import { useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
 import { disk, pathOf } from './expo-file-system/disk';
 import { displayed } from './expo-image';
@@ -20,12 +20,24 @@ function paintSquare({ width, height, side, greyAt }) {
 }
 
 /** Android answers with a file's address, and iOS with a bare path. */
-export const captureRef = jest.fn(async (view) => {
+function saveSnapshot(picture) {
   const file = new File(Paths.cache, `snapshot-${++count}.png`);
   file.write('PNG');
-  const picture = displayed.get(Children.toArray(view.props?.children)[0]?.props.source?.uri);
-  if (picture) library.pictureFiles.set(file.uri, paintSquare(picture));
+  if (picture) library.pictureFiles.set(file.uri, picture);
   return Platform.OS === 'android' ? file.uri : pathOf(file.uri);
-});
+}
+
+export const captureRef = jest.fn(async () => saveSnapshot());
+
+/** Holds one expo-image. */
+export default function ViewShot({ ref, children }) {
+  useImperativeHandle(ref, () => ({
+    capture: async () =>
+      saveSnapshot(
+        paintSquare(displayed.get(`${children.props.source.uri} ${children.props.style.width}`)),
+      ),
+  }));
+  return children;
+}
 
 export const releaseCapture = (uri) => disk.files.delete(uri.replace('file://', ''));

@@ -201,6 +201,7 @@ if (isIos) {
     const video = { mediaType: 'video', creationTime: SAVED_AT, ...fields };
 
     test('has the time and the position of its original', async () => {
+      jest.spyOn(console, 'error').mockImplementationOnce(() => {});
       const keys = appleKeys({
         creationdate: '2024-05-06T07:08:09+1000',
         'location.ISO6709': '-33.8600+151.2100+045.000/',

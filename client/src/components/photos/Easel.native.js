@@ -1,16 +1,20 @@
 import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio } from 'react-native';
+import ViewShot from 'react-native-view-shot';
 import { useEasel } from '../../services/device/phone/easel';
 import { easelStyles as styles } from '../../styles/easel';
+
+// The default way gives a blank picture of a view that is not on screen.
+const CAPTURE = { format: 'jpg', quality: 1, useRenderInContext: true };
 
 function Sitter({ uri, side, onShown, onError }) {
   const view = useRef(null);
   const picture = useRef(null);
   const points = Math.ceil(side / PixelRatio.get());
   return (
-    <View ref={view} collapsable={false} style={styles.sheet} aria-hidden>
+    <ViewShot ref={view} options={CAPTURE} style={styles.sheet}>
       <Image
         source={{ uri }}
         style={{ width: points, height: points }}
@@ -20,7 +24,7 @@ function Sitter({ uri, side, onShown, onError }) {
         onDisplay={() => onShown({ view: view.current, picture: picture.current })}
         onError={({ error }) => onError(new Error(error))}
       />
-    </View>
+    </ViewShot>
   );
 }
 

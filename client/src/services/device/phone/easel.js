@@ -2,7 +2,7 @@
 // picture off screen, and that view is captured. This also turns 10-bit HDR into 8 bits.
 import uniqueId from 'lodash/uniqueId';
 import pTimeout from 'p-timeout';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { releaseCapture } from 'react-native-view-shot';
 import { create } from 'zustand';
 import { ExpectedError } from '../../../utils/errors';
 
@@ -28,7 +28,7 @@ export async function captureOnEasel(uri, side) {
   try {
     const message = new ExpectedError('The photo did not arrive from the cloud.');
     const { view, picture } = await pTimeout(showing, { milliseconds: PATIENCE_MS, message });
-    const path = await captureRef(view, { format: 'jpg', quality: 1, useRenderInContext: true });
+    const path = await view.capture();
     return { uri: `file://${path}`, picture, release: () => releaseCapture(path) };
   } finally {
     changeSitters((sitters) => sitters.filter((sitter) => sitter.key !== key));
