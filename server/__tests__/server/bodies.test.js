@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { jest } from '@jest/globals';
+import sharp from 'sharp';
 import { editSchema } from '#core/route';
 import { serveForTests } from '../../../test-support/server/server.js';
 import {
@@ -11,6 +12,7 @@ import {
   plainImage,
   putPicture,
   ROME,
+  upload,
 } from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
@@ -57,6 +59,13 @@ test('a picture that would be held whole is refused past 25 megapixels', async (
   bytes.writeUInt16BE(5000, frame + 7);
   const { body } = await putPicture(ana, id, items[0].id, bytes).expect(413);
   expect(body.error.message).toMatch('25 otherwise');
+});
+
+test('no decoded picture is kept, whatever another library has set', async () => {
+  const { id, items } = await newTrip(ana);
+  sharp.cache(true);
+  await upload(ana, id, items[0].id);
+  expect(sharp.cache().items.max).toBe(0);
 });
 
 test("one user's large bodies take turns, hold up nobody else, and free a turn when cut off", async () => {

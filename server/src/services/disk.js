@@ -7,6 +7,7 @@ import { storageFull } from '../errors.js';
 
 const MAX_RESERVE = 512 * 2 ** 20;
 const MAX_SPARE = 32 * 2 ** 20;
+const PIECE_BYTES = 2 ** 18;
 
 const findSpareFile = ({ dataDir }) => path.join(dataDir, 'spare-room');
 
@@ -32,9 +33,9 @@ export async function holdSpareRoom(config) {
   if (free < reserve + spare) return;
   const file = await fs.open(findSpareFile(config), 'a');
   try {
-    const lacking = spare - (await file.stat()).size;
     // A disk that compresses would hold no room for zeros.
-    if (lacking > 0) await file.appendFile(randomBytes(lacking));
+    const piece = randomBytes(PIECE_BYTES);
+    while ((await file.stat()).size < spare) await file.appendFile(piece);
   } catch (error) {
     if (!isDiskFull(error)) throw error;
   } finally {

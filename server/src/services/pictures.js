@@ -13,9 +13,6 @@ const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 const inTurn = pLimit(2);
 const oneAtATime = pLimit(1);
 
-// No picture is read twice, so the cache would only hold on to memory.
-sharp.cache(false);
-
 function refuseUnreadable() {
   throw new HttpError(415, 'not_an_image', 'Send a whole JPEG, PNG or WebP image.');
 }
@@ -38,6 +35,8 @@ async function checkHeader(bytes) {
 
 /** Runs `work(side)` in its turn. Pictures larger than the app sends go one at a time. */
 async function withPicture(bytes, work) {
+  // The cache would keep whole decoded pictures. Any library that loads sharp turns it on again.
+  sharp.cache(false);
   const side = await checkHeader(bytes);
   return side > PICTURE_SIDES.full ? oneAtATime(inTurn, work, side) : inTurn(work, side);
 }

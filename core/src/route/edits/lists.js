@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 /**
- * As `z.array`, but stops at a list that is too long and at the first bad entry. Zod would describe
- * every fault, which for a long list takes seconds.
+ * As `z.array`, but stops at the first bad entry. Zod would describe every fault, which for
+ * 20,000 items takes a second.
  * @param {z.ZodType} entry
  * @param {number} max
  * @param {number} [min]
