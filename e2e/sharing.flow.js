@@ -11,10 +11,10 @@ import { addPhotos, buildTrip, button, FLORENCE, ROME } from '../test-support/fl
 const ANA = { handle: 'ana', displayName: 'Ana Sousa' };
 const BEN = { handle: 'ben', displayName: 'Ben Okafor' };
 
-const inRome = (count, name = 'rome') =>
-  makePhotos(count, { name, localTime: '2026-05-01T10:00:00', ...ROME });
-const inFlorence = (count, name = 'florence') =>
-  makePhotos(count, { name, localTime: '2026-05-02T10:00:00', ...FLORENCE });
+const inRome = (count, more) =>
+  makePhotos(count, { name: 'rome', localTime: '2026-05-01T10:00:00', ...ROME, ...more });
+const inFlorence = (count, more) =>
+  makePhotos(count, { name: 'florence', localTime: '2026-05-02T10:00:00', ...FLORENCE, ...more });
 
 async function anaBuildsTrip(page, perCity) {
   const account = await signUp(page, ANA);
@@ -92,6 +92,9 @@ test('a link opens a public trip without an account, and any other after signing
   await shoot(visitor, 'trip-page');
   await visitor.getByRole('radio', { name: 'Photos' }).click();
   await expect(visitor.getByTestId('page-photo').getByTestId('photo-picture')).toHaveCount(8);
+  expect((await visitor.getByTestId('page-photo').first().boundingBox()).width).toBeGreaterThan(
+    160,
+  );
   await shoot(visitor, 'trip-page-photos');
   await visitor.getByTestId('page-photo').last().click();
   await expect(visitor.getByRole('dialog')).toContainText('8 of 8');
@@ -114,7 +117,11 @@ test("check 11: a buddy's photos join the stops, and the trip shows on their pro
   await signUp(ben, BEN);
   const { tripId } = await anaBuildsTrip(page, 2);
   await bringBuddy(page, ben, 'ben');
-  await addPhotos(ben, [...(await inRome(2, 'bens-rome')), ...(await inFlorence(1, 'bens'))]);
+  const bens = { name: 'ben', camera: 'Roamer 2' };
+  await addPhotos(ben, [
+    ...(await inRome(2, bens)),
+    ...(await inFlorence(1, { ...bens, name: 'ben-later' })),
+  ]);
 
   async function expectAllPhotos(viewer) {
     const shown = (order) => viewer.getByTestId(`stop-${order}`).getByTestId('photo-picture');

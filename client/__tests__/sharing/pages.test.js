@@ -47,6 +47,7 @@ describe('the trip page', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     openAsVisitor();
     expect(await screen.findByTestId('figure-stops')).toHaveTextContent('2stops');
+    expect(screen.getByTestId('page-title')).not.toHaveProp('numberOfLines');
     expect(screen.queryByLabelText('Edit')).not.toBeOnTheScreen();
     expect(screen.queryByTestId('visibility-chip')).not.toBeOnTheScreen();
 
