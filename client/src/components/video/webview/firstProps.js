@@ -6,7 +6,8 @@ export const HAD_PROPS = 'stageHadFirstProps';
 /**
  * A script for when the page has loaded. Android hands the first props over in a race with the
  * page, and a page that started without them never listens for more. This gives them to such a
- * page, in the form that Expo's bridge uses, and runs its code again.
+ * page, in the form that Expo's bridge uses, and runs its code again: in a new root, and without
+ * the modules that Metro would keep behind `__d`.
  */
 export function writeRestartScript(props) {
   const [actions, values] = partition(Object.entries(props), ([, it]) => typeof it === 'function');
@@ -14,6 +15,9 @@ export function writeRestartScript(props) {
   return `if (window.${HAD_PROPS} === false) {
     window.${HAD_PROPS} = true;
     window.$$EXPO_INITIAL_PROPS = ${JSON.stringify(first)};
+    window.__d = undefined;
+    const root = document.getElementById('root');
+    root.replaceWith(root.cloneNode());
     for (const { src } of document.querySelectorAll('script[src]')) {
       document.body.append(Object.assign(document.createElement('script'), { src, async: false }));
     }
