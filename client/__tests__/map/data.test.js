@@ -52,6 +52,35 @@ describe('the bundled tiles', () => {
     return crossings % 2 === 1;
   }
 
+  async function tilesAt(position, minKm) {
+    const view = fitView([project(position)], { width: 390, height: 390, minKm });
+    await atlas.load(view);
+    return atlas.tilesIn(view);
+  }
+  const labelsAt = async (...place) => (await tilesAt(...place)).flatMap(({ labels }) => labels);
+
+  test('name places in English', async () => {
+    const names = (await labelsAt({ lat: 53.27, lon: -9.05 }, 40)).map(({ text }) => text);
+    expect(names).toContain('Galway');
+    expect(names).not.toContain('Gaillimh');
+  });
+
+  test('name a world-famous sight sooner than its neighbours, each with its kind', async () => {
+    const sights = (await labelsAt({ lat: 41.89, lon: 12.49 }, 4)).filter((it) => it.sightKind);
+    const colosseum = sights.find(({ text }) => text === 'Colosseum');
+    expect(colosseum.sightKind).toBe('ruins');
+    expect(sights.filter(({ minZoom }) => minZoom > colosseum.minZoom).length).toBeGreaterThan(10);
+  });
+
+  test('shade the Alps far more than the Netherlands, and only from afar', async () => {
+    const measureShade = async (...place) =>
+      (await tilesAt(...place)).map(({ paths }) => paths.deepShade ?? '').join('').length;
+    const alps = { lat: 46.5, lon: 9 };
+    const plain = await measureShade({ lat: 52.7, lon: 5.5 }, 200);
+    expect(await measureShade(alps, 200)).toBeGreaterThan(10 * plain + 1000);
+    expect(await measureShade(alps, 40)).toBe(0);
+  });
+
   test.each([
     ['Venice', 45.438, 12.335, true],
     ['its lagoon', 45.4, 12.3, false],

@@ -1,5 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
 import polylabel from 'polylabel';
 import { distanceKm } from '#core/geo';
@@ -13,6 +14,13 @@ const SPACING_PX = 64;
 const DISTRICTS_FROM_ZOOM = 10;
 // Natural Earth counts zoom in tiles of 512 px, and packs its labels tighter than a phone can.
 const ZOOM_SHIFT = 0.5;
+const ZOOM_BY_RANK = { 1: 8.5, 2: 9.5, 3: 10.5, 4: 11.5 };
+// A wide sight is named sooner: once it spans this many pixels, times its rank.
+const SIGHT_PX = 14;
+const SIGHTS_FROM_ZOOM = 5.5;
+const FOREIGN_LAKE = /^(Lac|Lago|Lagoa|Laguna|Ozero|Danau|Represa|Embalse|Réservoir)\b|see$/;
+// Natural Earth's English for these is "Washington", "Federal" and "Jewish".
+const MISTRANSLATED = new Set(['District of Columbia', 'Distrito Federal', 'Yevrey']);
 
 const label = (kind, text, position, minZoom) => ({ kind, text, minZoom, ...project(position) });
 
@@ -42,15 +50,30 @@ function townLabels() {
   });
 }
 
+/** The better known a sight is, the sooner it is named. A canyon is named before a fountain. */
+function sightLabel(sight) {
+  const wideZoom = zoomForKm(2 * sight.radiusKm, SIGHT_PX * sight.rank, project(sight).y);
+  const minZoom = clamp(wideZoom, SIGHTS_FROM_ZOOM, ZOOM_BY_RANK[sight.rank]);
+  return { ...label('landmark', sight.name, sight, minZoom), sightKind: sight.kind };
+}
+
+const englishName = ({ name_en: english }) => english;
+
+/** Natural Earth's English for a lake leaves out the word, so it serves only for a foreign name. */
+function lakeName({ name, name_en: english }) {
+  if (!english || !FOREIGN_LAKE.test(name)) return name;
+  return /Lake|Reservoir|Lagoon|Sea/.test(english) ? english : `Lake ${english}`;
+}
+
 /** Labels in the roomiest part of each area. */
-function areaLabels(kind, features, column = 'name') {
+function areaLabels(kind, features, findName) {
   return features
-    .filter(({ properties }) => properties[column] && properties.min_label)
+    .filter(({ properties }) => findName(properties) && properties.min_label)
     .map((feature) => {
       const { min_label: minZoom } = feature.properties;
       const poles = listPolygons(feature).map((polygon) => polylabel(polygon, 0.02));
       const [lon, lat] = maxBy(poles, 'distance');
-      return label(kind, feature.properties[column], { lat, lon }, minZoom + ZOOM_SHIFT);
+      return label(kind, findName(feature.properties), { lat, lon }, minZoom + ZOOM_SHIFT);
     });
 }
 
@@ -75,25 +98,22 @@ export async function readLabels(read) {
       }),
     ...regions
       .map(({ properties }) => properties)
-      .filter((it) => it.name && it.min_label <= 5)
+      .filter((it) => it.name_en && it.min_label <= 5 && !MISTRANSLATED.has(it.name))
       .map((it) =>
         label(
           'region',
-          it.name,
+          it.name_en,
           { lat: it.latitude, lon: it.longitude },
           it.min_label + ZOOM_SHIFT,
         ),
       ),
-    ...areaLabels('region', terrain.filter(isNamed)).map((it) => ({
+    ...areaLabels('region', terrain.filter(isNamed), englishName).map((it) => ({
       ...it,
       minZoom: Math.max(it.minZoom, 5),
     })),
-    ...areaLabels('water', await read.physical('geography_marine_polys'), 'name_en'),
-    ...areaLabels('water', await read.physical('lakes')),
+    ...areaLabels('water', await read.physical('geography_marine_polys'), englishName),
+    ...areaLabels('water', await read.physical('lakes'), lakeName),
     ...townLabels(),
-    // A canyon is named from far off, a fountain only inside its city.
-    ...readSights()
-      .filter(({ rank }) => rank <= 2)
-      .map((it) => label('landmark', it.name, it, it.radiusKm >= 3 ? 7 : 10)),
+    ...readSights().map(sightLabel),
   ];
 }

@@ -1,14 +1,16 @@
 import { readJsonSource } from '../places/sources.js';
+import { readRivers } from './rivers.js';
 import { listPolygons } from './shapefiles.js';
 
 // What each level holds: GSHHG's resolution, and the highest of Natural Earth's `min_zoom`
-// (or else `scalerank`) that gets in. A layer without a number is left out.
+// (or else `scalerank`) that gets in. A layer without a number is left out, but the finest level has
+// GSHHG's rivers.
 const CONTENTS = {
-  0: { shore: 'l', relief: 9, glacier: 2, border: 0 },
-  2: { shore: 'l', relief: 9, glacier: 3, border: 2, river: 3, region: 2 },
-  4: { shore: 'i', relief: 9, glacier: 5, border: 4, river: 5, region: 4.7, urban: 4, road: 3 },
-  6: { shore: 'h', relief: 9, glacier: 5, border: 9, river: 9, region: 6.7, urban: 7, road: 7 },
-  8: { shore: 'f', glacier: 9, border: 9, river: 9, region: 6.7, urban: 9, road: 9, rail: 7 },
+  0: { shore: 'l', terrain: 9, glacier: 2, border: 0 },
+  2: { shore: 'l', terrain: 9, glacier: 3, border: 2, river: 3, region: 2 },
+  4: { shore: 'i', terrain: 9, glacier: 5, border: 4, river: 5, region: 4.7, urban: 4, road: 3 },
+  6: { shore: 'h', terrain: 9, glacier: 5, border: 9, river: 9, region: 6.7, urban: 7, road: 7 },
+  8: { shore: 'f', glacier: 9, border: 9, region: 6.7, urban: 9, road: 9, rail: 7 },
 };
 
 const [LAND, LAKE, ISLAND_IN_LAKE, ANTARCTIC_ICE] = [1, 2, 3, 5];
@@ -44,12 +46,12 @@ const readSea = () =>
   }));
 
 /** The GeoJSON features of every layer on a level, and of the water that shapes its land. */
-export async function readLayers(read, z) {
+export async function readLayers(read, basemapFolder, z) {
   const contents = CONTENTS[z];
   const shore = (...levels) => Promise.all(levels.map((it) => read.shore(contents.shore, it)));
   const upTo = async (layer, features) =>
     where(await features, (it) => (it.min_zoom ?? it.scalerank) <= contents[layer]);
-  const terrain = await upTo('relief', read.physical('geography_regions_polys'));
+  const terrain = await upTo('terrain', read.physical('geography_regions_polys'));
   const roads = where(await upTo('road', read.cultural('roads')), (it) => it.featurecla === 'Road');
   const isHighway = (it) => it.expressway === 1 || ['Major Highway', 'Beltway'].includes(it.type);
   const rails = await upTo('rail', read.cultural('railroads'));
@@ -64,7 +66,9 @@ export async function readLayers(read, z) {
     highland: where(terrain, (it) => it.featurecla === 'Range/mtn'),
     glacier: await upTo('glacier', read.physical('glaciated_areas')),
     urban: await upTo('urban', read.cultural('urban_areas')),
-    river: await upTo('river', read.physical('rivers_lake_centerlines')),
+    river: await (contents.shore === 'f'
+      ? readRivers(basemapFolder)
+      : upTo('river', read.physical('rivers_lake_centerlines'))),
     region: linesBetween(await upTo('region', read.cultural('admin_1_states_provinces_lakes'))),
     rail: where(rails, (it) => it.featurecla === 'Railroad'),
     road: where(roads, (it) => !isHighway(it)),

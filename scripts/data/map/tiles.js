@@ -11,6 +11,7 @@ import {
   tileKey,
 } from '#core/map';
 import { grown, linesWithin, nested, thinned, within, without } from './polygons.js';
+import { NO_RELIEF } from './relief.js';
 import { exactLand } from './shore.js';
 
 const FINEST = DATA_LEVELS.at(-1);
@@ -20,6 +21,9 @@ const zoomsOf = ({ z }) => [z + 0.5, z === FINEST.z ? Infinity : z + 2.5];
 
 // Natural Earth's towns stop short of the true shore by about this many units of the finest tiles.
 const URBAN_SHORTFALL = 24;
+
+// A slope's outline may move this far, and a smaller patch of shade is dropped, in tile units.
+const SHADE = { tolerance: 1.6, leastArea: 30 };
 
 /** How far, in tile units, a shore may be moved. Bytes go where travellers zoom in. */
 function shoreTolerance(level, labels) {
@@ -39,6 +43,9 @@ function prepareShapes(level, raw, labels) {
 
   // Natural Earth's shapes are coarser than the shore, and would spill into the sea.
   const shapes = { land };
+  for (const layer of ['shade', 'deepShade']) {
+    shapes[layer] = within(thinned(raw[layer], SHADE.tolerance, SHADE.leastArea), land);
+  }
   for (const layer of AREA_LAYERS) {
     const rings = layer === 'urban' ? urban : raw[layer];
     shapes[layer] ??= within(thinned(rings, 1.5 * loose, 10 * loose ** 2), land);
@@ -47,8 +54,8 @@ function prepareShapes(level, raw, labels) {
   return { ...shapes, river: linesWithin(shapes.river, land) };
 }
 
-/** Every tile of a level that is not open sea: `{ address, shapes, labels }`. */
-export function cutTiles(level, layers, allLabels) {
+/** A function that cuts one tile of a level: `{ shapes, labels }`, or null for open sea. */
+export function createTileCutter(level, { layers, traceRelief, labels: allLabels }) {
   const { z, extent } = level;
   const options = { maxZoom: z + 1, extent, buffer: extent * DATA_MARGIN, tolerance: 0.3 };
   const slicers = mapValues(
@@ -57,21 +64,19 @@ export function cutTiles(level, layers, allLabels) {
   );
   const [fromZoom, toZoom] = zoomsOf(level);
   const labelsByTile = groupBy(allLabels, (label) => tileKey(tileAt(label, z)));
-  const tiles = [];
-  for (let x = 0; x < 2 ** z; x++) {
-    for (let y = 0; y < 2 ** z; y++) {
-      const address = { z, x, y };
-      const here = labelsByTile[tileKey(address)] ?? [];
-      const raw = mapValues(
-        slicers,
-        (slicer) => slicer.getTile(z, x, y)?.features.flatMap((it) => it.geometry) ?? [],
-      );
-      const shapes = prepareShapes(level, raw, here);
-      const labels = here
-        .filter(({ kind, minZoom }) => minZoom < toZoom && !(LABEL_KINDS[kind].maxZoom < fromZoom))
-        .map((label) => ({ ...label, x: (label.x % 1) * 2 ** z - x, y: label.y * 2 ** z - y }));
-      if (shapes.land.length + labels.length > 0) tiles.push({ address, shapes, labels });
-    }
-  }
-  return tiles;
+
+  return function cutTile(address) {
+    const { x, y } = address;
+    const here = labelsByTile[tileKey(address)] ?? [];
+    const raw = mapValues(
+      slicers,
+      (slicer) => slicer.getTile(z, x, y)?.features.flatMap((it) => it.geometry) ?? [],
+    );
+    const relief = raw.land.length > 0 ? traceRelief(address) : NO_RELIEF;
+    const shapes = prepareShapes(level, { ...raw, ...relief }, here);
+    const labels = here
+      .filter(({ kind, minZoom }) => minZoom < toZoom && !(LABEL_KINDS[kind].maxZoom < fromZoom))
+      .map((label) => ({ ...label, x: (label.x % 1) * 2 ** z - x, y: label.y * 2 ** z - y }));
+    return shapes.land.length + labels.length > 0 ? { shapes, labels } : null;
+  };
 }

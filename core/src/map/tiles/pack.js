@@ -5,11 +5,11 @@ import { LABEL_KINDS } from '../labels.js';
 // shapes for each layer, then a list of labels. Lists start with their length, numbers are
 // varints, and each point of a shape is the step from the point before.
 
-const FORMAT = 1;
+const FORMAT = 2;
 const LABEL_EXTENT = 2 ** 14;
 const KINDS = Object.keys(LABEL_KINDS);
 
-export const AREA_LAYERS = ['land', 'desert', 'highland', 'glacier', 'urban'];
+export const AREA_LAYERS = ['land', 'desert', 'highland', 'glacier', 'shade', 'deepShade', 'urban'];
 export const LINE_LAYERS = ['river', 'region', 'rail', 'road', 'highway', 'border'];
 const LAYERS = [...AREA_LAYERS, ...LINE_LAYERS];
 
@@ -36,12 +36,13 @@ function encodeTile({ shapes, labels }) {
   for (const layer of LAYERS) {
     writeList(writer, shapes[layer] ?? [], (shape) => writeList(writer, shape, writePoint));
   }
-  writeList(writer, labels, ({ kind, minZoom, x, y, text }) => {
+  writeList(writer, labels, ({ kind, minZoom, x, y, text, sightKind }) => {
     writer.writeVarint(KINDS.indexOf(kind));
     writer.writeVarint(Math.round(minZoom * 8));
     writer.writeVarint(Math.floor(x * LABEL_EXTENT));
     writer.writeVarint(Math.floor(y * LABEL_EXTENT));
     writer.writeString(text);
+    writer.writeString(sightKind ?? '');
   });
   return writer.finish();
 }
@@ -63,6 +64,7 @@ export function decodeTile(bytes) {
       x: reader.readVarint() / LABEL_EXTENT,
       y: reader.readVarint() / LABEL_EXTENT,
       text: reader.readString(),
+      sightKind: reader.readString() || undefined,
     })),
   };
 }
