@@ -77,6 +77,33 @@ test('check 12: offline, stops are renamed and a poster is exported, but nothing
   await shoot(page, 'check-12-exported');
 });
 
+test('a photo is swapped, the chosen design stays in sight, and no notice covers a button', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signUp(page);
+  await buildTrip(page, await twoCities());
+  await openFromMenu(page, 'Poster');
+  for (const id of DESIGN_IDS.slice(0, 9)) await chooseDesign(page, id);
+  const photo = page.getByTestId('poster-preview').locator('image');
+  const readPhoto = async () => (await photo.getAttribute('href')).split(',')[1];
+  const cover = await readPhoto();
+  await shoot(page, 'poster-small');
+
+  await button(page, 'Swap a photo').click();
+  await shoot(page, 'poster-swap');
+  await page.getByTestId('swap-photo').last().click();
+  await expect.poll(async () => (await readPhoto()) === cover).toBe(false);
+
+  await exportPoster(page);
+  const notice = await page.getByText('Saved to your downloads.').boundingBox();
+  const save = await page.getByTestId('save-file').boundingBox();
+  expect(notice.y + notice.height).toBeLessThan(save.y);
+  await shoot(page, 'poster-saved');
+  await button(page, 'Edit poster').click();
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('all posters: each of the 27 is exported at print size, as its preview showed it', async ({
   page,
 }) => {

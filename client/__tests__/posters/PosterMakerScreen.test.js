@@ -9,6 +9,8 @@ import { Poster } from '../../src/drawing/posters/Poster';
 import { PosterMakerScreen } from '../../src/screens/PosterMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
 import { atlas } from '../../src/services/mapPacks';
+import * as tripPictures from '../../src/services/tripPictures';
+import { useNetwork } from '../../src/stores/network';
 import { useSession } from '../../src/stores/session';
 import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf, tripWith } from '../support/trips';
@@ -143,4 +145,36 @@ test('says when the map is missing, and draws it on the next try', async () => {
   tilesIn.mockRestore();
   await press('Try again');
   await untilDrawn();
+});
+
+test('says that a photo is left out offline, and brings it back with the connection', async () => {
+  await open();
+  const load = jest.spyOn(tripPictures, 'tripPictureJpeg').mockResolvedValueOnce(null);
+  await choose('Collage');
+  act(() => useNetwork.setState({ isOnline: false }));
+  expect(screen.getByTestId('left-out')).toHaveTextContent(/^1 photo is left out.*Connect/);
+
+  load.mockRestore();
+  act(() => useNetwork.setState({ isOnline: true }));
+  await waitFor(() => expect(screen.queryByTestId('left-out')).toBeNull(), PATIENT);
+  expect(within(screen.getByTestId('poster-preview')).UNSAFE_getAllByType(Image)).toHaveLength(2);
+});
+
+test('swaps a photo of the collage, and keeps that through a restart', async () => {
+  const listChoices = () => {
+    fireEvent.press(screen.getByLabelText('Swap a photo'));
+    return screen.getAllByTestId('swap-photo').map(({ props }) => props.accessibilityLabel);
+  };
+  const view = await open();
+  expect(screen.queryByLabelText('Swap a photo')).toBeNull();
+  await choose('Collage');
+  const [first, second] = listChoices();
+  fireEvent.press(screen.getByLabelText(first));
+  await screen.findByText('Choose the new photo');
+  fireEvent.press(screen.getByLabelText(second));
+  await untilDrawn();
+  view.unmount();
+
+  await open();
+  expect(listChoices()).toEqual([second, first]);
 });

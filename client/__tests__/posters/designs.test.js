@@ -75,7 +75,7 @@ test('Arabic is laid out whole on Android, and never spaced', async () => {
 });
 
 describe('the photos of a poster', () => {
-  const namesOf = (photos) => photos.map(({ uri }) => atob(uri.split(',')[1]));
+  const namesOf = ({ photos }) => photos.map(({ uri }) => atob(uri.split(',')[1]));
   const at = (lat, hour, localAssetId, more) => ({
     lat,
     lon: 12,
@@ -92,12 +92,29 @@ describe('the photos of a poster', () => {
   ]);
 
   test('are the cover, then one of each stop in travel order', async () => {
-    expect(namesOf(await loadPhotos(route, 3, 100))).toEqual(['b2', 'a1', 'c1']);
+    expect(namesOf(await loadPhotos(route, { photoCount: 3 }, 100))).toEqual(['b2', 'a1', 'c1']);
   });
 
   test('leave out what is deleted or out of reach', async () => {
     tripPictureJpeg.mockResolvedValueOnce(null).mockRejectedValueOnce(new Error('Offline'));
-    expect(namesOf(await loadPhotos(route, 5, 100)).sort()).toEqual(['a2', 'b1', 'c1']);
+    const loaded = await loadPhotos(route, { photoCount: 5 }, 100);
+    expect(namesOf(loaded).sort()).toEqual(['a2', 'b1', 'c1']);
+    expect(loaded.leftOutCount).toBe(2);
+  });
+
+  test('are counted as left out also where a spare takes the slot', async () => {
+    tripPictureJpeg.mockResolvedValueOnce(null);
+    const loaded = await loadPhotos(route, { photoCount: 3 }, 100);
+    expect(namesOf(loaded)).toEqual([expect.stringMatching(/a2|b1/), 'a1', 'c1']);
+    expect(loaded.leftOutCount).toBe(1);
+  });
+
+  test("keep the user's choice and order, but for those that left the trip", async () => {
+    const findId = (name) => Object.values(route.items).find((it) => it.localAssetId === name).id;
+    const photoIds = [findId('c1'), 'removed', findId('a2')];
+    const loaded = await loadPhotos(route, { photoCount: 3, photoIds }, 100);
+    expect(namesOf(loaded)).toEqual(['c1', 'a2', 'b2']);
+    expect(loaded.leftOutCount).toBe(0);
   });
 
   test('give way to maps where there are none', async () => {

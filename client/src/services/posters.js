@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import uniqueId from 'lodash/uniqueId';
 import { choosePhotos } from '#core/route';
 import { layOutPoster } from '../drawing/posters/prepare';
@@ -41,25 +42,38 @@ function rankPhotos({ stops, items, coverItemId }, count) {
   ).slice(0, count + MOST_MISSES);
 }
 
+/** The ids for a poster's slots: the user's own, or the cover and then the best in travel order. */
+function planPhotos(route, ranked, count, ownIds) {
+  const best = [...ranked.slice(0, 1), ...sortBy(ranked.slice(1, count), 'stop.order')];
+  const own = ownIds.filter((id) => route.items[id]?.stopId);
+  return uniq([...own, ...best.map(({ item }) => item.id)]).slice(0, count);
+}
+
 /**
- * Up to `count` `{ uri, stop }`, the cover first and the rest in travel order. What is deleted or
- * out of reach gives way to the next photo.
+ * A design's `photos` as `{ id, slot, uri, stop }`, and the `photoIds` that were meant for its slots.
+ * One that is deleted or out of reach gives its slot to a spare, and adds to `leftOutCount`.
  */
-export async function loadPhotos(route, count, side) {
-  const loaded = [];
-  for (const { item, stop } of count > 0 ? rankPhotos(route, count) : []) {
-    const jpeg = await tripPictureJpeg(route.id, item, side).catch(orLog('Loading a photo', null));
-    if (jpeg) loaded.push({ base64: fromByteArray(jpeg), stop });
-    if (loaded.length === count) break;
-  }
+export async function loadPhotos(route, { photoCount = 0, photoIds: ownIds = [] }, side) {
+  const ranked = photoCount > 0 ? rankPhotos(route, photoCount) : [];
+  const photoIds = planPhotos(route, ranked, photoCount, ownIds);
+  const spares = ranked.map(({ item }) => item.id).filter((id) => !photoIds.includes(id));
   // Android reports a picture as loaded only when it misses its cache, so each address is new.
   const type = `image/jpeg;v=${uniqueId()}`;
-  return [...loaded.slice(0, 1), ...sortBy(loaded.slice(1), 'stop.order')].map(
-    ({ base64, stop }) => ({
-      uri: `data:${type};base64,${base64}`,
-      stop,
-    }),
-  );
+  const photos = [];
+  for (const [slot, meantId] of photoIds.entries()) {
+    for (let id = meantId; id; id = spares.shift()) {
+      const item = route.items[id];
+      const jpeg = await tripPictureJpeg(route.id, item, side).catch(
+        orLog('Loading a photo', null),
+      );
+      if (!jpeg) continue;
+      const stop = route.stops.find((it) => it.id === item.stopId);
+      photos.push({ id, slot, stop, uri: `data:${type};base64,${fromByteArray(jpeg)}` });
+      break;
+    }
+  }
+  const leftOutCount = photoIds.filter((id) => !photos.some((photo) => photo.id === id)).length;
+  return { photos, photoIds, leftOutCount };
 }
 
 export const keepTypefaces = () => loadTypefaces(Object.values(TYPEFACES));
@@ -72,6 +86,7 @@ export const choosePhotoSide = (count, pixels) =>
 export async function preparePoster(design, route, { pixels, coarseness }) {
   const { photoCount = 0 } = design;
   const side = choosePhotoSide(photoCount, pixels);
-  const [photos] = await Promise.all([loadPhotos(route, photoCount, side), keepTypefaces()]);
-  return layOutPoster(design, route, { photos, atlas, coarseness });
+  const [loaded] = await Promise.all([loadPhotos(route, design, side), keepTypefaces()]);
+  const sheet = await layOutPoster(design, route, { photos: loaded.photos, atlas, coarseness });
+  return { ...sheet, ...loaded };
 }

@@ -4,11 +4,12 @@ import { orLog } from '../utils/errors';
 import { notify } from './notices';
 import { useSession } from './session';
 
-const UNTOUCHED = { designId: null, title: null, failure: null };
+const UNTOUCHED = { designId: null, title: null, photoIds: {}, failure: null };
 
 /**
  * `[project, change]` for the signed-in user's poster of a trip: its design, its own title if it has
- * one, and why its last export failed. The project is null while it loads.
+ * one, the photos of each design in which one was swapped, and why its last export failed. The
+ * project is null while it loads.
  */
 export function usePosterProject(tripId) {
   const key = useSession(({ user }) => recordKey('posters', user?.id, tripId, 'poster.json'));

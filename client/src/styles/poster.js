@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centred, colors, fonts, radius, shadow, space } from '../theme';
+import { centred, colors, fonts, radius, shadow, space, text } from '../theme';
 
 export const fittedPosterStyles = StyleSheet.create({
   room: { ...centred, flex: 1, overflow: 'hidden', backgroundColor: colors.chip },
@@ -41,4 +41,12 @@ export const posterMakerStyles = StyleSheet.create({
   field: { paddingHorizontal: space.lg, paddingBottom: space.md, paddingTop: space.xs },
   failure: { color: colors.error },
   finished: { flex: 1 },
+  note: { ...text.label, paddingHorizontal: space.lg, paddingTop: space.xs, textAlign: 'center' },
+  swap: { position: 'absolute', right: space.sm, top: space.sm },
+});
+
+export const swapSheetStyles = StyleSheet.create({
+  tile: { gap: 2, padding: space.xs, width: '33.33%' },
+  photo: { aspectRatio: 1, borderRadius: radius.chip, overflow: 'hidden', width: '100%' },
+  caption: { ...text.secondary, textAlign: 'center' },
 });

@@ -8,6 +8,7 @@ import { CELL_WIDTH, galleryStyles as styles, THUMBNAIL_WIDTH } from '../../styl
 import { text } from '../../theme';
 import { routeShape } from '../../utils/shapes';
 import { Touchable } from '../common/Touchable';
+import { useChosenInSight } from '../studio/useChosenInSight';
 import { usePoster } from './usePoster';
 
 const cellAt = (_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH });
@@ -26,6 +27,8 @@ Thumbnail.propTypes = { design: PropTypes.object.isRequired, route: routeShape.i
 
 /** A strip of designs, each drawn with the user's own trip. */
 export function Gallery({ designs, chosen, route, onChoose }) {
+  const index = designs.indexOf(chosen);
+  const inSight = useChosenInSight({ x: index * CELL_WIDTH, width: CELL_WIDTH });
   const renderDesign = ({ item: design }) => (
     <Touchable
       role="radio"
@@ -46,12 +49,13 @@ export function Gallery({ designs, chosen, route, onChoose }) {
 
   return (
     <FlatList
+      {...inSight}
       horizontal
       data={designs}
       extraData={chosen}
       renderItem={renderDesign}
       getItemLayout={cellAt}
-      initialScrollIndex={Math.max(0, designs.indexOf(chosen) - 1)}
+      initialScrollIndex={Math.max(0, index - 1)}
       initialNumToRender={5}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

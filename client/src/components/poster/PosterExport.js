@@ -22,6 +22,7 @@ export function PosterExport({ design, route: latestRoute, title, onDone, onFail
   const { poster, error } = usePoster(design, route, QUALITIES.print);
   const [loadedCount, setLoadedCount] = useState(0);
   const isWhole = poster !== null && loadedCount >= poster.pictureCount;
+  const leftOutCount = poster?.leftOutCount;
   const sheet = useRef(null);
   const [finish, fail] = [useLatestCallback(onDone), useLatestCallback(onFail)];
   const width = layoutWidthFor(PRINT_PIXELS);
@@ -39,14 +40,14 @@ export function PosterExport({ design, route: latestRoute, title, onDone, onFail
       await nextFrame().then(nextFrame);
       if (!isWanted) return;
       const png = await capturePng(sheet.current);
-      if (isWanted) finish(png);
+      if (isWanted) finish({ ...png, leftOutCount });
       else png.release();
     }
     if (isWhole) print().catch((failure) => isWanted && fail(failure));
     return () => {
       isWanted = false;
     };
-  }, [isWhole, finish, fail]);
+  }, [isWhole, leftOutCount, finish, fail]);
 
   return (
     <View style={styles.layer}>

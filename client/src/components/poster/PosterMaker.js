@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, Text, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '#core/route';
 import { DESIGNS } from '../../drawing/posters/templates';
@@ -14,6 +14,7 @@ import { TextField } from '../common/TextField';
 import { ShareButtons } from '../studio/ShareButtons';
 import { FittedPoster } from './FittedPoster';
 import { Gallery } from './Gallery';
+import { LeftOutNote } from './LeftOutNote';
 import { PosterExport } from './PosterExport';
 import { PosterPreview } from './PosterPreview';
 
@@ -35,7 +36,12 @@ export const POSTER_TITLE = 'Poster';
 const CUT_OFF = 'The export was cut off.';
 
 export function PosterMaker({ route, project, change }) {
-  const design = DESIGNS.find(({ id }) => id === project.designId) ?? DESIGNS[0];
+  const { photoIds } = project;
+  const designs = useMemo(
+    () => DESIGNS.map((it) => (photoIds[it.id] ? { ...it, photoIds: photoIds[it.id] } : it)),
+    [photoIds],
+  );
+  const design = designs.find(({ id }) => id === project.designId) ?? designs[0];
   const title = project.title?.trim() || route.title;
   const [isExporting, setIsExporting] = useState(false);
   const [png, setPng] = useState(null);
@@ -68,9 +74,12 @@ export function PosterMaker({ route, project, change }) {
 
   if (png) {
     return page(
-      <FittedPoster testID="finished-poster">
-        {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
-      </FittedPoster>,
+      <>
+        <FittedPoster testID="finished-poster">
+          {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
+        </FittedPoster>
+        <LeftOutNote count={png.leftOutCount} />
+      </>,
       <ShareButtons file={{ uri: png.uri, title, extension: 'png' }} />,
       <IconButton
         icon="create-outline"
@@ -83,10 +92,13 @@ export function PosterMaker({ route, project, change }) {
 
   return page(
     <>
-      <PosterPreview {...{ design, route, title }} />
+      <PosterPreview
+        {...{ design, route, title }}
+        onSwap={(ids) => change({ photoIds: { ...photoIds, [design.id]: ids } })}
+      />
       {isKeyboardUp ? null : (
         <Gallery
-          designs={DESIGNS}
+          designs={designs}
           chosen={design}
           route={route}
           onChoose={({ id }) => change({ designId: id })}
