@@ -177,4 +177,5 @@ test('swaps a photo of the collage, and keeps that through a restart', async () 
 
   await open();
   expect(listChoices()).toEqual([second, first]);
+  fireEvent.press(screen.getByLabelText('Close'));
 });

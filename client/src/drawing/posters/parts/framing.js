@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import { CLOSEST_VIEW_KM, fitView, isWalk, toScreen } from '#core/map';
 
 // Zoomed in further than this, the map has too little detail, unless a walk gives it some.
-const LEAST_KM = 40;
+const LEAST_KM = 10;
 const AROUND_LONE_STOP_KM = 110;
 
 function findLeastKm({ stops }) {

@@ -30,9 +30,10 @@ function findCrossings(shapes, row) {
 
 /**
  * A function that names what lies at a point of the sheet: a layer, "water", or null within `reach`
- * of a shore. Each new row costs a pass over the map, so ask about few.
+ * of a shore and past the ends of the world's tiles. Each new row costs a pass over the map, so ask
+ * about few.
  */
-export function groundFinder({ box: [left, top], coarseness }, tiles, reach) {
+export function groundFinder({ box: [left, top], coarseness, at }, tiles, reach) {
   const covers = LAYERS.map((layer) => {
     const shapes = tiles.map((tile) => ({ ...tile, rings: parseRings(tile.paths[layer]) }));
     const crossingsAt = memoize((y) => findCrossings(shapes, (y - top) / coarseness));
@@ -40,8 +41,10 @@ export function groundFinder({ box: [left, top], coarseness }, tiles, reach) {
       sumBy(crossingsAt(y), (it) => (it.x > (x - left) / coarseness ? it.turn : 0)) !== 0;
   });
   const isLand = covers[LAYERS.indexOf('land')];
+  const [north, south] = [0, 1].map((y) => at({ x: 0, y })[1]);
 
   return (x, y) => {
+    if (y - reach < north || y + reach > south) return null;
     const around = [
       isLand(x - reach, y),
       isLand(x + reach, y),
@@ -49,6 +52,6 @@ export function groundFinder({ box: [left, top], coarseness }, tiles, reach) {
       isLand(x, y + reach),
     ];
     if (around.includes(!isLand(x, y))) return null;
-    return isLand(x, y) ? LAYERS.find((_, at) => covers[at](x, y)) : 'water';
+    return isLand(x, y) ? LAYERS.find((_, layer) => covers[layer](x, y)) : 'water';
   };
 }

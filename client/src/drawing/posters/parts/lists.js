@@ -1,7 +1,6 @@
 // The trip's figures and places, set in several ways. A long trip shows its main places.
 import { TRANSPORT_MODES } from '../../../data/transportModes';
 import { formatDate } from '../../../utils/format';
-import { mainPlaces } from '../facts';
 import {
   boxAround,
   circle,
@@ -14,6 +13,7 @@ import {
   splitIntoCells,
   star,
 } from '../outlines';
+import { mainPlaces } from '../places';
 import { fill, SPACED, stroke, tilted, words } from './basics';
 
 const formatDay = ({ date }, pattern = 'd MMM') => (date ? formatDate(date, pattern) : '');

@@ -104,7 +104,7 @@ export function routeDrawing(trace, at, options) {
     stroke(joinPaths(hasDashes), look.casing, 1.4 * weight, { dash }),
     stroke(joinPaths(hasDashes), look.line, 0.85 * weight, { dash }),
     drawMarks(trace, at, { ...look, weight }),
-    labels,
+    labels.map((label) => label.parts),
   ];
   const covered = [...taken, ...course, ...labels.map(({ box }) => box)];
   return { parts, taken: covered, names: labels.map(({ text }) => text) };

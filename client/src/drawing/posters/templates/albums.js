@@ -128,7 +128,14 @@ export const magazine = {
       color: '#ffffff',
       valign: 0,
     }),
-    fact('countries', [42, 576, 330, 20], { ...SPACED, ...COVER, size: 13, color: '#ffd75e' }),
+    fact('countries', [42, 564, 330, 32], {
+      ...SPACED,
+      ...COVER,
+      size: 13,
+      maxLines: 2,
+      valign: 1,
+      color: '#ffd75e',
+    }),
     fact('highlights', [42, 600, 330, 116], {
       ...COVER,
       font: 'serif',

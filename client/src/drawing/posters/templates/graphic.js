@@ -28,6 +28,8 @@ export const swiss = {
   ],
 };
 
+const FIELD = { ...SPACED, font: 'mono', size: 8, color: '#a3c3f2', align: 0 };
+
 export const blueprint = {
   name: 'Blueprint',
   parts: [
@@ -42,19 +44,9 @@ export const blueprint = {
     stroke(rect([22, 22, 556, 756]), '#dbe9ff', 2),
     stroke(rect([30, 30, 540, 740]) + rule(30, 630, 540) + rule(30, 712, 540), '#dbe9ff'),
     stroke('M400 630v82M400 671h170' + columns([165, 712, 270, 58], 135), '#dbe9ff'),
-    [
-      ['Project', 38, 634],
-      ['Dates', 408, 634],
-      ['Site', 408, 675],
-    ].map(([text, x, y]) =>
-      words(text, [x, y, 100, 12], {
-        ...SPACED,
-        font: 'mono',
-        size: 8,
-        color: '#a3c3f2',
-        align: 0,
-      }),
-    ),
+    words('Project', [38, 634, 100, 12], FIELD),
+    words('Dates', [408, 634, 100, 12], FIELD),
+    fact('site', [408, 675, 156, 12], { ...FIELD, minSize: 6 }),
     title([38, 648, 354, 58], {
       font: 'mono',
       size: 36,

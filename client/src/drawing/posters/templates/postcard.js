@@ -49,7 +49,7 @@ export const postcard = {
       ),
       stroke(rows([342, 604, 186, 120], 40), '#b9ae9a'),
       ['dates', 'countries', 'extent'].map((name, at) =>
-        fact(name, [344, 574 + 40 * at, 184, 32], { ...PEN, minSize: 16 }),
+        fact(name, [344, 574 + 40 * at, 184, 32], { ...PEN, maxLines: 2 }),
       ),
       words('Wish you were here!', [344, 694, 184, 32], PEN),
     ),

@@ -57,7 +57,7 @@ export const blackAndWhite = {
       isUpperCase: true,
       color: '#000000',
     }),
-    fact('coordinates', [50, 720, 500, 18], { ...SPACED, font: 'plain', color: '#000000' }),
+    fact('position', [50, 720, 500, 18], { ...SPACED, font: 'plain', color: '#000000' }),
     fact('dates', [50, 741, 500, 16], { ...SPACED, font: 'plain', size: 10, color: '#555555' }),
     credit('#555555'),
   ],

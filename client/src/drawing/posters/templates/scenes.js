@@ -115,7 +115,7 @@ export const hologramTable = {
         color,
       }),
     ),
-    fact('coordinates', [50, 154, 500, 18], { ...SPACED, font: 'mono', color: '#21d4f6' }),
+    fact('position', [50, 154, 500, 18], { ...SPACED, font: 'mono', color: '#21d4f6' }),
     figures([50, 708, 500, 54], {
       font: 'mono',
       size: 26,

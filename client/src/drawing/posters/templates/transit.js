@@ -16,6 +16,7 @@ import { figures, metroLine, table } from '../parts/lists';
 import { map, styled } from '../parts/map';
 
 const PLANE = 'M16 0l-4 -2h-9l-8 -13h-4l4 13h-7l-3 -4h-3l2 6l-2 6h3l3 -4h7l-4 13h4l8 -13h9Z';
+const ARROW = 'M17 0l-14 -11v8h-20v6h20v8Z';
 const AIRPORT = { font: 'narrow', size: 44, maxLines: 2, isUpperCase: true, color: '#14304f' };
 
 export const boardingPass = {
@@ -28,7 +29,7 @@ export const boardingPass = {
     title([98, 70, 404, 60], { font: 'heavy', size: 36, color: '#ffffff', align: 0 }),
     [label('From', 98, 158, '#62788c'), label('To', 502, 158, '#62788c', 1)],
     fact('from', [98, 172, 170, 58], { ...AIRPORT, align: 0 }),
-    placed(300, 202, 1.1, fill(PLANE, '#e2552f')),
+    ({ mode }) => placed(300, 202, 1.1, fill(mode === 'plane' ? PLANE : ARROW, '#e2552f')),
     fact('to', [332, 172, 170, 58], { ...AIRPORT, align: 1 }),
     map([98, 244, 404, 290], styled('Classic', { route: '#e2552f', pin: '#14304f' }), {
       outline: rect([98, 244, 404, 290], 10),
