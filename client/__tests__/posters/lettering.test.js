@@ -33,3 +33,9 @@ test('any title fits whole, without what XML forbids', () => {
     { seed: 1, examples: [['\u0301'], ['']] },
   );
 });
+
+test('a long name breaks at its hyphens, and not inside a word', () => {
+  const style = { font: 'plain', size: 30, maxLines: 2 };
+  const { lines } = fitText('Garmisch-Partenkirchen', [0, 0, 200, 80], style);
+  expect(lines).toEqual(['Garmisch-', 'Partenkirchen']);
+});

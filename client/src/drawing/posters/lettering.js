@@ -36,9 +36,9 @@ function emsOfLetter(letter, [thin, small, capital, broad]) {
 export const measureEms = (text, { font, spacing = 0 }) =>
   sumBy(splitLetters(text), (letter) => emsOfLetter(letter, TYPEFACES[font].widths) + spacing);
 
-/** The pieces between which a line may break. A word keeps the space after it. */
+/** The pieces between which a line may break. A word keeps the space or hyphen after it. */
 const splitPieces = (text) =>
-  (text.match(/\S+ ?/g) ?? []).flatMap((word) => {
+  (text.match(/[^\s-]+-(?=\S)|\S+ ?/g) ?? []).flatMap((word) => {
     const letters = splitLetters(word);
     const isBreakable = letters.length > LONGEST_WORD || letters.some((it) => SQUARE.test(it));
     return isBreakable ? letters : [word];
