@@ -18,8 +18,8 @@ function jpegOf({ width, height, greyAt = () => 128 }) {
 const imageRef = (picture) => ({
   ...picture,
   release: jest.fn(),
-  async saveAsync({ base64 } = {}) {
-    const path = `/app/cache/ImageManipulator/${randomUUID()}.jpg`;
+  async saveAsync({ base64, format } = {}) {
+    const path = `/app/cache/ImageManipulator/${randomUUID()}.${format === SaveFormat.PNG ? 'png' : 'jpg'}`;
     const jpeg = jpegOf(picture);
     writeFile(path, jpeg);
     return {

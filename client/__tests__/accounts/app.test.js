@@ -1,10 +1,12 @@
 import '../support/wholeApp';
+import { createHash } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { App } from '../../App';
+import { pickAvatar } from '../../src/services/device/avatarPicker';
 import { saveSession } from '../../src/services/savedSession';
 import { useSession } from '../../src/stores/session';
 import { press, pressElement, pressLabel, type } from '../support/acting';
@@ -59,8 +61,7 @@ async function openAccount() {
 test('a newcomer signs up, sets up a profile, and arrives at Trips', async () => {
   Object.assign(backend.routes, {
     'POST /auth/sign-up': { token: 'new', user: NEWCOMER },
-    'PUT /me/avatar': { user: NEWCOMER },
-    'PUT /me': ({ handle }) =>
+    'PATCH /me': ({ handle }) =>
       handle === 'ana' ? { user: ANA } : refusal(409, 'handle_taken', 'Taken.')(),
   });
   render(<App />);
@@ -75,7 +76,7 @@ test('a newcomer signs up, sets up a profile, and arrives at Trips', async () =>
   library.choice = library.add({ width: 640, height: 40 });
   await press('Add a photo');
   await screen.findByText('Change photo');
-  expect(callsTo('PUT /me/avatar')).toEqual([]);
+  expect(callsTo('PATCH /me')).toEqual([]);
   await type('Name', 'Ana');
   await type('Handle', 'ben');
   await press('Continue');
@@ -85,8 +86,24 @@ test('a newcomer signs up, sets up a profile, and arrives at Trips', async () =>
 
   await screen.findByText('Pick photos');
   expect(callsTo('POST /auth/sign-up').map(({ body }) => body.email)).toEqual(['ana@example.com']);
-  expect(callsTo('PUT /me/avatar')[0].body.jpeg).toMatch(/^\/9j\//);
+  expect(callsTo('PATCH /me')[1].body).toEqual({
+    handle: 'ana',
+    displayName: 'Ana',
+    avatar: expect.any(String),
+  });
   expect(JSON.parse(await getItemAsync('session'))).toEqual({ format: 1, token: 'new', user: ANA });
+});
+
+test('the phone keeps what is transparent in an avatar, for the server to put on white', async () => {
+  library.choice = library.add({ width: 640, height: 40 });
+  expect((await pickAvatar()).uri).toMatch(/\.png$/);
+});
+
+test('a server with closed sign-up offers no new account', async () => {
+  backend.routes['GET /auth/provider'] = { provider: PROVIDER, canSignUp: false };
+  render(<App />);
+  await screen.findByText('Continue with Example ID');
+  expect(screen.queryByText(/Create an account/)).not.toBeOnTheScreen();
 });
 
 test('a failed sign-in says why and keeps what was typed', async () => {
@@ -153,10 +170,17 @@ test("a trip's link opens its page without an account", async () => {
 test('signing out warns of unsent work, and revokes the token', async () => {
   await openAccount();
   await act(() => tripWith([itemOf({})]));
+  backend.calls = [];
   await press('Sign out');
   await press('Sign out anyway');
   await screen.findByTestId('sign-in');
-  expect(callsTo('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer kept');
+  const tokenDigest = createHash('sha256').update('kept').digest('hex');
+  await waitFor(() => expect(callsTo('POST /auth/departures')).not.toEqual([]));
+  expect(callsTo('POST /auth/departures')[0].body.departures).toContainEqual({
+    userId: ANA.id,
+    tokenDigest,
+  });
+  expect(screen.queryByText('Not now')).not.toBeOnTheScreen();
 });
 
 test.each([
