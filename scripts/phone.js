@@ -2,4 +2,4 @@ import { installDependencies } from './setup/dependencies.js';
 import { expo } from './setup/expo.js';
 
 installDependencies();
-expo('start', '--dev-client', ...process.argv.slice(2));
+expo(['start', '--dev-client', ...process.argv.slice(2)]);

@@ -9,19 +9,19 @@ const WEB_INPUTS = [
   'package-lock.json',
 ];
 
-const IN_CLIENT = {
-  cwd: path.join(ROOT, 'client'),
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-};
+const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const CLIENT = path.join(ROOT, 'client');
+/** For an export, of which only the errors matter: the rest lists some 300 assets. */
+export const ERRORS_ONLY = ['ignore', 'ignore', 'inherit'];
 
 /** Runs Expo's command line in the client, without its accounts or its telemetry. */
-export const expo = (...args) => run('npx', ['expo', ...args], IN_CLIENT);
+export const expo = (args, { env, ...options } = {}) =>
+  run('npx', ['expo', ...args], { cwd: CLIENT, env: { ...OFFLINE, ...env }, ...options });
 
 export function buildWebApp() {
   whenChanged(WEB_INPUTS, 'client/dist/.built', () => {
     console.error('Building the web app…');
-    // Only its errors are shown: the rest lists some 300 assets.
-    const stdio = ['ignore', 'ignore', 'inherit'];
-    run('npx', ['expo', 'export', '--platform', 'web'], { ...IN_CLIENT, stdio });
+    expo(['export', '--platform', 'web'], { stdio: ERRORS_ONLY });
   });
 }
