@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildRoute } from '#core/route';
 import {
   call,
   changeDevice,
@@ -9,6 +10,7 @@ import {
   newAccount,
   onServer,
   ROME,
+  sentLike,
   unreachable,
   until,
   withBackend,
@@ -87,27 +89,67 @@ test("a buddy's photo that was added offline goes to the trip that theirs was jo
   expect(app.titles()).toHaveLength(1);
 });
 
-test('a backup from before a split loses nothing of the new trip', async () => {
+/** The stops and the number of pictures of each trip that the server has. */
+async function listOnServer() {
+  const { trips } = await call(ana, 'GET', '/trips');
+  const answers = await Promise.all(trips.map(({ id }) => onServer(ana, id)));
+  return answers
+    .map(({ trip, uploadedCount }) => [
+      ...buildRoute(trip).stops.map((stop) => stop.name),
+      uploadedCount,
+    ])
+    .sort();
+}
+
+async function expectAfter(restore, trips) {
+  await untilSent();
+  expect(await listOnServer()).toEqual(trips);
+  app.quit();
+  await restore();
+  await start();
+  await until(async () => expect(await listOnServer()).toEqual(trips));
+  await untilSent();
+  await until(() => expect(app.titles()).toHaveLength(trips.length));
+}
+
+test('a backup from before a split is split again, with the pictures that it has', async () => {
   const tripId = await newTrip(ROME, FLORENCE);
   await untilSent();
   const restore = await backend.backUp();
-  const newTripId = await splitAtSecondStop(tripId);
-  await add(newTripId, NAPLES);
+  await add(await splitAtSecondStop(tripId), NAPLES);
   await untilSent();
-  await restore();
-  await app.refreshTrips();
-  await untilUploaded(newTripId, 2);
+  network.requests = [];
+  await expectAfter(restore, [
+    ['Florence', 'Naples', 2],
+    ['Rome', 1],
+  ]);
+  expect(sentLike(/^PUT/)).toHaveLength(1);
 });
 
-test('a backup from before a join loses nothing, and the other trip is not deleted unasked', async () => {
+test('a trip that was made and split after the backup comes back as two', async () => {
+  const restore = await backend.backUp();
+  await splitAtSecondStop(await newTrip(ROME, FLORENCE));
+  await expectAfter(restore, [
+    ['Florence', 1],
+    ['Rome', 1],
+  ]);
+});
+
+test('a backup from before a join is joined again, with pictures that no device has', async () => {
   const [tripId, otherId] = [await newTrip(ROME), await newTrip(FLORENCE)];
   await untilSent();
+  await changeDevice();
+  await start(ana);
   const restore = await backend.backUp();
   await add(otherId, NAPLES);
   await app.joinTrips(tripId, otherId);
-  await untilUploaded(tripId, 3);
-  await restore();
-  await app.refreshTrips();
-  await untilUploaded(tripId, 3);
-  await untilUploaded(otherId, 1);
+  await expectAfter(restore, [['Rome', 'Florence', 'Naples', 3]]);
+});
+
+test('a split that was joined again leaves one trip after a restore', async () => {
+  const tripId = await newTrip(ROME, FLORENCE);
+  await untilSent();
+  const restore = await backend.backUp();
+  await app.joinTrips(tripId, await splitAtSecondStop(tripId));
+  await expectAfter(restore, [['Rome', 'Florence', 2]]);
 });

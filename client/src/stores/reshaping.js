@@ -3,7 +3,7 @@ import { joinTrips as askToJoin, splitTrip as askToSplit } from '../services/api
 import { ExpectedError } from '../utils/errors';
 import { refreshRemote } from './remote';
 import { syncTrip } from './trips';
-import { useWorkspace } from './workspace';
+import { currentWorkspace, useWorkspace } from './workspace';
 
 /** The server must first have all that this device has done to the trips. */
 async function sendFirst(...tripIds) {
@@ -21,12 +21,17 @@ async function catchUp(...tripIds) {
 /** Cuts a trip in two before a stop. Trying again with the same `newTripId` is safe. */
 export async function splitTrip(tripId, stop, newTripId) {
   await sendFirst(tripId);
-  await askToSplit(tripId, { stop: stop.ref, newTripId });
+  const wasLive = useWorkspace.getState().trips[tripId].trip?.status === 'live';
+  const split = { stop: stop.ref, newTripId };
+  await askToSplit(tripId, split);
+  await currentWorkspace()?.note(tripId, { split: { ...split, wasLive } });
+  await currentWorkspace()?.note(newTripId, { splitFrom: tripId });
   await catchUp(tripId, newTripId);
 }
 
 export async function joinTrips(tripId, otherTripId) {
   await sendFirst(tripId, otherTripId);
   await askToJoin(tripId, { otherTripId });
+  await currentWorkspace()?.note(tripId, { join: { otherTripId } });
   await catchUp(tripId, otherTripId);
 }

@@ -1,5 +1,4 @@
 // Splitting and joining. Items keep their ids and take their pictures along, in one transaction.
-import difference from 'lodash/difference.js';
 import xorBy from 'lodash/xorBy.js';
 import { joinTrips, splitTrip } from '#core/reshaping';
 import { Refusal } from '#core/route';
@@ -72,6 +71,16 @@ async function requireSameBuddies(trx, tripIds) {
   );
 }
 
+/** After a restore an item can be in both trips, and its picture only in the other. */
+async function listMovingIds(trx, trip, other, joined) {
+  const listUploaded = async ({ id }) =>
+    new Set(await trx('media').where({ trip_id: id, state: 'uploaded' }).pluck('item_id'));
+  const [ours, theirs] = [await listUploaded(trip), await listUploaded(other)];
+  const fillsGap = (id) =>
+    theirs.has(id) && !ours.has(id) && trip.items[id].addedBy === other.items[id]?.addedBy;
+  return Object.keys(joined.items).filter((id) => !trip.items[id] || fillsGap(id));
+}
+
 /** Gives a trip all of another, which is then deleted. A repeat changes nothing. */
 export async function joinTripWith(context, tripId, user, otherTripId) {
   if (tripId === otherTripId) throw new HttpError(409, 'same_trip', 'Choose another trip.');
@@ -83,12 +92,7 @@ export async function joinTripWith(context, tripId, user, otherTripId) {
     await requireSameBuddies(trx, [tripId, otherTripId]);
     const [trip, other] = [await loadTrip(trx, tripId), await loadTrip(trx, otherTripId)];
     const joined = joinTrips(trip, other);
-    await move(
-      trx,
-      otherTripId,
-      tripId,
-      difference(Object.keys(joined.items), Object.keys(trip.items)),
-    );
+    await move(trx, otherTripId, tripId, await listMovingIds(trx, trip, other, joined));
 
     // A device sends its waiting edits on to the joined trip, which must know those that it has had.
     const ofOther = (table) => trx(table).where({ trip_id: otherTripId });

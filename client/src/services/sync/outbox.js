@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { MAX_EDITS_PER_CALL } from '#core/sync';
 import { listFiles, removeFile } from '../device/files';
 import { readRecord, recordKey, tripIdInKey, writeRecord } from './records';
+import { findReshapedId } from './reshaping';
 
 // Keeps a call under 1 MB, which a proxy's default limit lets through.
 const MAX_ITEMS_PER_CALL = 2000;
@@ -109,7 +110,8 @@ export function createOutbox(userId, tripId) {
       let itemCount = 0;
       for (const { edit } of waiting.slice(0, MAX_EDITS_PER_CALL)) {
         itemCount += (edit.items ?? edit.itemIds ?? []).length;
-        if (batch.length > 0 && itemCount > MAX_ITEMS_PER_CALL / 2 ** failures) break;
+        const isFull = itemCount > MAX_ITEMS_PER_CALL / 2 ** failures;
+        if (batch.length > 0 && (isFull || findReshapedId(edit))) break;
         batch.push(edit);
       }
       return batch;

@@ -4,6 +4,7 @@ import { applyEdit, NewerFormat, Refusal } from '#core/route';
 import { ExpectedError, logError, orLog } from '../../utils/errors';
 import { deleteTrip, fetchJoinedTrip, sendEdits } from '../api/trips';
 import { createOutbox } from './outbox';
+import { findReshapedId, repeatReshaping } from './reshaping';
 import { applyIfFitting, planRestore } from './restoring';
 import { createServerCopy } from './serverCopy';
 
@@ -16,7 +17,7 @@ const MOST_PATIENCE = 16;
  * of each `change`, `answer`, `loadFailure` and `saveFailure`, and when the trip is `gone`, is
  * `joined` to another, is `restoring`, or is `awaited` from its owner.
  */
-export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
+export function createReplica({ userId, tripId, signal, on, sendDeletions, sendAllOf }) {
   const outbox = createOutbox(userId, tripId);
   const copy = createServerCopy(userId, tripId);
   const inTurn = pLimit(1);
@@ -72,6 +73,8 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
     if (edits.length === 0) return fetchJoinedTrip(tripId, seen, options);
     // A new live trip would be made a draft by an old one that the user has already deleted.
     if (edits[0].type === 'createTrip' && edits[0].status === 'live') await sendDeletions();
+    if (copy.current && findReshapedId(edits[0]))
+      await repeatReshaping(copy.current.trip, edits[0]);
     return sendEdits(tripId, edits, seen, options);
   }
 
@@ -93,7 +96,7 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
   /** The trip is dropped only on the server's word. A server that has lost it is sent it again. */
   async function restore() {
     const [kept, answered] = [copy.current?.trip, await outbox.listAnswered()];
-    const plan = await planRestore({ tripId, userId, kept, answered, signal });
+    const plan = await planRestore({ tripId, userId, kept, answered, signal, sendAllOf });
     if (plan.joinedTo) {
       await on.joined(plan.joinedTo, [...outbox.edits()]);
       return drop({ isExpected: true });
@@ -180,6 +183,8 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions }) {
     preview,
     /** Applies all the edits or throws. The promise is for their saving, and never rejects. */
     edit: (edits) => queue(edits, preview(edits)),
+    /** Queues an edit that changes nothing here, so that the journal will have it. */
+    note: (edit) => queue([edit], trip),
     remove: (id) => queue([{ id, type: DELETION }], null),
 
     /** Sends the outbox and takes the server's trip. Calls that come meanwhile share the next turn. */

@@ -2,6 +2,7 @@
 // a restore can do nothing that the user could not do by hand.
 import { randomUUID } from 'expo-crypto';
 import attempt from 'lodash/attempt';
+import find from 'lodash/find';
 import isError from 'lodash/isError';
 import partition from 'lodash/partition';
 import { applyEdit, buildRoute, editSchema } from '#core/route';
@@ -57,7 +58,7 @@ function planEdits({ tripId, kept, stored, lost, userId }) {
 
   const held = retainedItemIds(replay(stored, [...start, ...later]));
   const lacking = Object.values(kept.items).filter(
-    (item) => item.addedBy === userId && !held.has(item.id),
+    (item) => item.addedBy === userId && !held.has(item.id) && !stored?.movedItems?.[item.id],
   );
   const edits = [...start, ...editsAdding(lacking).map(makeEdit), ...later];
   if (kept.ownerId !== userId) return edits;
@@ -77,14 +78,15 @@ async function keepHidden(kept, stored, userId) {
  * `{ standing }`, and for 'behind' also to the server's `answer`, if it has the trip, and the `edits`
  * that it is to be sent. A trip that is 'awaited' can only be brought back by its owner.
  */
-export async function planRestore({ tripId, userId, kept, answered, signal }) {
+export async function planRestore({ tripId, userId, kept, answered, signal, sendAllOf }) {
   const ownerId = kept?.ownerId ?? userId;
   const editIds = answered.map((edit) => edit.id);
-  const { standing, missingEditIds, joinedTo } = await fetchStanding(
-    tripId,
-    { ownerId, editIds },
-    signal,
-  );
+  const ask = () => fetchStanding(tripId, { ownerId, editIds }, signal);
+  const first = await ask();
+  // A trip that was split off comes back by that split, with its pictures and its buddies.
+  const originId = first.standing === 'unknown' && find(answered, 'splitFrom')?.splitFrom;
+  if (originId) await sendAllOf(originId);
+  const { standing, missingEditIds, joinedTo } = originId ? await ask() : first;
   if (standing === 'gone') return { standing, joinedTo };
   const isOwn = kept ? ownerId === userId : answered.some(({ type }) => type === 'createTrip');
   if (standing === 'unknown' && !isOwn) return { standing: 'awaited' };

@@ -18,6 +18,7 @@ import { editsAdding, tripsInOutbox } from './outbox';
 import { createPathLookups } from './pathLookups';
 import { listenToRecords, recordKey, removeRecords } from './records';
 import { createReplica } from './replica';
+import { findReshapedId } from './reshaping';
 import { createSyncTimer } from './syncTimer';
 import { createTripList } from './tripList';
 import { createUploader } from './uploader';
@@ -70,6 +71,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     if (after.uploadedCount < before?.uploadedCount) resendLostPictures();
     await picksLoaded;
     await follower.followSplit(after.trip);
+    for (const otherId of edits.map(findReshapedId)) if (otherId) open(otherId).syncNow();
     const lost = findLostItems(before?.trip, after.trip, edits);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];
@@ -108,6 +110,13 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     }
   }
 
+  /** Throws unless the server has all that this device has of a trip. */
+  async function sendAllOf(tripId) {
+    const { replica, syncNow } = open(tripId);
+    await syncNow();
+    if (replica.status().failure) throw replica.status().failure;
+  }
+
   function open(tripId) {
     if (trips.has(tripId)) return trips.get(tripId);
     const on = {
@@ -127,7 +136,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
         tell.unreadable({ key: recordKey('copies', userId, tripId) });
       },
     };
-    const replica = createReplica({ userId, tripId, signal, on, sendDeletions });
+    const replica = createReplica({ userId, tripId, signal, on, sendDeletions, sendAllOf });
     const loaded = replica.loaded.then(async () => {
       const { trip } = replica.status();
       if (trip) namer.withNames(trip);
@@ -216,6 +225,13 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     forget: (tripId) => open(tripId).replica.forget(),
 
     remove,
+
+    /** Records a split or a join that the server has made. See `reshaping.js`. */
+    async note(tripId, reshaping) {
+      const { replica, loaded } = open(tripId);
+      await loaded;
+      await replica.note({ ...validate({ type: 'closeUndo' }), ...reshaping });
+    },
 
     /** Resolves to how many were new. Where that fails, the device keeps no copy of their assets. */
     addConfirmed: (tripId, items) =>
