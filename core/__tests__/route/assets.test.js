@@ -30,6 +30,13 @@ test("another Android phone's asset of the same number is a different one", () =
   expect(lookUp(subject, 'tablet')).toEqual(['present', 'removed', null, null]);
 });
 
+test('a photo that is picked again is not doubled when its time has been found meanwhile', () => {
+  const subject = makeTrip(photo('a', null), photo('7', '1 10:00', ROME));
+  subject.add([photo('a', '1 10:05'), photo('7', '2 10:00', FLORENCE)]);
+  const assetIds = Object.values(subject.trip.items).map((item) => item.localAssetId);
+  expect(assetIds.sort()).toEqual(['7', '7', 'a']);
+});
+
 test('nothing but a hash is left of a removed photo once Undo has closed', () => {
   const subject = makeItalianTrip();
   remove(subject, 'b');

@@ -274,8 +274,9 @@ describe('placing by hand', () => {
 
 describe('items', () => {
   test('an asset is added once, but an id that another phone reuses is another photo', () => {
-    trip.add([photo('a', '1 10:00', ROME), photo('d', '3 11:00'), photo('d', '3 11:00')]);
-    expect(trip.layout()).toBe('abc d ed | xy');
+    trip.add([photo('a', '1 10:00', ROME), photo('7', '3 11:00'), photo('7', '3 11:00')]);
+    trip.add([photo('7', '3 11:05')]);
+    expect(trip.layout()).toBe('abc d e77 | xy');
   });
 
   test('the cover is the choice, else a favorite, else the first photo', () => {

@@ -1,9 +1,11 @@
 // Recognizes a library's asset in a trip by its id alone, since the picker has read nothing else.
 import fnv from 'fnv-plus';
 
-// Android numbers assets per phone, so such an id counts only with its device.
+/** Android numbers assets per phone, so such an id alone names no photo. */
+export const isNumberedPerPhone = (localAssetId) => /^\d+$/.test(localAssetId);
+
 const qualifyId = ({ localAssetId, deviceId }) =>
-  /^\d+$/.test(localAssetId) ? `${deviceId}/${localAssetId}` : localAssetId;
+  isNumberedPerPhone(localAssetId) ? `${deviceId}/${localAssetId}` : localAssetId;
 
 /**
  * All that a trip keeps of a removed photo: 64 bits, by which a device that has the photo knows it.

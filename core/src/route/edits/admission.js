@@ -1,14 +1,16 @@
 // Decides which items may enter a trip, whether they are added or brought back by Undo.
+import { isNumberedPerPhone } from '../assets.js';
 import { MAX_TRIP_ITEMS } from '../rules.js';
 import { Refusal } from './refusal.js';
 import { write } from './tables.js';
 
 /**
- * A key that tells one photo or video from another. It includes the time, because two Android
- * phones can use the same asset id.
+ * A key that tells one photo or video from another. The time counts only where two phones can use
+ * the same asset id, since a file's time can be found later, in its name or in a sidecar.
  * @param {Item} item
  */
-export const identifyAsset = (item) => `${item.localAssetId}/${item.wallClock ?? item.utc}`;
+export const identifyAsset = ({ localAssetId, wallClock, utc }) =>
+  isNumberedPerPhone(localAssetId) ? `${localAssetId}/${wallClock ?? utc}` : localAssetId;
 
 const assetKey = (item) => `${item.addedBy}/${identifyAsset(item)}`;
 
