@@ -4,7 +4,7 @@ import { HttpError } from '../errors.js';
 import { toMagnet } from './fridges.js';
 import { awardAtPublish } from './magnets.js';
 import { countAwaited } from './mediaRows.js';
-import { changeTrip } from './tripChanges.js';
+import { changeTrip, changeTripAhead } from './tripChanges.js';
 
 /** A device knows only its own uploads, so the server checks the owner's. Buddies' can wait. */
 async function uploadObstacle(trx, { id, ownerId }) {
@@ -31,9 +31,9 @@ export async function publishTrip(context, tripId) {
 
 /** A Live Trip becomes a draft, which gives it its end date. Any other trip stays as it is. */
 export const finishTrip = (context, tripId) =>
-  changeTrip(context, tripId, (trip) =>
+  changeTripAhead(context, tripId, (trip) =>
     trip.status === 'live' ? { ...trip, status: 'draft' } : trip,
   );
 
 export const setVisibility = (context, tripId, visibility) =>
-  changeTrip(context, tripId, (trip) => ({ ...trip, visibility }));
+  changeTripAhead(context, tripId, (trip) => ({ ...trip, visibility }));

@@ -82,6 +82,21 @@ export async function commitDraft(trx, draft, { isQuiet, isErasure } = {}) {
   return { row: await storeVersion(trx, before.row, version), hasLostItems };
 }
 
+/**
+ * As `changeTrip`, for a `change(trip)` that touches nothing but the trip. The work is done ahead of
+ * the transaction, where it holds up nobody, and again inside only if another change came between.
+ */
+export async function changeTripAhead(context, tripId, change, options) {
+  const ahead = await draftChange(context.db, tripId, change);
+  const { trip, hasLostItems } = await context.db.transaction(async (trx) => {
+    const isCurrent = (await lockTrip(trx, tripId)) === ahead.before.row.version;
+    const draft = isCurrent ? ahead : await draftChange(trx, tripId, change);
+    return { trip: draft.trip, ...(await commitDraft(trx, draft, options)) };
+  });
+  if (hasLostItems) await removeDiscardedFolders(context);
+  return trip;
+}
+
 /** As `changeTrip`, as part of a larger transaction. Resolves to `{ trip, hasLostItems }`. */
 export async function changeTripIn(trx, tripId, change, options) {
   await lockTrip(trx, tripId);

@@ -3,7 +3,7 @@
 import debounce from 'lodash/debounce.js';
 import { withLooks } from '#core/route';
 import { readPicture } from '../mediaFiles.js';
-import { changeTrip } from '../tripChanges.js';
+import { changeTripAhead } from '../tripChanges.js';
 import { measurePicture } from './measure.js';
 
 const BATCH = 200;
@@ -40,15 +40,16 @@ export async function measureNext(context) {
       log.warn({ reason: error.message }, 'a picture could not be measured');
     }
   }
-  // A photo that was removed meanwhile stays unmeasured, in case Undo brings it back.
-  async function store(trip, trx) {
-    const rows = selectUnmeasured(trx).where({ trip_id: tripId }).whereIn('item_id', itemIds);
-    await rows.update({ is_measured: 1 });
-    return withLooks(trip, looks);
-  }
-  await changeTrip(context, tripId, store, { isQuiet: true }).catch((error) => {
+  const store = (trip) => withLooks(trip, looks);
+  const stored = await changeTripAhead(context, tripId, store, { isQuiet: true }).catch((error) => {
     if (error.status !== 404) throw error;
   });
+  // A photo that was removed meanwhile stays unmeasured, in case Undo brings it back.
+  const measuredIds = itemIds.filter((id) => stored?.items[id]);
+  await db('media')
+    .where({ trip_id: tripId })
+    .whereIn('item_id', measuredIds)
+    .update({ is_measured: 1 });
   return true;
 }
 

@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 import { dropStalePaths, listMissingPaths } from '#core/paths';
 import { notAvailable } from '../../errors.js';
-import { changeTrip } from '../tripChanges.js';
+import { changeTripAhead } from '../tripChanges.js';
 import { loadTrip } from '../tripStore.js';
 
 // After this long a call stores what it has found, and leaves the rest to the next call.
@@ -34,6 +34,7 @@ export function createPathLookups(context) {
       if (Date.now() > end) break;
     }
     const store = (trip) => dropStalePaths({ ...trip, paths: { ...trip.paths, ...found } });
-    return listMissingPaths(await changeTrip(context, tripId, store, { isQuiet: true })).length;
+    return listMissingPaths(await changeTripAhead(context, tripId, store, { isQuiet: true }))
+      .length;
   };
 }
