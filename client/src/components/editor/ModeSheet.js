@@ -8,7 +8,6 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { toBatch } from './useUndoableEdits';
 
 /** Chooses the transport of one leg, or of all from `legId` to `lastLegId`. */
 export function ModeSheet({ editor, legId, lastLegId }) {
@@ -23,13 +22,8 @@ export function ModeSheet({ editor, legId, lastLegId }) {
   const isChecked = (mode) => legs.every((leg) => leg.mode === mode);
 
   function choose(mode) {
-    const toEdit = (_, at) => ({
-      type: 'setMode',
-      from: stops[at].ref,
-      to: stops[at + 1].ref,
-      mode,
-    });
-    editor.editAndClose(toBatch(legs.map(toEdit)));
+    const toLeg = (_, at) => ({ from: stops[at].ref, to: stops[at + 1].ref, mode });
+    editor.editAndClose({ type: 'setModes', legs: legs.map(toLeg) });
   }
 
   return (
