@@ -1,6 +1,14 @@
-import { expect, makePhoto, shoot, signUp, test } from '../test-support/flows/index.js';
+import { expect, makePhoto, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
 import { confirmPick } from '../test-support/flows/picking.js';
-import { buildTrip, button, itineraryRow } from '../test-support/flows/trips.js';
+import { stopNamesOn } from '../test-support/flows/syncing.js';
+import {
+  addPhotos,
+  buildTrip,
+  button,
+  FLORENCE,
+  itineraryRow,
+  ROME,
+} from '../test-support/flows/trips.js';
 
 const HOURS_SLOW = 79;
 
@@ -111,4 +119,24 @@ test('sample photos go through Confirm, have things to check, and lead on to the
   await page.reload();
   await page.getByTestId('make-video').click();
   await expect(page).toHaveURL(/\/video$/);
+});
+
+test('Accept on "Two trips in one" asks first, and then makes two trips', async ({ page }) => {
+  const inMonth = (month, where) =>
+    makePhotos(3, { name: `in-${month}`, localTime: `2026-${month}-01T10:00:00`, ...where });
+  await signUp(page);
+  await buildTrip(page, await inMonth('03', ROME));
+  await addPhotos(page, await inMonth('06', FLORENCE));
+
+  await page.getByTestId('suggestions').click();
+  await page
+    .getByTestId('suggestion-split')
+    .getByRole('button', { name: /^Accept/ })
+    .click();
+  await expect(page.getByTestId('reshaping-sheet')).toContainText('Florence becomes a new trip');
+  await button(page, 'Split trip').click();
+  await expect(stopNamesOn(page)).toHaveText(['Rome']);
+  await expect(page.getByTestId('suggestions-sheet')).toBeHidden();
+  await button(page, 'Open the new one').click();
+  await expect(stopNamesOn(page).filter({ visible: true })).toHaveText(['Florence']);
 });

@@ -28,14 +28,13 @@ function checkEveryUndo(subject, moves) {
   while (stood.length > 0) undo();
 }
 
-// UNDO_CASES=100000 runs this one at length.
 test("each Undo of one member's few edits gives the very trip and route that stood before", () => {
   const property = fc.property(readingsUpTo(10), movesUpTo(4), (first, moves) => {
     const subject = makeTrip(...first);
     fc.pre(subject.route.stopCount > 0);
     checkEveryUndo(subject, moves);
   });
-  fc.assert(property, { ...RUNS, numRuns: Number(process.env.UNDO_CASES ?? RUNS.numRuns) });
+  fc.assert(property, RUNS);
 });
 
 test('so does each Undo of many edits, in a trip with any history', () => {

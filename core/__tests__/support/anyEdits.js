@@ -13,7 +13,8 @@ import {
   makeTrip,
 } from './trips.js';
 
-export const RUNS = { seed: 101, numRuns: 150 };
+// UNDO_CASES=100000 runs a property at length.
+export const RUNS = { seed: 101, numRuns: Number(process.env.UNDO_CASES ?? 150) };
 
 const position = fc
   .tuple(fc.constantFrom(ROME, ROME, ROME, FLORENCE, AUCKLAND, AVARUA), fc.nat(6))
