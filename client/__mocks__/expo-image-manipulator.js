@@ -32,11 +32,12 @@ const imageRef = (picture) => ({
 });
 
 /** Given a width alone, the height keeps the picture's proportions. */
-const resize = (size) => (picture) => ({
-  ...picture,
-  height: Math.round((picture.height * size.width) / picture.width),
-  ...size,
-});
+const resize = (size) => (picture) => {
+  const { width, height = Math.round((picture.height * width) / picture.width) } = size;
+  const greyAt = (x, y) =>
+    picture.greyAt((x * picture.width) / width, (y * picture.height) / height);
+  return { width, height, greyAt };
+};
 
 const crop =
   ({ originX, originY, width, height }) =>
