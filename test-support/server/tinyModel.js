@@ -78,7 +78,8 @@ const WEIGHTS = {
   ...idleMlp('vision_model.head.mlp'),
 };
 
-function safetensorsOf(weights) {
+/** The bytes of a safetensors file that holds `{ shape, values }` by name. */
+export function packWeights(weights) {
   const header = {};
   let end = 0;
   for (const [name, { shape, values }] of Object.entries(weights)) {
@@ -109,12 +110,12 @@ export const TINY_MODEL_FILES = {
       vocab: Object.fromEntries(WORDS.map((word, id) => [word, id])),
     },
   }),
-  'model.safetensors': safetensorsOf(WEIGHTS),
+  'model.safetensors': packWeights(WEIGHTS),
 };
 
-export async function writeTinyModel(folder) {
+export async function writeTinyModel(folder, otherFiles = {}) {
   await fs.mkdir(folder, { recursive: true });
-  for (const [name, content] of Object.entries(TINY_MODEL_FILES)) {
+  for (const [name, content] of Object.entries({ ...TINY_MODEL_FILES, ...otherFiles })) {
     await fs.writeFile(path.join(folder, name), content);
   }
 }

@@ -14,14 +14,16 @@ const startProcess = () =>
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
 
-function ask(child, request) {
+function ask(child, request, onProgress) {
   return new Promise((resolve) => {
     const settle = (answer) => {
-      child.off('message', settle).off('exit', onEnd).off('error', onEnd);
+      child.off('message', onMessage).off('exit', onEnd).off('error', onEnd);
       resolve(answer);
     };
+    const onMessage = (message) =>
+      'progress' in message ? onProgress?.(message.progress) : settle(message);
     const onEnd = () => settle({ isLoaded: false, reason: "The model's process stopped." });
-    child.on('message', settle).on('exit', onEnd).on('error', onEnd);
+    child.on('message', onMessage).on('exit', onEnd).on('error', onEnd);
     child.send(request, (error) => error && onEnd());
   });
 }
@@ -29,9 +31,9 @@ function ask(child, request) {
 /**
  * Recognizes landmarks with the model of `source` (`{ folder, url }`). The model lives in a process
  * of its own, started on first use and ended when idle, so that its time, its memory and a crash
- * of its native code never touch a request.
+ * of its native code never touch a request. `onProgress` follows the model's download, from 0 to 1.
  */
-export function createRecognizer(source) {
+export function createRecognizer(source, onProgress) {
   const oneAtATime = pLimit(1);
   let child = null;
   let idleTimer;
@@ -45,7 +47,7 @@ export function createRecognizer(source) {
   async function recognize(picture) {
     clearTimeout(idleTimer);
     if (!child?.connected) child = startProcess();
-    const { result, isLoaded, reason } = await ask(child, { source, picture });
+    const { result, isLoaded, reason } = await ask(child, { source, picture }, onProgress);
     if (!result && !isLoaded) {
       close();
       throw new RecognitionUnavailable(reason);

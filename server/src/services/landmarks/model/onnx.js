@@ -5,17 +5,17 @@ const ModelProto = protobuf
   .parse(
     `syntax = "proto2";
     message Model { optional int64 ir_version = 1; optional Graph graph = 7; repeated Opset opsets = 8; }
-    message Opset { optional int64 version = 2; }
+    message Opset { optional string domain = 1; optional int64 version = 2; }
     message Graph {
       repeated Node nodes = 1; optional string name = 2; repeated Tensor tensors = 5;
       repeated Value inputs = 11; repeated Value outputs = 12;
     }
     message Node {
       repeated string inputs = 1; repeated string outputs = 2; optional string op = 4;
-      repeated Attribute attributes = 5;
+      repeated Attribute attributes = 5; optional string domain = 7;
     }
     message Attribute {
-      optional string name = 1; optional float f = 2; optional int64 i = 3; optional string s = 4;
+      optional string name = 1; optional float f = 2; optional int64 i = 3;
       repeated int64 ints = 8; optional int32 type = 20;
     }
     message Tensor {
@@ -31,13 +31,14 @@ const ModelProto = protobuf
   .root.lookupType('Model');
 
 const IR_VERSION = 9;
-const OPSET = 20;
+const OPSETS = [{ version: 17 }, { domain: 'com.microsoft', version: 1 }];
+// Operators that the runtime adds to the standard ones.
+const DOMAINS = { FastGelu: 'com.microsoft' };
 const TENSOR_TYPES = { float32: 1, int32: 6, int64: 7 };
 const IN_ANOTHER_FILE = 1;
 
 function encodeAttribute([name, value]) {
   if (Array.isArray(value)) return { name, ints: value, type: 7 };
-  if (typeof value === 'string') return { name, s: value, type: 3 };
   return Number.isInteger(value) ? { name, i: value, type: 2 } : { name, f: value, type: 1 };
 }
 
@@ -57,6 +58,7 @@ export function createGraph(inputType) {
   function op(name, inputs, attributes = {}, output = `value${nodes.length}`) {
     nodes.push({
       op: name,
+      domain: DOMAINS[name],
       inputs,
       outputs: [output],
       attributes: Object.entries(attributes).map(encodeAttribute),
@@ -86,7 +88,7 @@ export function createGraph(inputType) {
       };
       return ModelProto.encode({
         irVersion: IR_VERSION,
-        opsets: [{ version: OPSET }],
+        opsets: OPSETS,
         graph: { name: 'tower', nodes, tensors, ...ends },
       }).finish();
     },

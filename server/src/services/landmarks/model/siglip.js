@@ -1,34 +1,28 @@
 import { hash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 import { Tokenizer } from '@huggingface/tokenizers';
-import { provideFiles } from './download.js';
-import { indexWeights } from './safetensors.js';
+import { readModelFiles } from './modelFiles.js';
 import { imageTower, textTower } from './towers.js';
 
-const WEIGHTS_FILE = 'model.safetensors';
-const SETTINGS_FILES = ['config.json', 'tokenizer.json', 'tokenizer_config.json'];
+// Pinned at 1.17.0, since every later version fetches CUDA from outside npm as it installs.
+const loadRuntime = () =>
+  import('onnxruntime-node').then(
+    (runtime) => runtime.default,
+    (cause) => {
+      throw new Error('The optional package onnxruntime-node is not installed.', { cause });
+    },
+  );
 
-function loadRuntime() {
-  // Otherwise the runtime keeps a device id and reports its use to Microsoft.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-  return import('onnxruntime-node').catch((cause) => {
-    throw new Error('The optional package onnxruntime-node is not installed.', { cause });
-  });
-}
-
-async function openTower(runtime, weights, tower) {
+async function openTower(runtime, folder, tower) {
+  // The runtime looks for a graph's weights in the working folder.
+  const workingFolder = process.cwd();
+  process.chdir(folder);
   const session = await runtime.InferenceSession.create(tower.bytes, {
     // One core stays free for requests.
     intraOpNumThreads: Math.max(1, availableParallelism() - 1),
-    extra: {
-      session: {
-        model_external_initializers_file_folder_path: weights.folder,
-        intra_op: { allow_spinning: '0' },
-      },
-    },
-  });
+    // The optimizer cannot read stored weights of a graph that has no file.
+    graphOptimizationLevel: 'disabled',
+  }).finally(() => process.chdir(workingFolder));
   return {
     run: async (input) => (await session.run({ input: new runtime.Tensor(input) })).output.data,
     close: () => session.release(),
@@ -36,14 +30,9 @@ async function openTower(runtime, weights, tower) {
 }
 
 /** Loads a SigLIP model, which turns pictures and texts into comparable unit vectors. */
-export async function loadSiglip({ folder, url }) {
+export async function loadSiglip(source, onProgress) {
   const runtime = await loadRuntime();
-  await provideFiles([...SETTINGS_FILES, WEIGHTS_FILE], { folder, url });
-  const [config, vocabulary, tokenizing] = await Promise.all(
-    SETTINGS_FILES.map(async (name) => JSON.parse(await readFile(path.join(folder, name)))),
-  );
-  if (config.model_type !== 'siglip') throw new Error(`${folder} holds no SigLIP model.`);
-  const weights = await indexWeights(path.join(folder, WEIGHTS_FILE));
+  const { config, vocabulary, tokenizing, weights } = await readModelFiles(source, onProgress);
   const images = imageTower(weights, config);
   const scale = Math.exp((await weights.read('logit_scale')).readFloatLE());
   const bias = (await weights.read('logit_bias')).readFloatLE();
@@ -51,13 +40,13 @@ export async function loadSiglip({ folder, url }) {
   return {
     fingerprint: hash('sha256', await weights.read('text_model.head.weight')),
     side: images.side,
-    embedPixels: (await openTower(runtime, weights, images)).run,
+    embedPixels: (await openTower(runtime, source.folder, images)).run,
 
     async embedTexts(texts) {
       const tokenizer = new Tokenizer(vocabulary, tokenizing);
       const padding = tokenizer.token_to_id(tokenizing.pad_token);
       const tower = textTower(weights, config);
-      const { run, close } = await openTower(runtime, weights, tower);
+      const { run, close } = await openTower(runtime, source.folder, tower);
       const vectors = [];
       for (const text of texts) {
         const { ids } = tokenizer.encode(text);

@@ -26,7 +26,8 @@ function buildLayers(graph, weights, tower, config = {}) {
   const project = (x, weightAndBias) => op('Gemm', [x, ...weightAndBias], { transB: 1 });
   const linear = (x, name) => project(x, parameters(name));
   const norm = (x, name) => op('LayerNormalization', [x, ...parameters(name)], { epsilon });
-  const gelu = (x) => op('Gelu', [x], { approximate: 'tanh' });
+  // GELU in its tanh form, which the model was trained with.
+  const gelu = (x) => op('FastGelu', [x]);
   const mlp = (x, name) => linear(gelu(linear(x, `${name}.fc1`)), `${name}.fc2`);
 
   function attend([queries, keys, values], name) {
