@@ -1,2 +1,2 @@
 export { likeliestLandmark } from './confidence.js';
-export { isWithinReach, needsLandmark, withoutUnreachable } from './reach.js';
+export { couldMoveToLandmark, isWithinReach, needsLandmark, withoutUnreachable } from './reach.js';

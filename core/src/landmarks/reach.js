@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import { distanceKm } from '../geo/index.js';
 import { ownInstant } from '../route/instants.js';
 import { layOutTrip } from '../route/layout.js';
@@ -12,8 +13,13 @@ const AIRPORTS_HOURS = 1.5;
 /** The least time in which a traveller gets from one place to another, on the ground or by air. */
 const hoursToCover = (km) => Math.min(km / TRAIN_KMH, AIRPORTS_HOURS + km / PLANE_KMH);
 
-const findMoment = (trip, itemId) =>
-  layOutTrip(trip).moments.find(({ item }) => item.id === itemId);
+const momentsById = new WeakMap();
+
+function findMoment(trip, itemId) {
+  const { moments } = layOutTrip(trip);
+  if (!momentsById.has(moments)) momentsById.set(moments, keyBy(moments, 'item.id'));
+  return momentsById.get(moments)[itemId];
+}
 
 /**
  * Whether recognition could place an item: it has a time, but no trusted GPS position.
@@ -24,6 +30,14 @@ export function needsLandmark(trip, itemId) {
   const moment = findMoment(trip, itemId);
   return Boolean(moment) && moment.takenAt !== null && moment.placement !== 'gps';
 }
+
+/**
+ * Whether an answer would show at once: the item needs one, and the user has not placed it.
+ * @param {Trip} trip
+ * @param {string} itemId
+ */
+export const couldMoveToLandmark = (trip, itemId) =>
+  needsLandmark(trip, itemId) && findMoment(trip, itemId).placement !== 'manual';
 
 /**
  * Whether the photographer could have been at a landmark when an item was taken. It goes by their

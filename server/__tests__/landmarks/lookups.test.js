@@ -4,9 +4,11 @@ import pino from 'pino';
 import { buildRoute } from '#core/route';
 import { RETRY_MS } from '../../src/services/landmarks/lookups.js';
 import { wakeLookups } from '../../src/services/landmarks/queue.js';
+import { startHub } from '../../../test-support/server/hub.js';
 import { startTestServer } from '../../../test-support/server/server.js';
 import {
   plainPicture,
+  TINY_MODEL_FILES,
   TINY_SIGHTS,
   writeTinyModel,
 } from '../../../test-support/server/tinyModel.js';
@@ -82,6 +84,7 @@ it('says so without a model, places by time, and tries again later', async () =>
     status: 'unavailable',
     message: expect.stringMatching(/recognition is unavailable/),
     waiting: 1,
+    movable: 1,
   });
   expect(await placements(trip, photo)).toEqual(['timeNearest']);
 
@@ -91,6 +94,27 @@ it('says so without a model, places by time, and tries again later', async () =>
   wakeLookups(server.context);
   await lookupsOnce(trip);
   expect(await placements(trip, photo)).toEqual(['Colosseum']);
+});
+
+it('tells how far the download is, and counts only the photos that it could move', async () => {
+  const weights = Buffer.alloc(400_000);
+  const hub = await startHub({ ...TINY_MODEL_FILES, 'model.safetensors': weights });
+  hub.answer = (response, bytes) =>
+    bytes.length === weights.length
+      ? response.write(bytes.subarray(0, 200_000))
+      : response.end(bytes);
+  server.context.config.landmarkModel.url = hub.origin;
+  const items = [at('10:30'), at('08:00', FLORENCE), at('12:00'), itemAt()];
+  const trip = await newTrip(ana, { items });
+  const pin = { ...FLORENCE, timeZone: 'Europe/Rome' };
+  await sendEdits(ana, trip.id, [edit('pinItems', { itemIds: [items[2].id], pin })]).expect(200);
+  for (const item of items) await show(trip, item, 'colosseum');
+
+  const lookups = await lookupsOnce(trip, ({ status }) => status !== 'not_loaded');
+  hub.close();
+  expect(lookups).toMatchObject({ status: 'downloading', movable: 1 });
+  expect(lookups.progress).toBeGreaterThanOrEqual(0.25);
+  expect(lookups.progress).toBeLessThanOrEqual(0.5);
 });
 
 it('leaves a photo where the user put it', async () => {

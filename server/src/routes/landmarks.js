@@ -7,6 +7,7 @@ import { requireId } from './ids.js';
 
 const MESSAGES = {
   not_loaded: 'The landmark model loads when the first photo needs it.',
+  downloading: 'The landmark model is downloading.',
   ready: 'Landmark recognition is working.',
   unavailable: 'Landmark recognition is unavailable. Photos are placed by time, and tried later.',
 };
@@ -18,8 +19,8 @@ export function landmarkRoutes(context) {
 
   router.get('/trips/:tripId/landmarks', requireUser, async ({ params, user }, response) => {
     await requireMember(db, params.tripId, user);
-    const waiting = await countWaiting(db, params.tripId);
-    response.json({ status: queue.status, message: MESSAGES[queue.status], waiting });
+    const counts = await countWaiting(db, params.tripId);
+    response.json({ ...queue.state, message: MESSAGES[queue.state.status], ...counts });
   });
 
   return router;

@@ -4,6 +4,9 @@ import { loadSiglip } from './model/siglip.js';
 import { PROMPTS } from './prompts.js';
 import { loadVectors } from './promptVectors.js';
 
+// Among so many prompts, the model's own odds are too modest: it is right more often than they say.
+const SHARPNESS = 1.25;
+
 /** The whole picture, squeezed into a square, as the model saw its pictures in training. */
 async function toPixels(picture, side) {
   const bytes = await sharp(picture, { failOn: 'error' })
@@ -17,8 +20,8 @@ async function toPixels(picture, side) {
 }
 
 /** Loads a model. The returned function gives a picture file's `{ landmark, confidence }`. */
-export async function loadClassifier(source) {
-  const model = await loadSiglip(source);
+export async function loadClassifier(source, onProgress) {
+  const model = await loadSiglip(source, onProgress);
   const vectors = await loadVectors(
     model,
     PROMPTS.map(({ text }) => text),
@@ -28,7 +31,7 @@ export async function loadClassifier(source) {
     return likeliestLandmark(
       PROMPTS.map(({ landmark, prior }, at) => ({
         landmark,
-        logOdds: prior + model.match(seen, vectors[at]),
+        logOdds: SHARPNESS * (prior + model.match(seen, vectors[at])),
       })),
     );
   };

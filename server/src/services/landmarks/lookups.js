@@ -1,6 +1,11 @@
 // An uploaded picture waits for its lookup while its `lookup_due_at` is set.
 import difference from 'lodash/difference.js';
-import { isWithinReach, needsLandmark, withoutUnreachable } from '#core/landmarks';
+import {
+  couldMoveToLandmark,
+  isWithinReach,
+  needsLandmark,
+  withoutUnreachable,
+} from '#core/landmarks';
 import { withLandmark } from '#core/route';
 import { MINUTE_MS } from '#core/time';
 import { readPicture } from '../mediaFiles.js';
@@ -18,9 +23,12 @@ const waiting = (db) =>
     .whereNotNull('lookup_due_at')
     .whereNot({ audience: 'nobody' });
 
+/** How many of a trip's pictures wait for their lookup, and how many of those it could move. */
 export async function countWaiting(db, tripId) {
-  const [{ count }] = await waiting(db).where({ trip_id: tripId }).count({ count: '*' });
-  return count;
+  const itemIds = await waiting(db).where({ trip_id: tripId }).pluck('item_id');
+  const trip = itemIds.length > 0 && (await loadTrip(db, tripId));
+  const movable = trip ? itemIds.filter((itemId) => couldMoveToLandmark(trip, itemId)) : [];
+  return { waiting: itemIds.length, movable: movable.length };
 }
 
 export const makeAllDue = (db) => waiting(db).update({ lookup_due_at: 0 });
@@ -45,7 +53,7 @@ const finish = (db, tripId, itemIds) =>
 
 async function answerFor(context, recognize, tripId, itemId) {
   try {
-    const picture = await readPicture(context, tripId, itemId, 'thumb');
+    const picture = await readPicture(context, tripId, itemId, 'full');
     const { landmark, confidence } = await recognize(picture);
     if (!landmark) return [];
     const { name, lat, lon, radiusKm } = landmark;

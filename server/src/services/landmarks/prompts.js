@@ -4,8 +4,9 @@ import uniq from 'lodash/uniq.js';
 import { LANDMARKS } from './knownSights.js';
 import { KINDS_OF_STRUCTURE, ORDINARY_THINGS } from './otherThings.js';
 
-// "A clock tower" is true of Big Ben too, so it counts against Big Ben only where it fits better.
-const STRUCTURE_PRIOR = -1.5;
+// "A clock tower" and "a street in London" are true of Big Ben too, so they count against Big Ben
+// only where they fit better.
+const ALSO_TRUE_PRIOR = -1.5;
 
 function makePrompt(subject, { landmark = null, prior = 0 } = {}) {
   return { text: deburr(`a photo of ${subject}.`), landmark, prior };
@@ -25,6 +26,8 @@ export const PROMPTS = [
   ...LANDMARKS.map((landmark) =>
     makePrompt(`${landmark.name}, ${whereabouts(landmark)}`, { landmark: answerOf(landmark) }),
   ),
-  ...uniq([...ORDINARY_THINGS, ...LANDMARKS.map(surroundings)]).map((thing) => makePrompt(thing)),
-  ...KINDS_OF_STRUCTURE.map((kind) => makePrompt(kind, { prior: STRUCTURE_PRIOR })),
+  ...ORDINARY_THINGS.map((thing) => makePrompt(thing)),
+  ...uniq([...LANDMARKS.map(surroundings), ...KINDS_OF_STRUCTURE]).map((subject) =>
+    makePrompt(subject, { prior: ALSO_TRUE_PRIOR }),
+  ),
 ];

@@ -10,8 +10,10 @@ const queues = new WeakMap();
 
 /** Works through due lookups: at the start, after uploads, and every minute for retries. */
 export function startLookups(context) {
-  const recognizer = createRecognizer(context.config.landmarkModel);
-  const queue = { status: 'not_loaded' };
+  const queue = { state: { status: 'not_loaded' } };
+  const recognizer = createRecognizer(context.config.landmarkModel, (progress) => {
+    queue.state = { status: 'downloading', progress };
+  });
   let retryAt = 0;
   let isClosed = false;
 
@@ -19,12 +21,12 @@ export function startLookups(context) {
     if (isClosed || Date.now() < retryAt) throw new RecognitionUnavailable();
     try {
       const answer = await recognizer.recognize(picture);
-      queue.status = 'ready';
+      queue.state = { status: 'ready' };
       return answer;
     } catch (error) {
       if (error instanceof RecognitionUnavailable && !isClosed) {
         context.log.warn({ reason: error.message }, 'landmark recognition is unavailable');
-        queue.status = 'unavailable';
+        queue.state = { status: 'unavailable' };
         retryAt = Date.now() + RETRY_MS;
       }
       throw error;
