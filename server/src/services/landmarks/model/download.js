@@ -3,7 +3,7 @@ import { constants, createWriteStream, statSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import pRetry, { AbortError } from 'p-retry';
+import pRetry from 'p-retry';
 
 // A download is given up as hung when it takes this long over its next STEP_BYTES.
 const PATIENCE_MS = 60_000;
@@ -20,8 +20,8 @@ async function request(url, { headers, ...options }) {
     ...options,
     headers: { ...headers, 'Accept-Encoding': 'identity' },
   });
-  if (response.ok) return response;
-  throw new (response.status < 500 ? AbortError : Error)(`status ${response.status}`);
+  if (!response.ok) throw new Error(`status ${response.status}`);
+  return response;
 }
 
 /** Fetches what an earlier try left missing, and resolves to the part that is now whole. */
@@ -66,21 +66,21 @@ export async function download(url, file, { onProgress, patienceMs = PATIENCE_MS
   async function tryOnce() {
     const hung = new AbortController();
     const timer = setTimeout(() => hung.abort(new Error('the hub stopped answering')), patienceMs);
-    return completePart(url, file, hung.signal, (share) => {
-      timer.refresh();
-      onProgress?.(share);
-    })
-      .catch((error) => {
-        // p-retry takes the TypeError of a broken connection for a fault in the program.
-        throw error instanceof TypeError ? (error.cause ?? error) : error;
-      })
-      .finally(() => clearTimeout(timer));
+    try {
+      return await completePart(url, file, hung.signal, (share) => {
+        timer.refresh();
+        onProgress?.(share);
+      });
+    } catch (error) {
+      const { message, code } = error.cause ?? error;
+      throw new Error(`Could not download ${url}: ${message || code}.`, { cause: error });
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   await mkdir(path.dirname(file), { recursive: true });
-  const part = await pRetry(tryOnce, RETRIES).catch((cause) => {
-    throw new Error(`Could not download ${url}: ${cause.message || cause.code}.`, { cause });
-  });
+  const part = await pRetry(tryOnce, RETRIES);
   await rename(part, file);
   await removeParts(file);
 }
