@@ -12,6 +12,7 @@ import { Itinerary } from '../trip/Itinerary';
 import { UploadStatus } from '../uploads/UploadStatus';
 import { ActionBar } from './ActionBar';
 import { mergeEdit } from './MergeSheet';
+import { RecognitionStatus } from './RecognitionStatus';
 import { TrayBanner } from './TrayBanner';
 
 function stopActions({ route, isOwner, open, remove }, stop) {
@@ -46,6 +47,7 @@ export function RouteList({ editor, itineraryRef, selectedStop, onSelect }) {
       <UploadStatus route={route} />
       <NextStep editor={editor} />
       <TrayBanner editor={editor} />
+      <RecognitionStatus route={route} />
       {route.stops.length === 0 ? <Text style={styles.empty}>{noStopsYet(route)}</Text> : null}
       {route.stops.length + route.trayItemIds.length === 0 ? (
         <Button icon="images" label="Add your first photos" onPress={editor.addPhotos} />
