@@ -82,8 +82,7 @@ function candidatesIn({ zoom }, tiles) {
  * @param {object[]} [options.avoid] Boxes in pixels, such as pins, that no label may touch.
  * @param {Point[][]} [options.lines] Only the label of a city, or of a place under a box to avoid,
  *   may cross these.
- * @param {number} [options.margin] The label of a place under such a box stays this far from the
- *   view's edge if it can.
+ * @param {number} [options.margin] A label stays this far from the view's edge if it can.
  */
 export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } = {}) {
   const strokes = lines.flatMap((points) => pixelLines(view, points));
@@ -109,7 +108,7 @@ export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } 
     const free = options.filter(
       (it) => isWithin(view, boxAt(it)) && !hits(taken, boxAt(it)) && !hits(avoid, boxAt(it)),
     );
-    const inner = isCovered ? free.filter((it) => isWithin(view, boxAt(it), margin)) : [];
+    const inner = free.filter((it) => isWithin(view, boxAt(it), margin));
     const choices = inner.length > 0 ? inner : free;
     const clear = choices.find((it) => !crosses(strokes, boxAt(it, CLEARANCE_PX)));
     const centre = clear ?? (isCovered || kind === 'city' ? choices[0] : null);
