@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { distanceKm } from '../../src/geo/index.js';
 
-/** A route through `{ lat, lon, photos, favorites, cityId, isOvernight }` places. */
+/** A route through `{ lat, lon, photos, favorites, cityId, name, isOvernight }` places. */
 export function routeThrough(places) {
   const items = {};
-  const stops = places.map(({ photos = 1, favorites = [], cityId = null, lat, lon }, order) => {
+  const stops = places.map(({ photos = 1, favorites = [], cityId = null, ...place }, order) => {
     const itemIds = Array.from({ length: photos }, (_, at) => `${order}.${at}`);
     itemIds.forEach((id, at) => (items[id] = { id, isFavorite: favorites.includes(at) }));
-    return { order, lat, lon, cityId, itemIds, shotIds: itemIds };
+    return { ...place, order, cityId, itemIds, shotIds: itemIds };
   });
   const legs = stops.slice(1).map((stop, at) => ({
     mode: 'car',

@@ -39,6 +39,16 @@ describe('any route, pace and track', () => {
   );
 
   test(
+    'is at least a fifth longer at each slower pace',
+    always((_video, route, options) => {
+      const lengths = Object.keys(PACES).map(
+        (pace) => buildTimeline(route, { ...options, pace }).durationSec,
+      );
+      lengths.slice(1).forEach((length, at) => expect(lengths[at] / length).toBeGreaterThan(1.2));
+    }),
+  );
+
+  test(
     'cuts on a beat of the looped track',
     always(({ scenes }, _route, { track }) => {
       const isOnBeat = (time) =>
@@ -88,9 +98,21 @@ test('does not fly an overnight leg', () => {
   expect(pausesOf(video)).toEqual([0, 1, 2]);
 });
 
-test('gets shorter with each quicker pace', () => {
-  const lengthAt = (pace) => timeline(line(4, { photos: 4 }), { pace }).durationSec;
-  expect(Object.keys(PACES).map(lengthAt)).toEqual([50, 38, 27.5, 19]);
+test.each([
+  [1, [30, 24, 19, 15]],
+  [4, [50, 38, 27.5, 19]],
+  [30, [90, 72, 57.5, 46]],
+])('a trip of %i stops gets shorter with each quicker pace', (count, lengths) => {
+  const lengthAt = (pace) => timeline(line(count, { photos: 4 }), { pace }).durationSec;
+  expect(Object.keys(PACES).map(lengthAt)).toEqual(lengths);
+});
+
+test('announces a name once for stops in a row that share it', () => {
+  const names = ['Paris', 'Paris', 'Paris', 'Lyon', 'Paris'];
+  const video = timeline(line(5).map((place, at) => ({ ...place, name: names[at] })));
+  const announced = scenesOf(video, 'stop').filter((scene) => scene.isNewName);
+  expect(announced.map(({ order }) => order)).toEqual([0, 3, 4]);
+  expect(shown(video)).toHaveLength(5);
 });
 
 test('gives up holds, then photos, then pauses', () => {
@@ -117,7 +139,7 @@ test('refuses a route without stops and a track without beats', () => {
 
 test('a cut belongs to the scene that it begins, and times past the ends are held', () => {
   const video = timeline(line(2, { photos: 3 }));
-  expect(momentAt(video, 4)).toMatchObject({ index: 1, elapsedSec: 0 });
+  expect(momentAt(video, video.scenes[0].endSec)).toMatchObject({ index: 1, elapsedSec: 0 });
   expect(momentAt(video, -1)).toMatchObject({ index: 0, progress: 0 });
   expect(momentAt(video, 500)).toMatchObject({ scene: { kind: 'finale' }, progress: 1 });
 });

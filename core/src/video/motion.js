@@ -21,7 +21,7 @@ export const mixPoints = (a, b, share) => ({ x: mix(a.x, b.x, share), y: mix(a.y
  */
 export const ramp = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
 
-/** @ {number} share From 0 to 1. */
+/** @param {number} share From 0 to 1. */
 export const easeInOut = (share) => (1 - Math.cos(Math.PI * share)) / 2;
-/** @ {number} share From 0 to 1. */
+/** @param {number} share From 0 to 1. */
 export const easeOut = (share) => 1 - (1 - share) ** 3;

@@ -11,7 +11,10 @@ export const VIDEO_FORMATS = {
   '16:9': { width: 1920, height: 1080 },
 };
 
-/** How many beats each kind of scene lasts. */
+/** Each pace makes a video at least this many times as long as the next quicker one. */
+export const PACE_STEP = 1.25;
+
+/** How many beats each kind of scene lasts, from the slowest pace to the quickest. */
 export const PACES = {
   relaxed: { dive: 8, travel: 6, photo: 4, finale: 10 },
   normal: { dive: 8, travel: 4, photo: 3, finale: 8 },

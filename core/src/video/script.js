@@ -4,11 +4,11 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { choosePhotos, inShowingOrder } from '../route/bestPhotos.js';
 import { MAX_BEST_PHOTOS } from '../route/rules.js';
+import { PACES } from './options.js';
 
 const SAME_PLACE_KM = 0.05;
 /** The fewest beats in which a stop's name can be read. */
 const NAME_BEATS = 2;
-const SHORTEST = { travel: 3, photo: 2 };
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 const isFlown = (leg) => !leg.isOvernight && leg.distanceKm > SAME_PLACE_KM;
@@ -30,7 +30,9 @@ export const listVisits = (route, missingIds) =>
 function writeScript(route, { visits, beats, photosPerStop }) {
   const scenes = [{ kind: 'dive', beats: beats.dive }];
   visits.forEach(({ stop, best }, index) => {
-    const from = visits[index - 1]?.stop.order ?? stop.order;
+    const previous = visits[index - 1]?.stop;
+    const from = previous?.order ?? stop.order;
+    const isNewName = stop.name !== previous?.name;
     if (route.legs.slice(from, stop.order).some(isFlown)) {
       scenes.push({ kind: 'travel', from, to: stop.order, beats: beats.travel });
     }
@@ -41,7 +43,7 @@ function writeScript(route, { visits, beats, photosPerStop }) {
     );
     for (let turn = 0; turn < Math.max(1, itemIds.length); turn += 1) {
       const hold = turn === 0 ? Math.max(NAME_BEATS, beats.photo) : beats.photo;
-      scenes.push({ kind: 'stop', order: stop.order, itemIds, turn, beats: hold });
+      scenes.push({ kind: 'stop', order: stop.order, itemIds, turn, isNewName, beats: hold });
     }
   });
   return [...scenes, { kind: 'finale', beats: beats.finale }];
@@ -68,7 +70,8 @@ function* plansFrom(wish, mostBeats) {
   let plan = wish;
   yield plan;
   for (const kind of ['travel', 'photo']) {
-    while (plan.beats[kind] > SHORTEST[kind]) {
+    const shortest = Math.max(PACES.fast[kind], wish.beats[kind] / 2);
+    while (plan.beats[kind] - 1 >= shortest) {
       plan = { ...plan, beats: { ...plan.beats, [kind]: plan.beats[kind] - 1 } };
       yield plan;
     }
@@ -84,18 +87,21 @@ function* plansFrom(wish, mostBeats) {
 }
 
 /** Lengthens a script that is too short, a beat for each scene in turn, the photos first. */
-function stretched(scenes, fewestBeats) {
+function stretch(scenes, beatCount) {
   const turns = sortBy(scenes, (scene) => scene.kind !== 'stop');
-  const lacking = fewestBeats - sumBy(scenes, 'beats');
+  const lacking = beatCount - sumBy(scenes, 'beats');
   for (let added = 0; added < lacking; added += 1) turns[added % turns.length].beats += 1;
   return scenes;
 }
 
-/** The fullest script that fits the beat grid, and the plan that it follows. */
-export function fittedScript(route, wish, { fewest, most }) {
-  for (const plan of plansFrom(wish, most)) {
+/** How many beats a plan takes when nothing is shortened. */
+export const countBeats = (route, plan) => sumBy(writeScript(route, plan), 'beats');
+
+/** The fullest script of exactly `beatCount` beats, and the plan that it follows. */
+export function fitScript(route, wish, beatCount) {
+  for (const plan of plansFrom(wish, beatCount)) {
     const scenes = writeScript(route, plan);
-    if (sumBy(scenes, 'beats') <= most) return { plan, scenes: stretched(scenes, fewest) };
+    if (sumBy(scenes, 'beats') <= beatCount) return { plan, scenes: stretch(scenes, beatCount) };
   }
   throw new Error('This track has too few beats to time a video.');
 }
