@@ -11,10 +11,10 @@ export async function removeVideos(userId, tripId) {
   if (stored.exists) stored.delete();
 }
 
+/** The videos of other trips stay until this one is finished. */
 export async function createVideoFile(userId, tripId) {
-  await removeVideos(userId);
   const file = videoAt(userId, tripId);
-  file.create({ intermediates: true });
+  file.create({ intermediates: true, overwrite: true });
   const handle = file.open();
   return {
     async write(bytes, position) {
@@ -25,7 +25,10 @@ export async function createVideoFile(userId, tripId) {
         throw Paths.availableDiskSpace < bytes.length ? new DiskFull() : error;
       }
     },
-    finish: async () => handle.close(),
+    async finish() {
+      handle.close();
+      for (const other of folderOf(userId).list()) if (other.name !== file.name) other.delete();
+    },
     async discard() {
       handle.close();
       file.delete();

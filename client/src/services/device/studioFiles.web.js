@@ -3,7 +3,7 @@ import { logError } from '../../utils/errors';
 import { DiskFull } from './diskFull';
 
 const addresses = {};
-const folderName = (userId) => `videos-${userId}`;
+const nameVideo = (tripId) => `${tripId}.mp4`;
 
 /** Keeps one object URL for each kind of file, since each URL keeps its content in memory. */
 function createAddress(kind, blob) {
@@ -12,39 +12,42 @@ function createAddress(kind, blob) {
   return addresses[kind];
 }
 
-async function videoAt(userId, tripId, options) {
+async function openFolder(userId, options) {
   const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(folderName(userId), options);
-  return folder.getFileHandle(`${tripId}.mp4`, options);
+  return root.getDirectoryHandle(`videos-${userId}`, options);
 }
 
-/** Removes one trip's video, or without a `tripId` any of the account's. */
+const videoAt = async (userId, tripId, options) =>
+  (await openFolder(userId, options)).getFileHandle(nameVideo(tripId), options);
+
 /** There is no such video, or over plain http no storage. */
 function noVideo(error) {
   if (navigator.storage && error.name !== 'NotFoundError') logError('Opening a video', error);
   return null;
 }
 
-export async function removeVideos(userId, tripId) {
-  try {
-    if (tripId) await videoAt(userId, tripId);
-    const root = await navigator.storage.getDirectory();
-    await root.removeEntry(folderName(userId), { recursive: true });
-  } catch (error) {
-    noVideo(error);
-  }
+async function removeWhere(userId, isUnwanted) {
+  const folder = await openFolder(userId);
+  for await (const name of folder.keys()) if (isUnwanted(name)) await folder.removeEntry(name);
 }
+
+/** Removes one trip's video, or without a `tripId` any of the account's. */
+export const removeVideos = (userId, tripId) =>
+  removeWhere(userId, (name) => !tripId || name === nameVideo(tripId)).catch(noVideo);
 
 function explain(error) {
   throw error.name === 'QuotaExceededError' ? new DiskFull() : error;
 }
 
+/** The videos of other trips stay until this one is finished. */
 export async function createVideoFile(userId, tripId) {
-  await removeVideos(userId);
   const stream = await (await videoAt(userId, tripId, { create: true })).createWritable();
   return {
     write: (data, position) => stream.write({ type: 'write', data, position }).catch(explain),
-    finish: () => stream.close().catch(explain),
+    async finish() {
+      await stream.close().catch(explain);
+      await removeWhere(userId, (name) => name !== nameVideo(tripId)).catch(noVideo);
+    },
     discard: () => stream.abort(),
   };
 }
