@@ -134,6 +134,9 @@ test('check 7: a 4:5 export, made offline, has a 4:5 frame, cuts on the beat and
   await shoot(page, 'check-7');
   const file = path.join(ROOT, 'e2e/output/check-7.mp4');
   await downloadVideo(page, file);
+  const notice = await page.getByTestId('notice').boundingBox();
+  const footer = await page.getByTestId('page-footer').boundingBox();
+  expect(notice.y + notice.height).toBeLessThanOrEqual(footer.y);
   await page.getByTestId('share-file').click();
   await expect
     .poll(() => page.evaluate(() => window.shared))
@@ -165,10 +168,11 @@ test('an export can be cancelled, and says so where it is cut off or has no enco
   const isUnderWay = () =>
     expect(page.getByTestId('export-progress')).toHaveText(/ (?:[6-9]|\d\d)%/, { timeout: 60_000 });
 
-  await button(page, 'Export').click();
+  await button(page, 'Export').dblclick();
   await isUnderWay();
   await shoot(page, 'video-exporting');
-  await button(page, 'Cancel').click();
+  await button(page, 'Cancel').dblclick();
+  await expect(page.getByTestId('video-preview')).toBeVisible();
   await button(page, 'Export').click();
   await isUnderWay();
   await page.reload();
@@ -178,4 +182,18 @@ test('an export can be cancelled, and says so where it is cut off or has no enco
   await button(page, 'Retry').click();
   await expect(page.getByTestId('export-failure')).toContainText('no video encoder');
   await shoot(page, 'video-failed');
+});
+
+test('a small phone opens on the chosen map style, with its colours', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signUp(page);
+  await buildTrip(page, await twoCities());
+  await openVideoMaker(page);
+  await chooseOptions(page, { mapStyle: 10 });
+  await button(page, 'Back').click();
+  await openVideoMaker(page);
+  const chip = page.getByTestId('video-mapStyle-10');
+  await expect(chip).toBeInViewport({ ratio: 0.95 });
+  await expect(chip.getByTestId('map-swatch')).toBeVisible();
+  await shoot(page, 'video-small');
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -10,6 +11,7 @@ import { VideoMakerScreen } from '../../src/screens/VideoMakerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
 import { removeRecords } from '../../src/services/sync/records';
 import { loadProject } from '../../src/services/video/projects';
+import { useNetwork } from '../../src/stores/network';
 import { useSession } from '../../src/stores/session';
 import { editTrip } from '../../src/stores/trips';
 import { renderScreen } from '../support/render';
@@ -121,6 +123,37 @@ test('puts the next photo in place of a deleted one, in the preview and the expo
   expect(listPhotoIds(stageStoryboard().timeline)).toEqual(rest);
   library.remove(items[1].localAssetId);
   await expect(callApp('readPhoto', items[1].id)).rejects.toThrow('went missing');
+});
+
+test('a preview takes up what it went without, once the connection is back', async () => {
+  await open();
+  act(() => useNetwork.setState({ isOnline: false }));
+  const asset = library.assets.get(items[0].localAssetId);
+  library.assets.delete(items[0].localAssetId);
+  expect(await callApp('readPhoto', items[0].id)).toBeNull();
+
+  library.assets.set(items[0].localAssetId, asset);
+  await act(async () => useNetwork.setState({ isOnline: true }));
+  expect(listPhotoIds(stageStoryboard().timeline)).toContain(items[0].id);
+  expect(screen.queryByTestId('video-notes')).toBeNull();
+});
+
+test('a trip’s video stays until that of another is finished', async () => {
+  const firstId = tripId;
+  const view = await open();
+  await exportFile();
+  view.unmount();
+
+  tripId = await tripWith(items.slice(0, 1).map((item) => ({ ...item, id: randomUUID() })));
+  await open();
+  await beginExport();
+  await callApp('writeChunk', base64('half'), 0);
+  await press('Cancel');
+  await untilStage('preview');
+  expect(await loadProject(user.id, firstId)).toMatchObject({ exportState: 'done' });
+
+  await exportFile();
+  expect(videoFiles()).toEqual([expect.stringContaining(tripId)]);
 });
 
 test('exports a file that plays, shares and saves, also after a restart', async () => {

@@ -10,7 +10,7 @@ const box = (left, top, right, bottom) => ({ left, top, right, bottom });
 const LAYOUTS = {
   '9:16': {
     focus: { x: 200, y: 512 },
-    photos: box(28, 84, 372, 476),
+    photos: box(12, 76, 388, 488),
     figures: box(24, 468, 376, 596),
     overviews: [box(52, 110, 348, 430)],
     nameWidth: 340,
@@ -18,7 +18,7 @@ const LAYOUTS = {
   },
   '4:5': {
     focus: { x: 200, y: 388 },
-    photos: box(28, 26, 372, 356),
+    photos: box(12, 14, 388, 368),
     figures: box(24, 350, 376, 474),
     overviews: [box(52, 50, 348, 314)],
     nameWidth: 340,
@@ -26,7 +26,7 @@ const LAYOUTS = {
   },
   '1:1': {
     focus: { x: 200, y: 300 },
-    photos: box(28, 20, 372, 274),
+    photos: box(12, 12, 388, 282),
     figures: box(24, 258, 376, 378),
     overviews: [box(52, 40, 348, 228)],
     nameWidth: 340,
@@ -34,7 +34,7 @@ const LAYOUTS = {
   },
   '16:9': {
     focus: { x: 146, y: 190 },
-    photos: box(284, 30, 684, 370),
+    photos: box(280, 16, 698, 384),
     figures: box(24, 248, 330, 372),
     overviews: [box(376, 52, 656, 348), box(64, 44, 648, 220)],
     nameWidth: 250,

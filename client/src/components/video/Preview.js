@@ -1,9 +1,10 @@
 import compact from 'lodash/compact';
 import PropTypes from 'prop-types';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Text } from 'react-native';
 import { buildStoryboard } from '../../drawing/video/storyboard';
 import { asText, PHOTO_SIDES, photoOrNull, readPack } from '../../services/video/sources';
+import { useReconnections } from '../../stores/network';
 import { notify } from '../../stores/notices';
 import { previewStyles as styles } from '../../styles/video';
 import { text } from '../../theme';
@@ -13,6 +14,8 @@ import { Screening } from './Screening';
 import { usePlayback } from './usePlayback';
 import { VideoStage } from './VideoStage';
 
+const NONE = new Set();
+
 const reportFailure = (message) => notify(`The preview stopped. ${message}`);
 
 export const leftOutNote = (count) =>
@@ -20,19 +23,25 @@ export const leftOutNote = (count) =>
 
 function fittingNote({ timeline, stops }, photosPerStop) {
   if (timeline.pausedStopCount < stops.length) {
-    return `To fit 90 seconds, it pauses at ${timeline.pausedStopCount} of ${formatCount(stops.length, 'stop')}.`;
+    return `At this pace it pauses at ${timeline.pausedStopCount} of ${formatCount(stops.length, 'stop')}.`;
   }
   const shown = formatCount(timeline.photosPerStop, 'photo');
-  return timeline.photosPerStop < photosPerStop && `To fit 90 seconds, it shows ${shown} per stop.`;
+  return timeline.photosPerStop < photosPerStop && `At this pace it shows ${shown} per stop.`;
 }
 
 export function Preview({ route, project, track }) {
-  const [missingIds, setMissingIds] = useState(() => new Set());
+  const [missingIds, setMissingIds] = useState(NONE);
   const storyboard = useMemo(
     () => buildStoryboard(route, project, track, missingIds),
     [route, project, track, missingIds],
   );
-  const storyboardJson = useMemo(() => JSON.stringify(storyboard), [storyboard]);
+  // Back online, the stage draws anew and asks again for the photos and maps that it went without.
+  const reconnections = useReconnections();
+  useEffect(() => setMissingIds(NONE), [reconnections]);
+  const storyboardJson = useMemo(
+    () => JSON.stringify({ ...storyboard, reconnections }),
+    [storyboard, reconnections],
+  );
   const { durationSec } = storyboard.timeline;
   const { playback, play, pause, restart, seek } = usePlayback(track, durationSec);
 

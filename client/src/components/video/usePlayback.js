@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { findPositionSec } from '../../drawing/video/playback';
 import { soundUri } from '../../services/device/studioFiles';
 import { readTrack } from '../../services/video/music';
+import { useReconnections } from '../../stores/network';
 import { orLog } from '../../utils/errors';
 
 const playingFrom = (positionSec) => ({ positionSec, since: Date.now() });
@@ -19,6 +20,8 @@ async function loadSound(track) {
 /** Plays a track in step with a playback. Where sound fails, as before a browser's first tap, the picture goes on. */
 function useSoundtrack(track, playback) {
   const [sound, setSound] = useState(null);
+  // A browser that is offline may not have the track yet.
+  const reconnections = useReconnections();
 
   useEffect(() => {
     let isWanted = true;
@@ -29,7 +32,7 @@ function useSoundtrack(track, playback) {
       setSound(null);
       loading.then((loaded) => loaded?.unloadAsync()).catch(orLog('Unloading music'));
     };
-  }, [track]);
+  }, [track, reconnections]);
 
   useEffect(() => {
     const positionMillis = Math.round((findPositionSec(playback) % track.durationSec) * 1000);

@@ -47,12 +47,12 @@ export async function chooseCodec(size) {
 
 /**
  * Writes an MP4 piece by piece through `write(bytes, position)`, so that it is never in memory
- * whole. `drawFrame(frame)` paints the canvas for each frame.
+ * whole. `drawFrame(frame)` paints the canvas, and resolves to whether the picture has changed.
  */
 export async function encodeVideo(mediabunny, job) {
   const { canvas, codec, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
-  const { CanvasSource, EncodedAudioPacketSource, Mp4OutputFormat, Output, StreamTarget } =
-    mediabunny;
+  const { EncodedAudioPacketSource, VideoSample, VideoSampleSource } = mediabunny;
+  const { Mp4OutputFormat, Output, StreamTarget } = mediabunny;
   const frameCount = Math.floor(durationSec * FRAMES_PER_SEC + 1e-6);
   const { packets, decoderConfig } = await buildSoundtrack(mediabunny, trackBytes, durationSec);
   const file = new WritableStream({ write: ({ data, position }) => write(data, position) });
@@ -60,7 +60,7 @@ export async function encodeVideo(mediabunny, job) {
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
     target: new StreamTarget(file, { chunked: true, chunkSize: CHUNK_BYTES }),
   });
-  const video = new CanvasSource(canvas, {
+  const video = new VideoSampleSource({
     codec: 'avc',
     fullCodecString: codec,
     bitrate: bitrateOf(canvas),
@@ -69,13 +69,18 @@ export async function encodeVideo(mediabunny, job) {
   output.addVideoTrack(video, { frameRate: FRAMES_PER_SEC, maximumPacketCount: frameCount });
   output.addAudioTrack(audio, { maximumPacketCount: packets.length });
 
+  let picture = null;
   try {
     await output.start();
     let sent = 0;
     for (let frame = 0; frame < frameCount; frame += 1) {
       signal.throwIfAborted();
-      await drawFrame(frame);
-      await video.add(frame / FRAMES_PER_SEC, 1 / FRAMES_PER_SEC);
+      if (await drawFrame(frame)) {
+        picture?.close();
+        picture = new VideoSample(canvas, { timestamp: 0, duration: 1 / FRAMES_PER_SEC });
+      }
+      picture.setTimestamp(frame / FRAMES_PER_SEC);
+      await video.add(picture);
       const due = Math.ceil((packets.length * (frame + 1)) / frameCount);
       for (; sent < due; sent += 1) await audio.add(packets[sent], { decoderConfig });
       onFrame(frame, frameCount);
@@ -84,5 +89,7 @@ export async function encodeVideo(mediabunny, job) {
   } catch (error) {
     await output.cancel().catch(orLog('Cancelling the encoder'));
     throw error;
+  } finally {
+    picture?.close();
   }
 }

@@ -9,8 +9,12 @@ import { drawLanding, drawPrint } from './parts/prints';
 import { drawLines, drawPin, drawPins, drawVehicle, parkedVehicles } from './parts/route';
 import { createPhotoShelf } from './photos';
 
-const PULSE_SEC = 0.6;
-const FIGURES_AFTER_SEC = 0.5;
+const PULSE_SEC = 0.4;
+const FIGURES = { fromSec: 0.5, toSec: 1.5 };
+
+/** Whether all of a scene's movement is over. */
+const hasSettled = ({ scene, elapsedSec }, { isOverview }) =>
+  scene.kind === 'stop' ? elapsedSec >= PULSE_SEC : isOverview && elapsedSec >= FIGURES.toSec;
 
 /**
  * Draws any moment of a storyboard on a canvas of the storyboard's shape, for the preview and the export
@@ -32,9 +36,11 @@ export async function createRenderer(canvas, storyboard, { atlas, readPhoto }) {
   const spare = createLayer(canvas.width, canvas.height, { alpha: false });
   for (const ctx of [screen, spare])
     ctx.setTransform(scale, 0, 0, canvas.height / frame.height, 0, 0);
-  const copySpare = () => screen.drawImage(spare.canvas, 0, 0, frame.width, frame.height);
+  const copySpare = () => drawPrint(screen, spare, { x: frame.width / 2, y: frame.height / 2 });
   /** What the spare layer holds, while the camera is still. */
   let held = null;
+  /** The scene of the last frame, if nothing moves in it any more. */
+  let settled = null;
 
   async function drawMap(ctx, moment, { view, done, head }) {
     const [labelSets] = await Promise.all([labelsAt(moment), atlas.load(view)]);
@@ -100,7 +106,8 @@ export async function createRenderer(canvas, storyboard, { atlas, readPhoto }) {
         if (print) drawPrint(ctx, print, findMiddle(frame.photos));
     });
     drawBeacon(pin, moment.elapsedSec);
-    drawStopName(screen, stops[moment.scene.order], pin, frame);
+    const { name, detail } = stops[moment.scene.order];
+    drawStopName(screen, { name: moment.scene.isNewName ? name : '', detail }, pin, frame);
     if (pile.at(-1)) drawLanding(screen, pile.at(-1), moment, frame);
   }
 
@@ -112,22 +119,30 @@ export async function createRenderer(canvas, storyboard, { atlas, readPhoto }) {
       );
     };
     await (pose.isOverview ? drawStill(moment.scene, paint) : paint(screen));
-    const sinceSec = moment.elapsedSec - FIGURES_AFTER_SEC;
-    const risen = easeOut(ramp(sinceSec, 0, 0.4));
+    const progress = ramp(moment.elapsedSec, FIGURES.fromSec, FIGURES.toSec);
+    const risen = easeOut(ramp(progress, 0, 0.4));
     withOpacity(screen, risen, () => {
       screen.translate(0, 30 * (1 - risen));
-      drawFigures(screen, storyboard, frame.figures, sinceSec);
+      drawFigures(screen, storyboard, frame.figures, easeOut(progress));
     });
   }
 
   const painters = { dive, travel, stop, finale };
   return {
-    /** Waits for the tiles and photos that the frame needs. Draw one frame at a time. */
+    /**
+     * Waits for the tiles and photos that the frame needs, so draw one frame at a time. A frame
+     * that equals the last one is not drawn: then it resolves to false.
+     */
     async drawFrame(number) {
       // A frame shows the middle of its time, so a cut falls on the frame nearest to its beat.
       const moment = momentAt(timeline, (number + 0.5) / FRAMES_PER_SEC);
+      const pose = camera.poseAt(moment);
+      const before = settled;
+      settled = hasSettled(moment, pose) ? moment.scene : null;
+      if (settled && settled === before) return false;
       const pile = await shelf.pileIn(moment.index);
-      await painters[moment.scene.kind](moment, camera.poseAt(moment), pile);
+      await painters[moment.scene.kind](moment, pose, pile);
+      return true;
     },
     release() {
       shelf.clear();

@@ -1,40 +1,20 @@
-import minBy from 'lodash/minBy';
-import range from 'lodash/range';
 import { MAP_CREDIT } from '#core/map';
-import { easeOut, ramp } from '#core/video';
 import { TRANSPORT_MODES } from '../../../../data/transportModes';
 import { colors, fonts } from '../../../../theme';
 import { formatKm, formatNumber } from '../../../../utils/format';
 import { boxAround, drawCard, drawIcon, drawText, findMiddle, fitText } from './ink';
 
 const PADDING = 14;
-const LETTERS_PER_LINE = 22;
 const NAME_CARD = { below: 42, height: 50 };
 
-const bold = (size, maxWidth) => ({ font: fonts.bold, size, maxWidth });
+const bold = (size, maxWidth, maxHeight) => ({ font: fonts.bold, size, maxWidth, maxHeight });
 const plain = (size, maxWidth) => ({ font: fonts.semibold, size, maxWidth });
-
-/** Breaks a long title at the space nearest its middle, or at the middle if it has no space. */
-function breakLines(title) {
-  const letters = Array.from(title);
-  if (letters.length <= LETTERS_PER_LINE) return [title];
-  const middle = Math.round(letters.length / 2);
-  const spaces = range(letters.length).filter((at) => letters[at] === ' ');
-  const cut = minBy(spaces, (at) => Math.abs(at - middle)) ?? middle;
-  return [letters.slice(0, cut), letters.slice(cut)].map((line) => line.join('').trim());
-}
 
 /** The trip's title and dates, in the sky above the horizon. */
 export function drawOpening(ctx, { title, dates }, { width }, horizon) {
-  const lines = breakLines(title);
-  const fitAll = (size) => lines.map((line) => fitText(ctx, line, bold(size, width - 56)));
-  const { size } = minBy(fitAll(lines.length > 1 ? 30 : 36), 'size');
+  const heading = fitText(ctx, title, bold(36, width - 56, 76));
   const place = { x: width / 2, y: horizon - 70, color: colors.onPrimary };
-  fitAll(size)
-    .reverse()
-    .forEach((line, at) =>
-      drawText(ctx, line, { ...place, y: place.y - 14 - size * (0.55 + 1.2 * at) }),
-    );
+  drawText(ctx, heading, { ...place, y: place.y - 12 - heading.height / 2 });
   drawText(ctx, fitText(ctx, dates, plain(14, width - 56)), place);
 }
 
@@ -42,17 +22,17 @@ export function drawOpening(ctx, { title, dates }, { width }, horizon) {
 export const findNameBox = ({ focus, nameWidth }) =>
   boxAround({ x: focus.x, y: focus.y + NAME_CARD.below }, nameWidth * 0.7, NAME_CARD.height);
 
+/** A stop's name over its day and region. With an empty name, the card has only those. */
 export function drawStopName(ctx, { name, detail }, pin, { nameWidth }) {
   const room = nameWidth - 2 * PADDING;
-  const [first, second] = [
-    fitText(ctx, name, bold(21, room)),
-    fitText(ctx, detail, plain(11, room)),
-  ];
-  const [x, y] = [pin.x, pin.y + NAME_CARD.below];
+  const first = fitText(ctx, name, bold(21, room, 30));
+  const second = fitText(ctx, detail, plain(11, room));
   const width = Math.max(first.width, second.width) + 2 * PADDING;
-  drawCard(ctx, boxAround({ x, y }, width, NAME_CARD.height), 12);
-  drawText(ctx, first, { x, y: y - 7, color: colors.title });
-  drawText(ctx, second, { x, y: y + 14, color: colors.primary });
+  const height = first.height + second.height + 12;
+  const [x, y] = [pin.x, pin.y + NAME_CARD.below + (height - NAME_CARD.height) / 2];
+  drawCard(ctx, boxAround({ x, y }, width, height), 12);
+  drawText(ctx, first, { x, y: y - second.height / 2, color: colors.title });
+  drawText(ctx, second, { x, y: y + first.height / 2, color: colors.primary });
 }
 
 export const findChipBox = ({ width, topLine: y }) => boxAround({ x: width / 2, y }, 190, 44);
@@ -66,19 +46,18 @@ export function drawLegChip(ctx, { mode, distanceKm }, { width, topLine: y }) {
   drawText(ctx, words, { x: box.left + PADDING + 24, y, color: colors.title, align: 'left' });
 }
 
-/** The closing card. Its figures count up over its first second. */
-export function drawFigures(ctx, { title, dates, figures }, box, elapsedSec) {
+/** The closing card. Its figures show the share `counted` of their amounts. */
+export function drawFigures(ctx, { title, dates, figures }, box, counted) {
   const { x, y } = findMiddle(box);
   const room = box.right - box.left - 2 * PADDING;
-  const counted = easeOut(ramp(elapsedSec, 0, 1));
   drawCard(ctx, box, 18);
-  drawText(ctx, fitText(ctx, title, bold(21, room)), { x, y: y - 37, color: colors.title });
-  drawText(ctx, fitText(ctx, dates, plain(11, room)), { x, y: y - 16, color: colors.secondary });
+  drawText(ctx, fitText(ctx, title, bold(21, room, 38)), { x, y: y - 36, color: colors.title });
+  drawText(ctx, fitText(ctx, dates, plain(11, room)), { x, y: y - 11, color: colors.secondary });
   figures.forEach(({ amount, unit }, at) => {
     const column = room / figures.length;
-    const place = { x: box.left + PADDING + column * (at + 0.5), y: y + 17, color: colors.primary };
+    const place = { x: box.left + PADDING + column * (at + 0.5), y: y + 20, color: colors.primary };
     drawText(ctx, fitText(ctx, formatNumber(amount * counted), bold(24, column - 4)), place);
-    drawText(ctx, { text: unit, ...plain(11) }, { ...place, y: y + 40, color: colors.secondary });
+    drawText(ctx, { text: unit, ...plain(11) }, { ...place, y: y + 42, color: colors.secondary });
   });
 }
 

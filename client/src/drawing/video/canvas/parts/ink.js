@@ -4,7 +4,12 @@ import { colors, fonts } from '../../../../theme';
 import { inOwnDirection } from '../../../../utils/direction';
 
 const ICON_FONT = Object.keys(Ionicons.font)[0];
-const LEAST_SHRINK = 0.62;
+const LINE_HEIGHT = 1.2;
+const SHRINK_STEP = 0.94;
+/** A word is broken only when it is still too wide at this share of its size. */
+const WHOLE_WORD_SHRINK = 0.4;
+/** Words with the space after them. Chinese and Japanese have no spaces, and break anywhere. */
+const WORDS = /[^\s\u2e80-\u9fff]+\s*|\S\s*/gu;
 
 const fontOf = (family, size) => `${size}px "${family}", sans-serif`;
 
@@ -31,26 +36,46 @@ export function withOpacity(ctx, opacity, draw) {
   ctx.restore();
 }
 
-/** Text that fits `maxWidth`: set smaller where that is enough, and else cut short. */
-export function fitText(ctx, text, { font, size, maxWidth }) {
-  const widthOf = (words) => ctx.measureText(words).width;
-  ctx.font = fontOf(font, size);
-  const fitted = size * Math.max(LEAST_SHRINK, Math.min(1, (maxWidth - 1) / widthOf(text)));
-  ctx.font = fontOf(font, fitted);
-  const letters = Array.from(text);
-  let shown = text;
-  while (widthOf(shown) > maxWidth && letters.pop()) shown = `${letters.join('').trimEnd()}…`;
-  return { text: shown, font, size: fitted, width: widthOf(shown) };
+function wrap(pieces, fits) {
+  const lines = [];
+  for (const piece of pieces) {
+    const isRoom = lines.length > 0 && fits(lines.at(-1) + piece);
+    lines.push((isRoom ? lines.pop() : '') + piece);
+  }
+  return lines.map((line) => line.trim());
 }
 
-export function drawText(ctx, { text, font, size }, { x, y, color, halo, align = 'center' }) {
-  Object.assign(ctx, { font: fontOf(font, size), textAlign: align, textBaseline: 'middle' });
-  if (halo) {
-    Object.assign(ctx, { strokeStyle: halo, lineWidth: 3, lineJoin: 'round' });
-    ctx.strokeText(inOwnDirection(text), x, y);
+/** Text wrapped and set as large as fits a box, up to `size`. Nothing is cut off. */
+export function fitText(ctx, text, { font, size, maxWidth, maxHeight = size * LINE_HEIGHT }) {
+  const measure = (words) => ctx.measureText(words.trim()).width;
+  const fits = (words) => measure(words) <= maxWidth;
+  for (let fitted = size; ; fitted *= SHRINK_STEP) {
+    ctx.font = fontOf(font, fitted);
+    const mayBreak = fitted < size * WHOLE_WORD_SHRINK;
+    const pieces = (text.match(WORDS) ?? []).flatMap((word) =>
+      mayBreak && !fits(word) ? Array.from(word) : word,
+    );
+    const lines = wrap(pieces, fits);
+    const width = Math.max(0, ...lines.map(measure));
+    const height = lines.length * fitted * LINE_HEIGHT;
+    if (width <= maxWidth && height <= maxHeight)
+      return { lines, font, size: fitted, width, height };
   }
-  ctx.fillStyle = color;
-  ctx.fillText(inOwnDirection(text), x, y);
+}
+
+/** Draws one `text`, or the `lines` of `fitText`, with their middle at `y`. */
+export function drawText(ctx, { text, lines = [text], font, size }, place) {
+  const { x, y, color, halo, align = 'center' } = place;
+  Object.assign(ctx, { font: fontOf(font, size), textAlign: align, textBaseline: 'middle' });
+  lines.map(inOwnDirection).forEach((line, at) => {
+    const lineY = y + (at - (lines.length - 1) / 2) * size * LINE_HEIGHT;
+    if (halo) {
+      Object.assign(ctx, { strokeStyle: halo, lineWidth: 3, lineJoin: 'round' });
+      ctx.strokeText(line, x, lineY);
+    }
+    ctx.fillStyle = color;
+    ctx.fillText(line, x, lineY);
+  });
 }
 
 export function drawIcon(ctx, name, size, place) {

@@ -1,20 +1,31 @@
 // A stop's photos, as white-edged prints that land on a pile above its pin.
+import clamp from 'lodash/clamp';
 import { easeOut, mix, mixPoints, ramp } from '#core/video';
 import { colors } from '../../../../theme';
 import { createLayer, findMiddle } from './ink';
 
 const BORDER = 5;
 const SHADOW = 14;
-const TILTS = [-0.025, 0.035, -0.045, 0.02, -0.012];
-/** Panoramas and tall strips are cropped to these shapes; all else shows whole. */
-const SHAPES = { widest: 1.8, tallest: 0.62 };
+const TILTS = [-0.02, 0.025, -0.035, 0.015, -0.008];
+/** A photo loses up to this share of a side to fill its box. */
+const MOST_CROP = 0.2;
+/** Panoramas and tall strips are cropped further, to these shapes. */
+const SHAPES = { widest: 1.6, tallest: 0.62 };
 const LANDING_SEC = 0.25;
+
+/** The size at which a picture shows in a box, inside its white edge. */
+export function sizePrint(image, { left, top, right, bottom }) {
+  const [roomWidth, roomHeight] = [right - left - 2 * BORDER, bottom - top - 2 * BORDER];
+  const own = image.width / image.height;
+  const nearest = clamp(roomWidth / roomHeight, own * (1 - MOST_CROP), own / (1 - MOST_CROP));
+  const shape = clamp(nearest, SHAPES.tallest, SHAPES.widest);
+  const width = Math.min(roomWidth, roomHeight * shape);
+  return { width, height: width / shape, shape };
+}
 
 /** Draws a print once, at the size and tilt at which it lies, so that a frame only copies it. */
 export function createPrint(image, turn, box, scale) {
-  const shape = Math.min(SHAPES.widest, Math.max(SHAPES.tallest, image.width / image.height));
-  const width = Math.min(box.right - box.left, (box.bottom - box.top) * shape) - 2 * BORDER;
-  const height = width / shape;
+  const { width, height, shape } = sizePrint(image, box);
   const tilt = TILTS[turn];
   const margin = 2 * (BORDER + SHADOW) + Math.abs(tilt) * Math.max(width, height);
   const ctx = createLayer(
