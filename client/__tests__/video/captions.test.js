@@ -2,6 +2,8 @@ import { layOutFrame, VIDEO_FORMATS } from '#core/video';
 import { drawFigures, drawOpening } from '../../src/drawing/video/canvas/parts/captions';
 import { sizePrint } from '../../src/drawing/video/canvas/parts/prints';
 
+jest.mock('@expo/vector-icons/Ionicons', () => ({ font: { ionicons: 1 } }));
+
 const FRAMES = Object.keys(VIDEO_FORMATS).map(layOutFrame);
 
 /** The lines that `draw` sets, on a canvas whose letters are all 0.6 of their size wide. */
