@@ -10,7 +10,8 @@ beforeEach(() => {
 
 test('an avatar is a small picture, and needs no access to the library', async () => {
   Object.assign(library, { access: 'none', choice: library.add({ width: 3000, height: 3000 }) });
-  const { width, height } = decode(Buffer.from(await pickAvatar(), 'base64'));
+  const { base64 } = await pickAvatar();
+  const { width, height } = decode(Buffer.from(base64, 'base64'));
   expect(width).toBeLessThanOrEqual(512);
   expect(height).toBe(width);
 });
