@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import throttle from 'lodash/throttle';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { fetchAccount } from '../services/api/accounts';
@@ -12,6 +13,8 @@ import { notify } from './notices';
 
 const SIGNED_OUT = 'You were signed out. Sign in again: your unsent changes are kept.';
 const DELETED = 'Your account was deleted, so its trips were removed from this device.';
+
+const CATCH_UP_MS = 2000;
 
 const deletedUserIds = new Set();
 
@@ -98,9 +101,12 @@ export async function restoreSession() {
 /** Asks again whenever the app or the connection comes back. Returns a function that stops it. */
 export function watchSession() {
   const subscription = AppState.addEventListener('change', (to) => to === 'active' && catchUp());
-  const unsubscribe = useReconnections.subscribe(catchUp);
+  // One route that is out of reach beside one that answers would reconnect without end.
+  const catchUpSoon = throttle(catchUp, CATCH_UP_MS);
+  const unsubscribe = useReconnections.subscribe(catchUpSoon);
   return () => {
     subscription.remove();
     unsubscribe();
+    catchUpSoon.cancel();
   };
 }
