@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
-import { startReset } from '../../src/services/passwordChanges.js';
+import { changePassword, startReset } from '../../src/services/passwordChanges.js';
+import { hashPassword } from '../../src/services/passwords.js';
+import { endAllSessions } from '../../src/services/sessions.js';
+import { signInWithPassword } from '../../src/services/users.js';
 import { callerOf, serveForTests } from '../../../test-support/server/server.js';
 
 const server = serveForTests();
@@ -123,4 +126,24 @@ test('only the newest link resets a password, once and within a day', async () =
     .expect(200);
   await stolen.get('/api/me').expect(401);
   await signIn('gus@example.com', 'battery staple').expect(200);
+});
+
+test('what is under way with the old password does not outlast its reset', async () => {
+  const { db } = server;
+  const email = 'hal@example.com';
+  const { token, user } = (await signUp(email).expect(201)).body;
+  const hash = await hashPassword('battery staple');
+
+  const underWay = Promise.allSettled([
+    signInWithPassword(db, { email, password: PASSWORD }),
+    changePassword(db, user.id, token, { currentPassword: PASSWORD, password: 'taken over' }),
+  ]);
+  // Their first reads are done by the end of this one, and their hashing takes far longer.
+  await db('users').where({ email });
+  await db('users').where({ email }).update({ password_hash: hash });
+  await endAllSessions(db, user.id);
+  await underWay;
+
+  expect(await db('sessions').where({ user_id: user.id })).toEqual([]);
+  await signIn(email, 'battery staple').expect(200);
 });

@@ -18,7 +18,7 @@ import {
   endSessionsByDigest,
   startSession,
 } from '../services/sessions.js';
-import { listDeletedUsers, registerUser, userWithPassword } from '../services/users.js';
+import { listDeletedUsers, registerUser, signInWithPassword } from '../services/users.js';
 
 const signOutSchema = z.object({ everywhere: z.boolean().default(false) }).prefault({});
 const resetSchema = newPasswordSchema.extend({ token: z.string() });
@@ -48,8 +48,7 @@ export function authRoutes(context) {
     limitFailures,
     limitPasswordGuesses(context),
     async (request, response) => {
-      const user = await userWithPassword(db, signInSchema.parse(request.body));
-      response.json(await sessionFor(user));
+      response.json(await signInWithPassword(db, signInSchema.parse(request.body)));
     },
   );
 

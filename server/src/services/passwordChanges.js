@@ -7,22 +7,25 @@ import { endAllSessions } from './sessions.js';
 
 export const RESET_HOURS = 24;
 
-/** Whoever knew the old password, or held a link, is shut out. */
-async function storePassword(trx, userId, hash, keptToken) {
-  const [row] = await trx('users').where({ id: userId }).update({ password_hash: hash }, '*');
-  await trx('password_resets').where({ user_id: userId }).delete();
-  await endAllSessions(trx, userId, keptToken);
+const wrongPassword = () =>
+  new HttpError(403, 'wrong_password', 'That is not your current password.');
+
+/** For the user that `match` finds. Whoever knew the old password, or held a link, is shut out. */
+async function storePassword(trx, match, hash, keptToken) {
+  const [row] = await trx('users').where(match).update({ password_hash: hash }, '*');
+  if (!row) throw wrongPassword();
+  await trx('password_resets').where({ user_id: row.id }).delete();
+  await endAllSessions(trx, row.id, keptToken);
   return toAccount(row);
 }
 
 /** Ends every session but that of `token`. */
 export async function changePassword(db, userId, token, { currentPassword, password }) {
-  const row = await db('users').where({ id: userId }).first('password_hash');
-  if (!(await matchesPassword(currentPassword, row?.password_hash))) {
-    throw new HttpError(403, 'wrong_password', 'That is not your current password.');
-  }
+  const row = await db('users').where({ id: userId }).first('id', 'password_hash');
+  if (!(await matchesPassword(currentPassword, row?.password_hash))) throw wrongPassword();
   const hash = await hashPassword(password);
-  await db.transaction((trx) => storePassword(trx, userId, hash, token));
+  // Matched by the old hash too, so that it cannot undo a reset that came meanwhile.
+  await db.transaction((trx) => storePassword(trx, row, hash, token));
 }
 
 /** A token that sets the password once, in place of any earlier one. Null for an unknown address. */
@@ -46,7 +49,7 @@ export async function finishReset(db, { token, password }) {
       .where({ token_digest: hashText(token) })
       .where('expires_at', '>', Date.now())
       .update({ expires_at: 0 }, ['user_id']);
-    if (reset) return storePassword(trx, reset.user_id, hash);
+    if (reset) return storePassword(trx, { id: reset.user_id }, hash);
     const message = 'This link was used already, or is too old. Ask for a new one.';
     throw new HttpError(410, 'link_expired', message);
   });

@@ -1,9 +1,9 @@
+import { DAY_MS } from '#core/time';
 import { isDiskFull } from '../database.js';
 import { hashText, makeToken } from './digest.js';
 import { toAccount } from './people.js';
 
-const DAY = 86_400_000;
-const IDLE_LIMIT = 180 * DAY;
+const IDLE_LIMIT = 180 * DAY_MS;
 
 /** Returns the new session's token. Only its digest is stored. */
 export async function startSession(db, userId) {
@@ -26,7 +26,7 @@ export async function userOfSession(db, token) {
     .where('used_at', '>=', now - IDLE_LIMIT)
     .first('users.*', 'used_at');
   if (!row) return null;
-  if (row.used_at < now - DAY) {
+  if (row.used_at < now - DAY_MS) {
     await db('sessions')
       .where(session)
       .update({ used_at: now })

@@ -7,6 +7,7 @@ import { hashText } from './digest.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { toAccount } from './people.js';
 import { encodeAvatar } from './pictures.js';
+import { startSession } from './sessions.js';
 import { removeTravellerFromTrips } from './tripRemoval.js';
 
 const newUser = (columns) => ({ id: randomUUID(), created_at: Date.now(), ...columns });
@@ -23,9 +24,17 @@ export async function registerUser(db, { email, password }) {
   return toAccount(row);
 }
 
-export async function userWithPassword(db, { email, password }) {
+/** Resolves to a new session's `{ token, user }`. */
+export async function signInWithPassword(db, { email, password }) {
   const row = await db('users').where({ email }).first();
-  if (await matchesPassword(password, row?.password_hash)) return toAccount(row);
+  // The check is slow, and a change of password meanwhile would not have ended this session.
+  async function startIfUnchanged(trx) {
+    const same = trx('users').where({ id: row.id, password_hash: row.password_hash });
+    return (await same.forShare().first('id')) && startSession(trx, row.id);
+  }
+  const isRight = await matchesPassword(password, row?.password_hash);
+  const token = isRight && (await db.transaction(startIfUnchanged));
+  if (token) return { token, user: toAccount(row) };
   throw new HttpError(401, 'wrong_credentials', 'The email address or the password is wrong.');
 }
 
