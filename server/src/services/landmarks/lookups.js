@@ -10,7 +10,7 @@ import { withLandmark } from '#core/route';
 import { MINUTE_MS } from '#core/time';
 import { readPicture } from '../mediaFiles.js';
 import { loadGazetteer } from '../places.js';
-import { changeTrip } from '../tripChanges.js';
+import { changeTripAhead } from '../tripChanges.js';
 import { loadTrip } from '../tripStore.js';
 import { RecognitionUnavailable } from './recognizer.js';
 
@@ -89,7 +89,7 @@ export async function lookUpNext(context, recognize) {
   const unplaced = itemIds.filter((itemId) => needsLandmark(trip, itemId));
   const apply = async (answers, answeredIds) => {
     const change = (latest) => withAnswers(latest, answers);
-    if (change(trip) !== trip) await changeTrip(context, tripId, change, { isQuiet: true });
+    if (change(trip) !== trip) await changeTripAhead(context, tripId, change, { isQuiet: true });
     await finish(db, tripId, answeredIds);
   };
   // These need no model, though they may put an earlier answer out of reach.
