@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as nextLook } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import { download } from '../../src/services/landmarks/model/download.js';
 import { readModelFiles } from '../../src/services/landmarks/model/modelFiles.js';
 import { startHub } from '../../../test-support/server/hub.js';
@@ -20,6 +21,7 @@ beforeEach(async () => {
   hub = await startHub({ ...TINY_MODEL_FILES, weights: BYTES });
 });
 afterEach(() => {
+  jest.restoreAllMocks();
   hub.close();
   return fs.rm(folder, { recursive: true });
 });
@@ -52,6 +54,20 @@ it('goes on from where a download broke off, at once and on a later day', async 
   expect(ranges).toEqual([undefined, 'bytes=1000-', 'bytes=2000-', 'bytes=3000-']);
   expect(await readWeights()).toEqual(BYTES);
   expect(await fs.readdir(folder)).toEqual(['weights']);
+});
+
+it("leaves the disk's reserve free, and counts only what is still missing", async () => {
+  // The reserve of this disk is 100,000 bytes.
+  const setFree = (bavail) =>
+    jest.spyOn(fs, 'statfs').mockResolvedValue({ bsize: 1, blocks: 1_000_000, bavail });
+  await failOnce();
+  setFree(106_000);
+  await expect(fetchWeights()).rejects.toThrow('the disk is too full');
+  expect(hub.gets).toHaveLength(3);
+
+  setFree(108_000);
+  await fetchWeights();
+  expect(await readWeights()).toEqual(BYTES);
 });
 
 it.each([

@@ -23,6 +23,12 @@ export async function hasDiskRoom(config, share = 1) {
   return free > reserve * share;
 }
 
+/** Whether `bytes` can be written to a folder with the reserve of its disk left free. */
+export async function fitsOnDisk(folder, bytes) {
+  const { free, reserve } = await measureDisk({ dataDir: folder });
+  return free - bytes > reserve;
+}
+
 export async function requireDiskRoom(config, share) {
   if (!(await hasDiskRoom(config, share))) throw storageFull();
 }

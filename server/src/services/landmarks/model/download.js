@@ -4,6 +4,7 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import pRetry from 'p-retry';
+import { fitsOnDisk } from '../../disk.js';
 
 // A download is given up as hung when it takes this long over its next STEP_BYTES.
 const PATIENCE_MS = 60_000;
@@ -32,6 +33,7 @@ async function completePart(url, file, signal, onProgress) {
   // Named by version, so that the start of one file never gets the end of another.
   const part = `${file}.${hash('sha1', `${version} ${size}`)}.part`;
   const kept = version ? (statSync(part, { throwIfNoEntry: false })?.size ?? 0) : 0;
+  if (!(await fitsOnDisk(path.dirname(file), size - kept))) throw new Error('the disk is too full');
   const range = kept > 0 && kept < size ? { Range: `bytes=${kept}-` } : {};
 
   const response = await request(url, { headers: range, signal });
