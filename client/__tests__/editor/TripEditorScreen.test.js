@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TripEditorScreen } from '../../src/screens/TripEditorScreen';
+import { ApiError } from '../../src/services/api/request';
 import { useNetwork } from '../../src/stores/network';
 import { dismissNotice } from '../../src/stores/notices';
-import { useWorkspace } from '../../src/stores/workspace';
+import { currentWorkspace, useWorkspace } from '../../src/stores/workspace';
 import { renderScreen } from '../support/render';
 import { actAsNewUser, itemOf } from '../support/trips';
 import {
@@ -48,6 +49,12 @@ const drag = (testID, translationY) =>
       { state: State.END, translationY, velocityY: 0 },
     ]),
   );
+
+// No server answers, and no request is tried again: a later try would outlive the tests.
+beforeAll(() => {
+  globalThis.fetch = () => Promise.reject(new ApiError(0, 'cancelled', 'There is no server.'));
+});
+afterAll(() => currentWorkspace().close());
 
 beforeEach(() => {
   useNetwork.setState({ isOnline: false });
