@@ -46,7 +46,7 @@ test('from its root and offline, the app turns library photos into a route, a pa
   await screen.findByTestId('trip-editor');
   await layOut('route-map');
   const names = screen.getAllByTestId('stop-name').map(({ props }) => props.children);
-  expect(names).toEqual(['Rome', 'Paris']);
+  expect(names).toEqual(['Piazza Colonna', 'Paris City Hall']);
   expect(screen.getByTestId('map-leg-plane')).toBeOnTheScreen();
 
   await visit('Trip page', async () =>

@@ -132,7 +132,7 @@ describe('readings', () => {
 
   test("a file that only the system can read gives the system's tags", async () => {
     const tags = { ...CLOCK, SubSecTimeOriginal: '25', Make: 'Google', Model: 'Pixel 8' };
-    const reading = await readOne({ filename: 'raw.dng', bytes: 'II*\0', tags, location: SYDNEY });
+    const reading = await readOne({ filename: 'raw.arw', bytes: 'II*\0', tags, location: SYDNEY });
     expect(reading).toMatchObject({
       localTime: '2024-05-06T07:08:09.250',
       camera: 'Google Pixel 8',

@@ -6,7 +6,7 @@ import { addConfirmedItems, startTrip } from '../../src/stores/trips';
 /** Signs a new user in without a server. Call it inside `act` if anything is rendered. */
 export function actAsNewUser(fields) {
   const user = { id: randomUUID(), handle: 'ana', displayName: 'Ana', ...fields };
-  useSession.setState({ user, isRestored: true });
+  useSession.setState({ user, token: randomUUID(), isRestored: true });
   return user;
 }
 

@@ -14,7 +14,7 @@ const SCHEME = 'file://';
 const encoded = (uri) =>
   SCHEME + uri.slice(SCHEME.length).split('/').map(encodeURIComponent).join('/');
 
-/** Null where the file is out of reach, or of a kind that only the system reads (DNG, WebM). */
+/** Null where the file is out of reach, or of a kind that only the system reads (ARW, WebM). */
 async function fileReading({ name, uri }) {
   try {
     return await readLibraryFile(name, encoded(uri));
