@@ -27,7 +27,7 @@ function display({ source, style, onLoad, onDisplay, onError }) {
 
 export function Image(props) {
   useEffect(() => {
-    if (props.onDisplay) display(props);
+    if (props.onDisplay && props.source.uri.startsWith('ph://')) display(props);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A view loads once for each address.
   }, [props.source?.uri]);
   return createElement('ExpoImage', props);
