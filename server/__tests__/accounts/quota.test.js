@@ -37,8 +37,8 @@ async function weighFiles(tripId) {
 async function sendAll(user, { id, items }) {
   const statuses = [];
   for (const item of items) {
-    await user.post(`${mediaPath(id, item.id)}/slot`).expect(200);
-    statuses.push((await putPicture(user, id, item.id, photo)).status);
+    const slot = await user.post(`${mediaPath(id, item.id)}/slot`);
+    statuses.push((slot.ok ? await putPicture(user, id, item.id, photo) : slot).status);
   }
   return statuses;
 }
@@ -54,6 +54,21 @@ test('pictures stop at the quota, for that account alone, and go on once there i
   expect(await sendAll(ana, second)).not.toContain(204);
   await ana.delete(`/api/trips/${first.id}`).expect(204);
   expect(await sendAll(ana, second)).toEqual([204, 204, 507, 507]);
+});
+
+test('a slot is refused once the next picture may not fit, and so is an open slot’s picture', async () => {
+  const ana = await server.newUser();
+  const { id, items } = await newTrip(ana);
+  const itemIds = items.map((item) => item.id);
+  const askForSlots = (ids) => ana.post(`/api/trips/${id}/media/slots`).send({ itemIds: ids });
+  await askForSlots(itemIds).expect(200);
+  for (const itemId of itemIds.slice(0, 2)) await putPicture(ana, id, itemId, photo).expect(204);
+  expect(await readUse(ana)).toBeLessThan(QUOTA);
+
+  await putPicture(ana, id, itemIds[2], photo).expect(507);
+  expect((await askForSlots(itemIds).expect(507)).body.error.code).toBe('quota_full');
+  await ana.post(`${mediaPath(id, itemIds[2])}/slot`).expect(507);
+  await askForSlots(itemIds.slice(0, 2)).expect(200, { wantedIds: [] });
 });
 
 test('use follows split, joined and deleted trips, and is charged to who added a photo', async () => {

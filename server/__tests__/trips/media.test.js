@@ -131,6 +131,14 @@ test('a full disk is named, leaves no part of a file, and the next try works', a
   await ana.get(path).expect(200);
 });
 
+test('a slot is refused while the disk is full', async () => {
+  const statfs = jest.spyOn(fs, 'statfs');
+  statfs.mockResolvedValue({ bsize: 2 ** 20, blocks: 100, bavail: 9 });
+  expect((await ana.post(`${path}/slot`).expect(507)).body.error.code).toBe('storage_full');
+  statfs.mockRestore();
+  await ana.post(`${path}/slot`).expect(200);
+});
+
 test('a picture that arrives after its trip was deleted leaves no file', async () => {
   await ana.delete(`/api/trips/${id}`).expect(204);
   const storing = storePicture(server.context, { tripId: id, itemId }, await jpeg(), ana.id);

@@ -10,6 +10,8 @@ import { weighPictures } from './mediaFiles.js';
 // About what each takes in the database.
 export const ITEM_BYTES = 1000;
 export const TRIP_BYTES = 10_000;
+// More than the two copies of any picture take.
+const PICTURE_BYTES = 8_000_000;
 const ROWS_AT_ONCE = 200;
 
 // Summing for every picture would be quadratic. What other servers store is seen within the minute.
@@ -49,16 +51,25 @@ export async function measureUse(context, userId) {
   return used;
 }
 
-/** Counts `bytes` that are about to be stored, or refuses them past that `share` of the quota. */
-export async function claimQuota(context, userId, bytes, share = 1) {
-  const tallies = findTallies(context);
+/** Resolves to the account's use, or refuses if `bytes` more would pass that `share` of the quota. */
+async function requireQuota(context, userId, bytes, share = 1) {
   const fits = (used) => used + bytes <= context.config.quotaBytes * share;
-  const tally = tallies.get(userId);
+  const tally = findTallies(context).get(userId);
   const used = tally !== undefined && fits(tally) ? tally : await measureUse(context, userId);
   if (!fits(used)) {
     const message =
       'Your storage is full. Delete a trip or some photos, and the rest will be sent.';
     throw new HttpError(507, 'quota_full', message);
   }
-  tallies.set(userId, used + bytes);
+  return used;
+}
+
+/** Refuses unless a picture of unknown size would fit. A tiny quota keeps a quarter free for it. */
+export const requireQuotaForPicture = (context, userId) =>
+  requireQuota(context, userId, Math.min(PICTURE_BYTES, context.config.quotaBytes / 4));
+
+/** Counts `bytes` that are about to be stored, or refuses them past that `share` of the quota. */
+export async function claimQuota(context, userId, bytes, share) {
+  const used = await requireQuota(context, userId, bytes, share);
+  findTallies(context).set(userId, used + bytes);
 }

@@ -16,7 +16,7 @@ import {
   writePictures,
 } from './mediaFiles.js';
 import { encodeUpload } from './pictures.js';
-import { claimQuota } from './quota.js';
+import { claimQuota, requireQuotaForPicture } from './quota.js';
 import { requireMember } from './tripAccess.js';
 
 const UNDER_WAY = ['uploading', 'stored'];
@@ -62,9 +62,12 @@ export async function requireOwnRows(context, tripId, itemIds, user) {
 
 export const hasArrived = (row) => ['stored', 'uploaded'].includes(row.state);
 
-/** Resolves to the ids of the items whose pictures are to be sent. */
+/** Resolves to the ids of the items whose pictures are to be sent, or refuses if none could be stored. */
 export async function openSlots(context, tripId, rows) {
   const wantedIds = pluckIds(rows.filter((row) => !hasArrived(row)));
+  if (wantedIds.length === 0) return wantedIds;
+  await requireDiskRoom(context.config);
+  await requireQuotaForPicture(context, rows[0].added_by);
   // Files of an item without a slot were left by a restore, and may be somebody else's.
   const unopened = pluckIds(rows.filter((row) => row.state === 'local'));
   await Promise.all(unopened.map((itemId) => removePictures(context, tripId, itemId)));
