@@ -5,6 +5,7 @@ import {
   failing,
   FLORENCE,
   launch,
+  library,
   network,
   newAccount,
   onServer,
@@ -23,6 +24,8 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   if (tripId) await call(ana, 'DELETE', `/trips/${tripId}`);
+  // The server measures an uploaded picture in its own time, which would change the trip mid-test.
+  library.pictureJpeg.mockResolvedValue(null);
   app = await launch(ana);
   items = [app.itemOf(ROME), app.itemOf(FLORENCE)];
 });
