@@ -1,4 +1,6 @@
 import fs from 'node:fs';
+import countBy from 'lodash/countBy';
+import { MAX_SLOTS_PER_CALL } from '#core/sync';
 import { disk } from '../../__mocks__/expo-file-system/disk';
 import {
   editElsewhere,
@@ -31,6 +33,8 @@ beforeEach(async () => {
 
 const times = (count, state) => Array(count).fill(state);
 const untilStates = (states) => until(() => expect(app.uploadStates(tripId)).toEqual(states));
+const untilCounts = (counts) =>
+  until(() => expect(countBy(app.uploadStates(tripId))).toEqual(counts));
 const assetsRead = () => library.pictureJpeg.mock.calls.map(([localAssetId]) => localAssetId);
 const progress = () => app.useWorkspace.getState().uploads[tripId];
 const freed = () => library.forgetAssets.mock.calls.flat(2);
@@ -128,6 +132,27 @@ test('a photo on which the server always fails holds up no other', async () => {
   network.fault = (request) => (request.endsWith(items[0].id) ? failing() : null);
   await app.startUploads(tripId);
   await until(() => expect(progress()).toMatchObject({ done: 14, failedItemIds: [] }));
+});
+
+test('pictures that do not arrive from the cloud hold up no later batch, and each ends by itself', async () => {
+  items.push(...Array.from({ length: MAX_SLOTS_PER_CALL }, () => app.itemOf(ROME)));
+  await app.addConfirmedItems(tripId, items.slice(5));
+  await app.syncTrip(tripId);
+  const arrivals = [];
+  const fromCloud = () => new Promise((resolve) => arrivals.push(resolve));
+  for (let count = 0; count < 3; count += 1) library.pictureJpeg.mockImplementationOnce(fromCloud);
+  await app.startUploads(tripId);
+  await untilCounts({ uploading: 3, uploaded: items.length - 3 });
+  expect(assetsRead()).toHaveLength(items.length);
+
+  arrivals[0](JPEG);
+  arrivals[1](null);
+  await until(() => expect(progress().done).toBe(items.length - 2));
+  network.fault = (request) =>
+    request.startsWith('PUT') ? ((network.fault = null), failing()) : null;
+  arrivals[2](JPEG);
+  await untilCounts({ failed: 1, uploaded: items.length - 1 });
+  expect(sentLike(/PUT/)).toHaveLength(items.length);
 });
 
 test('a photo that the server refuses fails at once, and Retry finishes it', async () => {

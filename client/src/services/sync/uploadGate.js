@@ -9,6 +9,7 @@ import { pictureJpeg } from '../device/pictures';
 const REFUSED_FOR_GOOD = [400, 403, 413, 415];
 const READ_RETRIES = { retries: 3, minTimeout: 1000 };
 const SENT_AT_ONCE = 3;
+const LATE_MS = 5000;
 
 /** A failure that trying again by itself cannot mend. */
 export class NotUploadable extends ExpectedError {}
@@ -18,16 +19,22 @@ function giveUp(error) {
   throw new NotUploadable(error.message, { cause: error });
 }
 
-/** Returns a function that sends a resized copy, without metadata, to an item's open slot. */
+/**
+ * Returns a function that sends a resized copy, without metadata, to an item's open slot. It calls
+ * `onLate` if the picture is slow to come from the library, and goes on waiting for it.
+ */
 export function createUploadGate(confirmedPicks, signal) {
   const inTurn = pLimit(SENT_AT_ONCE);
 
-  return async function sendPicture(tripId, itemId) {
+  return async function sendPicture(tripId, itemId, onLate = () => {}) {
     const localAssetId = confirmedPicks.releasedAsset(tripId, itemId);
     if (!localAssetId) throw new NotUploadable('This photo was not confirmed on this device.');
 
     const read = () => pictureJpeg(localAssetId, PICTURE_SIDES.full);
-    const body = await pRetry(read, READ_RETRIES).catch(giveUp);
+    const timer = setTimeout(onLate, LATE_MS);
+    const body = await pRetry(read, READ_RETRIES)
+      .finally(() => clearTimeout(timer))
+      .catch(giveUp);
     if (!body) throw new NotUploadable('This photo is no longer on this device.');
     await inTurn(putPicture, tripId, itemId, body, signal).catch((error) => {
       if (REFUSED_FOR_GOOD.includes(error.status)) giveUp(error);

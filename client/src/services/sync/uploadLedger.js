@@ -5,6 +5,7 @@
 export function createUploadLedger(picks, tripId) {
   const failures = new Map();
   const sending = new Set();
+  const late = new Set();
   let due = new Set();
   let unsent = new Set();
   let inTrip = new Set();
@@ -33,11 +34,17 @@ export function createUploadLedger(picks, tripId) {
     isDue: (itemId) => due.has(itemId),
     listDue(count) {
       const itemIds = [];
-      for (const id of due) if (itemIds.push(id) === count) break;
+      for (const id of due) if (!late.has(id) && itemIds.push(id) === count) break;
       return itemIds;
     },
 
     noteSending: (itemId) => sending.add(itemId),
+    /** A late photo is still in the hands of an earlier round, so no other round lists it. */
+    noteLate: (itemId) => late.add(itemId),
+    noteLateOver(itemId) {
+      late.delete(itemId);
+      sending.delete(itemId);
+    },
     noteUploaded(itemId) {
       settle(itemId);
       unsent.delete(itemId);
@@ -64,7 +71,7 @@ export function createUploadLedger(picks, tripId) {
       if (!inTrip.has(itemId)) return null;
       if (!unsent.has(itemId)) return 'uploaded';
       if (failures.has(itemId)) return 'failed';
-      return sending.has(itemId) ? 'uploading' : 'local';
+      return sending.has(itemId) || late.has(itemId) ? 'uploading' : 'local';
     },
 
     /** `failure` is why a photo cannot be sent, and `delay` why the others are not moving. */

@@ -9,8 +9,10 @@ const MARK_EVERY_MS = 500;
 /**
  * Opens slots for some due photos, sends those that the server wants and marks them uploaded. It
  * stops at a failure of the network or the server, and throws that if no photo got any further.
+ * It does not wait for a late picture: `onLate(itemId, finishing)` gets the rest of that one's work.
  */
-export async function runUploadRound(tripId, itemIds, { ledger, send, inTurn, signal, onStep }) {
+export async function runUploadRound(tripId, itemIds, means) {
+  const { ledger, send, inTurn, signal, onStep, onLate } = means;
   const { wantedIds } = await openSlots(tripId, itemIds, signal);
   const sent = difference(itemIds, wantedIds);
   const marking = [];
@@ -36,11 +38,11 @@ export async function runUploadRound(tripId, itemIds, { ledger, send, inTurn, si
     return marking.push(marked.then(onStep));
   }, MARK_EVERY_MS);
 
-  async function sendOne(itemId) {
+  async function sendOne(itemId, leaveBehind) {
     if (setback || signal.aborted || !ledger.isDue(itemId)) return;
     ledger.noteSending(itemId);
     try {
-      await send(tripId, itemId);
+      await send(tripId, itemId, leaveBehind);
       sent.push(itemId);
     } catch (error) {
       if (!(error instanceof NotUploadable)) return delay([itemId], error);
@@ -50,11 +52,24 @@ export async function runUploadRound(tripId, itemIds, { ledger, send, inTurn, si
     markSoon();
   }
 
-  await Promise.all(wantedIds.map((itemId) => inTurn(sendOne, itemId)));
-  markSoon();
-  markSoon.flush();
-  markSoon.cancel();
-  await Promise.all(marking);
+  async function markRest() {
+    markSoon();
+    markSoon.flush();
+    markSoon.cancel();
+    await Promise.all(marking);
+  }
+
+  const sendUnlessLate = (itemId) =>
+    new Promise((resolve, reject) => {
+      const sending = inTurn(sendOne, itemId, () => {
+        onLate(itemId, sending.then(markRest));
+        resolve();
+      });
+      sending.then(resolve, reject);
+    });
+
+  await Promise.all(wantedIds.map(sendUnlessLate));
+  await markRest();
   ledger.noteRest();
   if (setback && !hasMoved) throw setback;
 }

@@ -44,8 +44,15 @@ export function createUploader({ picks, findItems, signal, isOnline, onChange, o
       if (!signal.aborted) saveSoon();
       show(tripId);
     }
+    async function onLate(itemId, finishing) {
+      ledger.noteLate(itemId);
+      await whileAwake(() => finishing).catch(orLog('Uploading a late photo'));
+      ledger.noteLateOver(itemId);
+      if (!working.has(tripId)) work(tripId);
+      show(tripId);
+    }
     try {
-      const means = { ledger, send, inTurn, signal, onStep };
+      const means = { ledger, send, inTurn, signal, onStep, onLate };
       await whileAwake(() => runUploadRound(tripId, itemIds, means));
     } catch (error) {
       ledger.noteDelay([], error.message);
