@@ -148,11 +148,13 @@ describe('paints', () => {
     const shaded = { colors: { land: '#ffffff', relief: '#9b9b9b' } };
     const tonesAt = (zoom) => listPaints(shaded, zoom).map(({ fill }) => fill);
     expect(tonesAt(5).slice(1)).toEqual(['rgb(210, 210, 210)', 'rgb(155, 155, 155)']);
-    expect(tonesAt(8.5).slice(1)).toEqual(['rgb(255, 255, 255)', 'rgb(255, 255, 255)']);
+    expect(tonesAt(8.49).slice(1)).toEqual(['rgb(255, 255, 255)', 'rgb(255, 255, 255)']);
+    expect(tonesAt(8.5)).toEqual(['#ffffff']);
   });
 
   test('melt rough outlines into the land from close by', () => {
     const desertAt = (zoom) => listPaints(style, zoom).at(-1).fill;
-    expect([desertAt(3), desertAt(9)]).toEqual(['rgb(255, 0, 0)', 'rgb(255, 255, 255)']);
+    expect([desertAt(3), desertAt(8.495)]).toEqual(['rgb(255, 0, 0)', 'rgb(255, 255, 255)']);
+    expect(listPaints(style, 9).map(({ id }) => id)).toEqual(['coast', 'land']);
   });
 });

@@ -34,14 +34,15 @@ function findColor({ id, tint = id, strength = 1, fades }, colors, zoom) {
 
 /**
  * What to draw at a zoom, in order.
- * @param {object} style A map style. A paint that it gives no colour is left out.
+ * @param {object} style A map style. A paint with no colour, or faded away, is left out.
  * @param {number} zoom
  */
 export function listPaints(style, zoom) {
   const closeness = clamp((zoom - 3) / 9, 0, 1);
   const thinning = clamp(zoom / 3, 0.4, 1);
   const { colors } = style;
-  return PAINTS.filter(({ id, tint = id }) => colors[tint]).map((paint) => {
+  const shows = ({ id, tint = id, fades }) => colors[tint] && !(zoom >= fades?.to);
+  return PAINTS.filter(shows).map((paint) => {
     const { id, layer, width, dash = null } = paint;
     const color = findColor(paint, colors, zoom);
     if (!width) return { id, layer, fill: color };

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { tilesCovering } from '#core/map';
 import { atlas } from '../../services/mapPacks';
 import { useNetwork } from '../../stores/network';
@@ -35,7 +35,8 @@ export function useTiles(view) {
     prepareTiles(view).then((tiles) => {
       if (turn < turns.shown) return;
       turns.shown = turn;
-      setReady({ view, tiles });
+      // Drawn in slices too.
+      startTransition(() => setReady({ view, tiles }));
     });
   }, [view, isOnline, turns]);
 
