@@ -78,13 +78,13 @@ export function nameNewStop(place, stops) {
 }
 
 /**
- * What a map calls a stop: its city or park from afar, and its own name from close by.
+ * What a map calls a stop: its city or park from afar, and its sight from close by. A name that the
+ * user gave it always shows.
  * @param {Stop} stop
  * @param {number} viewKm How wide the map's view is.
  */
 export function labelStop(stop, viewKm) {
-  const isOwnNameBest = stop.hasOwnName && !stop.city;
-  return viewKm <= CLOSE_VIEW_KM || isOwnNameBest
+  return viewKm <= CLOSE_VIEW_KM || stop.hasOwnName
     ? stop.name
     : (stop.area ?? stop.city ?? stop.name);
 }
