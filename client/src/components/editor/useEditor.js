@@ -55,6 +55,7 @@ export function useEditor({ trip, route, isOwner }) {
     open: (type, props) => setDialogs((open) => [...open, { type, ...props }]),
     replace: (type, props) => setDialogs((open) => [...open.slice(0, -1), { type, ...props }]),
     close,
-    closeAll: () => setDialogs([]),
+    // Slow work calls this when it ends, and must not close what the user has opened since.
+    closeAll: () => setDialogs((open) => open.filter((dialog) => !dialogs.includes(dialog))),
   };
 }
