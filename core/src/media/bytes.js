@@ -1,4 +1,6 @@
 /* global TextDecoder */
+import once from 'lodash/once.js';
+
 const WINDOW_BYTES = 80 * 1024;
 const MAX_ARGUMENTS = 8192;
 
@@ -11,8 +13,10 @@ export function latin1(bytes) {
   return text;
 }
 
+const openDecoder = once(() => new TextDecoder());
+
 /** Many times quicker than `latin1` on a long text. */
-export const utf8 = (bytes) => new TextDecoder().decode(bytes);
+export const utf8 = (bytes) => openDecoder().decode(bytes);
 
 export const toDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 

@@ -17,7 +17,9 @@ const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
  */
 export function parseXmpTags(packet) {
   const tags = {};
-  for (const [, name, attribute, text] of packet.replace(ABOUT_OTHERS, '').matchAll(PROPERTY)) {
+  // Few packets name others, and looking for the words is much quicker than the pattern.
+  const own = /Pantry|LocationShown/.test(packet) ? packet.replace(ABOUT_OTHERS, '') : packet;
+  for (const [, name, attribute, text] of own.matchAll(PROPERTY)) {
     tags[name] ??= (attribute ?? text).trim() || undefined;
   }
   return tags;

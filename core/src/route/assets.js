@@ -1,5 +1,5 @@
 // Recognizes a library's asset in a trip by its id alone, since the picker has read nothing else.
-import fnv from 'fnv-plus';
+import murmur from 'imurmurhash';
 
 /** Android numbers assets per phone, so such an id alone names no photo. */
 export const isNumberedPerPhone = (localAssetId) => /^\d+$/.test(localAssetId);
@@ -11,7 +11,10 @@ const qualifyId = ({ localAssetId, deviceId }) =>
  * All that a trip keeps of a removed photo: 64 bits, by which a device that has the photo knows it.
  * @param {{ localAssetId: string, deviceId: string }} asset
  */
-export const hashAsset = (asset) => fnv.fast1a64utf(qualifyId(asset));
+export const hashAsset = (asset) =>
+  [1, 2]
+    .map((seed) => murmur(qualifyId(asset), seed).result().toString(16).padStart(8, '0'))
+    .join('');
 
 /**
  * A function that says of an asset's id whether it is 'present' in a trip or was 'removed' from it,
