@@ -158,3 +158,7 @@ export const photoStyles = StyleSheet.create({
   frame: { ...centred, backgroundColor: colors.chip, overflow: 'hidden' },
   clear: { backgroundColor: 'transparent' },
 });
+
+export const offScreenStyles = StyleSheet.create({
+  sheet: { left: -10_000, position: 'absolute', top: 0 },
+});

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { dismissNotice, useNotices } from '../../stores/notices';
 import { noticeBarStyles as styles } from '../../styles/common';
 import { paperTheme } from '../../theme/libraryThemes';
-import { Easel } from '../photos/Easel';
+import { OffScreen } from '../photos/OffScreen';
 import { DoubleTapShield } from './doubleTap';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Icon } from './Icon';
@@ -54,7 +54,7 @@ export function Providers({ children }) {
           </PaperProvider>
         </ErrorBoundary>
         <DoubleTapShield />
-        <Easel />
+        <OffScreen />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

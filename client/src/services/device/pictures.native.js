@@ -29,14 +29,14 @@ const addressOf = (id) =>
  */
 export const pictureUri = async (localAssetId) => addressOf(localAssetId);
 
-/** What `convert(image, hold)` makes of an asset's picture, or null for a deleted asset. */
+/** What `convert(image, track)` makes of an asset's picture, or null for a deleted asset. */
 async function convertPicture(localAssetId, maxSide, convert) {
   async function draw() {
     // The garbage collector would free native bitmaps too late.
     const held = [];
-    const hold = (object) => held[held.push(object) - 1];
+    const track = (object) => held[held.push(object) - 1];
     try {
-      return await convert(await shrink(addressOf(localAssetId), maxSide, hold), hold);
+      return await convert(await shrink(addressOf(localAssetId), maxSide, track), track);
     } finally {
       held.forEach((object) => object.release());
     }
@@ -77,12 +77,12 @@ export async function pictureJpeg(localAssetId, maxSide) {
 }
 
 /** No library here hands over pixels, so they come as JPEGs, in strips to keep the screen alive. */
-async function readGrey(image, hold) {
+async function readGrey(image, track) {
   const { width, height } = image;
   const pixels = new Uint8Array(width * height);
   for (let top = 0; top < height; top += STRIP_ROWS) {
     const box = { originX: 0, originY: top, width, height: Math.min(STRIP_ROWS, height - top) };
-    const strip = hold(await hold(ImageManipulator.manipulate(image)).crop(box).renderAsync());
+    const strip = track(await track(ImageManipulator.manipulate(image)).crop(box).renderAsync());
     pixels.set(
       toGrey(decodeJpeg(await encodeJpeg(strip), { useTArray: true })).pixels,
       top * width,

@@ -62,17 +62,17 @@ const listSpots = ([x, y], [w, h], gap) =>
   }));
 
 /** Right beside a pin where no other pin could be meant, or else further off with a `pointer`. */
-function findSpot(pin, extent, { rivals, named, taken, course, bounds, gap }) {
+function findRoom(pin, extent, { rivals, named, taken, course, bounds, gap }) {
   const isClearOf = (boxes, box) => !boxes.some((other) => overlap(other, box));
   const isFree = ({ box }) => holds(bounds, box) && isClearOf(taken, box) && isClearOf(named, box);
-  const best = (spots) =>
-    minBy(spots.filter(isFree), ({ box }) => course.filter((cell) => overlap(cell, box)).length);
+  const best = (options) =>
+    minBy(options.filter(isFree), ({ box }) => course.filter((cell) => overlap(cell, box)).length);
   const beside = listSpots(pin, extent, gap).filter(({ box }) => belongsTo(pin, box, rivals));
   const otherPins = rivals
     .filter((rival) => measure(rival, pin) > gap / 2)
     .map((rival) => boxAround(...rival, 0.7 * gap));
   const apart = listSpots(pin, extent, POINTER_GAPS * gap)
-    .map((spot) => ({ ...spot, pointer: [pin, nearestIn(spot.box, pin)] }))
+    .map((option) => ({ ...option, pointer: [pin, nearestIn(option.box, pin)] }))
     .filter(({ pointer }) => isClearOf(named, boxBetween(...pointer)))
     .filter(({ pointer }) => isClearOf(otherPins, boxBetween(...pointer)));
   return best(beside) ?? best(apart);
@@ -94,14 +94,14 @@ export function stopNames(stops, at, room, style) {
     if (labels.length === MOST_NAMES || ++tries > MOST_TRIES) break;
 
     const ems = measureEms(style.isUpperCase ? text.toUpperCase() : text, style);
-    const spot = findSpot(pin, [Math.min(LONGEST_EMS, ems) * size, LINE_HEIGHT * size], {
+    const option = findRoom(pin, [Math.min(LONGEST_EMS, ems) * size, LINE_HEIGHT * size], {
       ...room,
       rivals: stops.filter(({ name }) => name !== text).map(at),
       named: labels.flatMap(({ box, pointer }) =>
         pointer ? [box, boxBetween(...pointer)] : [box],
       ),
     });
-    if (spot) labels.push({ ...spot, pin, text });
+    if (option) labels.push({ ...option, pin, text });
   }
   return labels.map(({ text, box, align, pointer }) => ({
     text,

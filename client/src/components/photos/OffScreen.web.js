@@ -1,2 +1,2 @@
 /** A browser shrinks pictures in workers, and needs no view for it. */
-export const Easel = () => null;
+export const OffScreen = () => null;

@@ -3,13 +3,13 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import ViewShot from 'react-native-view-shot';
-import { useEasel } from '../../services/device/phone/easel';
-import { easelStyles as styles } from '../../styles/easel';
+import { useOffScreen } from '../../services/device/phone/offScreen';
+import { offScreenStyles as styles } from '../../styles/common';
 
 // The default way gives a blank picture of a view that is not on screen.
 const CAPTURE = { format: 'jpg', quality: 1, useRenderInContext: true };
 
-function Sitter({ uri, side, onShown, onError }) {
+function RequestedPicture({ uri, side, onShown, onError }) {
   const view = useRef(null);
   const picture = useRef(null);
   const points = Math.ceil(side / PixelRatio.get());
@@ -28,19 +28,19 @@ function Sitter({ uri, side, onShown, onError }) {
   );
 }
 
-Sitter.propTypes = {
+RequestedPicture.propTypes = {
   uri: PropTypes.string.isRequired,
   side: PropTypes.number.isRequired,
   onShown: PropTypes.func.isRequired,
   onError: PropTypes.func.isRequired,
 };
 
-/** Shows, off screen, the pictures that `captureOnEasel` is waiting for. */
-export function Easel() {
-  const sitters = useEasel((state) => state.sitters);
+/** Shows, off screen, the pictures that `captureOffScreen` is waiting for. */
+export function OffScreen() {
+  const requests = useOffScreen((state) => state.requests);
   useEffect(() => {
-    useEasel.setState({ isUp: true });
-    return () => useEasel.setState({ isUp: false });
+    useOffScreen.setState({ isMounted: true });
+    return () => useOffScreen.setState({ isMounted: false });
   }, []);
-  return sitters.map(({ key, ...sitter }) => <Sitter key={key} {...sitter} />);
+  return requests.map(({ key, ...request }) => <RequestedPicture key={key} {...request} />);
 }
