@@ -1,4 +1,5 @@
 // A stand-in for the backend behind `fetch`, for tests of what the screens make of its answers.
+import { setTimeout } from 'node:timers/promises';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { TRIP_FORMAT } from '#core/route';
 import { useNetwork } from '../../src/stores/network';
@@ -38,8 +39,10 @@ export function withStandInBackend() {
     useNetwork.setState({ isOnline: true });
     dismissNotice();
   });
-  afterEach(() => {
+  afterEach(async () => {
     cleanup();
-    return act(endSession);
+    await act(endSession);
+    // Remote answers are dropped a turn after their screen, and the next test must not see them.
+    await act(() => setTimeout(5));
   });
 }
