@@ -70,6 +70,10 @@ export async function launch(session) {
     const { default: retry } = jest.requireActual('p-retry');
     return (action, options) => retry(action, { ...options, minTimeout: 1 });
   });
+  jest.doMock('p-timeout', () => {
+    const { default: limit } = jest.requireActual('p-timeout');
+    return (work, options) => limit(work, { ...options, milliseconds: options.milliseconds / 25 });
+  });
   const app = {
     ...require('../../src/services/remotePictures'),
     ...require('../../src/stores/network'),

@@ -134,23 +134,26 @@ test('a photo on which the server always fails holds up no other', async () => {
   await until(() => expect(progress()).toMatchObject({ done: 14, failedItemIds: [] }));
 });
 
-test('pictures that do not arrive from the cloud hold up no later batch, and each ends by itself', async () => {
+test('pictures that do not arrive from the cloud hold up no others, and each ends by itself', async () => {
+  const stuck = 14;
   items.push(...Array.from({ length: MAX_SLOTS_PER_CALL }, () => app.itemOf(ROME)));
   await app.addConfirmedItems(tripId, items.slice(5));
   await app.syncTrip(tripId);
   const arrivals = [];
   const fromCloud = () => new Promise((resolve) => arrivals.push(resolve));
-  for (let count = 0; count < 3; count += 1) library.pictureJpeg.mockImplementationOnce(fromCloud);
+  for (let count = 0; count < stuck; count += 1)
+    library.pictureJpeg.mockImplementationOnce(fromCloud);
   await app.startUploads(tripId);
-  await untilCounts({ uploading: 3, uploaded: items.length - 3 });
+  await untilCounts({ uploading: stuck, uploaded: items.length - stuck });
   expect(assetsRead()).toHaveLength(items.length);
 
-  arrivals[0](JPEG);
-  arrivals[1](null);
+  const [gone, last, ...others] = arrivals;
+  others.forEach((arrive) => arrive(JPEG));
+  gone(null);
   await until(() => expect(progress().done).toBe(items.length - 2));
   network.fault = (request) =>
     request.startsWith('PUT') ? ((network.fault = null), failing()) : null;
-  arrivals[2](JPEG);
+  last(JPEG);
   await untilCounts({ failed: 1, uploaded: items.length - 1 });
   expect(sentLike(/PUT/)).toHaveLength(items.length);
 });

@@ -1,6 +1,8 @@
 // The only module that sends a picture of a trip.
+import noop from 'lodash/noop';
 import pLimit from 'p-limit';
 import pRetry from 'p-retry';
+import pTimeout from 'p-timeout';
 import { PICTURE_SIDES } from '#core/sync';
 import { ExpectedError, logError } from '../../utils/errors';
 import { putPicture } from '../api/trips';
@@ -21,20 +23,22 @@ function giveUp(error) {
 
 /**
  * Returns a function that sends a resized copy, without metadata, to an item's open slot. It calls
- * `onLate` if the picture is slow to come from the library, and goes on waiting for it.
+ * `onLate(waiting)` if the picture is slow to come from the library, and goes on waiting for it.
  */
 export function createUploadGate(confirmedPicks, signal) {
   const inTurn = pLimit(SENT_AT_ONCE);
+  // The library reads in order, so a picture's time runs only once those before it are here or late.
+  const timeInTurn = pLimit(1);
 
-  return async function sendPicture(tripId, itemId, onLate = () => {}) {
+  return async function sendPicture(tripId, itemId, onLate = noop) {
     const localAssetId = confirmedPicks.releasedAsset(tripId, itemId);
     if (!localAssetId) throw new NotUploadable('This photo was not confirmed on this device.');
 
     const read = () => pictureJpeg(localAssetId, PICTURE_SIDES.full);
-    const timer = setTimeout(onLate, LATE_MS);
-    const body = await pRetry(read, READ_RETRIES)
-      .finally(() => clearTimeout(timer))
-      .catch(giveUp);
+    const reading = pRetry(read, READ_RETRIES);
+    const waiting = reading.then(noop, noop);
+    timeInTurn(pTimeout, waiting, { milliseconds: LATE_MS, fallback: () => void onLate(waiting) });
+    const body = await reading.catch(giveUp);
     if (!body) throw new NotUploadable('This photo is no longer on this device.');
     await inTurn(putPicture, tripId, itemId, body, signal).catch((error) => {
       if (REFUSED_FOR_GOOD.includes(error.status)) giveUp(error);

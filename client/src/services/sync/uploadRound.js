@@ -61,7 +61,10 @@ export async function runUploadRound(tripId, itemIds, means) {
 
   const sendUnlessLate = (itemId) =>
     new Promise((resolve, reject) => {
-      const sending = inTurn(sendOne, itemId, () => {
+      const sending = inTurn(sendOne, itemId, (waiting) => {
+        // A picture takes no memory until it comes, so another has its place meanwhile.
+        inTurn.concurrency += 1;
+        waiting.then(() => (inTurn.concurrency -= 1));
         onLate(itemId, sending.then(markRest));
         resolve();
       });
