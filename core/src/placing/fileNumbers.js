@@ -24,7 +24,7 @@ export function readFileNumber(item) {
 export function indexFileNumbers(items) {
   const numbered = items.flatMap((item) => {
     const file = readFileNumber(item);
-    return file ? { ...file, item } : [];
+    return file ? { series: file.series, number: file.number, item } : [];
   });
   const files = sortBy(numbered, 'number');
   const withCamera = ({ series }, item) => `${series}/${cameraKey(item)}`;

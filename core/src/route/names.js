@@ -1,4 +1,4 @@
-import pick from 'lodash/pick.js';
+import mapValues from 'lodash/mapValues.js';
 import { distanceKm } from '../geo/index.js';
 import { STOP_RADIUS_KM } from './rules.js';
 import { placeKey } from './trip.js';
@@ -56,7 +56,7 @@ export function nameStops(stops, trip) {
     const ownName = trip.keptStops[stops[order].id]?.name;
     const name = ownName ?? chooseName(place, explored.has(wholeKey(place)));
     return {
-      ...pick(place, Object.keys(NOWHERE)),
+      ...mapValues(NOWHERE, (_, field) => place[field]),
       name,
       hasOwnName: Boolean(ownName),
       sights: place.sights.filter((sight) => sight !== name),

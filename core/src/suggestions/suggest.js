@@ -31,6 +31,18 @@ function readRefusals(trip, route) {
   };
 }
 
+const legExams = new WeakMap();
+
+/** The trip's `visits`, its `passages` and the `verdicts` on their modes. */
+function examineLegs(trip, terrain) {
+  if (legExams.get(trip)?.terrain !== terrain) {
+    const visits = listVisits(trip);
+    const passages = listPassages(trip, visits, terrain);
+    legExams.set(trip, { terrain, visits, passages, verdicts: judgeModes(passages, terrain) });
+  }
+  return legExams.get(trip);
+}
+
 /**
  * The corrections that a trip's photos point to, in the order in which to accept them. None touches
  * what a member has decided or turned down.
@@ -53,9 +65,7 @@ export function suggest(trip, terrain, userId = trip.ownerId) {
   // Located photos with wrong times make stops and legs that never were.
   if (clocks.some(({ movesStops }) => movesStops)) return clocks.filter(isMine);
 
-  const visits = listVisits(trip);
-  const passages = listPassages(trip, visits, terrain);
-  const verdicts = judgeModes(passages, terrain);
+  const { visits, passages, verdicts } = examineLegs(trip, terrain);
   const isOpen = (kind) => (stop) => !refused.forStop(kind, stop);
   const merges = isOwner ? suggestMerges(trip, passages, verdicts, isOpen('merge')) : [];
   const doubtedIds = new Set(clocks.flatMap(({ itemIds }) => itemIds));
@@ -80,6 +90,6 @@ export function suggest(trip, terrain, userId = trip.ownerId) {
  * @param {object} terrain From `openTerrain`.
  */
 export function findLikelyModes(trip, terrain) {
-  const passages = listPassages(trip, listVisits(trip), terrain);
-  return judgeModes(passages, terrain).map((verdict, at) => verdict?.mode ?? passages[at].leg.mode);
+  const { passages, verdicts } = examineLegs(trip, terrain);
+  return verdicts.map((verdict, at) => verdict?.mode ?? passages[at].leg.mode);
 }

@@ -3,7 +3,6 @@
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
-import union from 'lodash/union.js';
 import { distanceKm } from '../../geo/index.js';
 import { MINUTE_MS } from '../../time/index.js';
 import { findRuns, spread } from '../runs.js';
@@ -77,47 +76,74 @@ function roundShift(minutes, zoneMinutes) {
   return rounded?.[0] ?? minutes;
 }
 
+/** A function that says how much likelier than chance a shot is, shifted by some minutes. */
+function rateShot({ slot, position }, { odds, nearest, locate }) {
+  // Many slots in a row have one witness.
+  let witness = null;
+  let isSameSpot = false;
+  return (minutes) => {
+    const shifted = slot + minutes / SLOT_MINUTES;
+    const at = locate(shifted);
+    const alone = SHARE_ALONE * busynessAt(shifted);
+    if (at < 0) return alone * EMPTY_DAY_ODDS;
+    if (!position) return alone + odds[at];
+    if (odds[at] <= alone) return alone;
+    if (nearest[at] !== witness) {
+      witness = nearest[at];
+      isSameSpot = distanceKm(position, witness) <= SAME_SPOT_KM;
+    }
+    return isSameSpot ? alone + odds[at] * SAME_SPOT_ODDS : alone;
+  };
+}
+
+/** The logarithm of each shift's chance. A long trip has a million pairs of a shift and a shot. */
+function scoreShifts(shifts, shots, timeline) {
+  const scores = shifts.map((minutes) => Math.log(findPrior(minutes, timeline.days.length)));
+  for (const shot of shots) {
+    const rate = rateShot(shot, timeline);
+    for (let at = 0; at < shifts.length; at++)
+      scores[at] += shot.weight * Math.log(rate(shifts[at]));
+  }
+  return scores;
+}
+
+/** The shifts worth weighing: next to none, and those that put the middle shot on the timeline. */
+function listShifts(shots, timeline) {
+  const middle = shots[shots.length >> 1].slot;
+  let shifts = timeline.slots.map((slot) => (slot - middle) * SLOT_MINUTES);
+  if (shots.length > SIFTING.shots && shifts.length > SIFTING.kept) {
+    const rough = scoreShifts(shifts, spread(shots, SIFTING.shots), timeline);
+    const bar = new Float64Array(rough).sort()[rough.length - SIFTING.kept];
+    shifts = shifts.filter((_, at) => rough[at] >= bar);
+  }
+  const drifts = range(-DRIFT_MINUTES, DRIFT_MINUTES + 1, SLOT_MINUTES);
+  return drifts.concat(shifts.filter((minutes) => Math.abs(minutes) > DRIFT_MINUTES));
+}
+
 /**
  * The minutes to add to a camera's times, or null unless the photos leave little doubt.
  * @param {{ wallClock: number, position: ?object }[]} photos The camera's, by local time.
  * @param {object} timeline From `buildTimeline`.
  */
-export function fitClock(photos, { witnesses, days, slots, odds, nearest, locate }) {
+export function fitClock(photos, timeline) {
+  const { witnesses, locate } = timeline;
   const shots = sampleShots(photos);
   if (shots.length < SHOTS.fewest) return null;
 
-  function findOdds({ slot, position }, minutes) {
-    const shifted = slot + minutes / SLOT_MINUTES;
-    const at = locate(shifted);
-    const alone = SHARE_ALONE * busynessAt(shifted);
-    if (Number.isNaN(at)) return alone * EMPTY_DAY_ODDS;
-    if (!position) return alone + odds[at];
-    const isSameSpot = odds[at] > alone && distanceKm(position, nearest[at]) <= SAME_SPOT_KM;
-    return isSameSpot ? alone + odds[at] * SAME_SPOT_ODDS : alone;
-  }
-  const sumLogs = (rate, some = shots) => sumBy(some, (shot) => shot.weight * Math.log(rate(shot)));
-  const weigh = (some) => (minutes) => ({
-    minutes,
-    score:
-      Math.log(findPrior(minutes, days.length)) + sumLogs((shot) => findOdds(shot, minutes), some),
-  });
-
-  const middle = shots[shots.length >> 1].slot;
-  let shifts = slots.map((slot) => (slot - middle) * SLOT_MINUTES);
-  if (shots.length > SIFTING.shots && shifts.length > SIFTING.kept) {
-    const rough = shifts.map(weigh(spread(shots, SIFTING.shots)));
-    const bar = Float64Array.from(rough, ({ score }) => score).sort()[rough.length - SIFTING.kept];
-    shifts = shifts.filter((_, at) => rough[at].score >= bar);
-  }
-  const noShifts = range(-DRIFT_MINUTES, DRIFT_MINUTES + 1, SLOT_MINUTES);
-  const fits = union(noShifts, shifts).map(weigh(shots));
+  const shifts = listShifts(shots, timeline);
+  const fits = scoreShifts(shifts, shots, timeline).map((score, at) => ({
+    minutes: shifts[at],
+    score,
+  }));
   const best = maxBy(fits, 'score');
   if (Math.abs(best.minutes) < SMALLEST_MINUTES) return null;
 
   const isOnTrip = shots.some(({ slot }) =>
-    [-1, 0, 1].some((day) => !Number.isNaN(locate(slot + day * SLOTS_PER_DAY))),
+    [-1, 0, 1].some((day) => locate(slot + day * SLOTS_PER_DAY) >= 0),
   );
-  const usedAlone = Math.log(PRIOR.rightButUsedAlone) + sumLogs(({ slot }) => busynessAt(slot));
+  const usedAlone =
+    Math.log(PRIOR.rightButUsedAlone) +
+    sumBy(shots, ({ slot, weight }) => weight * Math.log(busynessAt(slot)));
   const unrelated = [Math.log(PRIOR.ofAnotherTime), isOnTrip ? usedAlone : -Infinity];
   const chance = (score) => Math.exp(score - best.score);
   const agrees = ({ minutes }) => Math.abs(minutes - best.minutes) <= SAME_ANSWER_MINUTES;
@@ -126,7 +152,7 @@ export function fitClock(photos, { witnesses, days, slots, odds, nearest, locate
   if (support < SURE * total) return null;
 
   // A clock that was put right on the way has photos that no one shift suits.
-  const suits = (minutes) => (shot) => findOdds(shot, minutes) > 1;
+  const suits = (minutes) => (shot) => rateShot(shot, timeline)(minutes) > 1;
   const spoilt = shots.filter((shot) => suits(0)(shot) && !suits(best.minutes)(shot));
   const suited = shots.filter(suits(best.minutes));
   if (suited.length < shots.length / 2 || spoilt.length > shots.length / 5) return null;

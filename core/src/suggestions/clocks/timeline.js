@@ -1,4 +1,5 @@
 // When a second camera would be expected to take its photos, going by those that have a position.
+import flatMap from 'lodash/flatMap.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
@@ -49,15 +50,16 @@ const isStay = (before, after) =>
  */
 export function buildTimeline(witnesses) {
   const days = uniq(witnesses.map(({ wallClock }) => Math.floor(wallClock / DAY_MS)));
-  const slots = days.flatMap((day) => range(day * SLOTS_PER_DAY, (day + 1) * SLOTS_PER_DAY));
+  const slots = flatMap(days, (day) => range(day * SLOTS_PER_DAY, (day + 1) * SLOTS_PER_DAY));
   const weights = HABITS.map(() => new Float32Array(slots.length));
   let next = 0;
   let isStaying = false;
   const nearest = slots.map((slot, at) => {
     const time = slot * SLOT_MS;
     const passed = next;
-    while (witnesses[next]?.wallClock <= time) next += 1;
-    const [before = witnesses[next], after = before] = [witnesses[next - 1], witnesses[next]];
+    while (next < witnesses.length && witnesses[next].wallClock <= time) next += 1;
+    const before = witnesses[Math.max(next - 1, 0)];
+    const after = witnesses[Math.min(next, witnesses.length - 1)];
     if (next !== passed) isStaying = before !== after && isStay(before, after);
     const witness = time - before.wallClock <= after.wallClock - time ? before : after;
     const minutes = Math.abs(witness.wallClock - time) / MINUTE_MS;
@@ -72,7 +74,10 @@ export function buildTimeline(witnesses) {
   });
 
   const dayStarts = new Map(days.map((day, at) => [day, at * SLOTS_PER_DAY]));
-  /** Where a slot is in `odds` and `nearest`, or NaN on a day without a witness. */
-  const locate = (slot) => dayStarts.get(Math.floor(slot / SLOTS_PER_DAY)) + (slot % SLOTS_PER_DAY);
+  /** Where a slot is in `odds` and `nearest`, or -1 on a day without a witness. */
+  function locate(slot) {
+    const start = dayStarts.get(Math.floor(slot / SLOTS_PER_DAY));
+    return start === undefined ? -1 : start + (slot % SLOTS_PER_DAY);
+  }
   return { witnesses, days, slots, odds, nearest, locate };
 }
