@@ -4,12 +4,10 @@ import { cameraFact, readMarks, mergeFacts, timeFact, utcTextFact } from './fact
 const NAMES =
   'DateTimeOriginal|DateTimeDigitized|DateCreated|CreateDate|GPS\\w+|Gps\\w+|AbsoluteAltitude|Make|Model|UserComment|Rating';
 // A property is an attribute, or an element whose text may be inside a list.
-const PROPERTY = new RegExp(
-  `:(${NAMES})(?:\\s*=\\s*["']([^"']*)|>(?:\\s*<rdf:[^<>]*>)*([^<]*))`,
-  'g',
-);
+const PROPERTY = `(${NAMES})(?:\\s*=\\s*["']([^"']*)|>(?:\\s*<rdf:[^<>]*>)*([^<]*))`;
 // These describe other files that went into this one, and places that it shows.
-const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
+const ABOUT_OTHERS = '(Pantry|LocationShown)>[^]*?(?:</\\w+:\\1>|$)';
+const PART = new RegExp(`:(?:${ABOUT_OTHERS}|${PROPERTY})`, 'g');
 
 /**
  * The simple properties in an XMP packet, by name. No XML parser is used: Hermes has none and
@@ -17,10 +15,8 @@ const ABOUT_OTHERS = /<(\w+:(?:Pantry|LocationShown))>[\s\S]*?(?:<\/\1>|$)/g;
  */
 export function parseXmpTags(packet) {
   const tags = {};
-  // Few packets name others, and looking for the words is much quicker than the pattern.
-  const own = /Pantry|LocationShown/.test(packet) ? packet.replace(ABOUT_OTHERS, '') : packet;
-  for (const [, name, attribute, text] of own.matchAll(PROPERTY)) {
-    tags[name] ??= (attribute ?? text).trim() || undefined;
+  for (const [, , name, attribute, text] of packet.matchAll(PART)) {
+    if (name) tags[name] ??= (attribute ?? text).trim() || undefined;
   }
   return tags;
 }

@@ -35,6 +35,13 @@ const labelled = (segments, label) =>
       segment[1] === EXIF_OR_XMP && latin1(segment.subarray(4, 4 + label.length)) === label,
   );
 
+// After its byte order mark a packet is mostly ASCII, which decodes many times quicker.
+const BEFORE_PROPERTIES = /^[^]{4}[^<]*(<\?xpacket[^>]*)?/;
+function readPacket(segment) {
+  const [start] = latin1(segment.subarray(0, 64)).match(BEFORE_PROPERTIES);
+  return utf8(segment.subarray(start.length));
+}
+
 /** A JPEG's tags and size, as `loadTags` gives them. */
 export function jpegTags(bytes) {
   const segments = listSegments(bytes);
@@ -43,7 +50,7 @@ export function jpegTags(bytes) {
   return {
     isComplete: true,
     exif: labelled(segments, 'Exif').reduce(addExifTags, {}),
-    xmpPacket: labelled(segments, 'http://ns.adobe.com/xap/').map(utf8).join(''),
+    xmpPacket: labelled(segments, 'http://ns.adobe.com/xap/').map(readPacket).join(''),
     hasIptc: segments.some((segment) => segment[1] === IPTC),
     width: uint16(frame, 7),
     height: uint16(frame, 5),
