@@ -9,7 +9,7 @@ const [command, ...args] = process.argv.slice(2);
 if (command === undefined) {
   await import('../server/src/index.js');
 } else if (command === 'route') {
-  const { routeCommand } = await import('./dist/route.js');
+  const { routeCommand } = await import('./dist/command.js');
   process.exitCode = await routeCommand(args);
 } else if (command === 'reset-password') {
   const { resetCommand } = await import('../server/src/resetCommand.js');

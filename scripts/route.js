@@ -4,5 +4,5 @@ import { bundleRouteCommand } from './setup/routeBundle.js';
 
 installDependencies();
 bundleRouteCommand();
-const { routeCommand } = await import('../bin/dist/route.js');
+const { routeCommand } = await import('../bin/dist/command.js');
 process.exitCode = await routeCommand(process.argv.slice(2));

@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
 import { withoutLiveClips } from '#core/media';
-import { readFiles, withoutCopies } from './files.js';
+import { MAX_TRIP_ITEMS } from '#core/route';
+import { withoutCopies } from './copies.js';
+import { readFiles } from './files.js';
 import { InputError } from './inputError.js';
 import { findInputs } from './paths.js';
 
@@ -35,19 +37,26 @@ async function listedItems(lists) {
   return lists.flatMap(readList);
 }
 
-const itemOf = ({ name, reading }) => ({ id: name, ...reading });
+const toItem = ({ name, reading }) => ({ id: name, ...reading });
 
 async function readInputs({ files, sidecars, listed, skipped }) {
   const { read, unread } = await readFiles(files, sidecars);
-  return { items: [...read.map(itemOf), ...listed], skipped: [...skipped, ...unread] };
+  return { items: [...read.map(toItem), ...listed], skipped: [...skipped, ...unread] };
+}
+
+function requireRoomFor(count) {
+  if (count <= MAX_TRIP_ITEMS) return;
+  throw new InputError(`A trip holds up to ${MAX_TRIP_ITEMS} photos and videos, not ${count}.`);
 }
 
 async function routeInputs({ files, sidecars, listed, skipped }, findsPaths) {
-  const { requireRoomFor, routeItems } = await import('./trip.js');
   requireRoomFor(withoutLiveClips(files).length + listed.length);
-  const { read, unread } = await readFiles(files, sidecars);
+  const [{ read, unread }, { routeItems }] = await Promise.all([
+    readFiles(files, sidecars),
+    import('./trip.js'),
+  ]);
   const { originals, copies } = withoutCopies(read);
-  const { repeats, ...routed } = await routeItems([...originals.map(itemOf), ...listed], {
+  const { repeats, ...routed } = await routeItems([...originals.map(toItem), ...listed], {
     findsPaths,
   });
   return { ...routed, skipped: [...skipped, ...unread, ...copies, ...repeats] };
@@ -61,7 +70,7 @@ async function toGpx(route, skipped, warn) {
   if (route.stops.length === 0) {
     throw new InputError('There is no route to export: no photo has both a position and a time.');
   }
-  const { writeGpx } = await import('#core/paths');
+  const { writeGpx } = await import('./legPaths.js');
   return writeGpx(route).trimEnd();
 }
 

@@ -2,6 +2,8 @@ import memoize from 'lodash/memoize.js';
 import { drawLeg, encodePath, pathKey } from '#core/paths';
 import findPath from '../../server/src/services/paths/findPath.js';
 
+export { writeGpx } from '#core/paths';
+
 /** The route with each leg's `path` for the mode that `modes` gives it, from stop to stop. */
 export function withFoundPaths(route, modes) {
   const find = memoize(findPath);

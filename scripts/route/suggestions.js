@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { findLikelyModes, openTerrain, suggest } from '#core/suggestions';
 
-const TERRAIN = new URL('../../core/data/terrain.bin', import.meta.url);
+const terrain = openTerrain(
+  await readFile(new URL('../../core/data/terrain.bin', import.meta.url)),
+);
 
 const listIds = (stops) => stops.map(({ id }) => id);
 
@@ -24,8 +26,7 @@ const DETAILS = {
 };
 
 /** A trip's `suggestions` as they are printed, its legs' `likelyModes`, and `likelyStopIds` by item. */
-export async function describeSuggestions(trip) {
-  const terrain = openTerrain(await readFile(TERRAIN));
+export function describeSuggestions(trip) {
   const found = suggest(trip, terrain);
   const placings = found.filter(({ kind }) => kind === 'tray');
   return {

@@ -1,14 +1,10 @@
-import { applyEdit, createItem, MAX_TRIP_ITEMS, buildRoute, withPlaces } from '#core/route';
+import { applyEdit, createItem, buildRoute, withPlaces } from '#core/route';
 import { loadGazetteer } from '../../server/src/services/places.js';
-import { InputError } from './inputError.js';
 import { describeSuggestions } from './suggestions.js';
 
 const OWNER = 'owner';
 
-export function requireRoomFor(count) {
-  if (count <= MAX_TRIP_ITEMS) return;
-  throw new InputError(`A trip holds up to ${MAX_TRIP_ITEMS} photos and videos, not ${count}.`);
-}
+const gazetteer = await loadGazetteer();
 
 /** Ids in a list are any text, so the trip gets safe ones of its own, which sort as those do. */
 function numbered(items) {
@@ -58,8 +54,8 @@ function printer(part) {
  */
 export async function routeItems(items, { findsPaths }) {
   const given = numbered(items);
-  const trip = assembleTrip(given, await loadGazetteer());
-  const { suggestions, likelyModes, likelyStopIds } = await describeSuggestions(trip);
+  const trip = assembleTrip(given, gazetteer);
+  const { suggestions, likelyModes, likelyStopIds } = describeSuggestions(trip);
   const route = findsPaths
     ? (await import('./legPaths.js')).withFoundPaths(buildRoute(trip), likelyModes)
     : buildRoute(trip);

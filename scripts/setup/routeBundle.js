@@ -1,5 +1,6 @@
 // The route command is made of over 500 modules, and Node takes longer to load them one by one than
-// to read 2,000 photos. So it runs from one file, which is made anew whenever its sources change.
+// to read 2,000 photos. So it runs from a few files, made anew when their sources change. Each has
+// only the modules that it uses, since package.json says that ours have no side effects.
 import { run } from './run.js';
 import { whenChanged } from './stamp.js';
 
