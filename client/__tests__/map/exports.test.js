@@ -32,10 +32,14 @@ function measureViews(route) {
   return [rests[0].view, overview, poster.view].map((view) => kmPerPixel(view) * view.width);
 }
 
-test('neither a video nor a poster gets the trails of the first and last place', () => {
+test('neither a video nor a poster gets the trail or the position of the first and last place', () => {
   const route = walkThrough([ROME, FLORENCE, VENICE]);
   for (const { stops } of [buildStoryboard(route, OPTIONS, TRACK), gatherFacts(route).trace]) {
     expect(stops.map(({ trail }) => trail.length)).toEqual([0, 5, 0]);
+    expect([stops[0], stops[2]]).toMatchObject([
+      { lat: 41.9, lon: 12.5 },
+      { lat: 45.4, lon: 12.3 },
+    ]);
   }
 });
 

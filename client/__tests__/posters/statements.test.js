@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { project } from '#core/map';
 import { labelRoute } from '#core/route';
+import { buildExportRoute } from '#core/sharing';
 import { fitText } from '../../src/drawing/posters/lettering';
 import { routeDrawing } from '../../src/drawing/posters/parts/route';
 import { QUALITIES } from '../../src/drawing/posters/prepare';
@@ -85,7 +86,7 @@ describe.each(Object.keys(JOURNEYS))('on %s', (journey) => {
 
   beforeAll(async () => {
     route = await JOURNEYS[journey]();
-    ({ stops } = labelRoute(route));
+    ({ stops } = labelRoute(buildExportRoute(route)));
     for (const design of DESIGNS) posters.push(await draw(design, route));
   }, 180_000);
 
@@ -163,7 +164,7 @@ describe.each(Object.keys(JOURNEYS))('on %s', (journey) => {
     const countries = new Set(stops.map(({ country }) => country));
     const truths = [
       ...CAPTIONS,
-      ...[...stops, ...route.stops].map(({ name }) => name),
+      ...[...stops, ...buildExportRoute(route).stops].map(({ name }) => name),
       ...countries,
       `${countries.size - 4} more`,
       formatDateRange(route.startDate, route.endDate),

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqueId from 'lodash/uniqueId';
 import { choosePhotos } from '#core/route';
+import { buildExportRoute } from '#core/sharing';
 import { layOutPoster } from '../drawing/posters/prepare';
 import { TYPEFACES } from '../drawing/posters/typefaces';
 import { orLog } from '../utils/errors';
@@ -59,6 +60,7 @@ export async function loadPhotos(route, { photoCount = 0, photoIds: ownIds = [] 
   const spares = ranked.map(({ item }) => item.id).filter((id) => !photoIds.includes(id));
   // Android reports a picture as loaded only when it misses its cache, so each address is new.
   const type = `image/jpeg;v=${uniqueId()}`;
+  const { stops } = buildExportRoute(route);
   const photos = [];
   for (const [slot, meantId] of photoIds.entries()) {
     for (let id = meantId; id; id = spares.shift()) {
@@ -67,7 +69,7 @@ export async function loadPhotos(route, { photoCount = 0, photoIds: ownIds = [] 
         orLog('Loading a photo', null),
       );
       if (!jpeg) continue;
-      const stop = route.stops.find((it) => it.id === item.stopId);
+      const stop = stops.find((it) => it.id === item.stopId);
       photos.push({ id, slot, stop, uri: `data:${type};base64,${fromByteArray(jpeg)}` });
       break;
     }

@@ -7,10 +7,9 @@ import {
   placePhotos,
   toScreen,
   traceRoute,
-  withPublicTrails,
   withTrails,
 } from '#core/map';
-import { buildOutsiderRoute } from '#core/sharing';
+import { buildExportRoute, buildOutsiderRoute } from '#core/sharing';
 
 const HOME = { lat: 48.14, lon: 11.58, cityId: 'munich' };
 const SUBURB = { lat: 48.2, lon: 11.7, cityId: 'munich' };
@@ -19,6 +18,7 @@ const VENICE = { lat: 45.43, lon: 12.34, cityId: 'venice' };
 const CABIN = { lat: 47.4, lon: 11.2, cityId: null };
 // Steps north and east of a stop, in units of about 100 m.
 const STROLL = [0, 1, 2, 3].map((step) => [step, step % 2]);
+const WALK_HOME = { ...HOME, lat: 48.16, steps: [0, -8, -16].map((north) => [north, 0]) };
 
 /** A route through places, each with a photo at every one of its `steps`. */
 function routeThrough(...places) {
@@ -79,11 +79,12 @@ describe('who sees trails', () => {
 
   test.each([
     ['its ends', [HOME, VERONA, VENICE], [false, true, false]],
-    ['every visit to an end', [HOME, VERONA, SUBURB, VENICE], [false, true, false, false]],
+    ['every visit to an end', [HOME, VERONA, HOME, VENICE], [false, true, false, false]],
+    ['a walk that passes an end', [HOME, SUBURB, WALK_HOME, VENICE], [false, true, false, false]],
     ['an end in the wild', [CABIN, VERONA, CABIN, VENICE], [false, true, false, false]],
     ['nothing, in a single town', [HOME, SUBURB], [true, true]],
   ])('an export leaves out %s', (_, places, expected) => {
-    expect(whichHaveTrails(withPublicTrails(routeThrough(...places)))).toEqual(expected);
+    expect(whichHaveTrails(buildExportRoute(routeThrough(...places)))).toEqual(expected);
   });
 });
 

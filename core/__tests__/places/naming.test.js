@@ -11,6 +11,7 @@ const sight = (name) => {
 const times = (count, position) => Array(count).fill(position);
 const IN_BERLIN = { lat: 52.4775, lon: 13.4385 };
 const IN_SIENA = { lat: 43.3152, lon: 11.333 };
+const IN_VENICE = { lat: 45.4408, lon: 12.3155 };
 const HEATHROW = { lat: 51.47, lon: -0.4543 };
 
 /** A trip with one day for each list of positions. */
@@ -85,7 +86,8 @@ describe('a stop', () => {
 
 test.each([
   ['Tuscany', ['Florence Cathedral', 'Piazza del Campo', "Piazza dell'Anfiteatro"]],
-  ['Italy', ['Florence Cathedral', 'Colosseum', "Doge's Palace"]],
+  ['Florence, Rome and Venice', ['Florence Cathedral', 'Colosseum', "Doge's Palace"]],
+  ['Italy', ['Florence Cathedral', 'Colosseum', "Doge's Palace", 'Milan Cathedral']],
   ['Neuschwanstein Castle', ['Neuschwanstein Castle']],
   ['Ireland and Israel', ["Ha'penny Bridge", 'English Market', 'Dizengoff Square']],
 ])('a trip is titled %s', (title, sights) => {
@@ -102,4 +104,21 @@ test('a title leaves out home and an airport on the way', () => {
   expect(routeOf([IN_BERLIN], [HEATHROW], [IN_SIENA], [IN_BERLIN]).title).toBe('Siena');
   expect(routeOf([IN_BERLIN], times(12, IN_SIENA)).title).toBe('Siena');
   expect(routeOf(times(6, IN_BERLIN), times(6, IN_SIENA)).title).toBe('Berlin and Siena');
+});
+
+test('a title has the city where the trip ends, however few photos were taken there', () => {
+  const count = fc.integer({ min: 4, max: 16 });
+  fc.assert(
+    fc.property(count, count, (inRome, inFlorence) => {
+      const days = [times(inRome, sight('Colosseum')), times(inFlorence, sight('Ponte Vecchio'))];
+      expect(routeOf(...days, [IN_VENICE]).title).toBe('Rome, Florence and Venice');
+    }),
+    { seed: 2, numRuns: 12 },
+  );
+});
+
+test('a title leaves out side trips of few photos', () => {
+  const paris = times(8, sight('Louvre'));
+  const outings = [[sight('Palace of Versailles')], [sight('Chartres Cathedral')]];
+  expect(routeOf(paris, ...outings, paris).title).toBe('Paris');
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { distanceKm } from '#core/geo';
 import { buildRoute, withPlaces } from '#core/route';
-import { buildOutsiderRoute, listMagnets } from '#core/sharing';
+import { buildExportRoute, buildOutsiderRoute, listMagnets } from '#core/sharing';
 import { onServer } from '../../../test-support/gazetteers.js';
 import { makeTrip, northOf, OWNER, photo } from '../support/trips.js';
 
@@ -83,5 +83,32 @@ test("the owner's name for home and title stay, and the position is the town's a
   expect(buildOutsiderRoute(toRoute(trip))).toMatchObject({
     title: 'South',
     stops: [{ name: 'Our flat', lat: 44.49, lon: 11.34 }, {}],
+  });
+});
+
+describe('a video or a poster', () => {
+  const listPins = ({ stops }) => stops.map(({ name, lat, lon }) => ({ name, lat, lon }));
+  const exportPins = (...positions) => listPins(buildExportRoute(toRoute(travel(...positions))));
+
+  test('pins any home where non-members see it, and the other stops where they are', () => {
+    const homes = fc
+      .double({ min: -40, max: 40, noNaN: true })
+      .map((km) => northOf(BOLOGNA[0], km));
+    fc.assert(
+      fc.property(homes, (home) => {
+        const [shown] = listPins(seeFromOutside(home, NAPLES, home));
+        const [first, between, last] = exportPins(home, NAPLES, home);
+        expect([first, last]).toEqual([shown, shown]);
+        expect(distanceKm(between, NAPLES)).toBeCloseTo(0);
+      }),
+      { seed: 6, numRuns: 20 },
+    );
+  });
+
+  test('of one town hides a house, and leaves a sight in its place', () => {
+    expect(exportPins(BOLOGNA[0])).toEqual([{ name: 'Bologna', lat: 44.49, lon: 11.34 }]);
+    const [house, sight] = exportPins(northOf(COLOSSEUM, 4), COLOSSEUM);
+    expect(house.name).toBe('Rome');
+    expect(distanceKm(sight, COLOSSEUM)).toBeCloseTo(0);
   });
 });

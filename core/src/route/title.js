@@ -3,12 +3,9 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import takeRightWhile from 'lodash/takeRightWhile.js';
-import takeWhile from 'lodash/takeWhile.js';
 import truncate from 'lodash/truncate.js';
 import uniq from 'lodash/uniq.js';
-import { distanceKm } from '../geo/index.js';
-import { DAY_MS } from '../time/index.js';
+import { leaveHome } from './homes.js';
 import { layOutTrip } from './layout.js';
 import { nameStops } from './names.js';
 import { MAX_NAME_LENGTH } from './rules.js';
@@ -17,9 +14,6 @@ import { MAX_NAME_LENGTH } from './rules.js';
 const MOST_PHOTOS = 0.85;
 // On a tour of a vast country, two well-known places can stand for it with this share.
 const HIGHLIGHT_PHOTOS = 0.6;
-const HOME_KM = 25;
-// A trip that does not come back left home only if it took few photos there, and then went far.
-const ONE_WAY = { share: 0.1, km: 100 };
 // The names of these say too little of where one went.
 const VAST_COUNTRIES = ['AU', 'BR', 'CA', 'CN', 'IN', 'RU', 'US'];
 
@@ -44,35 +38,55 @@ function inWords(names) {
 }
 
 const nameArea = (place) => place.area ?? place.city ?? place.name.replace(/^Near /, '');
+const nameKnownArea = (place) => place.isAreaKnown && nameArea(place);
+const nameState = (place) => place.state;
 
-/** The smallest region in which enough of the photos were taken. */
-function findRegion(places, enough) {
-  const photoCounts = new Map();
-  for (const { regions, photoCount } of places) {
-    for (const name of regions) photoCounts.set(name, (photoCounts.get(name) ?? 0) + photoCount);
-  }
-  const isEnough = (name) => photoCounts.get(name) >= enough;
-  const lists = places.map(({ regions }) => regions.filter(isEnough));
-  return maxBy(lists, 'length')[0];
+/**
+ * Whether some of a trip's places can stand for all. They must have most of the photos, and any
+ * well-known place where the trip begins or ends, since that is no side trip.
+ */
+const standFor = (some, places) =>
+  countPhotos(some) >= MOST_PHOTOS * countPhotos(places) &&
+  [places[0], places.at(-1)].every((end) => !end.isAreaKnown || some.includes(end));
+
+/** The `count` most photographed names, if their places stand for the trip. */
+function findMain(places, nameOf, count) {
+  const names = listNames(keepBusiest(tally(places.filter(nameOf), nameOf), count));
+  const named = places.filter((place) => names.includes(nameOf(place)));
+  return standFor(named, places) ? names : undefined;
 }
 
-/** The first of these that covers the photos: a place or two, a region, a state, the country. */
-function nameWithinCountry(places) {
-  const total = countPhotos(places);
-  const covering = (tallies, share = MOST_PHOTOS) =>
-    countPhotos(tallies) >= share * total ? listNames(tallies) : undefined;
-  const areas = tally(places, nameArea);
-  const states = tally(filter(places, 'state'), (place) => place.state);
-  const region = findRegion(places, MOST_PHOTOS * total);
-  const close = covering(keepBusiest(areas, 1)) ?? covering(keepBusiest(areas, 2));
-  const whole = close ?? (region ? [region] : covering(keepBusiest(states, 1)));
-  if (whole || !VAST_COUNTRIES.includes(places[0].countryCode)) return whole ?? [places[0].country];
+/** The smallest region that stands for the trip, as a list of one. */
+function findRegion(places) {
+  const within = (name) => places.filter(({ regions }) => regions.includes(name));
+  const all = uniq(places.flatMap(({ regions }) => regions));
+  const enough = all.filter((name) => standFor(within(name), places));
+  const lists = places.map(({ regions }) => regions.filter((name) => enough.includes(name)));
+  return enough.length > 0 ? maxBy(lists, 'length').slice(0, 1) : undefined;
+}
 
+/** Two highlights or up to three states, which say more than the name of a vast country. */
+function nameTour(places) {
+  const covering = (tallies, share) =>
+    countPhotos(tallies) >= share * countPhotos(places) ? listNames(tallies) : undefined;
   const highlights = keepBusiest(tally(filter(places, 'isAreaKnown'), nameArea), 2);
   return (
     covering(highlights, HIGHLIGHT_PHOTOS) ??
-    covering(keepBusiest(states, 3)) ??
-    (highlights.length === 2 ? listNames(highlights) : [places[0].country])
+    covering(keepBusiest(tally(places.filter(nameState), nameState), 3), MOST_PHOTOS) ??
+    (highlights.length === 2 ? listNames(highlights) : undefined)
+  );
+}
+
+/** The first of these that fits: a place or two, a region, a state, three places, the country. */
+function nameWithinCountry(places) {
+  const { country, countryCode } = places[0];
+  return (
+    findMain(places, nameArea, 1) ||
+    findMain(places, nameArea, 2) ||
+    findRegion(places) ||
+    findMain(places, nameState, 1) ||
+    findMain(places, nameKnownArea, 3) ||
+    (VAST_COUNTRIES.includes(countryCode) && nameTour(places)) || [country]
   );
 }
 
@@ -98,25 +112,6 @@ export function titlePlaces(places) {
   const visited = known.filter((place) => !place.isAirport);
   const title = inWords(chooseNames(visited.length > 0 ? visited : known));
   return truncate(title, { length: MAX_NAME_LENGTH, omission: '…' });
-}
-
-/** Whether some stops in a row could be leaving home or coming back: brief, and no sightseeing. */
-const isPassing = (stops) =>
-  stops.at(-1).departAt - stops[0].arriveAt < DAY_MS &&
-  stops.every((stop) => stop.isAirport || !(stop.isPublic || stop.sights.length > 1));
-
-/** The stops without those at the home that the trip starts from. */
-function leaveHome(stops) {
-  const isAtStart = (stop) => distanceKm(stop, stops[0]) <= HOME_KM;
-  const [leaving, returning] = [takeWhile(stops, isAtStart), takeRightWhile(stops, isAtStart)];
-  const away = stops.slice(leaving.length, stops.length - returning.length);
-  if (away.every((stop) => stop.isAirport) || !isPassing(leaving)) return stops;
-  const isHome =
-    returning.length > 0
-      ? isPassing(returning)
-      : countPhotos(leaving) <= ONE_WAY.share * countPhotos(stops) &&
-        distanceKm(stops[0], away[0]) >= ONE_WAY.km;
-  return isHome ? away : stops;
 }
 
 /**

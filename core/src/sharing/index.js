@@ -1,4 +1,5 @@
 export { accessTo } from './access.js';
+export { buildExportRoute } from './exportRoute.js';
 export { buildOutsiderRoute } from './outsiderRoute.js';
 export { foldName } from './people.js';
 export { summarize } from './summary.js';

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { findStandIn } from './homes.js';
+import { findStandIn } from '../route/homes.js';
 
 export const MAGNET_MIN_PHOTOS = 10;
 

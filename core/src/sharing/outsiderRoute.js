@@ -3,10 +3,10 @@ import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import { distanceKm } from '../geo/index.js';
+import { hideHomes } from '../route/homes.js';
 import { SAME_PLACE_KM } from '../route/rules.js';
 import { titleStops } from '../route/title.js';
 import { legKey } from '../route/trip.js';
-import { hideHomes } from './homes.js';
 
 const POSITION_DECIMALS = 2;
 
@@ -19,12 +19,11 @@ const PLACE_FIELDS = ['city', 'cityId', 'country', 'countryCode', 'isInFlight'];
 // A stop's real id is an item's id, and could reveal an item that has since been removed.
 const stopIdAt = (order) => `stop-${order}`;
 
-const outsiderStop = (shown, stop) => ({
-  ...pick(shown, 'order', DAY_FIELDS, PHOTO_FIELDS, PLACE_FIELDS),
+const outsiderStop = (stop) => ({
+  ...pick(stop, 'order', 'name', DAY_FIELDS, PHOTO_FIELDS, PLACE_FIELDS),
   id: stopIdAt(stop.order),
-  name: stop.hasOwnName ? stop.name : shown.name,
-  lat: round(shown.lat, POSITION_DECIMALS),
-  lon: round(shown.lon, POSITION_DECIMALS),
+  lat: round(stop.lat, POSITION_DECIMALS),
+  lon: round(stop.lon, POSITION_DECIMALS),
   isDated: false,
   arriveAt: null,
   departAt: null,
@@ -51,7 +50,7 @@ export function buildOutsiderRoute(route) {
   const legsKm = route.legs.map((_, order) => distanceKm(shown[order], shown[order + 1]));
   const visits = shown.map((stop) => ({ ...stop, photoCount: stop.itemIds.length }));
 
-  const stops = shown.map((stop, order) => outsiderStop(stop, route.stops[order]));
+  const stops = shown.map(outsiderStop);
   const placed = stops.flatMap((stop) =>
     stop.itemIds.map((id) => ({ id, kind: route.items[id].kind, stopId: stop.id })),
   );

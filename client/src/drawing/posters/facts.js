@@ -1,20 +1,19 @@
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { traceRoute, withPublicTrails } from '#core/map';
+import { traceRoute } from '#core/map';
 import { labelRoute } from '#core/route';
+import { buildExportRoute } from '#core/sharing';
 import { listFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
 import { findMainMode, listPlaces, mainPlaces } from './places';
 
 const MOST_COUNTRIES = 4;
 
-/** The most photographed stop and its position. Those at the trip's ends may be home: they come last. */
+/** The most photographed stop and its position. */
 function findSite(stops) {
-  const ends = [stops[0].name, stops[stops.length - 1].name];
-  const mayBeHome = ({ name, isPublic }) => ends.includes(name) && !isPublic;
-  const [site] = sortBy(stops, 'isInFlight', mayBeHome, ({ itemIds }) => -itemIds.length);
+  const [site] = sortBy(stops, 'isInFlight', ({ itemIds }) => -itemIds.length);
   const degrees = (value, [plus, minus]) =>
-    `${Math.abs(value).toFixed(mayBeHome(site) ? 1 : 2)}° ${value < 0 ? minus : plus}`;
+    `${Math.abs(value).toFixed(2)}° ${value < 0 ? minus : plus}`;
   const coordinates = `${degrees(site.lat, 'NS')} / ${degrees(site.lon, 'EW')}`;
   return { site: site.name, coordinates, position: `${coordinates} · ${site.name}` };
 }
@@ -33,11 +32,11 @@ const inWords = (figures) =>
 
 /** What posters say about a route that has at least one stop. */
 export function gatherFacts(route) {
-  const labelled = labelRoute(route);
+  const labelled = labelRoute(buildExportRoute(route));
   const places = listPlaces(labelled);
   const figures = listFigures(route);
   return {
-    trace: traceRoute(withPublicTrails(labelled)),
+    trace: traceRoute(labelled),
     places,
     figures,
     summary: inWords(figures),

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import pick from 'lodash/pick';
-import { withPublicTrails } from '#core/map';
 import { labelRoute } from '#core/route';
+import { buildExportRoute } from '#core/sharing';
 import { buildTimeline } from '#core/video';
 import { listFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
@@ -19,7 +19,8 @@ export function buildStoryboard(
   track,
   missingIds,
 ) {
-  const labelled = labelRoute(route).stops;
+  const shown = buildExportRoute(route);
+  const labelled = labelRoute(shown).stops;
   return {
     aspect,
     style: mapStyleById(mapStyle),
@@ -27,7 +28,7 @@ export function buildStoryboard(
     title: route.title,
     dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
     figures: listFigures(route),
-    stops: withPublicTrails(route).stops.map((stop, order) => ({
+    stops: shown.stops.map((stop, order) => ({
       ...pick(stop, 'order', 'name', 'lat', 'lon', 'trail'),
       label: labelled[order].name,
       detail: describeStop(stop),
