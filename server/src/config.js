@@ -67,6 +67,8 @@ export function readConfig(variables) {
     dataDir,
     databaseUrl: env.DATABASE_URL,
     databaseFile: path.join(dataDir, 'trip-route.sqlite'),
+    // From each of these numbers of items on, a trip is opened in another thread.
+    threadSizes: [250, 2500],
     webDir: fileURLToPath(new URL('../../client/dist', import.meta.url)),
     logLevel: env.LOG_LEVEL,
     trustProxy: env.TRUST_PROXY,

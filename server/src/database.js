@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
+import SqliteClient from 'knex/lib/dialects/better-sqlite3/index.js';
 
 const MIGRATIONS = { directory: fileURLToPath(new URL('migrations', import.meta.url)) };
 const MIGRATION_LOCK = 912338;
@@ -11,14 +12,28 @@ async function postgres(connectionString) {
   return { client: 'pg', connection: { connectionString }, pool: { min: 0, max: 10 } };
 }
 
+/**
+ * Its transactions wait for the write lock as they begin, for which Knex has no setting. One that
+ * asked only at its first write would fail if another thread had written since its first read.
+ */
+class LockingSqliteClient extends SqliteClient {
+  transaction(...args) {
+    const trx = super.transaction(...args);
+    trx.begin = (connection) => trx.query(connection, 'BEGIN IMMEDIATE;');
+    return trx;
+  }
+}
+
 const sqlite = (filename) => ({
-  client: 'better-sqlite3',
+  client: LockingSqliteClient,
   connection: { filename },
   useNullAsDefault: true,
   pool: {
     min: 1,
     max: 1,
     afterCreate(connection, done) {
+      // As long as Knex waits for a connection.
+      connection.pragma('busy_timeout = 60000');
       connection.pragma('journal_mode = WAL');
       // A device forgets an edit once it is acknowledged, so a commit must outlast a power cut.
       connection.pragma('synchronous = FULL');
@@ -34,17 +49,21 @@ const sqlite = (filename) => ({
 const migrate = (db, isPostgres) =>
   db.transaction(async (trx) => {
     if (isPostgres) await trx.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);
-    else await trx.raw(`pragma application_id = ${MIGRATION_LOCK}`);
     await trx.migrate.latest(MIGRATIONS);
   });
 
-/** PostgreSQL where there is a `databaseUrl`, else SQLite, brought up to the latest schema. */
-export async function openDatabase({ databaseUrl, databaseFile }) {
+/** PostgreSQL where there is a `databaseUrl`, else SQLite. */
+export async function connect({ databaseUrl, databaseFile }) {
   const settings = databaseUrl ? await postgres(databaseUrl) : sqlite(databaseFile);
   // Errors are logged, so they must not quote a query's values.
-  const db = knex({ ...settings, compileSqlOnError: false });
+  return knex({ ...settings, compileSqlOnError: false });
+}
+
+/** The database, brought up to the latest schema. */
+export async function openDatabase(config) {
+  const db = await connect(config);
   try {
-    await migrate(db, Boolean(databaseUrl));
+    await migrate(db, Boolean(config.databaseUrl));
   } catch (error) {
     await db.destroy();
     throw error;

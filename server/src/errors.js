@@ -10,6 +10,12 @@ export class HttpError extends Error {
 /** Hidden and missing things get the same answer, so that nobody can tell them apart. */
 export const notAvailable = () => new HttpError(404, 'not_available', 'This is not available.');
 
+/** For `catch`, in work on something that may have been deleted meanwhile. */
+export const ifNotAvailable = (fallback) => (error) => {
+  if (error.code !== 'not_available') throw error;
+  return fallback;
+};
+
 export const forbidden = (message) => new HttpError(403, 'forbidden', message);
 
 export const signedOut = () => new HttpError(401, 'signed_out', 'Sign in to go on.');

@@ -27,7 +27,8 @@ export async function startTestServer({ env, config, log, isOnDisk } = {}) {
   const context = await openContext(
     {
       ...readConfig({ ...settings, ...env }),
-      ...(!isOnDisk && { databaseFile: ':memory:' }),
+      // Threads cannot share a database that is in memory.
+      ...(!isOnDisk && { databaseFile: ':memory:', threadSizes: [] }),
       ...config,
     },
     log,

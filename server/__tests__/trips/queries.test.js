@@ -12,7 +12,7 @@ import {
 
 const server = serveForTests();
 // Work in the background, which is no part of a request.
-const BACKGROUND = /lookup_due_at/;
+const BACKGROUND = /lookup_due_at|is_measured/;
 
 /** The queries behind each kind of request, for a trip of `count` photos. */
 async function queriesFor(user, count) {
@@ -30,7 +30,7 @@ async function queriesFor(user, count) {
   await server
     .db('media')
     .where({ trip_id: id })
-    .update({ state: 'uploaded', lookup_due_at: null });
+    .update({ state: 'uploaded', lookup_due_at: null, is_measured: 1 });
 
   const queries = {};
   for (const [name, request] of Object.entries(requests)) {
@@ -49,7 +49,7 @@ test('a request costs the same few queries, however many trips and photos there 
   const few = mapValues(await queriesFor(ana, 4), 'length');
   for (let count = 0; count < 10; count += 1) await newTrip(ana);
   expect(mapValues(await queriesFor(ana, 600), 'length')).toEqual(few);
-  expect(few).toEqual({ list: 3, read: 4, edit: 10, slot: 3, picture: 3 });
+  expect(few).toEqual({ list: 3, read: 5, edit: 14, slot: 3, picture: 3 });
 });
 
 // PostgreSQL plans by the size of its tables, which here are tiny.

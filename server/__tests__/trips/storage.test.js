@@ -3,7 +3,7 @@ import { summarize } from '#core/sharing';
 import { withChanges } from '#core/sync';
 import { tidyUp } from '../../src/services/housekeeping.js';
 import { viewFromOutside } from '../../src/services/outsiders.js';
-import { loadTrip } from '../../src/services/tripStore.js';
+import { loadTrip, preparePages } from '../../src/services/tripStore.js';
 import { openContext } from '../../src/context.js';
 import { serveForTests } from '../../../test-support/server/server.js';
 import {
@@ -16,7 +16,7 @@ import {
   sendEdits,
 } from '../../../test-support/server/trips.js';
 
-const server = serveForTests({ isOnDisk: true });
+const server = serveForTests({ isOnDisk: true, config: { threadSizes: [] } });
 let ana;
 beforeEach(async () => {
   ana = await server.newUser();
@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 const read = async (id) => (await ana.get(`/api/trips/${id}`).expect(200)).body;
 const findRow = (id) => server.db('trips').where({ id }).first();
-const findSnapshot = (id) => server.db('trip_snapshots').where({ trip_id: id }).first();
+const findPages = (id) => server.db('trip_pages').where({ trip_id: id });
 
 /** Runs `use(db)` as another server would, which has no trip open. */
 async function onAnotherServer(use) {
@@ -32,28 +32,29 @@ async function onAnotherServer(use) {
   return use(context.db).finally(context.close);
 }
 
-test('small edits leave the snapshot alone, and another server reads the same trip', async () => {
+test('a small edit writes little, and another server reads only that', async () => {
   const { id, items } = await newTrip(ana, { items: itemsAt(ROME, 300) });
-  const snapshot = await findSnapshot(id);
   await onAnotherServer(async (db) => {
+    const first = await loadTrip(db, id);
     for (const { id: itemId } of items.slice(0, 3)) {
       await sendEdits(ana, id, [edit('setFavorite', { itemId, isFavorite: true, undoable: true })]);
-      expect(await loadTrip(db, id)).toEqual((await read(id)).trip);
+      const { trip, version } = await read(id);
+      expect(JSON.stringify(await findPages(id).where({ version })).length).toBeLessThan(3000);
+      expect(await loadTrip(db, id)).toEqual(trip);
+      expect((await loadTrip(db, id)).items).toBe(first.items);
     }
   });
-  expect(await findSnapshot(id)).toEqual(snapshot);
 });
 
-test('many changes are folded into a snapshot, and a device that keeps up notices nothing', async () => {
+test('only recent changes are kept, and a device that keeps up notices nothing', async () => {
   const { id, ...first } = await newTrip(ana);
-  const snapshot = await findSnapshot(id);
   let { trip, version } = first;
   for (let day = 5; day < 15; day += 1) {
     await sendEdits(ana, id, [edit('addItems', { items: itemsAt(ROME, 30, day) })]);
     const { body } = await ana.get(`/api/trips/${id}?known=${version}`);
     [trip, version] = [body.changes.reduce(withChanges, trip), body.version];
   }
-  expect((await findSnapshot(id)).version).not.toBe(snapshot.version);
+  expect((await ana.get(`/api/trips/${id}?known=${first.version}`)).body.trip).toEqual(trip);
   expect(await onAnotherServer((db) => loadTrip(db, id))).toEqual(trip);
 });
 
@@ -62,7 +63,7 @@ test('nothing is left of a photo once its removal is final', async () => {
   const { id } = await newTrip(ana);
   const isStored = async () => {
     const changes = await server.db('trip_changes').where({ trip_id: id });
-    return JSON.stringify([await findSnapshot(id), changes]).includes(secret.camera);
+    return JSON.stringify([await findPages(id), changes]).includes(secret.camera);
   };
   await sendEdits(ana, id, [edit('addItems', { items: [secret] })]);
   await sendEdits(ana, id, [edit('removeItems', { itemIds: [secret.id], undoable: true })]);
@@ -103,8 +104,8 @@ async function storeAs(id, change) {
   const columns = { version, summary, outsider_summary: summary, edition: 'another' };
   await server.db('trips').where({ id }).update(columns);
   await server.db('trip_changes').where({ trip_id: id }).delete();
-  const snapshot = { version, document: JSON.stringify(trip) };
-  await server.db('trip_snapshots').where({ trip_id: id }).update(snapshot);
+  await findPages(id).delete();
+  await preparePages(trip, version).write(server.db);
   return { trip, version };
 }
 

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import express from 'express';
 import pLimit from 'p-limit';
 import { HttpError } from '../errors.js';
+import { createTurns } from '../turns.js';
 
 // The largest edit, which adds 20,000 items, has about 20,000 groups and 400,000 values.
 const MOST = { depth: 32, groups: 50_000, values: 500_000 };
@@ -48,20 +49,14 @@ const mayBeLarge = ({ headers }) =>
 /** Leaves large bodies unread until it is their turn. One user cannot take all the turns. */
 export function queueLargeBodies() {
   const inTurn = pLimit(LARGE_AT_ONCE.inAll);
-  const queues = new Map();
+  const inUsersTurn = createTurns(LARGE_AT_ONCE.perUser);
 
-  return async (request, response, next) => {
+  return (request, response, next) => {
     if (!request.user || !mayBeLarge(request)) return next();
-    const { id } = request.user;
-    const queue = queues.get(id) ?? { inTurn: pLimit(LARGE_AT_ONCE.perUser), length: 0 };
-    queues.set(id, queue);
-    queue.length += 1;
-    await queue.inTurn(inTurn, async () => {
+    return inUsersTurn(request.user.id, inTurn, async () => {
       if (response.closed) return;
       next();
       await once(response, 'close');
     });
-    queue.length -= 1;
-    return queue.length === 0 && queues.delete(id);
   };
 }

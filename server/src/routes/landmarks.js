@@ -19,7 +19,7 @@ export function landmarkRoutes(context) {
 
   router.get('/trips/:tripId/landmarks', requireUser, async ({ params, user }, response) => {
     await requireMember(db, params.tripId, user);
-    const counts = await countWaiting(db, params.tripId);
+    const counts = await countWaiting(context, params.tripId);
     response.json({ ...queue.state, message: MESSAGES[queue.state.status], ...counts });
   });
 

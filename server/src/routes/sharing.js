@@ -74,7 +74,7 @@ export function sharingRoutes(context) {
   });
 
   router.put('/invites/:tripId', requireProfile, async ({ params, body, user }, response) => {
-    await answerInvite(db, params.tripId, user.id, answerSchema.parse(body).answer);
+    await answerInvite(context, params.tripId, user.id, answerSchema.parse(body).answer);
     response.status(204).end();
   });
 

@@ -28,13 +28,13 @@ export function tripRoutes(context) {
 
   router.get('/trips/:tripId', async ({ params, query, user }, response) => {
     const { known } = readSchema.parse(query);
-    response.type('json').send(await readTrip(context, params.tripId, user, known));
+    response.type('json').end(await readTrip(context, params.tripId, user, known));
   });
 
   router.post('/trips/:tripId/edits', requireUser, async ({ params, body, user }, response) => {
     const call = editsSchema.parse(body);
     await requireRoomForEdits(context, user, call.edits);
-    response.json(await applyEdits(context, params.tripId, user, call));
+    response.type('json').end(await applyEdits(context, params.tripId, user, call));
   });
 
   router.delete('/trips/:tripId', requireUser, async ({ params, user }, response) => {

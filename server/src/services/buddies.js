@@ -1,7 +1,9 @@
 import { applyEdit, findTitle, lastUndoable } from '#core/route';
 import { HttpError, notAvailable } from '../errors.js';
 import { PERSON_COLUMNS, toPerson } from './people.js';
+import { awardAgain } from './publishing.js';
 import { changeTrip } from './tripChanges.js';
+import { inTripThread } from './tripThreads.js';
 
 const MAX_BUDDIES = 50;
 
@@ -53,30 +55,38 @@ export async function listInvites(db, userId) {
 }
 
 /** The same answer may be given twice, since the reply to the first can get lost. */
-export async function answerInvite(db, tripId, userId, answer) {
-  const changed = await db('trip_members')
+export async function answerInvite(context, tripId, userId, answer) {
+  const changed = await context
+    .db('trip_members')
     .where({ trip_id: tripId, user_id: userId, role: 'buddy' })
     .whereIn('invite_state', ['pending', answer])
     .update({ invite_state: answer });
   if (changed === 0) throw notAvailable();
+  // A buddy who comes back may have photos in the trip still.
+  if (answer === 'accepted') await awardAgain(context, tripId);
+}
+
+async function takeOff(context, tripId, userId) {
+  const member = { trip_id: tripId, user_id: userId };
+  let note;
+  function leave(trip) {
+    if (trip.ownerId === userId) {
+      throw refusal('owner_stays', 'The owner cannot leave a trip, only delete it.');
+    }
+    note = { ...member, title: findTitle(trip) };
+    return lastUndoable(trip, userId) ? applyEdit(trip, { type: 'closeUndo' }, userId) : trip;
+  }
+  async function whileLocked(trx) {
+    // The note lets their devices tell this from a server that has lost the trip.
+    if (await trx('trip_members').where(member).delete()) {
+      await trx('former_members').insert(note).onConflict(['trip_id', 'user_id']).merge();
+    }
+  }
+  await changeTrip(context, tripId, leave, { isQuiet: true, whileLocked });
 }
 
 /**
  * Takes the trip's lock, so that no edit of the buddy's lands after they have gone. What they
  * removed goes for good, since nobody is left to undo it.
  */
-export function removeBuddy(context, tripId, userId) {
-  async function leave(trip, trx) {
-    if (trip.ownerId === userId) {
-      throw refusal('owner_stays', 'The owner cannot leave a trip, only delete it.');
-    }
-    const member = { trip_id: tripId, user_id: userId };
-    // The note lets their devices tell this from a server that has lost the trip.
-    if (await trx('trip_members').where(member).delete()) {
-      const note = { ...member, title: findTitle(trip) };
-      await trx('former_members').insert(note).onConflict(['trip_id', 'user_id']).merge();
-    }
-    return lastUndoable(trip, userId) ? applyEdit(trip, { type: 'closeUndo' }, userId) : trip;
-  }
-  return changeTrip(context, tripId, leave, { isQuiet: true });
-}
+export const removeBuddy = inTripThread(import.meta.url, takeOff);

@@ -4,20 +4,26 @@ import { holdSpareRoom } from './disk.js';
 import { removeDiscardedFolders, removePartials } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 import { refreshTrips } from './tripRefresh.js';
+import { inTripThread } from './tripThreads.js';
+
+const selectAbandoned = ({ db }, now) => db('trips').where('undoable_since', '<', now - DAY_MS);
+
+async function closeIfAbandoned(context, id, now) {
+  const close = async (trip) =>
+    (await selectAbandoned(context, now).where({ id }).first('id'))
+      ? { ...trip, undoLog: [] }
+      : trip;
+  await changeTrip(context, id, close, { isQuiet: true });
+}
 
 /** An editor that was killed never closes its undo log, which would keep removed photos for ever. */
-async function closeAbandonedUndo(context, now) {
-  const abandoned = (db) => db('trips').where('undoable_since', '<', now - DAY_MS);
-  for (const id of await abandoned(context.db).pluck('id')) {
-    const close = async (trip, trx) =>
-      (await abandoned(trx).where({ id }).first('id')) ? { ...trip, undoLog: [] } : trip;
-    await changeTrip(context, id, close, { isQuiet: true });
-  }
-}
+const closeAbandonedUndo = inTripThread(import.meta.url, closeIfAbandoned);
 
 export async function tidyUp(context, now = Date.now(), signal = undefined) {
   await removeDiscardedFolders(context);
-  await closeAbandonedUndo(context, now);
+  for (const id of await selectAbandoned(context, now).pluck('id')) {
+    await closeAbandonedUndo(context, id, now);
+  }
   await emptyLog(context.db);
   await holdSpareRoom(context.config);
   if (await context.db('trips').first('id'))

@@ -1,8 +1,7 @@
 // A buddy's photos stay in a trip when they go, and remain theirs to take out.
 import { notAvailable } from '../errors.js';
 import { PERSON_COLUMNS, toPerson } from './people.js';
-import { changeTrip } from './tripChanges.js';
-import { withoutTraveller } from './tripRemoval.js';
+import { eraseTraveller } from './tripRemoval.js';
 
 function selectLeftBehind(db, userId) {
   const joined = db('trip_members').where({ user_id: userId, invite_state: 'accepted' });
@@ -34,5 +33,5 @@ export async function listLeftTrips(db, userId) {
 export async function takeOutPhotos(context, tripId, userId) {
   const some = selectLeftBehind(context.db, userId).where({ trip_id: tripId });
   if (!(await some.first('item_id'))) throw notAvailable();
-  await changeTrip(context, tripId, (trip) => withoutTraveller(trip, userId), { isErasure: true });
+  await eraseTraveller(context, tripId, userId);
 }

@@ -1,27 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import differenceBy from 'lodash/differenceBy.js';
+import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import { buildRoute } from '#core/route';
 import { listMagnets } from '#core/sharing';
 import { DAY_MS } from '#core/time';
-import { loadTrip } from './tripStore.js';
+import { countUploaded } from './mediaRows.js';
 
 const ROWS_AT_ONCE = 500;
-const GATHER_MS = 1000;
 const MAGNET_KEY = ['user_id', 'place_key'];
 const POSITION = ['lat', 'lon'];
 
 const identifyBy = (columns) => (row) => columns.map((column) => row[column]).join();
 
-/** The rows of the magnets that a trip earns as it stands, whether or not its members have them. */
-async function listEarned(trx, trip) {
-  const ofTrip = (table, where) => trx(table).where({ trip_id: trip.id, ...where });
+/** What bears on a trip's magnets, and can change while the trip does not. */
+const readBasis = async (db, tripId) => ({
+  uploadedCount: await countUploaded(db, tripId),
+  memberIds: await db('trip_members')
+    .where({ trip_id: tripId, invite_state: 'accepted' })
+    .orderBy('user_id')
+    .pluck('user_id'),
+});
+
+/** Works out the `rows` of the magnets that a trip earns, whether or not its members have them. */
+export async function prepareAward(db, trip) {
+  const basis = await readBasis(db, trip.id);
   const { photoCount, places, earnerIds } = listMagnets(buildRoute(trip), {
-    uploadedIds: await ofTrip('media', { state: 'uploaded' }).pluck('item_id'),
-    memberIds: await ofTrip('trip_members', { invite_state: 'accepted' }).pluck('user_id'),
+    uploadedIds: await db('media').where({ trip_id: trip.id, state: 'uploaded' }).pluck('item_id'),
+    memberIds: basis.memberIds,
   });
   const earned = { trip_id: trip.id, earned_at: Date.now() };
   const rows = earnerIds.flatMap((userId) =>
@@ -31,8 +39,11 @@ async function listEarned(trx, trip) {
     })),
   );
   // Rows are written in a fixed order, so that two awards cannot deadlock.
-  return { photoCount, rows: sortBy(rows, MAGNET_KEY) };
+  return { trip, basis, photoCount, rows: sortBy(rows, MAGNET_KEY) };
 }
+
+const bringUpToDate = async (trx, award) =>
+  isEqual(await readBasis(trx, award.trip.id), award.basis) ? award : prepareAward(trx, award.trip);
 
 /**
  * Notes which magnets the trip stands behind, since that is what shows them to others. One that is
@@ -67,8 +78,8 @@ async function giveMagnets(trx, rows, keptFrom) {
 }
 
 /** Gives a trip's members the magnets that they lack, for good. Resolves to `{ photoCount, added }`. */
-export async function awardAtPublish(trx, trip) {
-  const { photoCount, rows } = await listEarned(trx, trip);
+export async function awardAtPublish(trx, award) {
+  const { trip, photoCount, rows } = await bringUpToDate(trx, award);
   await linkMagnets(trx, trip.id, rows);
   return { photoCount, added: await giveMagnets(trx, rows, 0) };
 }
@@ -77,23 +88,8 @@ export async function awardAtPublish(trx, trip) {
  * A change to a published trip earns once Undo cannot take it back. Nobody is asked first, so a stray
  * photo that is taken out within a day takes its magnets along.
  */
-export async function awardAfterChange(trx, trip) {
-  const { rows } = await listEarned(trx, trip);
+export async function awardAfterChange(trx, award) {
+  const { trip, rows } = await bringUpToDate(trx, award);
   await linkMagnets(trx, trip.id, rows);
   if (trip.undoLog.length === 0) await giveMagnets(trx, rows, Date.now() + DAY_MS);
-}
-
-const gathering = new Set();
-
-/** New photos in a published trip may earn magnets. Uploads close together share one check. */
-export async function awardAfterUpload({ db }, { tripId }) {
-  const published = (from) => from('trips').where({ id: tripId, status: 'published' });
-  if (!(await published(db).first('id')) || gathering.has(tripId)) return;
-  gathering.add(tripId);
-  await setTimeout(GATHER_MS);
-  gathering.delete(tripId);
-  await db.transaction(async (trx) => {
-    const row = await published(trx).forUpdate().first('id');
-    if (row) await awardAfterChange(trx, await loadTrip(trx, tripId));
-  });
 }

@@ -17,47 +17,49 @@ function audiencesIn(trip) {
   };
 }
 
-async function addRows(trx, tripId, items, findAudience) {
-  const rows = items.map((item) => ({
-    trip_id: tripId,
-    item_id: item.id,
-    added_by: item.addedBy,
-    kind: item.kind,
-    state: 'local',
-    audience: findAudience(item.id),
-  }));
-  // An item that Undo brings back has its row still.
-  for (const some of chunk(rows, ROWS_AT_ONCE))
-    await trx('media').insert(some).onConflict().ignore();
-}
-
-async function updateAudiences(rows, itemIds, findAudience) {
-  const narrowed = await rows().whereNot({ audience: 'outsiders' }).select('item_id', 'audience');
+/** By audience, the items whose rows have another. */
+async function findNewAudiences(db, tripId, itemIds, findAudience) {
+  const narrowed = await db('media')
+    .where({ trip_id: tripId })
+    .whereIn('audience', ['members', 'nobody'])
+    .select('item_id', 'audience');
   const current = new Map(narrowed.map((row) => [row.item_id, row.audience]));
   const stale = itemIds.filter((id) => (current.get(id) ?? 'outsiders') !== findAudience(id));
-  for (const [audience, ids] of Object.entries(groupBy(stale, findAudience))) {
-    await rows().whereIn('item_id', ids).update({ audience });
-  }
+  return groupBy(stale, findAudience);
 }
 
-/** Brings the rows in line with a changed trip. Resolves to whether any item has gone for good. */
-export async function alignMedia(trx, before, after) {
-  const rows = () => trx('media').where({ trip_id: after.id });
+/**
+ * `write(trx)` brings the rows in line with a changed trip, which `hasLostItems` if any has gone
+ * for good.
+ */
+export async function prepareMedia(db, before, after) {
   const findAudience = audiencesIn(after);
   const retained = retainedItemIds(after);
-  const added = Object.values(after.items).filter((item) => !before.items[item.id]);
-  await addRows(trx, after.id, added, findAudience);
-  await updateAudiences(rows, [...retained], findAudience);
-
+  const added = Object.values(after.items)
+    .filter((item) => !before.items[item.id])
+    .map((item) => ({
+      ...{ trip_id: after.id, item_id: item.id, added_by: item.addedBy, kind: item.kind },
+      ...{ state: 'local', audience: findAudience(item.id) },
+    }));
+  const audiences = await findNewAudiences(db, after.id, [...retained], findAudience);
   const lost = [...retainedItemIds(before)].filter((id) => !retained.has(id));
-  for (const ids of chunk(lost, ROWS_AT_ONCE)) {
-    await rows().whereIn('item_id', ids).delete();
-    await discardFolders(
-      trx,
-      ids.map((id) => mediaFolder(after.id, id)),
-    );
+
+  async function write(trx) {
+    const select = (ids) => trx('media').where({ trip_id: after.id }).whereIn('item_id', ids);
+    // An item that Undo brings back has its row still.
+    for (const some of chunk(added, ROWS_AT_ONCE)) {
+      await trx('media').insert(some).onConflict().ignore();
+    }
+    for (const [audience, ids] of Object.entries(audiences)) await select(ids).update({ audience });
+    for (const ids of chunk(lost, ROWS_AT_ONCE)) {
+      await select(ids).delete();
+      await discardFolders(
+        trx,
+        ids.map((id) => mediaFolder(after.id, id)),
+      );
+    }
   }
-  return lost.length > 0;
+  return { write, hasLostItems: lost.length > 0 };
 }
 
 /** The audiences whose pictures each kind of viewer gets. */

@@ -1,12 +1,14 @@
-// The one way in which a stored trip changes.
+// The one way in which a stored trip changes. All is worked out before the transaction, which on
+// SQLite holds up every other write.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { dropStalePaths } from '#core/paths';
-import { buildRoute, layOutTrip, withPlaces } from '#core/route';
+import { layOutTrip, withPlaces } from '#core/route';
 import { changesBetween } from '#core/sync';
 import { notAvailable } from '../errors.js';
-import { awardAfterChange } from './magnets.js';
+import { createTurns } from '../turns.js';
+import { awardAfterChange, prepareAward } from './magnets.js';
 import { removeDiscardedFolders } from './mediaFiles.js';
-import { alignMedia } from './mediaRows.js';
+import { prepareMedia } from './mediaRows.js';
 import { loadGazetteer } from './places.js';
 import {
   findEdition,
@@ -15,39 +17,63 @@ import {
   toSummaryColumns,
   toVersionColumns,
 } from './tripColumns.js';
-import { openTrip, storeVersion } from './tripStore.js';
+import { openTrip, prepareVersion } from './tripStore.js';
 
-/** Names the stops and sums the trip up, in stages, since each is a pass over all of its items. */
-async function derive(edited, edition) {
+const inTurn = createTurns(1);
+
+/** The edited trip with its stops named, and its summaries. A change that `isSmall` moved nothing. */
+async function derive(before, edited) {
+  const edition = await findEdition();
+  const isStale = before.row.edition !== edition;
+  const patch = !isStale && patchSummaryColumns(before, edited);
+  if (patch) return { trip: edited, summaries: patch, isSmall: true };
+
   await letOthersIn();
-  const named = withPlaces(edited, (await loadGazetteer()).describe);
+  const { describe } = await loadGazetteer();
+  const trip = dropStalePaths(withPlaces(isStale ? { ...edited, places: {} } : edited, describe));
   await letOthersIn();
-  const trip = dropStalePaths(named);
-  buildRoute(trip);
-  await letOthersIn();
-  const columns = toSummaryColumns(trip, edition);
-  await letOthersIn();
-  return { trip, columns };
+  return { trip, summaries: toSummaryColumns(trip, edition), isStale };
+}
+
+function toColumns(row, trip, summaries, isQuiet) {
+  const columns = { ...summaries, ...toVersionColumns(trip) };
+  columns.published_at = findPublishedAt(row, trip);
+  // A device takes an earlier time than it has seen for a restored backup, so clocks must not lower it.
+  columns.updated_at = isQuiet ? row.updated_at : Math.max(columns.updated_at, row.updated_at + 1);
+  return columns;
 }
 
 /**
- * Works out all that `change(trip, db)` leads to, and stores nothing. Outside a transaction it holds
- * up nobody, and `commitDraft` takes the result if the trip is still at that version.
+ * Works out all that `change(trip)` leads to. The draft's `write(trx)` stores that, if the trip is
+ * locked and still as it was `before`, and resolves to its row. `isQuiet` leaves the trip's place in
+ * lists alone, and `isErasure` keeps no record of this change or earlier ones.
  */
-export async function draftChange(db, tripId, change) {
-  const edition = await findEdition();
+export async function draftChange(db, tripId, change, { isQuiet, isErasure } = {}) {
   const open = await openTrip(db, tripId);
-  if (!open) throw notAvailable();
   const before = { ...open, layout: layOutTrip(open.trip) };
-  const edited = await change(before.trip, db);
-
-  const isStale = before.row.edition !== edition;
-  const patch = !isStale && patchSummaryColumns(before, edited);
-  const { trip, columns } = patch
-    ? { trip: edited, columns: patch }
-    : await derive(isStale ? { ...edited, places: {} } : edited, edition);
+  const { trip, summaries, isSmall, isStale } = await derive(before, await change(before.trip));
   const changes = changesBetween(before.trip, trip) ?? (isStale ? {} : null);
-  return { before, trip, columns, changes, isStale, isSmall: Boolean(patch) };
+  const draft = { before, trip, changes, isStale };
+  if (!changes && !isErasure) return { ...draft, write: () => before.row };
+
+  const media = isSmall ? null : await prepareMedia(db, before.trip, trip);
+  const mayEarn = !isSmall || (trip.undoLog.length === 0 && before.trip.undoLog.length > 0);
+  const staysPublished = [before.trip, trip].every(({ status }) => status === 'published');
+  const award = mayEarn && staysPublished && (await prepareAward(db, trip));
+  const writeVersion = prepareVersion(before, {
+    trip,
+    columns: toColumns(before.row, trip, summaries, isQuiet),
+    changes: isErasure ? null : changes,
+    // Earlier changes still contain what was removed for good, or have an older format.
+    isFresh: media?.hasLostItems || isStale,
+  });
+
+  async function write(trx) {
+    await media?.write(trx);
+    if (award) await awardAfterChange(trx, award);
+    return writeVersion(trx);
+  }
+  return { ...draft, hasLostItems: media?.hasLostItems, write };
 }
 
 /** Holds the trip's row until the transaction ends, so that servers change it one at a time. */
@@ -58,62 +84,19 @@ export async function lockTrip(trx, tripId) {
 }
 
 /**
- * Stores the draft of a locked trip, and resolves to its `row` and whether it `hasLostItems`, whose
- * folders `removeDiscardedFolders` removes after the transaction. `isQuiet` leaves the trip's place
- * in lists alone, and `isErasure` keeps no record of this change or earlier ones.
+ * Stores what `change(trip)` makes of a trip, and resolves to the draft with its `row`. `change` must
+ * neither alter the trip nor write anything, since it runs again if another server gets in first.
+ * What belongs in the same transaction is done by `whileLocked(trx, draft)`.
  */
-export async function commitDraft(trx, draft, { isQuiet, isErasure } = {}) {
-  const { before, trip, changes, isSmall } = draft;
-  if (!changes && !isErasure) return { row: before.row, hasLostItems: false };
-
-  const hasLostItems = !isSmall && (await alignMedia(trx, before.trip, trip));
-  const mayEarn = !isSmall || (trip.undoLog.length === 0 && before.trip.undoLog.length > 0);
-  const staysPublished = [before.trip, trip].every(({ status }) => status === 'published');
-  if (mayEarn && staysPublished) await awardAfterChange(trx, trip);
-
-  const columns = { ...draft.columns, ...toVersionColumns(trip) };
-  columns.published_at = findPublishedAt(before.row, trip);
-  // A device takes an earlier time than it has seen for a restored backup, so clocks must not lower it.
-  const { updated_at: updatedAt } = before.row;
-  columns.updated_at = isQuiet ? updatedAt : Math.max(columns.updated_at, updatedAt + 1);
-  // Earlier versions still contain what was removed for good, or have an older format.
-  const isFresh = hasLostItems || draft.isStale;
-  const version = { trip, columns, isFresh, changes: isErasure ? null : changes };
-  return { row: await storeVersion(trx, before.row, version), hasLostItems };
-}
-
-/**
- * As `changeTrip`, for a `change(trip)` that touches nothing but the trip. The work is done ahead of
- * the transaction, where it holds up nobody, and again inside only if another change came between.
- */
-export async function changeTripAhead(context, tripId, change, options) {
-  const ahead = await draftChange(context.db, tripId, change);
-  const { trip, hasLostItems } = await context.db.transaction(async (trx) => {
-    const isCurrent = (await lockTrip(trx, tripId)) === ahead.before.row.version;
-    const draft = isCurrent ? ahead : await draftChange(trx, tripId, change);
-    return { trip: draft.trip, ...(await commitDraft(trx, draft, options)) };
+export const changeTrip = (context, tripId, change, { whileLocked, ...options } = {}) =>
+  inTurn(tripId, async function attempt() {
+    const draft = await draftChange(context.db, tripId, change, options);
+    const row = await context.db.transaction(async (trx) => {
+      if ((await lockTrip(trx, tripId)) !== draft.before.row.version) return null;
+      await whileLocked?.(trx, draft);
+      return draft.write(trx);
+    });
+    if (!row) return attempt();
+    if (draft.hasLostItems) await removeDiscardedFolders(context);
+    return { ...draft, row };
   });
-  if (hasLostItems) await removeDiscardedFolders(context);
-  return trip;
-}
-
-/** As `changeTrip`, as part of a larger transaction. Resolves to `{ trip, hasLostItems }`. */
-export async function changeTripIn(trx, tripId, change, options) {
-  await lockTrip(trx, tripId);
-  const draft = await draftChange(trx, tripId, change);
-  return { trip: draft.trip, ...(await commitDraft(trx, draft, options)) };
-}
-
-/**
- * Stores what `change(trip, trx)` makes of a trip, in one transaction, and resolves to it. Its stops
- * are named, and its summaries and media follow. `change` must not alter the trip that it is given.
- */
-export async function changeTrip(context, tripId, change, options) {
-  // Read before the transaction, which on SQLite holds up everyone.
-  await loadGazetteer();
-  const { trip, hasLostItems } = await context.db.transaction((trx) =>
-    changeTripIn(trx, tripId, change, options),
-  );
-  if (hasLostItems) await removeDiscardedFolders(context);
-  return trip;
-}

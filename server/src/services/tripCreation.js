@@ -1,15 +1,14 @@
 import { createTrip } from '#core/route';
 import { notAvailable } from '../errors.js';
 import { findEdition, toSummaryColumns, toVersionColumns } from './tripColumns.js';
-import { storeSnapshot } from './tripStore.js';
+import { preparePages } from './tripStore.js';
 
 async function insertTrip(trx, trip) {
   const columns = { ...toSummaryColumns(trip, await findEdition()), ...toVersionColumns(trip) };
   const row = { id: trip.id, owner_id: trip.ownerId, changes_end: 0, ...columns };
   const inserted = await trx('trips').insert(row).onConflict().ignore().returning('id');
   if (inserted.length === 0) return false;
-  const snapshotDue = await storeSnapshot(trx, row, trip);
-  await trx('trips').where({ id: trip.id }).update({ snapshot_due: snapshotDue });
+  await preparePages(trip, row.version).write(trx);
   return true;
 }
 

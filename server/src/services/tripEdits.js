@@ -4,13 +4,13 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { applyInParts, checkAgainstClock, editSchema, Refusal, undoableItemIds } from '#core/route';
 import { retainedItemIds } from '#core/sync';
-import { removeDiscardedFolders } from './mediaFiles.js';
 import { loadGazetteer } from './places.js';
 import { requireMember } from './tripAccess.js';
-import { commitDraft, draftChange, lockTrip } from './tripChanges.js';
+import { changeTrip } from './tripChanges.js';
 import { createTripOnce } from './tripCreation.js';
-import { describeVersion } from './tripReads.js';
+import { describeVersion, encodeJson } from './tripReads.js';
 import { findRecentChanges } from './tripStore.js';
+import { inTripThread } from './tripThreads.js';
 
 const KEPT_AS_DRAFT = {
   code: 'ALREADY_LIVE',
@@ -56,7 +56,7 @@ async function tryEdit(stored, trip, sent, userId) {
 }
 
 /** Applies those of the edits that are new. A repeat gets the answer that it got the first time. */
-async function applyOnce(db, stored, edits, userId, notices) {
+async function applyOnce(db, stored, edits, userId) {
   const editIds = edits.map((edit) => edit.id);
   const applied = db('applied_edits').where({ trip_id: stored.id }).whereIn('edit_id', editIds);
   const rows = await applied.select('edit_id', 'refusal');
@@ -70,9 +70,9 @@ async function applyOnce(db, stored, edits, userId, notices) {
     const edit = waiting.shift();
     if (waiting.length > 0) work += estimateWork(size(trip.items), edit);
     const tried = await tryEdit(stored, trip, edit, userId);
-    const refusal = tried.refusal ?? notices[edit.id];
+    const refusal = JSON.stringify(tried.refusal) ?? null;
     trip = tried.trip;
-    fresh.push({ trip_id: trip.id, edit_id: edit.id, refusal: JSON.stringify(refusal) ?? null });
+    fresh.push({ trip_id: trip.id, edit_id: edit.id, refusal });
   }
 
   const refusals = [...rows, ...fresh]
@@ -81,53 +81,48 @@ async function applyOnce(db, stored, edits, userId, notices) {
   return { trip, fresh, outcome: { refusals, postponedIds: waiting.map((edit) => edit.id) } };
 }
 
-async function draftEdits(db, tripId, user, edits, notices = {}) {
-  let applied;
-  const draft = await draftChange(db, tripId, async (stored) => {
-    applied = await applyOnce(db, stored, uniqBy(edits, 'id'), user.id, notices);
-    return applied.trip;
+/** Makes the trip if that is the edit. What its sender must be told is stored as that edit's answer. */
+async function createIfAsked(db, tripId, user, sent) {
+  const { data: edit } = sent.type === 'createTrip' ? editSchema.safeParse(sent) : {};
+  if (edit?.tripId !== tripId) return;
+  await loadGazetteer();
+  await db.transaction(async (trx) => {
+    const status = await createTripOnce(trx, edit, user.id);
+    if (!status || status === edit.status) return;
+    const refusal = JSON.stringify(KEPT_AS_DRAFT);
+    await trx('applied_edits').insert({ trip_id: tripId, edit_id: edit.id, refusal });
   });
-  return { ...applied, ...draft };
 }
 
-/** Makes the trip if that is the first edit. Resolves to what its sender must be told, by edit id. */
-async function createIfAsked(trx, tripId, user, [sent]) {
-  const { data: first } = sent.type === 'createTrip' ? editSchema.safeParse(sent) : {};
-  const status = first?.tripId === tripId && (await createTripOnce(trx, first, user.id));
-  return status && status !== first.status ? { [first.id]: KEPT_AS_DRAFT } : {};
+async function applyAll(context, tripId, user, { known, edits }) {
+  const { db } = context;
+  await createIfAsked(db, tripId, user, edits[0]);
+  await requireMember(db, tripId, user);
+
+  let applied, missed;
+  async function change(stored) {
+    applied = await applyOnce(db, stored, uniqBy(edits, 'id'), user.id);
+    return applied.trip;
+  }
+  async function whileLocked(trx, draft) {
+    // Asked again, so that nobody edits the trip after they have left.
+    await requireMember(trx, tripId, user);
+    // An edit that changed nothing leaves the version as it is, so its repeat can have got in first.
+    if (applied.fresh.length > 0) {
+      await trx('applied_edits').insert(applied.fresh).onConflict().ignore();
+    }
+    missed = !draft.isStale && (await findRecentChanges(trx, draft.before.row, known));
+  }
+  const { row, trip, changes } = await changeTrip(context, tripId, change, { whileLocked });
+
+  const update = missed ? { changes: changes ? [...missed, changes] : missed } : { trip };
+  return encodeJson({ ...(await describeVersion(db, row)), ...applied.outcome, ...update });
 }
 
 /**
- * Applies a member's edits in order, each exactly once, all in one transaction. The answer brings a
- * device from the version that is `known` to it up to date.
+ * Applies a member's edits in order, each exactly once, all in one transaction. The answer, as the
+ * bytes of its JSON, brings a device from the version that is `known` to it up to date.
  */
-export async function applyEdits(context, tripId, user, { known, edits }) {
-  const { db } = context;
-  await loadGazetteer();
-  // The work is done ahead of the transaction, and again inside only if another change came between.
-  let draft;
-  if (edits[0].type !== 'createTrip') {
-    await requireMember(db, tripId, user);
-    draft = await draftEdits(db, tripId, user, edits);
-  }
-
-  const { row, hasLostItems, missed } = await db.transaction(async (trx) => {
-    const notices = await createIfAsked(trx, tripId, user, edits);
-    const version = await lockTrip(trx, tripId);
-    // Asked while the trip is locked, so that nobody edits it after they have left.
-    await requireMember(trx, tripId, user);
-    if (draft?.before.row.version !== version) {
-      draft = await draftEdits(trx, tripId, user, edits, notices);
-    }
-    // An edit that changed nothing leaves the version as it is, so its repeat can have got in first.
-    if (draft.fresh.length > 0)
-      await trx('applied_edits').insert(draft.fresh).onConflict().ignore();
-    const recent = !draft.isStale && (await findRecentChanges(trx, draft.before.row, known));
-    return { missed: recent, ...(await commitDraft(trx, draft)) };
-  });
-  if (hasLostItems) await removeDiscardedFolders(context);
-
-  const { trip, changes, outcome } = draft;
-  const update = missed ? { changes: changes ? [...missed, changes] : missed } : { trip };
-  return { ...(await describeVersion(db, row)), ...outcome, ...update };
-}
+export const applyEdits = inTripThread(import.meta.url, applyAll, (_user, { edits }) =>
+  sumBy(edits, (edit) => size(edit.items)),
+);

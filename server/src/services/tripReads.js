@@ -1,18 +1,15 @@
 import QuickLRU from 'quick-lru';
 import { TRIP_FORMAT } from '#core/route';
-import { notAvailable } from '../errors.js';
 import { countUploaded } from './mediaRows.js';
 import { viewFromOutside } from './outsiders.js';
 import { requireAccess } from './tripAccess.js';
 import { findEdition } from './tripColumns.js';
 import { refreshTrip, refreshTrips } from './tripRefresh.js';
 import { findRecentChanges, openTrip } from './tripStore.js';
+import { inTripThread } from './tripThreads.js';
 
-async function requireOpen(db, tripId) {
-  const open = await openTrip(db, tripId);
-  if (!open) throw notAvailable();
-  return open;
-}
+/** Bytes pass between threads many times sooner than objects do. */
+export const encodeJson = (value) => new TextEncoder().encode(JSON.stringify(value));
 
 /** What every answer to a member begins with. */
 export const describeVersion = async (db, row) => ({
@@ -23,36 +20,46 @@ export const describeVersion = async (db, row) => ({
   uploadedCount: await countUploaded(db, row.id),
 });
 
-async function answerMember(db, latest, known) {
-  const changes = await findRecentChanges(db, latest, known);
-  if (changes) return JSON.stringify({ ...(await describeVersion(db, latest)), changes });
-  const { row, trip } = await requireOpen(db, latest.id);
-  return JSON.stringify({ ...(await describeVersion(db, row)), trip });
+async function encodeWhole({ db }, tripId) {
+  const { row, trip } = await openTrip(db, tripId);
+  return encodeJson({ ...(await describeVersion(db, row)), trip });
 }
+
+const readWhole = inTripThread(import.meta.url, encodeWhole);
+
+async function answerMember(context, row, known) {
+  const changes = await findRecentChanges(context.db, row, known);
+  if (!changes) return readWhole(context, row.id);
+  return encodeJson({ ...(await describeVersion(context.db, row)), changes });
+}
+
+async function encodeOutsiderRoute({ db }, tripId) {
+  const { row, trip } = await openTrip(db, tripId);
+  return { version: row.version, route: encodeJson(viewFromOutside(trip).route) };
+}
+
+const readOutsiderRoute = inTripThread(import.meta.url, encodeOutsiderRoute);
 
 // Working out a route costs far more than sending it, and one link can bring many visitors.
 const outsiderRoutes = new QuickLRU({ maxSize: 20 });
 
-async function findOutsiderRoute(db, { id, version }) {
+async function findOutsiderRoute(context, { id, version }) {
   if (outsiderRoutes.get(id)?.version !== version) {
-    const { row, trip } = await requireOpen(db, id);
-    outsiderRoutes.set(id, {
-      version: row.version,
-      text: JSON.stringify(viewFromOutside(trip).route),
-    });
+    outsiderRoutes.set(id, await readOutsiderRoute(context, id));
   }
   return outsiderRoutes.get(id);
 }
 
 /** An open page asks every few seconds, and is sent no route while it has the latest. */
-async function answerOutsider(db, row, known) {
-  const uploadedCount = await countUploaded(db, row.id, 'outsider');
-  const { version, text } = known === row.version ? row : await findOutsiderRoute(db, row);
-  const head = JSON.stringify({ access: 'outsider', version, uploadedCount });
-  return text ? `${head.slice(0, -1)},"route":${text}}` : head;
+async function answerOutsider(context, row, known) {
+  const uploadedCount = await countUploaded(context.db, row.id, 'outsider');
+  const { version, route } = known === row.version ? row : await findOutsiderRoute(context, row);
+  const head = encodeJson({ access: 'outsider', version, uploadedCount });
+  if (!route) return head;
+  return Buffer.concat([head.subarray(0, -1), Buffer.from(',"route":'), route, Buffer.from('}')]);
 }
 
-/** As JSON text: for a member the trip or its changes since `known`, for others the route. */
+/** As the bytes of JSON: for a member the trip or its changes since `known`, for others the route. */
 export async function readTrip(context, tripId, user, known) {
   const { db } = context;
   let { access, row } = await requireAccess(db, tripId, user);
@@ -60,7 +67,7 @@ export async function readTrip(context, tripId, user, known) {
     await refreshTrip(context, tripId);
     ({ access, row } = await requireAccess(db, tripId, user));
   }
-  return (access === 'member' ? answerMember : answerOutsider)(db, row, known);
+  return (access === 'member' ? answerMember : answerOutsider)(context, row, known);
 }
 
 /** The summaries of the trips that a user owns or has joined, latest first. */

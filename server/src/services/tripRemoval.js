@@ -4,6 +4,7 @@ import { applyEdit } from '#core/route';
 import { discardFolders, mediaFolder, removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 import { hashOwnership } from './tripStanding.js';
+import { inTripThread } from './tripThreads.js';
 
 /** Deletes a trip. Its id is remembered, so that no late edit creates it again. */
 export async function deleteTripIn(trx, tripId) {
@@ -21,7 +22,7 @@ export async function deleteTrip(context, tripId) {
 }
 
 /** The trip without a traveller's photos, and without a way to bring them back. */
-export function withoutTraveller(trip, userId) {
+function withoutTraveller(trip, userId) {
   const itemIds = Object.keys(trip.items).filter((id) => trip.items[id].addedBy === userId);
   return {
     ...applyEdit(trip, { type: 'removeItems', itemIds }, trip.ownerId),
@@ -31,6 +32,20 @@ export function withoutTraveller(trip, userId) {
       itemIds.length > 0 || JSON.stringify(trip.undoLog).includes(userId) ? [] : trip.undoLog,
   };
 }
+
+async function erase(context, tripId, userId) {
+  await changeTrip(context, tripId, (trip) => withoutTraveller(trip, userId), {
+    isErasure: true,
+    // From here on, another of the user's devices can add nothing.
+    whileLocked: (trx) =>
+      trx('trip_members')
+        .where({ trip_id: tripId, user_id: userId, invite_state: 'accepted' })
+        .delete(),
+  });
+}
+
+/** Takes a traveller and their photos out of a trip for good. */
+export const eraseTraveller = inTripThread(import.meta.url, erase);
 
 /** Before an account goes: deletes its trips, and takes all of its own out of everyone else's. */
 export async function removeTravellerFromTrips(context, userId) {
@@ -42,12 +57,5 @@ export async function removeTravellerFromTrips(context, userId) {
     .where({ user_id: userId, invite_state: 'accepted' })
     .pluck('trip_id');
   const pictured = await db('media').where({ added_by: userId }).distinct().pluck('trip_id');
-  for (const tripId of union(joined, pictured)) {
-    async function leave(trip, trx) {
-      // From here on, another of the user's devices can add nothing.
-      await trx('trip_members').where({ trip_id: tripId, user_id: userId }).delete();
-      return withoutTraveller(trip, userId);
-    }
-    await changeTrip(context, tripId, leave, { isErasure: true });
-  }
+  for (const tripId of union(joined, pictured)) await eraseTraveller(context, tripId, userId);
 }

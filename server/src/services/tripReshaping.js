@@ -6,10 +6,11 @@ import { HttpError, notAvailable } from '../errors.js';
 import { whileMovingMedia } from './mediaMoves.js';
 import { loadGazetteer } from './places.js';
 import { requireOwner } from './tripAccess.js';
-import { changeTripIn, lockTrip } from './tripChanges.js';
+import { draftChange, lockTrip } from './tripChanges.js';
 import { createTripOnce } from './tripCreation.js';
 import { deleteTripIn } from './tripRemoval.js';
 import { loadTrip } from './tripStore.js';
+import { inTripThread } from './tripThreads.js';
 
 /** Runs `work(trx, move)` on trips that the user owns, while they are locked. */
 async function reshape(context, tripIds, user, work) {
@@ -30,13 +31,14 @@ async function reshape(context, tripIds, user, work) {
   });
 }
 
+const replaceTrip = async (trx, trip) => (await draftChange(trx, trip.id, () => trip)).write(trx);
+
 const selectBuddies = (trx, tripId) =>
   trx('trip_members')
     .where({ trip_id: tripId, role: 'buddy' })
     .whereNot({ invite_state: 'declined' });
 
-/** Makes a private draft with the same buddies of one part of a trip. A repeat changes nothing. */
-export const splitTripAt = (context, tripId, user, { stop, newTripId }) =>
+const split = (context, tripId, user, { stop, newTripId }) =>
   reshape(context, [tripId], user, async (trx, move) => {
     const trip = await loadTrip(trx, tripId);
     if (Object.values(trip.movedItems).includes(newTripId)) return;
@@ -51,9 +53,12 @@ export const splitTripAt = (context, tripId, user, { stop, newTripId }) =>
     if (buddies.length > 0) await trx('trip_members').insert(buddies);
 
     await move(trx, tripId, newTripId, Object.keys(added.items));
-    await changeTripIn(trx, tripId, () => kept);
-    await changeTripIn(trx, newTripId, () => added);
+    await replaceTrip(trx, kept);
+    await replaceTrip(trx, added);
   });
+
+/** Makes a private draft with the same buddies of one part of a trip. A repeat changes nothing. */
+export const splitTripAt = inTripThread(import.meta.url, split);
 
 /** Someone who is on only one of the trips would see the other's photos, or lose their own. */
 async function requireSameBuddies(trx, tripIds) {
@@ -81,8 +86,7 @@ async function listMovingIds(trx, trip, other, joined) {
   return Object.keys(joined.items).filter((id) => !trip.items[id] || fillsGap(id));
 }
 
-/** Gives a trip all of another, which is then deleted. A repeat changes nothing. */
-export async function joinTripWith(context, tripId, user, otherTripId) {
+async function join(context, tripId, user, otherTripId) {
   if (tripId === otherTripId) throw new HttpError(409, 'same_trip', 'Choose another trip.');
   await requireOwner(context.db, tripId, user);
   if (await context.db('deleted_trips').where({ id: otherTripId, joined_to: tripId }).first())
@@ -106,6 +110,9 @@ export async function joinTripWith(context, tripId, user, otherTripId) {
       .where({ id: otherTripId })
       .orWhere({ joined_to: otherTripId })
       .update({ joined_to: tripId });
-    await changeTripIn(trx, tripId, () => joined);
+    await replaceTrip(trx, joined);
   });
 }
+
+/** Gives a trip all of another, which is then deleted. A repeat changes nothing. */
+export const joinTripWith = inTripThread(import.meta.url, join);

@@ -1,6 +1,6 @@
-import { awardAfterUpload } from './magnets.js';
 import { wakeLookups } from './landmarks/queue.js';
 import { wakeMeasuring } from './looks/queue.js';
+import { awardAfterUpload } from './publishing.js';
 
 /** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
 const AFTER_UPLOAD = [wakeLookups, wakeMeasuring, awardAfterUpload];

@@ -8,10 +8,12 @@ import {
 } from '#core/landmarks';
 import { withLandmark } from '#core/route';
 import { MINUTE_MS } from '#core/time';
+import { ifNotAvailable } from '../../errors.js';
 import { readPicture } from '../mediaFiles.js';
 import { loadGazetteer } from '../places.js';
-import { changeTripAhead } from '../tripChanges.js';
+import { changeTrip } from '../tripChanges.js';
 import { loadTrip } from '../tripStore.js';
+import { inTripThread } from '../tripThreads.js';
 import { RecognitionUnavailable } from './recognizer.js';
 
 export const RETRY_MS = 15 * MINUTE_MS;
@@ -23,13 +25,15 @@ const waiting = (db) =>
     .whereNotNull('lookup_due_at')
     .whereNot({ audience: 'nobody' });
 
-/** How many of a trip's pictures wait for their lookup, and how many of those it could move. */
-export async function countWaiting(db, tripId) {
+async function count({ db }, tripId) {
   const itemIds = await waiting(db).where({ trip_id: tripId }).pluck('item_id');
   const trip = itemIds.length > 0 && (await loadTrip(db, tripId));
-  const movable = trip ? itemIds.filter((itemId) => couldMoveToLandmark(trip, itemId)) : [];
+  const movable = itemIds.filter((itemId) => couldMoveToLandmark(trip, itemId));
   return { waiting: itemIds.length, movable: movable.length };
 }
+
+/** How many of a trip's pictures wait for their lookup, and how many of those it could move. */
+export const countWaiting = inTripThread(import.meta.url, count);
 
 export const makeAllDue = (db) => waiting(db).update({ lookup_due_at: 0 });
 
@@ -78,27 +82,32 @@ const withAnswers = (trip, answers) =>
       withoutUnreachable(trip),
     );
 
-/** Looks up one batch of due pictures, and resolves to whether there was one. */
-export async function lookUpNext(context, recognize) {
-  const { db } = context;
-  const batch = await claim(db);
-  const trip = batch && (await loadTrip(db, batch.tripId));
-  if (!trip) return Boolean(batch);
+async function store(context, tripId, itemIds, answers) {
+  const trip = await loadTrip(context.db, tripId);
+  const change = (latest) => withAnswers(latest, answers);
+  if (change(trip) !== trip) await changeTrip(context, tripId, change, { isQuiet: true });
+  return itemIds.filter((itemId) => needsLandmark(trip, itemId));
+}
 
-  const { tripId, itemIds } = batch;
-  const unplaced = itemIds.filter((itemId) => needsLandmark(trip, itemId));
-  const apply = async (answers, answeredIds) => {
-    const change = (latest) => withAnswers(latest, answers);
-    if (change(trip) !== trip) await changeTripAhead(context, tripId, change, { isQuiet: true });
-    await finish(db, tripId, answeredIds);
-  };
-  // These need no model, though they may put an earlier answer out of reach.
-  await apply([], difference(itemIds, unplaced));
+/** Resolves to those of the items that needed a landmark before these answers. */
+const storeAnswers = inTripThread(import.meta.url, store);
+
+async function lookUp(context, recognize, { tripId, itemIds }) {
+  // The others need no model, though they may put an earlier answer out of reach.
+  const unplaced = await storeAnswers(context, tripId, itemIds, []);
+  await finish(context.db, tripId, difference(itemIds, unplaced));
 
   const answers = [];
   for (const itemId of unplaced) {
     answers.push(...(await answerFor(context, recognize, tripId, itemId)));
   }
-  await apply(answers, unplaced);
-  return true;
+  if (answers.length > 0) await storeAnswers(context, tripId, unplaced, answers);
+  await finish(context.db, tripId, unplaced);
+}
+
+/** Looks up one batch of due pictures, and resolves to whether there was one. */
+export async function lookUpNext(context, recognize) {
+  const batch = await claim(context.db);
+  if (batch) await lookUp(context, recognize, batch).catch(ifNotAvailable());
+  return Boolean(batch);
 }

@@ -2,8 +2,10 @@
 // so several servers need no lock.
 import debounce from 'lodash/debounce.js';
 import { withLooks } from '#core/route';
+import { ifNotAvailable } from '../../errors.js';
 import { readPicture } from '../mediaFiles.js';
-import { changeTripAhead } from '../tripChanges.js';
+import { changeTrip } from '../tripChanges.js';
+import { inTripThread } from '../tripThreads.js';
 import { measurePicture } from './measure.js';
 
 const BATCH = 200;
@@ -18,6 +20,15 @@ const selectUnmeasured = (db) =>
     .where({ state: 'uploaded' })
     .whereRaw('is_measured = 0')
     .whereNot({ audience: 'nobody' });
+
+async function store(context, tripId, itemIds, looks) {
+  const add = (trip) => withLooks(trip, looks);
+  const { trip } = await changeTrip(context, tripId, add, { isQuiet: true });
+  return itemIds.filter((id) => trip.items[id]);
+}
+
+/** Resolves to those of the items that are in the trip still. */
+const storeLooks = inTripThread(import.meta.url, store);
 
 /** Measures some of one trip's pictures, and resolves to whether there were any. */
 export async function measureNext(context) {
@@ -40,12 +51,8 @@ export async function measureNext(context) {
       log.warn({ reason: error.message }, 'a picture could not be measured');
     }
   }
-  const store = (trip) => withLooks(trip, looks);
-  const stored = await changeTripAhead(context, tripId, store, { isQuiet: true }).catch((error) => {
-    if (error.status !== 404) throw error;
-  });
   // A photo that was removed meanwhile stays unmeasured, in case Undo brings it back.
-  const measuredIds = itemIds.filter((id) => stored?.items[id]);
+  const measuredIds = await storeLooks(context, tripId, itemIds, looks).catch(ifNotAvailable([]));
   await db('media')
     .where({ trip_id: tripId })
     .whereIn('item_id', measuredIds)

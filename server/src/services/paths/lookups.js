@@ -1,13 +1,25 @@
 import { Piscina } from 'piscina';
 import { dropStalePaths, listMissingPaths } from '#core/paths';
-import { notAvailable } from '../../errors.js';
-import { changeTripAhead } from '../tripChanges.js';
+import { changeTrip } from '../tripChanges.js';
 import { loadTrip } from '../tripStore.js';
+import { inTripThread } from '../tripThreads.js';
 
 // After this long a call stores what it has found, and leaves the rest to the next call.
 const CALL_MS = 4000;
 // The networks take about 100 MB, which an idle server gets back.
 const IDLE_MS = 5 * 60_000;
+
+const readMissing = async ({ db }, tripId) => listMissingPaths(await loadTrip(db, tripId));
+
+const findMissing = inTripThread(import.meta.url, readMissing);
+
+async function store(context, tripId, found) {
+  const add = (trip) => dropStalePaths({ ...trip, paths: { ...trip.paths, ...found } });
+  const { trip } = await changeTrip(context, tripId, add, { isQuiet: true });
+  return listMissingPaths(trip).length;
+}
+
+const storePaths = inTripThread(import.meta.url, store);
 
 /** Returns `lookUpPaths(tripId)`, which searches in a thread of its own and so holds up nobody. */
 export function createPathLookups(context) {
@@ -21,9 +33,7 @@ export function createPathLookups(context) {
 
   /** Stores the paths that a trip lacks, and resolves to how many it still lacks. */
   return async function lookUpPaths(tripId) {
-    const stored = await loadTrip(context.db, tripId);
-    if (!stored) throw notAvailable();
-    const missing = listMissingPaths(stored);
+    const missing = await findMissing(context, tripId);
     if (missing.length === 0) return 0;
 
     const found = {};
@@ -33,8 +43,6 @@ export function createPathLookups(context) {
       found[key] = await pool.run(key);
       if (Date.now() > end) break;
     }
-    const store = (trip) => dropStalePaths({ ...trip, paths: { ...trip.paths, ...found } });
-    return listMissingPaths(await changeTripAhead(context, tripId, store, { isQuiet: true }))
-      .length;
+    return storePaths(context, tripId, found);
   };
 }
