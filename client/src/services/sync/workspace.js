@@ -2,17 +2,16 @@ import { randomUUID } from 'expo-crypto';
 import filter from 'lodash/filter';
 import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
-import partition from 'lodash/partition';
 import { buildRoute, editSchema, identifyAsset } from '#core/route';
 import { summarize } from '#core/sharing';
 import { logError, orLog } from '../../utils/errors';
-import { fetchTrips } from '../api/trips';
 import { forgetPictures, keepPicturesFor } from '../remotePictures';
 import { findLostItems } from './cleanup';
 import { createConfirmedPicks } from './confirmedPicks';
-import { listDeletions, noteDeletion } from './deletions';
+import { noteDeletion } from './deletions';
 import { createNamer } from './deviceNames';
 import { createFollower } from './following';
+import { syncList } from './listSync';
 import { createNotices } from './notices';
 import { editsAdding, tripsInOutbox } from './outbox';
 import { createPathLookups } from './pathLookups';
@@ -35,17 +34,18 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   const whileOpen = (output, ...news) => signal.aborted || output(...news);
   const host = mapValues(outputs, (output) => whileOpen.bind(null, output));
   const trips = new Map();
+  const sync = (tripId) => open(tripId).syncNow();
   const list = createTripList(userId, host.showList);
   const picks = createConfirmedPicks(userId);
   const namer = createNamer(() => [...trips.keys()].forEach(show));
   const tell = createNotices(userId, host.notify, (tripId) => list.get(tripId)?.title);
-  const askForPaths = createPathLookups({ signal, onFound: (tripId) => open(tripId).syncNow() });
+  const askForPaths = createPathLookups({ signal, onFound: sync });
   const follower = createFollower(picks, open);
   const uploader = createUploader({
     ...{ picks, signal, isOnline, onChange: host.showUploads },
     findItems: (tripId) => open(tripId).replica.findItems(),
     // The trip may be gone, or older than it was.
-    onSetback: (tripId) => open(tripId).syncNow(),
+    onSetback: sync,
   });
 
   function show(tripId) {
@@ -71,7 +71,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     if (after.uploadedCount < before?.uploadedCount) resendLostPictures();
     await picksLoaded;
     await follower.followSplit(after.trip);
-    for (const otherId of edits.map(findReshapedId)) if (otherId) open(otherId).syncNow();
+    for (const otherId of edits.map(findReshapedId)) if (otherId) sync(otherId);
     const lost = findLostItems(before?.trip, after.trip, edits);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];
@@ -98,16 +98,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   async function resendLostPictures(checkedTripId) {
     await picksLoaded;
     const tripIds = await uploader.findLost(checkedTripId).catch(orLog('Checking uploads', []));
-    for (const tripId of tripIds) open(tripId).syncNow();
-  }
-
-  /** Throws unless the server has heard of every trip that was deleted here. */
-  async function sendDeletions() {
-    await started;
-    for (const { replica, syncNow } of trips.values()) {
-      if (replica.status().isRemoved) await syncNow();
-      if (replica.status().isRemoved) throw replica.status().failure;
-    }
+    for (const tripId of tripIds) sync(tripId);
   }
 
   /** Throws unless the server has all that this device has of a trip. */
@@ -115,6 +106,14 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     const { replica, syncNow } = open(tripId);
     await syncNow();
     if (replica.status().failure) throw replica.status().failure;
+  }
+
+  /** Throws unless the server has heard of every trip that was deleted here. */
+  async function sendDeletions() {
+    await started;
+    for (const [tripId, { replica }] of trips) {
+      if (replica.status().isRemoved) await sendAllOf(tripId);
+    }
   }
 
   function open(tripId) {
@@ -175,7 +174,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     const queued = await tripsInOutbox(userId).catch(orLog('Reading the outbox', []));
     const tripIds = new Set([...queued, ...picks.unfinishedTripIds()]);
     await Promise.all([...tripIds].map((tripId) => open(tripId).loaded));
-    if (isOnline()) for (const tripId of tripIds) open(tripId).syncNow();
+    if (isOnline()) for (const tripId of tripIds) sync(tripId);
   }
 
   async function remove(tripId) {
@@ -185,26 +184,18 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     wake();
   }
 
-  /** Catches up with the server's list, less the trips that a backup has brought back. */
-  async function takeList() {
-    const answer = await fetchTrips({ signal });
-    const deleted = await listDeletions(userId);
-    const [revived, listed] = partition(answer.trips, ({ id }) => deleted.includes(id));
-    await Promise.all(filter(revived, { ownerId: userId }).map(({ id }) => remove(id)));
-    // A trip with photos from here is followed while it is closed too, should the server lose them.
-    await picksLoaded;
-    const followed = new Set([...trips.keys(), ...picks.tripIds()]);
-    const stale = list.takeListed(listed, (id) => followed.has(id));
-    await Promise.all(stale.map((tripId) => open(tripId).syncNow()));
-    await resendLostPictures();
-  }
+  /** A trip with photos from here is followed while it is closed too, should the server lose them. */
+  const listFollowed = () => picksLoaded.then(() => [...trips.keys(), ...picks.tripIds()]);
 
   async function refresh() {
     await started;
-    await takeList().catch((error) => {
+    try {
+      await syncList(list, { userId, signal, listFollowed, remove, sync });
+      await resendLostPictures();
+    } catch (error) {
       logError('Listing trips', error);
       tell.ifOutdated(error);
-    });
+    }
     list.markKnown();
   }
 
@@ -221,9 +212,8 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     retryUploads: uploader.retry,
     findUploadState: uploader.findState,
     watch: (tripId) => open(tripId).watch(),
-    sync: (tripId) => open(tripId).syncNow(),
+    sync,
     forget: (tripId) => open(tripId).replica.forget(),
-
     remove,
 
     /** Records a split or a join that the server has made. See `reshaping.js`. */
