@@ -210,3 +210,16 @@ test('a magnet is drawn from its own land', () => {
   const all = [seattle, ...others, city('VA', 41.9, 12.45)];
   expect(new Set(all.map((art) => art.outline)).size).toBe(all.length);
 });
+
+test("a buddy's magnets show again as soon as they are back on the trip", async () => {
+  const [ana, ben] = [await server.newUser(), await server.newUser()];
+  const trip = await uploadedTrip(ana);
+  await join(ana, trip, ben);
+  await addPhotos(ben, trip, itemsAt(ROME, 1));
+  await publish(ana, trip).expect(200);
+  await ana.delete(`${tripPath(trip)}/people/${ben.id}`).expect(204);
+  await show(ana, trip, 'public');
+  expect(await fridgeOf(ben, server.visitor)).toEqual([]);
+  await join(ana, trip, ben);
+  expect(names(await fridgeOf(ben, server.visitor))).toEqual(ITALY);
+});
