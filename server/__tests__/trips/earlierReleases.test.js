@@ -1,4 +1,4 @@
-// The fixture is a data folder as release 0.1.0 left it. It must open in every later release, so it
+// Each fixture is a data folder as a release left it. It must open in every later release, so it
 // is never written again.
 import fs from 'node:fs/promises';
 import os from 'node:os';
@@ -6,6 +6,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import knex from 'knex';
+import mapValues from 'lodash/mapValues.js';
+import size from 'lodash/size.js';
 import sumBy from 'lodash/sumBy.js';
 import { buildRoute } from '#core/route';
 import { emptyDatabase } from '../../../test-support/server/database.js';
@@ -33,20 +35,20 @@ async function copyToPostgres(file, url) {
   await to.destroy();
 }
 
-beforeAll(async () => {
+async function serveFixture(release) {
   dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'trip-route-'));
-  await fs.cp(new URL('../fixtures/0.1.0', import.meta.url), dataDir, { recursive: true });
+  await fs.cp(new URL(`../fixtures/${release}`, import.meta.url), dataDir, { recursive: true });
   const databaseFile = path.join(dataDir, 'trip-route.sqlite');
   database = await emptyDatabase();
   if (database.url) await copyToPostgres(databaseFile, database.url);
   server = await startTestServer({ config: { dataDir, databaseFile, databaseUrl: database.url } });
-});
+}
 
-afterAll(async () => {
+async function stopServing() {
   await server.stop();
   await database.drop();
   await fs.rm(dataDir, { recursive: true });
-});
+}
 
 async function signIn(handle) {
   const credentials = { email: `${handle}@example.com`, password: 'a long way round' };
@@ -54,46 +56,67 @@ async function signIn(handle) {
   return callerOf(server.url, body.token);
 }
 
-test("a visitor gets 0.1.0's trip and magnets by today's rules, and its people by name", async () => {
-  const { trips, magnetCount } = (await server.visitor.get('/api/people/ana').expect(200)).body;
-  const { route } = (await server.visitor.get(`/api/trips/${trips[0].id}`).expect(200)).body;
-  const { trip } = (await (await signIn('ana')).get(`/api/trips/${route.id}`)).body;
-  const standIns = buildRoute(trip).stops.map(({ standIn: { lat, lon } }) => ({ lat, lon }));
-  expect(route.stops).toMatchObject(standIns);
-  expect([trips[0].distanceKm, magnetCount]).toEqual([route.distanceKm, 3]);
-  const shown = await server.db('magnet_trips').distinct('lat', 'lon').orderBy('lat');
-  expect(shown).toEqual(standIns);
+describe.each(['0.1.0', '0.2.0'])('a data folder from %s', (release) => {
+  beforeAll(() => serveFixture(release));
+  afterAll(stopServing);
 
-  const users = await server.db('users').orderBy('handle');
-  expect(users.map((row) => row.folded_name)).toEqual(
-    users.map((row) => row.display_name.toLowerCase()),
-  );
-});
+  test("gives a visitor its trip and magnets by today's rules, and its people by name", async () => {
+    const { trips, magnetCount } = (await server.visitor.get('/api/people/ana').expect(200)).body;
+    const { route } = (await server.visitor.get(`/api/trips/${trips[0].id}`).expect(200)).body;
+    const { trip } = (await (await signIn('ana')).get(`/api/trips/${route.id}`)).body;
+    const standIns = buildRoute(trip).stops.map(({ standIn: { lat, lon } }) => ({ lat, lon }));
+    expect(route.stops).toMatchObject(standIns);
+    expect([trips[0].distanceKm, magnetCount]).toEqual([route.distanceKm, 3]);
+    const shown = await server.db('magnet_trips').distinct('lat', 'lon').orderBy('lat');
+    expect(shown).toEqual(standIns);
 
-test('a data folder from 0.1.0 opens, with its accounts, trip, pictures and magnets', async () => {
-  const [ana, ben] = [await signIn('ana'), await signIn('ben')];
-  const [{ id, cover }] = (await ben.get('/api/trips').expect(200)).body.trips;
-  const { trip, uploadedCount } = (await ana.get(`/api/trips/${id}`).expect(200)).body;
-  expect(buildRoute(trip)).toMatchObject({
-    ...{ title: 'Rome and Florence', status: 'published', dayCount: 2 },
-    ...{ stops: [{ name: 'Colosseo' }, { name: 'Florence Cathedral' }], legs: [{ mode: 'train' }] },
+    const users = await server.db('users').orderBy('handle');
+    expect(users.map((row) => row.folded_name)).toEqual(
+      users.map((row) => row.display_name.toLowerCase()),
+    );
   });
-  expect(uploadedCount).toBe(11);
-  await server.visitor.get(mediaPath(id, cover.id)).expect(200).expect('Content-Type', /jpeg/);
-  await server.visitor.get(mediaPath(id, buildRoute(trip).trayItemIds[0])).expect(404);
 
-  const { magnets } = (await server.visitor.get('/api/people/ana/magnets').expect(200)).body;
-  expect(magnets.map((magnet) => magnet.name).sort()).toEqual(['Florence', 'Italy', 'Rome']);
+  test('opens, with its accounts, trip, pictures and magnets', async () => {
+    const [ana, ben] = [await signIn('ana'), await signIn('ben')];
+    const [{ id, cover }] = (await ben.get('/api/trips').expect(200)).body.trips;
+    const { trip, uploadedCount } = (await ana.get(`/api/trips/${id}`).expect(200)).body;
+    expect(buildRoute(trip)).toMatchObject({
+      ...{ title: 'Rome and Florence', status: 'published', dayCount: 2 },
+      ...{
+        stops: [{ name: 'Colosseo' }, { name: 'Florence Cathedral' }],
+        legs: [{ mode: 'train' }],
+      },
+    });
+    expect(uploadedCount).toBe(11);
+    await server.visitor.get(mediaPath(id, cover.id)).expect(200).expect('Content-Type', /jpeg/);
+    await server.visitor.get(mediaPath(id, buildRoute(trip).trayItemIds[0])).expect(404);
 
-  const { body } = await sendEdits(ana, id, [edit('setTitle', { title: 'Italy' })]).expect(200);
-  expect(body.trip.details.title).toBe('Italy');
+    const { magnets } = (await server.visitor.get('/api/people/ana/magnets').expect(200)).body;
+    expect(magnets.map((magnet) => magnet.name).sort()).toEqual(['Florence', 'Italy', 'Rome']);
+
+    const { body } = await sendEdits(ana, id, [edit('setTitle', { title: 'Italy' })]).expect(200);
+    expect(body.trip.details.title).toBe('Italy');
+  });
+
+  test('has its pictures counted towards their accounts’ quotas', async () => {
+    const files = (await mediaFiles({ dataDir })).map((file) => path.join(dataDir, 'media', file));
+    const onDisk = sumBy(await Promise.all(files.map((file) => fs.stat(file))), 'size');
+    const readUse = async (handle) => (await (await signIn(handle)).get('/api/me/storage')).body;
+    const uses = [await readUse('ana'), await readUse('ben')];
+    // Eleven items and one trip are charged beside the files.
+    expect(sumBy(uses, 'usedBytes')).toBe(onDisk + 11 * 1000 + 10_000);
+  });
 });
 
-test('the pictures that 0.1.0 stored count towards their accounts’ quotas', async () => {
-  const files = (await mediaFiles({ dataDir })).map((file) => path.join(dataDir, 'media', file));
-  const onDisk = sumBy(await Promise.all(files.map((file) => fs.stat(file))), 'size');
-  const readUse = async (handle) => (await (await signIn(handle)).get('/api/me/storage')).body;
-  const uses = [await readUse('ana'), await readUse('ben')];
-  // Eleven items and one trip are charged beside the files.
-  expect(sumBy(uses, 'usedBytes')).toBe(onDisk + 11 * 1000 + 10_000);
+describe('a trip of format 2', () => {
+  beforeAll(() => serveFixture('0.2.0'));
+  afterAll(stopServing);
+
+  test('keeps what was split off, removed, turned down and looked at', async () => {
+    const ana = await signIn('ana');
+    const [{ id }] = (await ana.get('/api/trips')).body.trips;
+    const { trip } = (await ana.get(`/api/trips/${id}`)).body;
+    const counts = { movedItems: 1, removedAssets: 1, declined: 1, favorites: 1, looks: 11 };
+    expect(mapValues(trip, size)).toMatchObject(counts);
+  });
 });
