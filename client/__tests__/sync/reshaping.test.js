@@ -153,3 +153,40 @@ test('a split that was joined again leaves one trip after a restore', async () =
   await app.joinTrips(tripId, await splitAtSecondStop(tripId));
   await expectAfter(restore, [['Rome', 'Florence', 2]]);
 });
+
+test('a trip that was finished and split is split alike where the backup has it live', async () => {
+  const tripId = await add(app.startTrip({ status: 'live' }), ROME, FLORENCE);
+  await untilSent();
+  expect(app.shown(tripId).trip.status).toBe('live');
+  const restore = await backend.backUp();
+  await call(ana, 'POST', `/trips/${tripId}/finish`);
+  await splitAtSecondStop(tripId);
+  await expectAfter(restore, [
+    ['Florence', 1],
+    ['Rome', 1],
+  ]);
+});
+
+test('a split is made again though another device has already brought back the new trip', async () => {
+  const tripId = await newTrip(ROME, FLORENCE);
+  await untilSent();
+  const restore = await backend.backUp();
+  const newTripId = await splitAtSecondStop(tripId);
+  await untilSent();
+  const goBack = await changeDevice();
+  await start(ana);
+  await add(newTripId, NAPLES);
+  await untilSent();
+  await restore();
+  await app.syncTrip(newTripId);
+  await untilUploaded(newTripId, 1);
+
+  await goBack();
+  await start(ana);
+  await until(async () =>
+    expect(await listOnServer()).toEqual([
+      ['Florence', 'Naples', 2],
+      ['Rome', 1],
+    ]),
+  );
+});

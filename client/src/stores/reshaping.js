@@ -1,4 +1,5 @@
 // Splitting and joining change two trips at once, which only the server can do.
+import { findLeavingPart } from '#core/reshaping';
 import { joinTrips as askToJoin, splitTrip as askToSplit } from '../services/api/trips';
 import { ExpectedError } from '../utils/errors';
 import { refreshRemote } from './remote';
@@ -21,10 +22,10 @@ async function catchUp(...tripIds) {
 /** Cuts a trip in two before a stop. Trying again with the same `newTripId` is safe. */
 export async function splitTrip(tripId, stop, newTripId) {
   await sendFirst(tripId);
-  const wasLive = useWorkspace.getState().trips[tripId].trip?.status === 'live';
-  const split = { stop: stop.ref, newTripId };
+  const part = findLeavingPart(useWorkspace.getState().trips[tripId].trip);
+  const split = { stop: stop.ref, newTripId, part };
   await askToSplit(tripId, split);
-  await currentWorkspace()?.note(tripId, { split: { ...split, wasLive } });
+  await currentWorkspace()?.note(tripId, { split });
   await currentWorkspace()?.note(newTripId, { splitFrom: tripId });
   await catchUp(tripId, newTripId);
 }

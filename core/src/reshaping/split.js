@@ -99,21 +99,25 @@ function takeParts(trip, { stops, moments }, leaves) {
   }
 }
 
+/** The part that leaves a trip when it is split. A Live Trip goes on with its later part. */
+export const findLeavingPart = ({ status }) => (status === 'live' ? 'earlier' : 'later');
+
 /**
- * Cuts a trip in two before a stop. The earlier part stays the trip that it was, and the later one
- * is a new private draft. A Live Trip goes on with the later part, so there the earlier one leaves.
+ * Cuts a trip in two before a stop. One part stays the trip that it was, and the other is a new
+ * private draft.
  * @param {Trip} trip
  * @param {string[]} stopRef The first stop of the later part.
  * @param {string} newTripId
+ * @param {'earlier' | 'later'} [part] The part that leaves.
  * @returns {{ kept: Trip, added: Trip }}
  */
-export function splitTrip(trip, stopRef, newTripId) {
+export function splitTrip(trip, stopRef, newTripId, part = findLeavingPart(trip)) {
   const layout = layOutTrip(trip);
   const at = layout.stops.indexOf(requireStop(trip, stopRef));
   if (at === 0) throw new Refusal('NOTHING_TO_SPLIT', 'That stop already starts the trip.');
 
   const laterIds = findLaterIds(trip, at);
-  const leaves = (id) => laterIds.has(id) !== (trip.status === 'live');
+  const leaves = (id) => laterIds.has(id) === (part === 'later');
   const [staying, leaving] = takeParts(cutModes(trip, at), layout, leaves);
   const movedItems = { ...trip.movedItems, ...mapValues(leaving.items, () => newTripId) };
   return {

@@ -6,7 +6,11 @@ import { joinTripWith, splitTripAt } from '../services/tripReshaping.js';
 import { requireId } from './ids.js';
 
 const id = z.uuid().lowercase();
-const splitSchema = z.object({ newTripId: id, stop: listOf(id, 10) });
+const splitSchema = z.object({
+  newTripId: id,
+  stop: listOf(id, 10),
+  part: z.enum(['earlier', 'later']).optional(),
+});
 const joinSchema = z.object({ otherTripId: id });
 
 export function reshapingRoutes(context) {

@@ -2,7 +2,7 @@
 import xorBy from 'lodash/xorBy.js';
 import { joinTrips, splitTrip } from '#core/reshaping';
 import { Refusal } from '#core/route';
-import { HttpError, notAvailable } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { whileMovingMedia } from './mediaMoves.js';
 import { loadGazetteer } from './places.js';
 import { requireOwner } from './tripAccess.js';
@@ -12,16 +12,22 @@ import { deleteTripIn } from './tripRemoval.js';
 import { loadTrip } from './tripStore.js';
 import { inTripThread } from './tripThreads.js';
 
+async function lockOwnTrip(trx, tripId, user) {
+  await requireOwner(trx, tripId, user);
+  await lockTrip(trx, tripId);
+}
+
+function requireAnother(tripId, otherTripId) {
+  if (tripId === otherTripId) throw new HttpError(409, 'same_trip', 'Choose another trip.');
+}
+
 /** Runs `work(trx, move)` on trips that the user owns, while they are locked. */
 async function reshape(context, tripIds, user, work) {
   await loadGazetteer();
   async function run(move) {
     await context.db.transaction(async (trx) => {
       // Always in the same order, so that two joins cannot wait for each other.
-      for (const tripId of [...tripIds].sort()) {
-        await requireOwner(trx, tripId, user);
-        await lockTrip(trx, tripId);
-      }
+      for (const tripId of [...tripIds].sort()) await lockOwnTrip(trx, tripId, user);
       await work(trx, move);
     });
   }
@@ -38,23 +44,39 @@ const selectBuddies = (trx, tripId) =>
     .where({ trip_id: tripId, role: 'buddy' })
     .whereNot({ invite_state: 'declined' });
 
-const split = (context, tripId, user, { stop, newTripId }) =>
+/** After a restore an item can be in both trips, and its picture only in the other. */
+async function listMovingIds(trx, trip, other, joined) {
+  const listUploaded = async ({ id }) =>
+    new Set(await trx('media').where({ trip_id: id, state: 'uploaded' }).pluck('item_id'));
+  const [ours, theirs] = [await listUploaded(trip), await listUploaded(other)];
+  const fillsGap = (id) =>
+    theirs.has(id) && !ours.has(id) && trip.items[id].addedBy === other.items[id]?.addedBy;
+  return Object.keys(joined.items).filter((id) => !trip.items[id] || fillsGap(id));
+}
+
+const split = (context, tripId, user, { stop, newTripId, part }) =>
   reshape(context, [tripId], user, async (trx, move) => {
+    requireAnother(tripId, newTripId);
     const trip = await loadTrip(trx, tripId);
     if (Object.values(trip.movedItems).includes(newTripId)) return;
-    const { kept, added } = splitTrip(trip, stop, newTripId);
-    if (!(await createTripOnce(trx, { tripId: newTripId, status: 'draft' }, user.id))) {
-      throw notAvailable();
-    }
-    const buddies = (await selectBuddies(trx, tripId)).map((row) => ({
-      ...row,
-      trip_id: newTripId,
-    }));
-    if (buddies.length > 0) await trx('trip_members').insert(buddies);
+    const { kept, added } = splitTrip(trip, stop, newTripId, part);
 
-    await move(trx, tripId, newTripId, Object.keys(added.items));
+    // After a restore, another of the owner's devices may have brought the new trip back already.
+    await createTripOnce(trx, { tripId: newTripId, status: 'draft' }, user.id);
+    await lockOwnTrip(trx, newTripId, user);
+    const newTrip = await loadTrip(trx, newTripId);
+    const filled = joinTrips(newTrip, added);
+    for (const row of await selectBuddies(trx, tripId)) {
+      await trx('trip_members')
+        .insert({ ...row, trip_id: newTripId })
+        .onConflict()
+        .ignore();
+    }
+
+    const movingIds = await listMovingIds(trx, newTrip, { ...added, id: tripId }, filled);
+    await move(trx, tripId, newTripId, movingIds);
     await replaceTrip(trx, kept);
-    await replaceTrip(trx, added);
+    await replaceTrip(trx, filled);
   });
 
 /** Makes a private draft with the same buddies of one part of a trip. A repeat changes nothing. */
@@ -76,18 +98,8 @@ async function requireSameBuddies(trx, tripIds) {
   );
 }
 
-/** After a restore an item can be in both trips, and its picture only in the other. */
-async function listMovingIds(trx, trip, other, joined) {
-  const listUploaded = async ({ id }) =>
-    new Set(await trx('media').where({ trip_id: id, state: 'uploaded' }).pluck('item_id'));
-  const [ours, theirs] = [await listUploaded(trip), await listUploaded(other)];
-  const fillsGap = (id) =>
-    theirs.has(id) && !ours.has(id) && trip.items[id].addedBy === other.items[id]?.addedBy;
-  return Object.keys(joined.items).filter((id) => !trip.items[id] || fillsGap(id));
-}
-
 async function join(context, tripId, user, otherTripId) {
-  if (tripId === otherTripId) throw new HttpError(409, 'same_trip', 'Choose another trip.');
+  requireAnother(tripId, otherTripId);
   await requireOwner(context.db, tripId, user);
   if (await context.db('deleted_trips').where({ id: otherTripId, joined_to: tripId }).first())
     return;

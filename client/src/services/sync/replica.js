@@ -73,8 +73,7 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions, sendA
     if (edits.length === 0) return fetchJoinedTrip(tripId, seen, options);
     // A new live trip would be made a draft by an old one that the user has already deleted.
     if (edits[0].type === 'createTrip' && edits[0].status === 'live') await sendDeletions();
-    if (copy.current && findReshapedId(edits[0]))
-      await repeatReshaping(copy.current.trip, edits[0]);
+    if (copy.current && findReshapedId(edits[0])) await repeatReshaping(tripId, edits[0]);
     return sendEdits(tripId, edits, seen, options);
   }
 

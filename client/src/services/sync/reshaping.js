@@ -9,11 +9,9 @@ const NO_LONGER_FITS = [403, 404, 409];
 export const findReshapedId = (edit) => edit.split?.newTripId ?? edit.join?.otherTripId;
 
 /** Asks for the split or join that an edit notes. A server that has made it changes nothing. */
-export async function repeatReshaping(trip, { split, join }) {
+export async function repeatReshaping(tripId, { split, join }) {
   try {
-    if (join) await joinTrips(trip.id, join);
-    // Of a Live Trip the other part leaves.
-    else if (split.wasLive === (trip.status === 'live')) await splitTrip(trip.id, split);
+    await (join ? joinTrips(tripId, join) : splitTrip(tripId, split));
   } catch (error) {
     if (!NO_LONGER_FITS.includes(error.status)) throw error;
   }
