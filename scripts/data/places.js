@@ -27,10 +27,7 @@ function forDevice(towns) {
 
 const PACKERS = {
   countries(places) {
-    writePacked(
-      'core/data/countries.bin',
-      countryColumns(places, [...forDevice(places), ...readSights()]),
-    );
+    writePacked('core/data/countries.bin', countryColumns(places, forDevice(places), readSights()));
   },
   towns(places) {
     markDistricts(places);

@@ -76,6 +76,8 @@ test.each([
   ['Crimea', 44.5, 34.16, 'UA'],
   ['the north of Cyprus', 35.34, 33.32, 'CY'],
   ['Tornio, where a simplified border runs through the town', 65.85, 24.143, 'FI'],
+  ['a sight far beyond a simplified border, at Iguaçu Falls', -25.6843, -54.4397, 'BR'],
+  ['the other bank there', -25.6807, -54.4468, 'AR'],
   ['the South Pole', -90, 0, 'AQ'],
   ['Lesotho, inside South Africa', -29.31, 27.48, 'LS'],
   ['Fiji, east of the 180th meridian', -16.8, -179.95, 'FJ'],

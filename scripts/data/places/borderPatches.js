@@ -7,7 +7,7 @@ import { outlineColumns } from './packOutlines.js';
 import { KM_PER_DEGREE } from './shores.js';
 import { readJsonSource } from './sources.js';
 
-const AROUND_TOWN_KM = 2;
+const AROUND_KM = 2;
 const UNITS_PER_KM = UNITS_PER_DEGREE / KM_PER_DEGREE;
 const TOLERANCE = 0.03 * UNITS_PER_KM;
 const LEAST_AREA = 0.03 * UNITS_PER_KM ** 2;
@@ -27,30 +27,32 @@ function readSurveyedBorders() {
 }
 
 function partAround({ lat, lon }, rings = []) {
-  const north = AROUND_TOWN_KM / KM_PER_DEGREE;
+  const north = AROUND_KM / KM_PER_DEGREE;
   const east = north / Math.cos(lat * RADIANS);
   const box = [lon - east, lat - north, lon + east, lat + north];
   return nested(inUnits(rings.map((ring) => clipPolygon(ring, box))));
 }
 
 /**
- * For each country, the rings of what its simplified border gives away around its towns. Only what
- * the surveyed border and the town's own country agree on is taken, so no dispute is decided here.
+ * For each country, the rings of what its simplified border gives away around its towns and sights.
+ * Only what the surveyed border and the place's own country agree on is taken, so no dispute is
+ * decided here.
  */
-export function borderPatches(shapes, towns, bandCount) {
+export function borderPatches(shapes, places, bandCount) {
   const surveyed = readSurveyedBorders();
   const allRings = shapes.map(({ rings }) => rings);
-  const { regionNear } = openOutlines(outlineColumns(allRings, bandCount));
+  const { regionAt, regionNear } = openOutlines(outlineColumns(allRings, bandCount));
   const patches = new Map(shapes.map(({ code }) => [code, []]));
 
-  for (const town of towns) {
-    const isForeign = (region) => shapes[region].code !== town.countryCode;
-    const neighbour = shapes[regionNear(town, AROUND_TOWN_KM, isForeign)];
+  for (const place of places) {
+    const isForeign = (region) => shapes[region].code !== place.countryCode;
+    const regions = [regionAt(place), regionNear(place, AROUND_KM, isForeign)];
+    const neighbour = shapes[regions.find((region) => region !== null && isForeign(region))];
     if (!neighbour) continue;
-    const own = partAround(town, surveyed.get(town.countryCode));
-    const givenAway = within(own, partAround(town, neighbour.rings));
-    const undisputed = without(givenAway, partAround(town, surveyed.get(neighbour.code)));
-    patches.get(town.countryCode)?.push(...undisputed);
+    const own = partAround(place, surveyed.get(place.countryCode));
+    const givenAway = within(own, partAround(place, neighbour.rings));
+    const undisputed = without(givenAway, partAround(place, surveyed.get(neighbour.code)));
+    patches.get(place.countryCode)?.push(...undisputed);
   }
   return [...patches.values()].map((rings) =>
     inDegrees(

@@ -66,7 +66,7 @@ function measureExtent(towns, [[[lon, lat]]]) {
 }
 
 /** The columns that `openCountries` and `openZones` read. */
-export function countryColumns(places, visitedPlaces) {
+export function countryColumns(places, mainTowns, sights) {
   const isCountry = ({ isoStatus }) => ['official', 'usrAssn'].includes(isoStatus);
   function findCode({ properties: part }) {
     const wholes = [part, ...part.groups.map((id) => feature(id).properties)];
@@ -85,9 +85,12 @@ export function countryColumns(places, visitedPlaces) {
       ...listNames(code),
       ...measureExtent(townsByCountry[code] ?? [], rings),
     })),
-    ...zoneColumns(shapes, places, visitedPlaces),
+    ...zoneColumns(shapes, places, [...mainTowns, ...sights]),
     ...outlineColumns(
-      [...borderPatches(shapes, places, BAND_COUNT), ...shapes.map(({ rings }) => rings)],
+      [
+        ...borderPatches(shapes, [...places, ...sights], BAND_COUNT),
+        ...shapes.map(({ rings }) => rings),
+      ],
       BAND_COUNT,
     ),
   };
