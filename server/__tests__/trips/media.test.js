@@ -50,6 +50,16 @@ test('a picture is stored upright, resized, with a thumbnail and without metadat
   expect(headers['cache-control']).toBe('no-store');
 });
 
+test.each(['srgb', 'p3'])('a picture with the %s profile keeps its colours', async (profile) => {
+  const background = { r: 200, g: 60, b: 40 };
+  const image = sharp({ create: { width: 64, height: 48, channels: 3, background } });
+  await upload(ana, id, itemId, await image.withIccProfile(profile).jpeg().toBuffer());
+  const { body } = await ana.get(path);
+  const pixels = await sharp(body).raw().toBuffer();
+  const errors = Object.values(background).map((value, at) => Math.abs(pixels[at] - value));
+  expect(Math.max(...errors)).toBeLessThan(4);
+});
+
 test.each(['png', 'webp'])('a %s is taken, and stored as a JPEG', async (format) => {
   await upload(ana, id, itemId, await plainImage().toFormat(format).toBuffer());
   expect(await served('full')).toMatchObject({ format: 'jpeg', width: 64 });

@@ -52,7 +52,7 @@ export function mediaRoutes(context) {
 
   async function finish(tripId, rows) {
     const { uploadedIds, newIds } = await markUploaded(db, tripId, rows);
-    for (const itemId of newIds) afterUpload({ tripId, itemId });
+    if (newIds.length > 0) afterUpload({ tripId });
     return uploadedIds;
   }
 

@@ -37,7 +37,7 @@ export const removePictures = (context, tripId, itemId) =>
 export async function writePictures(context, tripId, itemId, jpegsBySize) {
   const folder = pathOf(context, tripId, itemId);
   await fs.mkdir(folder, { recursive: true });
-  for (const [size, jpeg] of Object.entries(jpegsBySize)) {
+  async function write([size, jpeg]) {
     const partial = path.join(folder, `${randomUUID()}.partial`);
     try {
       await fs.writeFile(partial, jpeg, { flush: true });
@@ -47,6 +47,10 @@ export async function writePictures(context, tripId, itemId, jpegsBySize) {
       throw error;
     }
   }
+  // Both end before a failure is told, so that none is still being written once the call is answered.
+  const writing = Object.entries(jpegsBySize).map(write);
+  await Promise.allSettled(writing);
+  await Promise.all(writing);
 }
 
 /** Removes the half-written files that a crash has left. Those begun after `before` are in use. */

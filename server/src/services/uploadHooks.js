@@ -2,7 +2,7 @@ import { wakeLookups } from './landmarks/queue.js';
 import { wakeMeasuring } from './looks/queue.js';
 import { awardAfterUpload } from './publishing.js';
 
-/** Each is called as `(context, { tripId, itemId })`, once, after an upload has been answered. */
+/** Each is called as `(context, { tripId })` after a call has marked pictures as uploaded. */
 const AFTER_UPLOAD = [wakeLookups, wakeMeasuring, awardAfterUpload];
 
 /** Returns a function that runs the hooks for an item. Shutdown waits for them to finish. */
@@ -10,17 +10,17 @@ export function getUploadHooks(context) {
   const running = new Set();
   context.onClose(() => Promise.all(running));
 
-  async function run(hook, item) {
+  async function run(hook, upload) {
     try {
-      await hook(context, item);
+      await hook(context, upload);
     } catch ({ stack }) {
       context.log.error({ stack }, 'work after an upload failed');
     }
   }
 
-  return (item) => {
+  return (upload) => {
     for (const hook of AFTER_UPLOAD) {
-      const work = run(hook, item).then(() => running.delete(work));
+      const work = run(hook, upload).then(() => running.delete(work));
       running.add(work);
     }
   };
