@@ -1,21 +1,25 @@
 import { randomUUID } from 'expo-crypto';
-import chunk from 'lodash/chunk';
 import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import throttle from 'lodash/throttle';
+import pTimeout from 'p-timeout';
 import { create } from 'zustand';
+import { eachInSlices } from '#core/finder';
 import { createItem } from '#core/route';
 import { whileAwake } from '../services/device/awake';
 import { loadDeviceId } from '../services/device/deviceId';
 import { keepAssets, readAssets } from '../services/device/library';
 import { loadDevicePlaces } from '../services/places';
+import { orLog } from '../utils/errors';
 import { formatCount } from '../utils/format';
+import { runInTurns } from '../utils/runInTurns';
 import { notify } from './notices';
 import { addConfirmedItems, startTrip, syncTrip } from './trips';
 
-// A slow backend must not hold up the route: the names then follow in the editor.
+// Neither a slow backend nor a large pick, which takes long to send, may hold up the route. Its
+// stops then have names from the device's table, and the server's follow in the editor.
 const NAMING_PATIENCE_MS = 4000;
-const ITEMS_PER_TURN = 200;
+const LARGE_PICK = 500;
 const REDRAW_MS = 100;
 
 /** The steps in order, each with its share of the progress bar. */
@@ -26,24 +30,24 @@ export const useBuilding = create(() => ({ step: 'reading', done: 0, total: 0 })
 const showProgress = throttle(useBuilding.setState, REDRAW_MS);
 const reportProgress = (step) => (done, total) => showProgress({ step, done, total });
 
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
-async function createItems(readings, favoriteIds) {
+async function createItems(readings, favoriteIds, signal) {
   const [deviceId, { zoneAt }] = await Promise.all([loadDeviceId(), loadDevicePlaces()]);
   const favorites = new Set(favoriteIds);
   const now = Date.now();
   const items = [];
-  for (const some of chunk(readings, ITEMS_PER_TURN)) {
-    for (const reading of some) {
-      const isFavorite = favoriteIds ? favorites.has(reading.localAssetId) : reading.isFavorite;
-      items.push(
-        createItem({ ...reading, isFavorite }, { id: randomUUID(), deviceId, now, zoneAt }),
-      );
-    }
+  function add(reading) {
+    const isFavorite = favoriteIds ? favorites.has(reading.localAssetId) : reading.isFavorite;
+    items.push(createItem({ ...reading, isFavorite }, { id: randomUUID(), deviceId, now, zoneAt }));
     reportProgress('placing')(items.length, readings.length);
-    await pause(0);
   }
+  await runInTurns(eachInSlices(readings, add), signal);
   return items;
+}
+
+async function waitForNames(tripId) {
+  reportProgress('naming')(0, 0);
+  showProgress.flush();
+  await pTimeout(syncTrip(tripId), { milliseconds: NAMING_PATIENCE_MS, message: false });
 }
 
 async function runSteps({ assets, tripId, favoriteIds }, signal) {
@@ -53,7 +57,7 @@ async function runSteps({ assets, tripId, favoriteIds }, signal) {
     onProgress: reportProgress('reading'),
     signal,
   });
-  const created = await createItems(readings, favoriteIds);
+  const created = await createItems(readings, favoriteIds, signal);
   if (created.length === 0 || signal.aborted) return { tripId: null, skipped };
 
   const gone = [];
@@ -72,12 +76,7 @@ async function runSteps({ assets, tripId, favoriteIds }, signal) {
   const repeats = items.length - (await addConfirmedItems(id, items));
   if (repeats > 0) notify(`Already in this trip: ${formatCount(repeats, 'photo')}.`);
 
-  reportProgress('naming')(0, 0);
-  showProgress.flush();
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, NAMING_PATIENCE_MS);
-    syncTrip(id).finally(() => resolve(clearTimeout(timer)));
-  });
+  if (items.length <= LARGE_PICK) await waitForNames(id).catch(orLog('Naming stops'));
   return { tripId: id, skipped };
 }
 

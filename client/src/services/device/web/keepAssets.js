@@ -1,13 +1,16 @@
 import chunk from 'lodash/chunk';
 import once from 'lodash/once';
 import partition from 'lodash/partition';
+import pLimit from 'p-limit';
 import { orLog } from '../../../utils/errors';
 import { SIDES } from '../pixels';
 import { decode } from './decoding';
 import { forgetAssets, keepFirstParts, keptAssetIds } from './keptPictures';
 import { openBytes } from './openFile';
 
-const KEPT_AT_ONCE = 100;
+const BATCH = 100;
+// The browser reads the files of one batch while it stores those of another.
+const BATCHES_AT_ONCE = 4;
 const SMALL_BYTES = 200_000;
 const JPEG_START = 0xff;
 
@@ -65,15 +68,21 @@ export async function keepAssets(assets, { onProgress, onGone, signal }) {
   const kept = new Set(await keptAssetIds());
   const fresh = assets.filter((asset) => !kept.has(asset.localAssetId));
   let done = assets.length - fresh.length;
-  try {
-    for (const batch of chunk(fresh, KEPT_AT_ONCE)) {
+  const failures = [];
+  async function keep(batch) {
+    if (failures.length > 0) return;
+    try {
       await keepBatch(batch, onGone);
       signal.throwIfAborted();
       done += batch.length;
       onProgress(done, assets.length);
+    } catch (error) {
+      failures.push(error);
     }
-  } catch (error) {
-    await forgetAssets(fresh.map((asset) => asset.localAssetId));
-    throw error;
   }
+  const inTurn = pLimit(BATCHES_AT_ONCE);
+  await Promise.all(chunk(fresh, BATCH).map((batch) => inTurn(keep, batch)));
+  if (failures.length === 0) return;
+  await forgetAssets(fresh.map((asset) => asset.localAssetId));
+  throw failures[0];
 }
