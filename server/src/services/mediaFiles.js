@@ -37,20 +37,20 @@ export const removePictures = (context, tripId, itemId) =>
 export async function writePictures(context, tripId, itemId, jpegsBySize) {
   const folder = pathOf(context, tripId, itemId);
   await fs.mkdir(folder, { recursive: true });
-  async function write([size, jpeg]) {
-    const partial = path.join(folder, `${randomUUID()}.partial`);
-    try {
-      await fs.writeFile(partial, jpeg, { flush: true });
-      await fs.rename(partial, path.join(folder, `${size}.jpg`));
-    } catch (error) {
-      await fs.rm(partial, { force: true });
-      throw error;
-    }
+  const files = Object.entries(jpegsBySize).map(([size, jpeg]) => ({
+    jpeg,
+    partial: path.join(folder, `${randomUUID()}.partial`),
+    whole: path.join(folder, `${size}.jpg`),
+  }));
+  const writing = files.map(({ partial, jpeg }) => fs.writeFile(partial, jpeg, { flush: true }));
+  try {
+    await Promise.all(writing);
+    await Promise.all(files.map(({ partial, whole }) => fs.rename(partial, whole)));
+  } catch (error) {
+    await Promise.allSettled(writing);
+    await Promise.all(files.map(({ partial }) => fs.rm(partial, { force: true })));
+    throw error;
   }
-  // Both end before a failure is told, so that none is still being written once the call is answered.
-  const writing = Object.entries(jpegsBySize).map(write);
-  await Promise.allSettled(writing);
-  await Promise.all(writing);
 }
 
 /** Removes the half-written files that a crash has left. Those begun after `before` are in use. */

@@ -44,7 +44,11 @@ async function withPicture(bytes, work) {
 }
 
 /** Upright, opaque and in sRGB. sharp writes no metadata unless it is asked to. */
-const encode = (bytes, side, { fitting = { fit: 'inside', withoutEnlargement: true }, isSrgb = false } = {}) =>
+const encode = (
+  bytes,
+  side,
+  { fitting = { fit: 'inside', withoutEnlargement: true }, isSrgb = false } = {},
+) =>
   // Converting from sRGB to sRGB would take as long as all the rest.
   sharp(bytes, { autoOrient: true, ignoreIcc: isSrgb })
     .resize(side, side, fitting)
@@ -63,6 +67,8 @@ export const encodeUpload = (bytes) =>
 
 /** A small square. An avatar is a field of a request, so a bad one makes that a bad request. */
 export const encodeAvatar = (bytes) =>
-  withPicture(bytes, () => encode(bytes, AVATAR_SIDE, { fitting: { fit: 'cover' } })).catch((error) => {
-    throw error instanceof HttpError ? new HttpError(400, 'not_an_image', error.message) : error;
-  });
+  withPicture(bytes, () => encode(bytes, AVATAR_SIDE, { fitting: { fit: 'cover' } })).catch(
+    (error) => {
+      throw error instanceof HttpError ? new HttpError(400, 'not_an_image', error.message) : error;
+    },
+  );
