@@ -1,7 +1,7 @@
 // Takes made-up trips through core's rules. Runs unchanged in Node and, bundled by Metro, on Hermes.
 import base64 from 'base64-js';
 import mapValues from 'lodash/mapValues.js';
-import { createEntry, dividePick, findCandidates, finish, preselect } from '#core/finder';
+import { createEntry, dividePick, findCandidates, preselect } from '#core/finder';
 import { traceRoute } from '#core/map';
 import { openSidecars, readMedia } from '#core/media';
 import { encodePath, listMissingPaths, readPathKey, writeGpx } from '#core/paths';
@@ -12,6 +12,7 @@ import { applyEdit, buildRoute, createItem, withLooks, withPlaces } from '#core/
 import { buildOutsiderRoute, listMagnets } from '#core/sharing';
 import { acceptingEdits, findLikelyModes, openTerrain, suggest } from '#core/suggestions';
 import { changesBetween, withChanges } from '#core/sync';
+import { finish } from '#core/slices';
 import { buildTimeline } from '#core/video';
 
 const OWNER = 'owner';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { dividePick, finish } from '#core/finder';
+import { dividePick } from '#core/finder';
+import { finish } from '#core/slices';
 import { entry, HAMBURG, MUNICH, ROME, stay } from './fixtures.js';
 
 const divide = (...parts) => finish(dividePick(parts.flat()));

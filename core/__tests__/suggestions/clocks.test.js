@@ -1,6 +1,8 @@
 import fc from 'fast-check';
-import { listCameras } from '#core/route';
-import { likelyShift } from '#core/suggestions';
+import { buildRoute, buildRouteInSlices, listCameras } from '#core/route';
+import { finish } from '#core/slices';
+import { likelyShift, suggest, suggestInSlices } from '#core/suggestions';
+import { terrain } from '../../../test-support/gazetteers.js';
 import { BUDDY, northOf, OWNER, ROME } from '../support/trips.js';
 import { makeOfflineTrip } from './support.js';
 
@@ -39,6 +41,26 @@ test('finds an error of any size, and accepting it puts every photo at a stop', 
     expect(findClocks(trip)).toEqual([]);
   });
   fc.assert(property, { seed: 7, numRuns: 30 });
+});
+
+test('work that pauses at any slice spoils neither its own answer nor that of another caller', () => {
+  const { trip } = makeOfflineTrip(...phone, ...leica(5)).subject;
+  const expected = suggest(trip, terrain);
+  expect(expected[0]).toMatchObject({ kind: 'clock', minutes: 300 });
+  const copy = () => ({ ...trip, items: { ...trip.items } });
+  function pauseAt(share, start, subject) {
+    const work = start(subject, terrain);
+    for (let left = [...start(copy(), terrain)].length * share; left >= 1; left -= 1) work.next();
+    return work;
+  }
+  const property = fc.property(fc.nat(100), (percent) => {
+    const subject = copy();
+    const building = pauseAt(percent / 100, buildRouteInSlices, subject);
+    expect(buildRoute(subject)).toBe(finish(building));
+    const suggesting = pauseAt(percent / 100, suggestInSlices, subject);
+    expect([suggest(subject, terrain), finish(suggesting)]).toEqual([expected, expected]);
+  });
+  fc.assert(property, { seed: 7, numRuns: 25 });
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 import { distanceKm, indexNearby } from '../geo/index.js';
-import { eachInSlices } from './slices.js';
+import { eachInSlices } from '../slices/index.js';
 
 const HOME_RADIUS_KM = 50;
 const AREA_CELL_DEGREES = 0.1;

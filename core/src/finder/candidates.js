@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { DAY_MS, dateOfDay } from '../time/index.js';
 import { passesThrough } from './places.js';
-import { eachInSlices, finish } from './slices.js';
+import { eachInSlices, finish } from '../slices/index.js';
 import { buildTimeline, roughTime } from './timeline.js';
 import { findTrips } from './trips.js';
 

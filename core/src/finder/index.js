@@ -5,4 +5,3 @@ export { createEntry } from './entries.js';
 export { measureLook } from './looks.js';
 export { placesVisited } from './places.js';
 export { findRivals, preselect } from './preselection.js';
-export { eachInSlices, finish } from './slices.js';

@@ -5,7 +5,7 @@ import { distanceKm } from '../geo/index.js';
 import { FLIGHT_ALTITUDE_M } from '../route/rules.js';
 import { titlePlaces } from '../route/title.js';
 import { groupIntoCells } from './areas.js';
-import { finish } from './slices.js';
+import { finish } from '../slices/index.js';
 
 const BORDER_CELL_DEGREES = 0.02;
 const TOWN_CELL_DEGREES = 0.1;

@@ -2,7 +2,7 @@ import { orderMoments } from '../route/moments.js';
 import { byInstant, countUpTo, putInOrder } from '../route/sorted.js';
 import { createTrip } from '../route/trip.js';
 import { DAY_MS, localDay } from '../time/index.js';
-import { eachInSlices } from './slices.js';
+import { eachInSlices, finish } from '../slices/index.js';
 
 const BATCH = 1000;
 // Clocks in two zones differ by up to 26 hours, so a photo's neighbours can be two dates away.
@@ -27,7 +27,7 @@ function orderBatch(dates, start, end) {
   const own = new Set(dates.slice(start, end).flat());
   const items = dates.slice(Math.max(0, start - CONTEXT_DAYS), end + CONTEXT_DAYS).flat();
   // An asset's id can be any text, so a list serves as the table.
-  return orderMoments({ ...createTrip({}), items }).filter(({ item }) => own.has(item));
+  return finish(orderMoments({ ...createTrip({}), items })).filter(({ item }) => own.has(item));
 }
 
 function* orderEntries(entries) {

@@ -4,7 +4,7 @@ import min from 'lodash/min.js';
 import partition from 'lodash/partition.js';
 import { distanceKm } from '../geo/index.js';
 import { learnHomes } from './homes.js';
-import { eachInSlices } from './slices.js';
+import { eachInSlices } from '../slices/index.js';
 
 const ENDING_SILENCE_DAYS = 3;
 // A trip outlasts this long without GPS, if it goes on in one region or a camera takes photos.

@@ -15,7 +15,7 @@ export { withLandmark, withPlaces } from './lookups.js';
 export { labelRoute, labelStop, nameNewStop } from './names.js';
 export { listCameras, nearestStopInTime, stopsByTime, stopsNear } from './queries.js';
 export { withLooks } from './looks.js';
-export { buildRoute } from './route.js';
+export { buildRoute, buildRouteInSlices } from './route.js';
 export * from './rules.js';
 export { findTitle } from './title.js';
 export { createTrip, TABLES, TRIP_FORMAT } from './trip.js';

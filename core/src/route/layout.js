@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { findCentroid, indexNearby } from '../geo/index.js';
+import { finish, mapInSlices, SHORT_SLICE } from '../slices/index.js';
 import { cluster, clusterLocated } from './clusters.js';
 import { orderExcursions } from './excursions.js';
 import { joinNearestStops } from './joining.js';
@@ -70,19 +71,22 @@ function inPhotoOrder(moments, photoOrder) {
   return moments.sort((a, b) => rankOf(a) - rankOf(b));
 }
 
-function layOut(trip) {
-  const moments = orderMoments(trip);
+function* layOut(trip) {
+  const moments = yield* orderMoments(trip);
+  yield;
   const stacks = stackMoments(trip, moments);
+  yield;
   const originals = matchCopies(stacks);
   if (stacks.length > 0) putInOrder(moments, byInstant);
   for (const moment of moments) moment.stopId = moment.assignment?.stopId ?? null;
   const located = moments.filter(isLocated);
   const splits = orderExcursions(located);
+  yield;
   clusterLocated(located);
 
-  const stops = Array.from(groupByStop(moments), ([id, members]) =>
-    makeStop(id, members, trip.keptStops[id]),
-  ).sort((a, b) => a.orderAt - b.orderAt);
+  const toStop = ([id, members]) => makeStop(id, members, trip.keptStops[id]);
+  const stops = yield* mapInSlices([...groupByStop(moments)], toStop, SHORT_SLICE);
+  stops.sort((a, b) => a.orderAt - b.orderAt);
 
   joinNearestStops(moments, stops, splits);
   followOriginals(originals);
@@ -100,13 +104,15 @@ const lastLayouts = new WeakMap();
  * The trip's moments, its stops in travel order, and its stacks. Cached until a table that it reads
  * changes.
  */
-export function layOutTrip(trip) {
+export function* layOutInSlices(trip) {
   const last = lastLayouts.get(trip.items);
   if (last && INPUTS.every((table) => last.trip[table] === trip[table])) return last.layout;
-  const layout = layOut(trip);
+  const layout = yield* layOut(trip);
   lastLayouts.set(trip.items, { trip, layout });
   return layout;
 }
+
+export const layOutTrip = (trip) => finish(layOutInSlices(trip));
 
 /**
  * Gives `edited` the layout of `trip`, after a change that is known to move nothing. A moment's

@@ -1,3 +1,4 @@
+import { mapInSlices } from '../slices/index.js';
 import { MINUTE_MS } from '../time/index.js';
 import { impossibleFixes } from './fixes.js';
 import { ignoreFutureTimes } from './futureTimes.js';
@@ -61,10 +62,11 @@ function inRoughOrder(items) {
 }
 
 /** The trip's items as moments, in time order. A moment is an item while it is being placed. */
-export function orderMoments(trip) {
-  const moments = inRoughOrder(trip.items).map((item) => makeMoment(item, trip));
+export function* orderMoments(trip) {
+  const moments = yield* mapInSlices(inRoughOrder(trip.items), (item) => makeMoment(item, trip));
   for (const moment of impossibleFixes(moments))
     if (!moment.assignment) locate(moment, trip, false);
+  yield;
   borrowZones(moments);
   return putInOrder(moments, byInstant);
 }

@@ -1,10 +1,11 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { withLegPaths } from '../paths/table.js';
+import { finish, mapInSlices, SHORT_SLICE } from '../slices/index.js';
 import { choosePhotos } from './bestPhotos.js';
 import { findCoverId } from './cover.js';
 import { buildCalendar } from './days.js';
-import { layOutTrip } from './layout.js';
+import { layOutInSlices } from './layout.js';
 import { buildLegs } from './legs.js';
 import { nameStops } from './names.js';
 import { MAX_BEST_PHOTOS } from './rules.js';
@@ -65,20 +66,22 @@ function placedStop(stop, order, place, day, photos) {
   };
 }
 
-function deriveRoute(trip) {
-  const layout = layOutTrip(trip);
+function* deriveRoute(trip) {
+  const layout = yield* layOutInSlices(trip);
+  yield;
   const places = nameStops(layout.stops, trip);
   const { days, startDate, endDate, dayCount } = buildCalendar(layout.stops);
-  const ordered = layout.moments.map((moment) => placedItem(moment, trip));
+  const ordered = yield* mapInSlices(layout.moments, (moment) => placedItem(moment, trip));
   const items = keyBy(ordered, 'id');
   for (const stackIds of rankStacks(layout.stacks, trip)) {
     items[stackIds[0]].stackIds = stackIds;
     for (const id of stackIds.slice(1)) items[id].sameShotAs = stackIds[0];
   }
-  const stops = layout.stops.map((stop, at) =>
-    placedStop(stop, at, places[at], days[at], listPhotos(stop, trip, items)),
-  );
+  const toStop = (stop, at) =>
+    placedStop(stop, at, places[at], days[at], listPhotos(stop, trip, items));
+  const stops = yield* mapInSlices(layout.stops, toStop, SHORT_SLICE);
   const { legs } = withLegPaths({ stops, legs: buildLegs(stops, trip.legModes) }, trip.paths);
+  yield;
   return {
     id: trip.id,
     ownerId: trip.ownerId,
@@ -102,12 +105,17 @@ function deriveRoute(trip) {
 
 const routes = new WeakMap();
 
+/** As `buildRoute`, for a screen that must go on drawing. */
+export function* buildRouteInSlices(trip) {
+  const route = routes.get(trip) ?? (yield* deriveRoute(trip));
+  // Another caller may have finished meanwhile.
+  if (!routes.has(trip)) routes.set(trip, route);
+  return routes.get(trip);
+}
+
 /**
  * Works out all that screens show of a trip. The same trip object always gives the same route.
  * @param {Trip} trip
  * @returns {Route}
  */
-export function buildRoute(trip) {
-  if (!routes.has(trip)) routes.set(trip, deriveRoute(trip));
-  return routes.get(trip);
-}
+export const buildRoute = (trip) => finish(buildRouteInSlices(trip));

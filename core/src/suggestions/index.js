@@ -1,4 +1,4 @@
 export { acceptingEdits, decliningEdit } from './answers.js';
 export { likelyShift } from './clocks/cameras.js';
-export { findLikelyModes, suggest } from './suggest.js';
+export { findLikelyModes, suggest, suggestInSlices } from './suggest.js';
 export { openTerrain } from './terrain.js';

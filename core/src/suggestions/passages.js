@@ -8,18 +8,20 @@ import { isLocated } from '../route/moments.js';
 import { buildRoute } from '../route/route.js';
 import { OPEN_SEA } from '../route/rules.js';
 import { makeStopRef } from '../route/stopRefs.js';
+import { mapInSlices, SHORT_SLICE } from '../slices/index.js';
 import { HOUR_MS, MINUTE_MS } from '../time/index.js';
 
 /**
  * The route's stops, each with its located moments in time order (`fixes`). Its `ref` is of those
  * alone, so that it still names the stop after a shifted clock has moved the other photos.
  */
-export function listVisits(trip) {
+export function* listVisits(trip) {
   const fixes = groupBy(layOutTrip(trip).moments.filter(isLocated), 'stopId');
-  return buildRoute(trip).stops.map((stop) => {
+  function toVisit(stop) {
     const own = fixes[stop.id] ?? [];
     return { ...stop, fixes: own, ref: own.length ? makeStopRef({ moments: own }) : stop.ref };
-  });
+  }
+  return yield* mapInSlices(buildRoute(trip).stops, toVisit, SHORT_SLICE);
 }
 
 /** The last photo before a leg and the first after it, of one member: two may have been apart. */
@@ -46,11 +48,11 @@ function measure({ left, reached }) {
  * stop, `gapKm` took `hours`. Waits count too, so `kmh` is the least that the speed can have been.
  * A leg without such photos has none of these. The server's word on the sea beats the terrain's.
  */
-export function listPassages(trip, visits, terrain) {
+export function* listPassages(trip, visits, terrain) {
   const isAtSea = (stop) =>
     !stop.isInFlight && (stop.landmass ?? terrain.landmassAt(stop)) === OPEN_SEA;
-  const atSea = visits.map(isAtSea);
-  return buildRoute(trip).legs.map((leg, order) => {
+  const atSea = yield* mapInSlices(visits, isAtSea, SHORT_SLICE);
+  function toPassage(leg, order) {
     const [from, to] = [visits[order], visits[order + 1]];
     const ends = findEnds(from, to);
     const isCharted = from.landmass !== null && to.landmass !== null;
@@ -67,5 +69,6 @@ export function listPassages(trip, visits, terrain) {
       endsAtSea: atSea[order + 1],
       crossesSea: isCharted ? leg.crossesSea : !terrain.hasLandRoute(from, to),
     };
-  });
+  }
+  return yield* mapInSlices(buildRoute(trip).legs, toPassage, SHORT_SLICE);
 }

@@ -1,5 +1,6 @@
 import { listCameras } from '../route/queries.js';
 import { buildRoute } from '../route/route.js';
+import { finish } from '../slices/index.js';
 import { suggestClocks } from './clocks/cameras.js';
 import { suggestMerges } from './merges.js';
 import { judgeModes, suggestModes } from './modes/modes.js';
@@ -34,11 +35,12 @@ function readRefusals(trip, route) {
 const legExams = new WeakMap();
 
 /** The trip's `visits`, its `passages` and the `verdicts` on their modes. */
-function examineLegs(trip, terrain) {
+function* examineLegs(trip, terrain) {
   if (legExams.get(trip)?.terrain !== terrain) {
-    const visits = listVisits(trip);
-    const passages = listPassages(trip, visits, terrain);
-    legExams.set(trip, { terrain, visits, passages, verdicts: judgeModes(passages, terrain) });
+    const visits = yield* listVisits(trip);
+    const passages = yield* listPassages(trip, visits, terrain);
+    const verdicts = yield* judgeModes(passages, terrain);
+    legExams.set(trip, { terrain, visits, passages, verdicts });
   }
   return legExams.get(trip);
 }
@@ -49,9 +51,9 @@ function examineLegs(trip, terrain) {
  * @param {import('../route/types.js').Trip} trip
  * @param {object} terrain From `openTerrain`.
  * @param {string} [userId] A buddy gets only those that a buddy may accept.
- * @returns {Suggestion[]}
+ * @returns {Generator<undefined, Suggestion[]>}
  */
-export function suggest(trip, terrain, userId = trip.ownerId) {
+export function* suggestInSlices(trip, terrain, userId = trip.ownerId) {
   const route = buildRoute(trip);
   const refused = readRefusals(trip, route);
   const isOwner = userId === trip.ownerId;
@@ -61,13 +63,15 @@ export function suggest(trip, terrain, userId = trip.ownerId) {
     ({ shiftMinutes, itemIds }) =>
       shiftMinutes === 0 && !itemIds.some((id) => refused.forItem('clock', id)),
   );
-  const clocks = suggestClocks(trip, unsettled);
+  yield;
+  const clocks = yield* suggestClocks(trip, unsettled);
   // Located photos with wrong times make stops and legs that never were.
   if (clocks.some(({ movesStops }) => movesStops)) return clocks.filter(isMine);
 
-  const { visits, passages, verdicts } = examineLegs(trip, terrain);
+  const { visits, passages, verdicts } = yield* examineLegs(trip, terrain);
   const isOpen = (kind) => (stop) => !refused.forStop(kind, stop);
   const merges = isOwner ? suggestMerges(trip, passages, verdicts, isOpen('merge')) : [];
+  yield;
   const doubtedIds = new Set(clocks.flatMap(({ itemIds }) => itemIds));
   const itemIds = route.trayItemIds.filter(
     (id) => isMine(trip.items[id]) && !doubtedIds.has(id) && !refused.forItem('tray', id),
@@ -84,12 +88,15 @@ export function suggest(trip, terrain, userId = trip.ownerId) {
   ];
 }
 
+/** As `suggestInSlices`, in one go. */
+export const suggest = (trip, terrain, userId) => finish(suggestInSlices(trip, terrain, userId));
+
 /**
  * For each leg, the mode that the evidence points to, or else the one that it has.
  * @param {import('../route/types.js').Trip} trip
  * @param {object} terrain From `openTerrain`.
  */
 export function findLikelyModes(trip, terrain) {
-  const { passages, verdicts } = examineLegs(trip, terrain);
+  const { passages, verdicts } = finish(examineLegs(trip, terrain));
   return verdicts.map((verdict, at) => verdict?.mode ?? passages[at].leg.mode);
 }

@@ -1,6 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { searchLibrary } from '#core/finder';
-import { runInTurns } from '../../utils/runInTurns';
+import { useInTurns } from '../common/useInTurns';
+
+const runSearch = (search) => searchLibrary(search.entries, search);
 
 /** The results of a search in what a scan has `found`. The last ones stay while it `isSearching`. */
 export function useCandidates(found, { place, range, gazetteer }) {
@@ -8,21 +10,12 @@ export function useCandidates(found, { place, range, gazetteer }) {
     () => found && gazetteer && { ...found, place, range, gazetteer },
     [found, place, range, gazetteer],
   );
-  const [answer, setAnswer] = useState(null);
+  const answer = useInTurns(runSearch, search);
 
-  useEffect(() => {
-    if (!search) return undefined;
-    const controller = new AbortController();
-    runInTurns(searchLibrary(search.entries, search), controller.signal).then(
-      (candidates) => controller.signal.aborted || setAnswer({ search, candidates }),
-    );
-    return () => controller.abort();
-  }, [search]);
-
-  const isShown = search && answer?.search.range === range;
+  const isShown = search && answer?.input.range === range;
   return {
-    candidates: isShown ? answer.candidates : [],
-    assets: answer?.search.assets,
-    isSearching: Boolean(search) && answer?.search !== search,
+    candidates: isShown ? answer.result : [],
+    assets: answer?.input.assets,
+    isSearching: Boolean(search) && answer?.input !== search,
   };
 }

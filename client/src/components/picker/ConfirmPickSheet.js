@@ -101,7 +101,7 @@ export function ConfirmPickSheet({ assets: picked, tripId, favoriteIds, isOneTri
         </Text>
         <Button
           label="Confirm"
-          busy={plan.isReading}
+          busy={plan.isPending}
           disabled={Boolean(refusal)}
           onPress={confirm}
           testID="confirm-pick"

@@ -1,4 +1,3 @@
-import attempt from 'lodash/attempt';
 import sumBy from 'lodash/sumBy';
 import throttle from 'lodash/throttle';
 import { useEffect, useMemo, useState } from 'react';
@@ -7,6 +6,7 @@ import { forecastTrip, surveyPick } from '../../services/finder/survey';
 import { useTargetTrip } from '../../stores/picks';
 import { useSession } from '../../stores/session';
 import { logError } from '../../utils/errors';
+import { useInTurns } from '../common/useInTurns';
 
 const PROGRESS_EVERY_MS = 100;
 
@@ -43,10 +43,14 @@ function listParts({ all, trips, rest, unreadable }, take, keepsRest) {
   return [...parts.slice(0, -1), [...parts.at(-1), ...unreadable]];
 }
 
-function forecastParts(parts, userId, trip) {
-  const forecasts = attempt(() => parts.map((assets) => forecastTrip(assets, userId, trip)));
-  if (forecasts instanceof Refusal) return { refusal: forecasts.message };
-  if (forecasts instanceof Error) throw forecasts;
+function* forecastParts({ parts, userId, trip }) {
+  const forecasts = [];
+  try {
+    for (const assets of parts) forecasts.push(yield* forecastTrip(assets, userId, trip));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: error.message };
+  }
   return {
     added: forecasts.flatMap(({ added }) => added),
     repeatCount: sumBy(forecasts, 'repeatCount'),
@@ -58,6 +62,7 @@ function forecastParts(parts, userId, trip) {
 /**
  * What Confirm would do with a pick. `take` is 'all' (as one trip), 'each' (as its own) or the id of
  * the one trip to take. `isOneTrip` says that the user has already put these photos together.
+ * The plan `isPending` until it tells of the parts that are now chosen.
  */
 export function usePickPlan(assets, { tripId, isOneTrip }) {
   const { survey, isReading, done } = useSurvey(assets);
@@ -67,11 +72,16 @@ export function usePickPlan(assets, { tripId, isOneTrip }) {
   const [keepsRest, setKeepsRest] = useState(true);
   const take = chosen ?? (survey?.areFarApart && !tripId && !isOneTrip ? 'each' : 'all');
 
-  const outlook = useMemo(() => {
-    if (!survey) return { parts: [assets], added: assets };
-    const parts = listParts(survey, take, keepsRest);
-    return { parts, ...forecastParts(parts, userId, trip) };
-  }, [assets, survey, take, keepsRest, userId, trip]);
+  const parts = useMemo(
+    () => survey && listParts(survey, take, keepsRest),
+    [survey, take, keepsRest],
+  );
+  const input = useMemo(() => parts && { parts, userId, trip }, [parts, userId, trip]);
+  const forecast = useInTurns(forecastParts, input);
+  const isPending = isReading || Boolean(parts && parts !== forecast?.input.parts);
+  const outlook = forecast
+    ? { survey, parts: forecast.input.parts, ...forecast.result }
+    : { parts: [assets], added: assets, isReading: isPending };
 
-  return { ...outlook, survey, isReading, done, take, setTake, keepsRest, setKeepsRest };
+  return { ...outlook, isPending, done, take, setTake, keepsRest, setKeepsRest };
 }

@@ -10,7 +10,7 @@ import { describeSuggestion } from './wording';
 
 const PREVIEWS = 3;
 
-export function SuggestionCard({ route, suggestion, onAccept, onDecline }) {
+export function SuggestionCard({ route, suggestion, disabled, onAccept, onDecline }) {
   const { icon, title, lines } = describeSuggestion(suggestion);
   const previewIds = [...new Set(suggestion.itemIds)].filter((id) => route.items[id]);
   return (
@@ -30,6 +30,7 @@ export function SuggestionCard({ route, suggestion, onAccept, onDecline }) {
               label="No"
               aria-label={`No: ${title}`}
               style={styles.answer}
+              disabled={disabled}
               onPress={onDecline}
             />
             <Chip
@@ -37,6 +38,7 @@ export function SuggestionCard({ route, suggestion, onAccept, onDecline }) {
               aria-label={`Accept: ${title}`}
               icon="checkmark"
               style={styles.answer}
+              disabled={disabled}
               onPress={onAccept}
             />
           </View>
@@ -49,6 +51,7 @@ export function SuggestionCard({ route, suggestion, onAccept, onDecline }) {
 SuggestionCard.propTypes = {
   route: routeShape.isRequired,
   suggestion: PropTypes.object.isRequired,
+  disabled: PropTypes.bool,
   onAccept: PropTypes.func.isRequired,
   onDecline: PropTypes.func.isRequired,
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { acceptingEdits, decliningEdit } from '#core/suggestions';
 import { formatCount } from '../../utils/format';
@@ -8,13 +9,21 @@ import { toBatch } from '../editor/useUndoableEdits';
 import { SuggestionCard } from './SuggestionCard';
 
 export function SuggestionsSheet({ editor }) {
-  const { route, suggestions } = editor;
+  const { trip, route, suggestions } = editor;
+  // A large trip's next suggestions take a moment, in which none may be answered twice.
+  const [answered, setAnswered] = useState(null);
+  const isOutdated = answered?.suggestions === suggestions && answered.trip !== trip;
   // A split makes a second trip, which Undo cannot take back, so it asks by itself.
   const undoable = suggestions.filter(({ kind }) => kind !== 'split');
 
+  function answer(edit, notice) {
+    setAnswered({ suggestions, trip });
+    editor.editWithUndo(edit, notice);
+  }
+
   function accept(accepted) {
     const notice = `${formatCount(accepted.length, 'thing')} put right.`;
-    editor.editWithUndo(toBatch(acceptingEdits(accepted)), notice);
+    answer(toBatch(acceptingEdits(accepted)), notice);
   }
 
   const acceptOne = (suggestion) =>
@@ -34,14 +43,16 @@ export function SuggestionsSheet({ editor }) {
           <SuggestionCard
             route={route}
             suggestion={item}
+            disabled={isOutdated}
             onAccept={() => acceptOne(item)}
-            onDecline={() => editor.editWithUndo(decliningEdit(item), 'Left as it is.')}
+            onDecline={() => answer(decliningEdit(item), 'Left as it is.')}
           />
         )}
       />
       {undoable.length > 1 ? (
         <Button
           label={undoable.length === suggestions.length ? 'Accept all' : 'Accept all but the split'}
+          disabled={isOutdated}
           onPress={() => accept(undoable)}
           testID="accept-all"
         />

@@ -1,4 +1,5 @@
-import { createEntry, eachInSlices } from '#core/finder';
+import { createEntry } from '#core/finder';
+import { eachInSlices } from '#core/slices';
 import { DAY_MS } from '#core/time';
 import { runInTurns } from '../../utils/runInTurns';
 import { listAssets, readAssets } from '../device/library';

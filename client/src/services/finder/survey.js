@@ -1,20 +1,21 @@
 // What Confirm tells about a pick, all of it worked out on this device.
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
-import { createEntry, dividePick, eachInSlices, placesVisited } from '#core/finder';
-import { applyEdit, buildRoute, createItem, createTrip } from '#core/route';
+import { createEntry, dividePick, placesVisited } from '#core/finder';
+import { applyEdit, buildRouteInSlices, createItem, createTrip } from '#core/route';
+import { eachInSlices } from '#core/slices';
 import { runInTurns } from '../../utils/runInTurns';
 import { readAssets } from '../device/library';
 import { loadDevicePlaces } from '../places';
 
 /** Moves each of the `rest` that is a copy of a trip's photo to that trip, and returns the others. */
-function reuniteCopies(trips, rest) {
+function* reuniteCopies(trips, rest) {
   const placed = trips.flatMap((trip) => trip.assets.map(({ item }) => ({ item, trip })));
   const items = keyBy(
     [...placed, ...rest].map(({ item }) => item),
     'id',
   );
-  const route = buildRoute({ ...createTrip({}), items });
+  const route = yield* buildRouteInSlices({ ...createTrip({}), items });
   const findShot = ({ id }) => route.items[id].sameShotAs ?? id;
   const tripsByShot = new Map(placed.map(({ item, trip }) => [findShot(item), trip]));
   const [copies, others] = partition(rest, ({ item }) => tripsByShot.has(findShot(item)));
@@ -45,7 +46,7 @@ function* divideAssets(assets, gazetteer) {
   }
   const unreadable = all.filter(({ item }) => !item);
   const hasChoice = trips.length >= (division.hasHome ? 1 : 2);
-  const rest = hasChoice ? reuniteCopies(trips, toAssets(division.rest)) : [];
+  const rest = hasChoice ? yield* reuniteCopies(trips, toAssets(division.rest)) : [];
   return { ...division, hasChoice, all, trips, rest, unreadable };
 }
 
@@ -69,10 +70,10 @@ export async function surveyPick(assets, { onProgress, signal }) {
  * What would become of surveyed assets in a trip, or without one in a new trip: those that it lacks
  * (`added`), how many of them would wait in the tray, and the `route`. Throws the edit's `Refusal`.
  */
-export function forecastTrip(assets, userId, trip = createTrip({ ownerId: userId })) {
+export function* forecastTrip(assets, userId, trip = createTrip({ ownerId: userId })) {
   const readable = assets.filter(({ item }) => item);
   const items = readable.map(({ item }) => item);
-  const route = buildRoute(applyEdit(trip, { type: 'addItems', items }, userId));
+  const route = yield* buildRouteInSlices(applyEdit(trip, { type: 'addItems', items }, userId));
   const added = readable.filter(({ item }) => route.items[item.id]);
   // The tray shows one picture of a stack.
   const waits = ({ stopId, sameShotAs }) => !stopId && !sameShotAs;

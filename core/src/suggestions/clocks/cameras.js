@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import memoize from 'lodash/memoize.js';
 import { ownInstant } from '../../route/instants.js';
 import { layOutTrip } from '../../route/layout.js';
 import { byInstant, byWallClock, nearestBy, putInOrder } from '../../route/sorted.js';
 import { cameraKey } from '../../route/trip.js';
+import { finish, mapInSlices } from '../../slices/index.js';
 import { MINUTE_MS, wallClockAt } from '../../time/index.js';
 import { spread } from '../runs.js';
 import { fitClock } from './fit.js';
@@ -38,25 +38,35 @@ function readClock(item, fixes) {
   return { id: item.id, wallClock, position };
 }
 
+/** Remembers a generator's result for each key. Work that is broken off leaves nothing behind. */
+function memoizeWork(work) {
+  const results = new Map();
+  return function* (key) {
+    if (!results.has(key)) results.set(key, yield* work(key));
+    return results.get(key);
+  };
+}
+
 function examineClocks(trip) {
   const dated = layOutTrip(trip).moments.filter(
     ({ item }) => (item.wallClock ?? item.utc) !== null,
   );
   const cameras = groupBy(dated, ({ item }) => cameraKey(item));
   const ranks = mapValues(cameras, rankClock);
-  const witnessesAbove = memoize((rank) => {
+  const witnessesAbove = memoizeWork(function* (rank) {
     const moments = dated.filter((each) => isFix(each) && ranks[cameraKey(each.item)] > rank);
-    const fixes = putInOrder(moments, byInstant).map(toWitness);
-    return { fixes, timeline: fixes.length && buildTimeline(putInOrder([...fixes], byWallClock)) };
+    const fixes = yield* mapInSlices(putInOrder(moments, byInstant), toWitness);
+    const timeline = fixes.length && (yield* buildTimeline(putInOrder([...fixes], byWallClock)));
+    return { fixes, timeline };
   });
 
-  return memoize((key) => {
+  return memoizeWork(function* (key) {
     // Files that name no camera come from many.
     if (!cameras[key]?.[0].item.camera || ranks[key] === Infinity) return null;
-    const { fixes, timeline } = witnessesAbove(ranks[key]);
+    const { fixes, timeline } = yield* witnessesAbove(ranks[key]);
     if (fixes.length === 0) return null;
-    const photos = cameras[key].map(({ item }) => readClock(item, fixes));
-    const minutes = fitClock(putInOrder(photos, byWallClock), timeline);
+    const photos = yield* mapInSlices(cameras[key], ({ item }) => readClock(item, fixes));
+    const minutes = yield* fitClock(putInOrder(photos, byWallClock), timeline);
     if (minutes === null) return null;
     const isTogether = ({ wallClock }) => {
       const shifted = wallClock + minutes * MINUTE_MS;
@@ -84,16 +94,17 @@ function findClockError(trip, key) {
  * @param {string} key The `key` of one of `listCameras`.
  */
 export function likelyShift(trip, key) {
-  const minutes = findClockError(trip, key)?.minutes ?? null;
+  const minutes = finish(findClockError(trip, key))?.minutes ?? null;
   return minutes === trip.clockShifts[key] ? null : minutes;
 }
 
 /** A suggestion for each of `cameras` whose clock seems wrong. */
-export function suggestClocks(trip, cameras) {
-  return cameras.flatMap(({ key, addedBy, camera }) => {
-    const error = findClockError(trip, key);
-    if (!error) return [];
-    const { minutes, photos, togetherCount } = error;
+export function* suggestClocks(trip, cameras) {
+  const errors = [];
+  for (const { key } of cameras) errors.push(yield* findClockError(trip, key));
+  return cameras.flatMap(({ key, addedBy, camera }, at) => {
+    if (!errors[at]) return [];
+    const { minutes, photos, togetherCount } = errors[at];
     const itemIds = photos.map(({ id }) => id);
     const share = togetherCount === photos.length ? 'all' : `${togetherCount} of`;
     return {

@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { distanceKm } from '../../geo/index.js';
+import { eachInSlices } from '../../slices/index.js';
 import { MINUTE_MS } from '../../time/index.js';
 import { findRuns, spread } from '../runs.js';
 import { busynessAt, SHARE_ALONE, SLOT_MS, SLOTS_PER_DAY } from './timeline.js';
@@ -97,22 +98,23 @@ function rateShot({ slot, position }, { odds, nearest, locate }) {
 }
 
 /** The logarithm of each shift's chance. A long trip has a million pairs of a shift and a shot. */
-function scoreShifts(shifts, shots, timeline) {
+function* scoreShifts(shifts, shots, timeline) {
   const scores = shifts.map((minutes) => Math.log(findPrior(minutes, timeline.days.length)));
-  for (const shot of shots) {
+  function add(shot) {
     const rate = rateShot(shot, timeline);
     for (let at = 0; at < shifts.length; at++)
       scores[at] += shot.weight * Math.log(rate(shifts[at]));
   }
+  yield* eachInSlices(shots, add, 1);
   return scores;
 }
 
 /** The shifts worth weighing: next to none, and those that put the middle shot on the timeline. */
-function listShifts(shots, timeline) {
+function* listShifts(shots, timeline) {
   const middle = shots[shots.length >> 1].slot;
   let shifts = timeline.slots.map((slot) => (slot - middle) * SLOT_MINUTES);
   if (shots.length > SIFTING.shots && shifts.length > SIFTING.kept) {
-    const rough = scoreShifts(shifts, spread(shots, SIFTING.shots), timeline);
+    const rough = yield* scoreShifts(shifts, spread(shots, SIFTING.shots), timeline);
     const bar = new Float64Array(rough).sort()[rough.length - SIFTING.kept];
     shifts = shifts.filter((_, at) => rough[at] >= bar);
   }
@@ -125,16 +127,14 @@ function listShifts(shots, timeline) {
  * @param {{ wallClock: number, position: ?object }[]} photos The camera's, by local time.
  * @param {object} timeline From `buildTimeline`.
  */
-export function fitClock(photos, timeline) {
+export function* fitClock(photos, timeline) {
   const { witnesses, locate } = timeline;
   const shots = sampleShots(photos);
   if (shots.length < SHOTS.fewest) return null;
 
-  const shifts = listShifts(shots, timeline);
-  const fits = scoreShifts(shifts, shots, timeline).map((score, at) => ({
-    minutes: shifts[at],
-    score,
-  }));
+  const shifts = yield* listShifts(shots, timeline);
+  const scores = yield* scoreShifts(shifts, shots, timeline);
+  const fits = scores.map((score, at) => ({ minutes: shifts[at], score }));
   const best = maxBy(fits, 'score');
   if (Math.abs(best.minutes) < SMALLEST_MINUTES) return null;
 

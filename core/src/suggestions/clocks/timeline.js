@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { distanceKm } from '../../geo/index.js';
 import { STOP_RADIUS_KM } from '../../route/rules.js';
+import { mapInSlices } from '../../slices/index.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/index.js';
 
 export const SLOT_MS = 5 * MINUTE_MS;
@@ -48,13 +49,13 @@ const isStay = (before, after) =>
  * and its `odds`: how much likelier than the mean it is to have a photo taken alongside.
  * @param {{ wallClock: number, lat: number, lon: number }[]} witnesses By local time.
  */
-export function buildTimeline(witnesses) {
+export function* buildTimeline(witnesses) {
   const days = uniq(witnesses.map(({ wallClock }) => Math.floor(wallClock / DAY_MS)));
   const slots = flatMap(days, (day) => range(day * SLOTS_PER_DAY, (day + 1) * SLOTS_PER_DAY));
   const weights = HABITS.map(() => new Float32Array(slots.length));
   let next = 0;
   let isStaying = false;
-  const nearest = slots.map((slot, at) => {
+  const nearest = yield* mapInSlices(slots, (slot, at) => {
     const time = slot * SLOT_MS;
     const passed = next;
     while (next < witnesses.length && witnesses[next].wallClock <= time) next += 1;

@@ -1,5 +1,6 @@
 // Ferries and cruises.
 import meanBy from 'lodash/meanBy.js';
+import { eachInSlices, mapInSlices, SHORT_SLICE } from '../../slices/index.js';
 import { DAY_MS, HOUR_MS, wallClockAt } from '../../time/index.js';
 import { findRuns } from '../runs.js';
 import { speedWords } from './words.js';
@@ -93,8 +94,10 @@ const isNightBetweenPorts = (passage, terrain) =>
   [passage.from, passage.to].every((stop) => terrain.isNearCoast(stop, CRUISE.portKm));
 
 /** Nights in a row that each end in another port, with only days ashore between them. */
-function findCruiseNights(passages, terrain) {
-  const nights = new Set(passages.filter((passage) => isNightBetweenPorts(passage, terrain)));
+function* findCruiseNights(passages, terrain) {
+  const nights = new Set();
+  const note = (passage) => isNightBetweenPorts(passage, terrain) && nights.add(passage);
+  yield* eachInSlices(passages, note, SHORT_SLICE);
   const isDayAshore = ({ km, from, to }) => km <= CRUISE.excursionKm && from.date === to.date;
   const isAtSea = ({ leavesAtSea, endsAtSea }) => leavesAtSea || endsAtSea;
   return findRuns(
@@ -111,13 +114,15 @@ function findCruiseNights(passages, terrain) {
 }
 
 /** The legs that were sailed, each as `[passage, mode, evidence]`. */
-export function findSailings(passages, terrain) {
+export function* findSailings(passages, terrain) {
   const judge = (passage) =>
     passage.leavesAtSea || passage.endsAtSea
       ? judgePhotosAtSea(passage, passages, terrain)
       : judgeCrossing(passage, terrain);
+  const judged = yield* mapInSlices(passages, (each) => [each, 'boat', judge(each)], SHORT_SLICE);
+  const nights = yield* findCruiseNights(passages, terrain);
   return [
-    ...findCruiseNights(passages, terrain).map((each) => [each, 'boat', 'a new port each morning']),
-    ...passages.map((each) => [each, 'boat', judge(each)]).filter(([, , evidence]) => evidence),
+    ...nights.map((each) => [each, 'boat', 'a new port each morning']),
+    ...judged.filter(([, , evidence]) => evidence),
   ];
 }

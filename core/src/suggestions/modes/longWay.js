@@ -1,6 +1,7 @@
 // Fast trains, long drives and short flights. Speeds are as the crow flies.
 import { distanceKm } from '../../geo/index.js';
 import { FLY_ABOVE_KM } from '../../route/rules.js';
+import { mapInSlices, SHORT_SLICE } from '../../slices/index.js';
 import { MINUTE_MS } from '../../time/index.js';
 import { findRuns } from '../runs.js';
 import { progressWords, speedWords } from './words.js';
@@ -100,10 +101,11 @@ function judgeDrive(passage, passages, terrain) {
 }
 
 /** The long legs whose mode the photos give away, each as `[passage, mode, evidence]`. */
-export function findLongJourneys(passages, terrain) {
-  const judged = passages.flatMap((passage) => [
+export function* findLongJourneys(passages, terrain) {
+  const judge = (passage) => [
     [passage, 'plane', judgeFlight(passage, terrain)],
     [passage, 'car', judgeDrive(passage, passages, terrain)],
-  ]);
+  ];
+  const judged = (yield* mapInSlices(passages, judge, SHORT_SLICE)).flat();
   return [...findTrains(passages, terrain), ...judged.filter(([, , evidence]) => evidence)];
 }

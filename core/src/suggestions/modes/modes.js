@@ -7,12 +7,15 @@ import { findWalksAndRides } from './ownPower.js';
 const isOpen = ({ isChosen, isInFlight, km }) => !isChosen && !isInFlight && km > SAME_PLACE_KM;
 
 /** For each leg, the `{ mode, evidence }` that the photos point to, or null. */
-export function judgeModes(passages, terrain) {
+export function* judgeModes(passages, terrain) {
   const verdicts = passages.map(() => null);
-  for (const find of [findSailings, findLongJourneys, findWalksAndRides]) {
-    for (const [passage, mode, evidence] of find(passages, terrain)) {
-      if (isOpen(passage)) verdicts[passage.order] ??= { mode, evidence };
-    }
+  const findings = [
+    ...(yield* findSailings(passages, terrain)),
+    ...(yield* findLongJourneys(passages, terrain)),
+    ...findWalksAndRides(passages),
+  ];
+  for (const [passage, mode, evidence] of findings) {
+    if (isOpen(passage)) verdicts[passage.order] ??= { mode, evidence };
   }
   return verdicts;
 }
