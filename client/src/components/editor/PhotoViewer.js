@@ -88,7 +88,6 @@ export function PhotoViewer({ editor, itemId, isVersion }) {
         </GestureDetector>
         <View style={styles.caption}>
           <View style={styles.words}>
-            {' '}
             <Text style={styles.placement}>{placementWords(item)}</Text>
             <Text style={styles.detail}>
               {[takenWords(route, item), item.camera].filter(Boolean).join(' · ')}
