@@ -56,7 +56,7 @@ test('the map pans, zooms and comes back to the route', async ({ page }) => {
 
   await dragMap(page, start, { x: 60, y: 40 });
   await expect.poll(async () => (await placeOf(page, 'pin-2')).x).toBeGreaterThan(start.x + 45);
-  await expect(page.getByTestId('pin-2')).not.toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByTestId('pin-2')).toHaveAttribute('aria-pressed', 'false');
   await button(page, 'Show the whole route').click();
   await expect.poll(() => placeOf(page, 'pin-2')).toEqual(start);
 

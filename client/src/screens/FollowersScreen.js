@@ -25,10 +25,10 @@ function ApprovalRow({ isOn }) {
       detail={isOn ? 'People must ask to follow you.' : 'Anyone with an account can follow you.'}
       trailing={
         // The whole row is the control.
-        <View aria-hidden style={styles.inert}>
+        <View aria-hidden inert style={styles.inert}>
           <Switch
             value={isOn}
-            trackColor={{ true: colors.primary }}
+            trackColor={{ true: colors.primary, false: colors.secondary }}
             activeThumbColor={colors.surface}
           />
         </View>

@@ -117,6 +117,10 @@ export const pageStyles = StyleSheet.create({
   },
 });
 
+export const progressBarStyles = StyleSheet.create({
+  track: { alignSelf: 'stretch', borderRadius: 3, height: 6 },
+});
+
 export const remoteStateStyles = StyleSheet.create({
   loading: { flex: 1, padding: space.xl },
 });

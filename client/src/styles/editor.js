@@ -164,7 +164,6 @@ export const tripHeadingStyles = StyleSheet.create({
 export const uploadStatusStyles = StyleSheet.create({
   status: { gap: space.xs },
   progress: { gap: space.xs, paddingVertical: space.xs },
-  bar: { borderRadius: 2, height: 4, overflow: 'hidden' },
   failure: row,
   failureText: { ...text.label, color: colors.error, flex: 1 },
 });

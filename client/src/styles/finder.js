@@ -42,8 +42,8 @@ export const datesSheetStyles = StyleSheet.create({
   monthBar: { ...row, justifyContent: 'space-between' },
   // Room for six weeks, so that the arrows stay put from month to month.
   calendar: { minHeight: 6 * TOUCH_SIZE + 36, paddingLeft: 0, paddingRight: 0 },
-  hidden: { display: 'none' },
-  weekday: { ...text.secondary, flex: 1, marginBottom: space.xs, textAlign: 'center' },
+  weekdays: { ...row, marginVertical: space.xs },
+  weekday: { ...text.secondary, flex: 1, textAlign: 'center' },
 });
 
 export const leftOutListStyles = StyleSheet.create({
@@ -92,6 +92,4 @@ export const tripSearchStyles = StyleSheet.create({
 export const workBarStyles = StyleSheet.create({
   bar: { ...page.footer, ...row },
   words: { flex: 1, gap: space.sm },
-  track: { height: 6 },
-  progress: { borderRadius: 3, height: 6 },
 });

@@ -111,6 +111,4 @@ export const pickerBarStyles = StyleSheet.create({
 
 export const readingProgressStyles = StyleSheet.create({
   centre: { ...centred, flex: 1, gap: space.md, padding: space.xl },
-  track: { alignSelf: 'stretch', height: 6 },
-  bar: { borderRadius: 3, height: 6 },
 });

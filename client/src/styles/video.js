@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { centred, colors, radius, row, space, TOUCH_SIZE } from '../theme';
 
 export const exportControlsStyles = StyleSheet.create({
-  track: { borderRadius: 4, height: 8 },
   failure: { color: colors.error },
 });
 

@@ -35,6 +35,7 @@ export function BuildProgress({ tripNumber, tripCount, onCancel }) {
       <View
         accessible
         role="progressbar"
+        aria-label="Building"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}

@@ -5,13 +5,14 @@ import { layerStyles as styles } from '../../styles/common';
 
 /**
  * The app, or with `overlayId` an overlay. A phone ignores `aria-modal`, so every layer but the top
- * one hides itself from VoiceOver and TalkBack.
+ * one hides itself from VoiceOver and TalkBack, and in a browser from the Tab key too.
  */
 export function Layer({ overlayId, ...rest }) {
   const isCovered = useOverlays(({ ids }) => ids[ids.length - 1] !== overlayId);
   return (
     <View
       collapsable={false}
+      inert={isCovered}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       style={styles.layer}

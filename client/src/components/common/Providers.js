@@ -49,7 +49,7 @@ export function Providers({ children }) {
       <SafeAreaProvider>
         <ErrorBoundary label="Try again">
           <PaperProvider theme={paperTheme} settings={paperSettings}>
-            <Layer>{children}</Layer>
+            <Layer role="main">{children}</Layer>
             <NoticeBar />
           </PaperProvider>
         </ErrorBoundary>

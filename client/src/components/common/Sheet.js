@@ -19,7 +19,7 @@ export function Sheet({ title, isTall, onClose, children, testID }) {
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <Pressable aria-hidden style={styles.scrim} onPress={guardPress(onClose)} />
+        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={guardPress(onClose)} />
         <Animated.View
           role="dialog"
           aria-modal

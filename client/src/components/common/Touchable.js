@@ -7,10 +7,13 @@ import { guardPress } from './doubleTap';
  * A button without a look of its own, which dims while it is pressed. A double tap presses it once,
  * unless it is a checkbox or `repeats`, as Next and Zoom in do.
  */
-export function Touchable({ style, onPress, role = 'button', repeats, ...rest }) {
+export function Touchable({ style, onPress, role = 'button', repeats, isSelected, ...rest }) {
   return (
     <Pressable
       role={role}
+      // A phone calls such a button selected, and a browser pressed.
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
       style={(state) => [style, state.pressed && pressed]}
       onPress={guardPress(onPress, repeats || role === 'checkbox')}
       {...rest}
@@ -23,4 +26,5 @@ Touchable.propTypes = {
   onPress: PropTypes.func,
   role: PropTypes.string,
   repeats: PropTypes.bool,
+  isSelected: PropTypes.bool,
 };

@@ -13,7 +13,17 @@ const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
  * A row with a handle that drags it up or down. `onDrag` and `onDrop` get the number of rows moved;
  * `shift` moves this row aside by a row while another one passes.
  */
-export function DraggableRow({ height, label, shift, isLifted, onDrag, onDrop, children, testID }) {
+export function DraggableRow({
+  height,
+  place,
+  count,
+  shift,
+  isLifted,
+  onDrag,
+  onDrop,
+  children,
+  testID,
+}) {
   const [dragged] = useState(() => new Animated.Value(0));
   const rowsMoved = (event) => Math.round(event.translationY / height);
   const drag = Gesture.Pan()
@@ -43,7 +53,11 @@ export function DraggableRow({ height, label, shift, isLifted, onDrag, onDrop, c
           accessible
           // VoiceOver does not take `role="slider"` for something to swipe up and down.
           accessibilityRole="adjustable"
-          aria-label={label}
+          aria-label={`Reorder photo ${place}`}
+          aria-valuemin={1}
+          aria-valuemax={count}
+          aria-valuenow={place}
+          aria-valuetext={`${place} of ${count}`}
           accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={(event) => onDrop(STEPS[event.nativeEvent.actionName])}
           collapsable={false}
@@ -59,7 +73,8 @@ export function DraggableRow({ height, label, shift, isLifted, onDrag, onDrop, c
 
 DraggableRow.propTypes = {
   height: PropTypes.number.isRequired,
-  label: PropTypes.string.isRequired,
+  place: PropTypes.number.isRequired,
+  count: PropTypes.number.isRequired,
   shift: PropTypes.number.isRequired,
   isLifted: PropTypes.bool,
   onDrag: PropTypes.func.isRequired,

@@ -42,7 +42,8 @@ export function PhotosSheet({ editor, stopId }) {
     return (
       <DraggableRow
         height={PHOTO_ROW_HEIGHT}
-        label={`Reorder photo ${index + 1}`}
+        place={index + 1}
+        count={stop.shotIds.length}
         shift={countRowsMoved(index, drag)}
         isLifted={drag.from === index}
         onDrag={(rowsMoved) => {

@@ -12,7 +12,7 @@ export function CalendarDay({ date, marking, state, onPress }) {
     <Touchable
       repeats
       aria-label={formatDate(date.dateString, 'd MMMM yyyy')}
-      aria-selected={Boolean(marking)}
+      isSelected={Boolean(marking)}
       disabled={isDisabled}
       style={[styles.day, marking && styles.inside, marking?.isEnd && styles.end]}
       onPress={() => onPress(date)}

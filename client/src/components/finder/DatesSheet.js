@@ -8,6 +8,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { ScrollView, Text, View } from 'react-native';
+// The package's index would bring its agenda and timeline too.
 import Calendar from 'react-native-calendars/src/calendar';
 import { datesSheetStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
@@ -17,13 +18,23 @@ import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { CalendarDay } from './CalendarDay';
-// The package's index would bring its agenda and timeline too.
 
 const FIRST_YEAR = 1990;
-const CALENDAR_THEME = {
-  weekVerticalMargin: 0,
-  'stylesheet.calendar.header': { header: styles.hidden, dayHeader: styles.weekday },
-};
+const CALENDAR_THEME = { weekVerticalMargin: 0 };
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** To a screen reader, the calendar's own header is a slider without a name. */
+function Weekdays() {
+  return (
+    <View style={styles.weekdays} aria-hidden>
+      {WEEKDAYS.map((day) => (
+        <Text key={day} style={styles.weekday} numberOfLines={1} adjustsFontSizeToFit>
+          {day}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 const isoDate = (date) => format(date, 'yyyy-MM-dd');
 
@@ -98,6 +109,7 @@ export function DatesSheet({ range: given, onChoose, onClose }) {
           initialDate={isoDate(month)}
           maxDate={isoDate(today)}
           markedDates={markDays(month, range)}
+          customHeader={Weekdays}
           dayComponent={CalendarDay}
           onDayPress={tap}
           firstDay={1}

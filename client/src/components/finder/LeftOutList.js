@@ -41,7 +41,7 @@ export function LeftOutList({ leftOut, showAsset, selectedIds, onChoose }) {
         detail={describeAsset(showAsset(entry), reason)}
         trailing={
           // The whole row is the control.
-          <View aria-hidden style={styles.inert}>
+          <View aria-hidden inert style={styles.inert}>
             <Checkbox value={isSelected} color={colors.primary} style={styles.checkbox} />
           </View>
         }

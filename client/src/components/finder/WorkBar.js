@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { workBarStyles as styles } from '../../styles/finder';
 import { text } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Button } from '../common/Button';
+import { ProgressBar } from '../common/ProgressBar';
 
 /** Work that is under way, with the one button that ends it early. */
 export function WorkBar({ doing, done, total, action, onPress }) {
@@ -13,9 +13,7 @@ export function WorkBar({ doing, done, total, action, onPress }) {
     <View style={styles.bar} testID="finder-progress">
       <View style={styles.words}>
         <Text style={text.label}>{doing + count}</Text>
-        <View style={styles.track}>
-          <ProgressBar animatedValue={total > 0 ? done / total : 0} style={styles.progress} />
-        </View>
+        <ProgressBar label={doing} progress={total > 0 ? done / total : 0} />
       </View>
       <Button kind="text" label={action} onPress={onPress} />
     </View>

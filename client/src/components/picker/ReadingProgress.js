@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { readingProgressStyles as styles } from '../../styles/picker';
 import { text } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/format';
+import { ProgressBar } from '../common/ProgressBar';
 
 export function ReadingProgress({ done, total }) {
   return (
@@ -11,9 +11,7 @@ export function ReadingProgress({ done, total }) {
       <Text style={text.heading}>
         Reading {formatNumber(done)} of {formatCount(total, 'file')}
       </Text>
-      <View style={styles.track}>
-        <ProgressBar animatedValue={done / total} style={styles.bar} />
-      </View>
+      <ProgressBar label="Reading files" progress={done / total} />
       <Text style={text.secondary}>On this device. Nothing is being uploaded.</Text>
     </View>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { FlatList, Text, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useNetwork } from '../../stores/network';
 import { editTrip } from '../../stores/trips';
 import { retryUploads, useUploads } from '../../stores/uploads';
@@ -10,6 +9,7 @@ import { formatCount, formatNumber } from '../../utils/format';
 import { routeShape } from '../../utils/shapes';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ProgressBar } from '../common/ProgressBar';
 import { PHOTO_LIST, PhotoRow } from '../editor/PhotoRow';
 
 /** How far this device's uploads are, and what to do about those that failed. */
@@ -39,9 +39,7 @@ export function UploadStatus({ route }) {
           {isOnline && delay ? (
             <Text style={text.secondary}>{delay} The app keeps trying.</Text>
           ) : null}
-          <View style={styles.bar}>
-            <ProgressBar animatedValue={done / total} aria-label="Upload progress" />
-          </View>
+          <ProgressBar label="Upload progress" progress={done / total} />
         </View>
       )}
       {failedItemIds.length > 0 && (

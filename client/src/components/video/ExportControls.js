@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { Text } from 'react-native';
 import { exportControlsStyles as styles } from '../../styles/video';
 import { text } from '../../theme';
 import { Button } from '../common/Button';
+import { ProgressBar } from '../common/ProgressBar';
 import { ShareButtons } from '../studio/ShareButtons';
 import { leftOutNote } from './Preview';
 
@@ -16,9 +16,7 @@ export function ExportControls({ project, title, progress, onExport, onCancel, o
         <Text style={text.heading} testID="export-progress">
           Exporting… {Math.round(progress * 100)}%
         </Text>
-        <View style={styles.track}>
-          <ProgressBar animatedValue={progress} style={styles.track} aria-label="Export" />
-        </View>
+        <ProgressBar label="Export" progress={progress} />
         <Text style={text.secondary}>Keep this screen open until it is done.</Text>
         <Button kind="outlined" label="Cancel" onPress={onCancel} />
       </>

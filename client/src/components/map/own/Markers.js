@@ -20,7 +20,7 @@ const PinButton = memo(function PinButton({ pin, mapStyle, onPress }) {
       <Touchable
         testID={`pin-${order}`}
         aria-label={label}
-        aria-selected={isSelected}
+        isSelected={isSelected}
         onPress={() => onPress(pin)}
       >
         <Pin pin={pin} mapStyle={mapStyle} />
