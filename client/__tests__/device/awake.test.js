@@ -39,7 +39,6 @@ test('the screen stays on while the Finder reads the library', async () => {
 });
 
 test('the screen stays on to the last step of Building', async () => {
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   actAsNewUser();
   const seen = {};
   useBuilding.subscribe(({ step }) => (seen[step] ??= isAwake()));

@@ -54,7 +54,6 @@ async function choose(name) {
 }
 
 beforeEach(async () => {
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   jest.clearAllMocks();
   disk.reset();
   library.reset();

@@ -1,4 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
+import { unreachable } from './network';
+import './immediateUpdates';
+
+// No test reaches a real address, such as a developer's own server.
+globalThis.fetch = unreachable;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,8 +18,6 @@ jest.mock('expo-crypto', () => ({
 }));
 // The real icons load their font after the first render, outside any test's control.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-// A sheet's rise would end after its test. A browser flow covers it.
-jest.mock('../../src/components/common/useRise', () => ({ useRise: () => null }));
 // jest-expo brings a mock of the old file API, which would win over the one in __mocks__.
 jest.mock('expo-file-system', () => jest.requireActual('../../__mocks__/expo-file-system'));
 // In development the WebView's page comes from Metro, whose address Jest does not have.

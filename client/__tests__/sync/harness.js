@@ -8,9 +8,9 @@ import path from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { disk } from '../../__mocks__/expo-file-system/disk';
+import { realFetch } from '../support/network';
 
 const SERVER = path.join(__dirname, '../../../server/src/index.js');
-const realFetch = globalThis.fetch;
 const storage = require('@react-native-async-storage/async-storage');
 const keychain = require('expo-secure-store');
 const running = new Set();

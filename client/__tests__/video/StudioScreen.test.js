@@ -9,7 +9,6 @@ jest.mock('../../src/services/places', () => require('../support/devicePlaces'))
 const PATIENT = { timeout: 30_000 };
 
 beforeEach(() => {
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   actAsNewUser();
 });
 

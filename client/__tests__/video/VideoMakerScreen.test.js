@@ -60,7 +60,6 @@ async function exportFile() {
 const videoFiles = () => [...disk.files.keys()].filter((name) => name.includes('/videos/'));
 
 beforeEach(async () => {
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   disk.reset();
   library.reset();
   user = actAsNewUser();
