@@ -5,6 +5,7 @@ import { useOfflinePacks } from './src/components/map/useOfflinePacks';
 import { prepareForOffline } from './src/components/video/VideoStage';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
+import { prepareDecoder } from './src/services/device/pictures';
 import { preloadDevicePlaces } from './src/services/places';
 import { watchNetwork } from './src/stores/network';
 import { restoreSession, useSession, watchSession } from './src/stores/session';
@@ -15,6 +16,7 @@ function ReadyApp() {
   useOfflinePacks();
   useEffect(() => {
     prepareForOffline();
+    prepareDecoder();
     preloadDevicePlaces();
   }, []);
   return <RootNavigator />;

@@ -178,3 +178,12 @@ test('a file deleted after it was chosen is named, and the rest build', async ({
   await expect(page.getByText('The file was moved or changed').first()).toBeVisible();
   expect(await keptPictures(page)).toBe(2);
 });
+
+test('photos show when the first ones are picked without a connection', async ({ page }) => {
+  await signUp(page);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Pick photos' }).click();
+  await pickPhotos(page, await makePhotos(4, ROME));
+  await expect(page.getByTestId('asset-tile').locator('canvas')).toHaveCount(4);
+  await expect(page.getByTestId('photo-placeholder')).toHaveCount(0);
+});

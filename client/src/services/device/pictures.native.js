@@ -92,3 +92,6 @@ async function readGrey(image, track) {
 }
 
 export const pictureGrey = (localAssetId, side) => convertPicture(localAssetId, side, readGrey);
+
+/** The phone's decoder is part of the app. */
+export function prepareDecoder() {}

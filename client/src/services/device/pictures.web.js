@@ -6,6 +6,8 @@ import { chosenAsset } from './web/chosenAssets';
 import { decode } from './web/decoding';
 import { keepPart, readParts } from './web/keptPictures';
 
+export { prepareDecoder } from './web/decoding';
+
 const urlCache = (maxSize) =>
   new QuickLRU({ maxSize, onEviction: (_, url) => URL.revokeObjectURL(url) });
 const urls = { thumb: urlCache(400), full: urlCache(12) };

@@ -9,6 +9,8 @@ const start = () => new Worker(new URL('./picture.worker', window.location.href)
 const inBrowserDecoder = createWorkerPool({ start, size: 2 });
 const inHeifDecoder = createWorkerPool({ start, size: 1, idleMs: 5000 });
 
+export const prepareDecoder = inBrowserDecoder.prepare;
+
 const wasmUri = Asset.fromModule(require('libheif-js/libheif-wasm/libheif.wasm')).uri;
 
 const TIFF_START = /^(II\*|MM.\*)/;

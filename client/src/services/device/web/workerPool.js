@@ -1,3 +1,5 @@
+import pull from 'lodash/pull';
+
 /**
  * Runs jobs on up to `size` workers, the last asked first, since that is what the user has scrolled
  * to. A job gets `send(message, transfer)`, which resolves to the worker's answer. With `idleMs`,
@@ -38,7 +40,16 @@ export function createWorkerPool({ start, size, idleMs }) {
     }
   }
 
-  return (job, signal) =>
+  /** Starts the workers ahead of their work, while their code can still be fetched. */
+  function prepare() {
+    while (idle.length + running < size) {
+      const worker = start();
+      worker.onerror = () => pull(idle, worker);
+      idle.push(worker);
+    }
+  }
+
+  const add = (job, signal) =>
     new Promise((resolve, reject) => {
       signal?.throwIfAborted();
       const run = () => job(send).then(resolve, reject);
@@ -46,4 +57,5 @@ export function createWorkerPool({ start, size, idleMs }) {
       waiting.add(run);
       if (running < size) work();
     });
+  return Object.assign(add, { prepare });
 }
