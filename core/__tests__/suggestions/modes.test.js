@@ -1,3 +1,4 @@
+import { durationWords } from '../../src/suggestions/modes/words.js';
 import { northOf } from '../support/trips.js';
 import { at, makeOfflineTrip, phoneShots } from './support.js';
 
@@ -54,4 +55,8 @@ test('like legs are one suggestion, which changes no mode until it is accepted',
   subject.edit({ type: 'setMode', from: subject.ref(1), to: subject.ref(2), mode: 'plane' });
   trip.accept(trip.suggest());
   expect(listModes()).toEqual(['boat', 'plane']);
+});
+
+test('evidence gives a long time in days', () => {
+  expect([0.5, 26.4, 403].map(durationWords)).toEqual(['30 minutes', '26½ hours', '17 days']);
 });

@@ -3,6 +3,7 @@ export const speedWords = (kmh) =>
 
 export function durationWords(hours) {
   if (hours < 1.5) return `${Math.max(5, Math.round(hours * 12) * 5)} minutes`;
+  if (hours >= 48) return `${Math.round(hours / 24)} days`;
   return `${Math.round(hours * 2) / 2} hours`.replace('.5', '½');
 }
 
