@@ -67,7 +67,7 @@ test('intake: a messy folder becomes a clean route, which picking it again does 
   const folder = await pickMessyFolder(page, testInfo);
   await page.getByRole('radio', { name: /^Only Rome/ }).click();
   await expect(page.getByTestId('pick-outlook')).toContainText(
-    '2 stops · 1 – 2 May 20251 has no place or time, and will wait for you to place it.',
+    '2 stops · 1 – 2 May 20251 lacks a place or a time, and will wait for you to place it.',
   );
   await expect(page.getByText('7 photos will be uploaded')).toBeVisible();
   await shoot(page, 'intake-confirm');

@@ -49,7 +49,7 @@ test('picked photos go on only through Confirm, which says how many are uploaded
   expect(takeConfirmedPicks()).toBeNull();
 
   await press(screen.getByTestId('use-picked'));
-  await shows(/2 have no place or time, and will wait for you to place them/);
+  await shows(/2 lack a place or a time, and will wait for you to place them/);
   await press(screen.getByText('Confirm'));
   await shows('["Building",null]');
   expect(takeConfirmedPicks()).toMatchObject([

@@ -21,7 +21,6 @@ async function press(words) {
 beforeEach(() => {
   library.reset();
   useNetwork.setState({ isOnline: false });
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   actAsNewUser();
 });
 
@@ -61,7 +60,7 @@ test('Confirm says what the route will be, and how many photos will wait', async
   await pickAll();
   await press('Use 7 photos');
   await find('2 stops · 3 – 4 May 2025');
-  await find('2 have no place or time, and will wait for you to place them.');
+  await find('2 lack a place or a time, and will wait for you to place them.');
   expect(screen.queryByTestId('trip-choice')).toBeNull();
 });
 

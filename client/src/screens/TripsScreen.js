@@ -24,7 +24,12 @@ export function TripsScreen({ navigation }) {
     <Button icon="images" label="Pick photos" onPress={() => navigation.navigate('PhotoPicker')} />
   );
   const find = (
-    <Button kind="outlined" label="Find past trips" onPress={() => navigation.navigate('Finder')} />
+    <Button
+      kind="outlined"
+      compact
+      label="Find past trips"
+      onPress={() => navigation.navigate('Finder')}
+    />
   );
   const hasTrips = summaries.length > 0;
 

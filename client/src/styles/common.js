@@ -137,7 +137,7 @@ export const sheetStyles = StyleSheet.create({
   },
   tall: { flex: 1 },
   head: { ...row, marginRight: -space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
 });
 
 export const textFieldStyles = StyleSheet.create({

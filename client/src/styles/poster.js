@@ -13,14 +13,14 @@ export const fittedPosterStyles = StyleSheet.create({
 });
 
 export const THUMBNAIL_WIDTH = 72;
-export const CELL_WIDTH = 100;
 
 export const galleryStyles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.xs, paddingVertical: space.sm },
-  cell: { width: CELL_WIDTH, alignItems: 'center', gap: 2 },
+  cell: { alignItems: 'center', gap: 2 },
   ring: { padding: 3, borderRadius: radius.chip, borderWidth: 2, borderColor: colors.surface },
   chosenRing: { borderColor: colors.primary },
+  name: { ...text.secondary, fontSize: 12 },
   chosenName: { color: colors.primary, fontFamily: fonts.semibold },
   picture: {
     width: THUMBNAIL_WIDTH,

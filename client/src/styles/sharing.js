@@ -19,5 +19,6 @@ export const sharingPanelStyles = StyleSheet.create({
   panel: { gap: space.xl },
   section: { gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chip: { flexGrow: 1, paddingHorizontal: space.sm },
   busy: pressed,
 });

@@ -8,7 +8,14 @@ export const shareButtonsStyles = StyleSheet.create({
 
 export const studioTileStyles = StyleSheet.create({
   tile: { ...card, ...row, gap: space.md, padding: space.md },
-  art: { backgroundColor: colors.badge, borderRadius: radius.button, padding: space.xs },
+  art: {
+    aspectRatio: 5 / 6,
+    backgroundColor: colors.badge,
+    borderRadius: radius.button,
+    maxWidth: 112,
+    padding: space.xs,
+    width: '30%',
+  },
   words: { flex: 1, gap: space.xs },
 });
 

@@ -43,6 +43,6 @@ export const tripPageControlsStyles = StyleSheet.create({
 
 export const tripPageHeadingStyles = StyleSheet.create({
   heading: { gap: space.md },
-  top: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -31,9 +31,7 @@ export function TrayHeading({ route, group, isSelected, disabled, onPress }) {
       testID="tray-group"
     >
       <View style={styles.words}>
-        <Text style={text.heading} numberOfLines={1}>
-          {title}
-        </Text>
+        <Text style={text.heading}>{title}</Text>
         <Text style={text.secondary} numberOfLines={1}>
           {[count, nameRun(route, itemIds)].filter(Boolean).join(' · ')}
         </Text>

@@ -8,6 +8,8 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 
+const LONG_TITLE = 32;
+
 export function TripHeading({ editor, isExpanded, onToggle }) {
   const { route, isOwner } = editor;
   const Words = isOwner ? Touchable : View;
@@ -19,7 +21,11 @@ export function TripHeading({ editor, isExpanded, onToggle }) {
         onPress={isOwner ? () => editor.open('title') : undefined}
       >
         <View style={styles.titleLine}>
-          <Text style={[text.title, styles.title]} numberOfLines={1} testID="trip-title">
+          <Text
+            style={[route.title.length > LONG_TITLE ? text.heading : text.title, styles.title]}
+            numberOfLines={isExpanded ? undefined : 3}
+            testID="trip-title"
+          >
             {route.title}
           </Text>
           {isOwner ? <Icon name="pencil" size={14} color={colors.secondary} /> : null}

@@ -30,8 +30,8 @@ function describePlacing({ added, waitingCount, repeatCount, survey }) {
     added.length > 0 && waitingCount === 0 && 'Every photo has its place.',
     tell(
       waitingCount,
-      'has no place or time, and will wait for you to place it',
-      'have no place or time, and will wait for you to place them',
+      'lacks a place or a time, and will wait for you to place it',
+      'lack a place or a time, and will wait for you to place them',
     ),
     tell(repeatCount, 'is in the trip already', 'are in the trip already'),
     repeatCount > 0 && 'Only a picture that never arrived is sent again.',

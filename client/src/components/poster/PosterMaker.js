@@ -76,7 +76,15 @@ export function PosterMaker({ route, project, change }) {
     return page(
       <>
         <FittedPoster testID="finished-poster">
-          {() => <Image source={png.uri} alt={title} cachePolicy="none" style={styles.finished} />}
+          {() => (
+            <Image
+              source={png.uri}
+              accessible
+              accessibilityLabel={title}
+              cachePolicy="none"
+              style={styles.finished}
+            />
+          )}
         </FittedPoster>
         <LeftOutNote count={png.leftOutCount} />
       </>,

@@ -11,6 +11,11 @@ export function StartLiveTripButton() {
   const open = () =>
     navigation.navigate('TripEditor', { tripId: live?.id ?? startTrip({ status: 'live' }) });
   return (
-    <Button kind="outlined" label={live ? 'Open Live Trip' : 'Start Live Trip'} onPress={open} />
+    <Button
+      kind="outlined"
+      compact
+      label={live ? 'Open Live Trip' : 'Start Live Trip'}
+      onPress={open}
+    />
   );
 }

@@ -33,6 +33,7 @@ export function VisibilityChoice({ route }) {
             icon={VISIBILITY_LOOKS[visibility].icon}
             selected={visibility === route.visibility}
             disabled={isBusy}
+            style={styles.chip}
             onPress={() => choose(visibility)}
             testID={`visibility-${visibility}`}
           />

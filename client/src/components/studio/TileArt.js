@@ -49,7 +49,7 @@ const DRAWINGS = {
 
 export function TileArt({ kind }) {
   return (
-    <Svg width={104} height={128}>
+    <Svg width="100%" height="100%" viewBox="0 0 104 128">
       {DRAWINGS[kind]}
     </Svg>
   );

@@ -14,7 +14,7 @@ function Banner({ icon, title, detail, ...rest }) {
       <Icon name={icon} size={22} />
       <View style={styles.words}>
         <Text style={text.heading}>{title}</Text>
-        <Text style={text.secondary} numberOfLines={1}>
+        <Text style={text.secondary} numberOfLines={2}>
           {detail}
         </Text>
       </View>

@@ -1,14 +1,23 @@
+import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import PropTypes from 'prop-types';
-import { memo, useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { itineraryRows } from '../../utils/itineraryRows';
 import { routeShape } from '../../utils/shapes';
 import { CityRow, DayRow, StayRow } from './HeadingRows';
 import { LegRow } from './LegRow';
-import { countSightLines, StopRow } from './StopRow';
+import { countLines, StopRow } from './StopRow';
 
 // Each edit makes a new route, but a row depends only on its own stop and the trip's length.
 const shownBy = ({ route, ...own }) => [own, route.dayCount];
@@ -23,17 +32,19 @@ const ROWS = {
   night: { Row: steady(LegRow), height: () => 44 },
   stop: {
     Row: steady(StopRow),
-    height: (fontScale, stop) => 80 + (38 + 18 * countSightLines(stop)) * fontScale,
+    height: (fontScale, { name, sights, detail }) =>
+      80 + (20 * name + 18 * (sights + detail)) * fontScale,
   },
 };
 const LEAD_IN = 44;
 
-function measure(rows, fontScale) {
+function measure(rows, screen) {
   let offset = 0;
   return rows.map((row, index) => {
-    const length = Math.round(ROWS[row.type].height(Math.max(1, fontScale), row.stop));
+    const lines = row.type === 'stop' ? countLines(row.stop, screen) : null;
+    const length = Math.round(ROWS[row.type].height(Math.max(1, screen.fontScale), lines));
     offset += length;
-    return { ...row, index, length, offset: offset - length };
+    return { ...row, lines, index, length, offset: offset - length };
   });
 }
 
@@ -56,8 +67,11 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
   const handlers = useSteadyHandlers(given);
   const list = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { fontScale } = useWindowDimensions();
-  const rows = useMemo(() => measure(itineraryRows(route), fontScale), [route, fontScale]);
+  const { width, fontScale } = useWindowDimensions();
+  const rows = useMemo(
+    () => measure(itineraryRows(route), { width, fontScale }),
+    [route, width, fontScale],
+  );
   const sight = useRef({ offset: 0, height: 0 });
 
   function findRow(stopId) {
@@ -80,19 +94,25 @@ export function Itinerary({ ref, route: latest, header, footer, selectedStopId, 
     if (wanted > offset) scrollTo(wanted);
   }
 
-  useImperativeHandle(ref, () => ({
-    showStop(stopId) {
-      const row = findRow(stopId);
-      if (row) scrollTo(Math.max(0, row.top - LEAD_IN));
-    },
-  }));
+  // A stop that is asked for while the rows lag behind an edit is shown once they have caught up.
+  const askedId = useRef(null);
+  function showStop(stopId) {
+    askedId.current = route === latest ? null : stopId;
+    const row = findRow(stopId);
+    if (!row) return;
+    scrollTo(Math.max(0, row.top - clamp(sight.current.height - row.length, 0, LEAD_IN)));
+  }
+  useEffect(() => {
+    if (askedId.current) showStop(askedId.current);
+  });
+  useImperativeHandle(ref, () => ({ showStop }));
 
-  const renderRow = ({ item: { type, length, stop, leg, stopCount, days } }) => {
+  const renderRow = ({ item: { type, length, stop, lines, leg, stopCount, days } }) => {
     const { Row } = ROWS[type];
     const isSelected = stop.id === selectedStopId;
     return (
       <View style={{ height: length }}>
-        <Row {...{ route, stop, leg, stopCount, days, isSelected }} {...handlers} />
+        <Row {...{ route, stop, lines, leg, stopCount, days, isSelected }} {...handlers} />
       </View>
     );
   };

@@ -8,10 +8,31 @@ import { Touchable } from '../common/Touchable';
 import { PhotoStrip } from './PhotoStrip';
 import { StopBadge } from './StopBadge';
 
-/** A line has room for about two sights. */
-export const countSightLines = ({ sights = [] }) => Math.ceil(sights.length / 2);
+// The row's padding and its badge, and a wide letter of the name and of the detail.
+const BESIDE_WORDS_PX = 78;
+const LETTER_PX = { name: 8.8, detail: 6.9 };
 
-export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, onPhotosPress }) {
+/** The lines that a stop's words get. The list needs to know before they are laid out. */
+export function countLines(stop, { width, fontScale }) {
+  const count = (words, letterPx) =>
+    words.length * letterPx * fontScale > width - BESIDE_WORDS_PX ? 2 : 1;
+  return {
+    name: count(stop.name, LETTER_PX.name),
+    // A line has room for about two sights.
+    sights: Math.ceil((stop.sights?.length ?? 0) / 2),
+    detail: count(stopDetail(stop), LETTER_PX.detail),
+  };
+}
+
+export function StopRow({
+  route,
+  stop,
+  lines,
+  isSelected,
+  onStopPress,
+  onPhotoPress,
+  onPhotosPress,
+}) {
   const Head = onStopPress ? Touchable : View;
   const sights = listSights(stop);
   const spoken = [`Stop ${stop.order + 1}`, stop.name, sights, stopDetail(stop)];
@@ -26,15 +47,15 @@ export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, on
       >
         <StopBadge order={stop.order} isSelected={isSelected} />
         <View style={styles.words}>
-          <Text style={text.heading} numberOfLines={1} testID="stop-name">
+          <Text style={text.heading} numberOfLines={lines.name} testID="stop-name">
             {stop.name}
           </Text>
           {sights ? (
-            <Text style={text.secondary} numberOfLines={countSightLines(stop)} testID="stop-sights">
+            <Text style={text.secondary} numberOfLines={lines.sights} testID="stop-sights">
               {sights}
             </Text>
           ) : null}
-          <Text style={text.secondary} numberOfLines={1}>
+          <Text style={text.secondary} numberOfLines={lines.detail}>
             {stopDetail(stop)}
           </Text>
         </View>
@@ -54,6 +75,7 @@ export function StopRow({ route, stop, isSelected, onStopPress, onPhotoPress, on
 StopRow.propTypes = {
   route: routeShape.isRequired,
   stop: PropTypes.object.isRequired,
+  lines: PropTypes.objectOf(PropTypes.number).isRequired,
   isSelected: PropTypes.bool,
   onStopPress: PropTypes.func,
   onPhotoPress: PropTypes.func,
