@@ -37,6 +37,7 @@ beforeEach(async () => {
 test("the user's own photo comes from the library, without a request", async () => {
   renderInApp(<TripPhoto tripId="trip" item={mine} />);
   expect(await shownUri()).toContain(mine.localAssetId);
+  screen.unmount();
   expect(decode(await tripPictureJpeg('trip', mine, 40)).width).toBe(40);
   expect(apiBytes).not.toHaveBeenCalled();
 });

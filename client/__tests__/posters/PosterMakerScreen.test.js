@@ -62,8 +62,8 @@ beforeEach(async () => {
   const photo = (lat, lon, localTime) =>
     itemOf({ localAssetId: library.add({ width: 8, height: 6 }), lat, lon, localTime }, deviceId);
   tripId = await tripWith([
-    photo(41.9, 12.5, '2026-05-01T10:00:00'),
-    photo(43.77, 11.25, '2026-05-02T10:00:00'),
+    photo(41.9022, 12.4765, '2026-05-01T10:00:00'),
+    photo(43.7739, 11.2608, '2026-05-02T10:00:00'),
   ]);
 });
 
@@ -157,6 +157,8 @@ test('says that a photo is left out offline, and brings it back with the connect
   act(() => useNetwork.setState({ isOnline: true }));
   await waitFor(() => expect(screen.queryByTestId('left-out')).toBeNull(), PATIENT);
   expect(within(screen.getByTestId('poster-preview')).UNSAFE_getAllByType(Image)).toHaveLength(2);
+  // The gallery is still drawing its designs again.
+  screen.unmount();
 });
 
 test('swaps a photo of the collage, and keeps that through a restart', async () => {
