@@ -27,6 +27,7 @@ import { openVideoMaker } from '../test-support/flows/video.js';
 const LISBON = { lat: 38.7139, lon: -9.1394 };
 
 test.use({ deviceScaleFactor: 1 });
+test.describe.configure({ mode: 'parallel' });
 
 /** Checks the page once the part with this test id shows. */
 async function check(page, testID, name = testID) {
