@@ -123,13 +123,14 @@ export const titleStops = (stops) => titlePlaces(leaveHome(filter(stops, 'countr
 /**
  * The trip's title: the user's, or else one that says where it went.
  * @param {Trip} trip
+ * @param {(stops: Stop[]) => Stop[]} [show] Gives the stops as the title's reader may know them.
  */
-export function findTitle(trip) {
+export function findTitle(trip, show = (stops) => stops) {
   if (trip.details.title) return trip.details.title;
   const { stops } = layOutTrip(trip);
   const visits = nameStops(stops, trip).map((place, order) => {
     const { lat, lon, arriveAt, departAt, moments } = stops[order];
     return { ...place, lat, lon, arriveAt, departAt, photoCount: moments.length };
   });
-  return titleStops(visits);
+  return titleStops(show(visits));
 }

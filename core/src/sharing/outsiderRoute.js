@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { distanceKm } from '../geo/index.js';
 import { hideHomes } from '../route/homes.js';
 import { SAME_PLACE_KM } from '../route/rules.js';
-import { titleStops } from '../route/title.js';
+import { findTitle, titleStops } from '../route/title.js';
 import { legKey } from '../route/trip.js';
 
 const POSITION_DECIMALS = 2;
@@ -37,6 +37,12 @@ const outsiderLeg = ({ mode, isOvernight }, order, km) => ({
   distanceKm: Math.round(km),
   isOvernight: isOvernight && km <= SAME_PLACE_KM,
 });
+
+/**
+ * The title of the route that non-members get, without the work of building it.
+ * @param {Trip} trip
+ */
+export const findOutsiderTitle = (trip) => findTitle(trip, hideHomes);
 
 /**
  * The route that non-members get: stops to about a kilometre and a home as its town, dates without

@@ -10,8 +10,8 @@ import {
   TRIP_FORMAT,
   undoableItemIds,
 } from '#core/route';
-import { summarize } from '#core/sharing';
-import { SUMMARY_COLUMNS, viewFromOutside } from './outsiders.js';
+import { findOutsiderTitle, summarize } from '#core/sharing';
+import { viewFromOutside } from './outsiders.js';
 import { loadGazetteer } from './places.js';
 
 /** What a trip's names and summaries are made with. Those of another edition are made again. */
@@ -63,21 +63,20 @@ const isOnRoute = (trip, itemId) =>
  */
 export function patchSummaryColumns(before, trip) {
   if (!isSmallChange(before, trip)) return null;
-  const shown = JSON.parse(before.row.summary);
   const isRenamed = ['details', 'keptStops'].some((table) => trip[table] !== before.trip[table]);
-  const [title, coverId] = [isRenamed ? findTitle(trip) : shown.title, findCoverId(trip)];
-  const hasNewCover = coverId !== (shown.cover?.id ?? null);
-  const hasNewTitle = title !== shown.title || trip.details.title !== before.trip.details.title;
-  // Of a title that is made from names, or a cover from the tray, outsiders may get another.
-  if ((hasNewTitle && !trip.details.title) || (hasNewCover && !isOnRoute(trip, coverId))) {
-    return null;
-  }
+  const coverId = findCoverId(trip);
+  const hasNewCover = coverId !== (JSON.parse(before.row.summary).cover?.id ?? null);
+  // In place of a cover from the tray, outsiders get another.
+  if (hasNewCover && !isOnRoute(trip, coverId)) return null;
 
-  function patch(column) {
-    const summary = JSON.parse(before.row[column]);
-    if (hasNewTitle) summary.title = title;
+  function patch(text, findItsTitle) {
+    const summary = JSON.parse(text);
+    if (isRenamed) summary.title = findItsTitle(trip);
     if (hasNewCover) summary.cover = mapValues(summary.cover, (_, key) => trip.items[coverId][key]);
-    return [column, JSON.stringify(summary)];
+    return JSON.stringify(summary);
   }
-  return Object.fromEntries(SUMMARY_COLUMNS.map(patch));
+  return {
+    summary: patch(before.row.summary, findTitle),
+    outsider_summary: patch(before.row.outsider_summary, findOutsiderTitle),
+  };
 }
