@@ -1,6 +1,7 @@
 import { buildRoute, TRIP_FORMAT } from '#core/route';
 import { summarize } from '#core/sharing';
 import { withChanges } from '#core/sync';
+import { DAY_MS } from '#core/time';
 import { tidyUp } from '../../src/services/housekeeping.js';
 import { viewFromOutside } from '../../src/services/outsiders.js';
 import { loadTrip, preparePages } from '../../src/services/tripStore.js';
@@ -166,5 +167,13 @@ describe('between versions', () => {
       expect((await call().expect(409)).body.error.code).toBe('server_outdated');
     }
     expect((await ana.get('/api/trips')).body.trips).toMatchObject([{ id, version }]);
+  });
+
+  test('the hourly round goes on past a trip that a later server stored', async () => {
+    const trips = [await newTrip(ana), await newTrip(ana)];
+    for (const { id } of trips) await sendEdits(ana, id, [{ ...titled(), undoable: true }]);
+    await storeAs(trips[0].id, (trip) => ({ ...trip, format: TRIP_FORMAT + 1 }));
+    await tidyUp(server.context, Date.now() + 2 * DAY_MS);
+    expect((await read(trips[1].id)).trip.undoLog).toEqual([]);
   });
 });

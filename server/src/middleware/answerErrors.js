@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 import { isDiskFull } from '../database.js';
 import { HttpError, storageFull } from '../errors.js';
+import { logFailure } from '../log.js';
 
 function invalid({ issues: [{ path, message }] }) {
   const field = path.length > 0 ? `${path.join('.')}: ` : '';
@@ -24,8 +25,7 @@ const FAULT = new HttpError(500, 'server_error', 'Something went wrong on the se
 
 export const answerErrors = (log) => (error, _request, response, _next) => {
   const refusal = toRefusal(error);
-  // Only the stack: a database error's other fields quote the values that it was given.
-  if (!refusal) log.error({ stack: error.stack }, 'request failed');
+  if (!refusal) logFailure(log, 'request failed', error);
   if (response.headersSent) return response.destroy();
   const { status, code, message } = refusal ?? FAULT;
   return response.status(status).type('json').json({ error: { code, message } });

@@ -1,3 +1,4 @@
+import { orLog } from '../log.js';
 import { hashText } from './digest.js';
 
 /** A store for express-rate-limit in the database, so that all servers keep one count. */
@@ -20,7 +21,7 @@ export function attemptCounter({ db, log }, prefix, windowMs) {
       db('attempts')
         .where(rowOf(key))
         .decrement('hits')
-        .catch(({ stack }) => log.error({ stack }, 'an attempt stays counted')),
+        .catch(orLog(log, 'an attempt stays counted')),
     resetKey: (key) => db('attempts').where(rowOf(key)).delete(),
   };
 }

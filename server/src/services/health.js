@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { logFailure } from '../log.js';
 import { freeSpareRoom, hasDiskRoom } from './disk.js';
 
 // A database that is full or read-only still answers a read.
@@ -15,8 +16,8 @@ export async function checkHealth({ config, db, log }) {
     trouble = 'database_failing';
     await writeOneRow(db);
     return 'ok';
-  } catch ({ stack }) {
-    log.error({ stack }, 'the health check failed');
+  } catch (error) {
+    logFailure(log, 'the health check failed', error);
     return trouble;
   }
 }

@@ -1,9 +1,10 @@
 import { DAY_MS, HOUR_MS } from '#core/time';
 import { emptyLog } from '../database.js';
+import { orLog } from '../log.js';
 import { holdSpareRoom } from './disk.js';
 import { removeDiscardedFolders, removePartials } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
-import { refreshTrips } from './tripRefresh.js';
+import { forEachTrip, refreshTrips } from './tripRefresh.js';
 import { inTripThread } from './tripThreads.js';
 
 const selectAbandoned = ({ db }, now) => db('trips').where('undoable_since', '<', now - DAY_MS);
@@ -21,9 +22,8 @@ const closeAbandonedUndo = inTripThread(import.meta.url, closeIfAbandoned);
 
 export async function tidyUp(context, now = Date.now(), signal = undefined) {
   await removeDiscardedFolders(context);
-  for (const id of await selectAbandoned(context, now).pluck('id')) {
-    await closeAbandonedUndo(context, id, now);
-  }
+  const close = (tripId) => closeAbandonedUndo(context, tripId, now);
+  await forEachTrip(selectAbandoned(context, now), close, signal);
   await emptyLog(context.db);
   await holdSpareRoom(context.config);
   if (await context.db('trips').first('id'))
@@ -33,7 +33,7 @@ export async function tidyUp(context, now = Date.now(), signal = undefined) {
 /** Tidies up at the start and every hour. Several servers may do so at once. */
 export function keepHouse(context) {
   const closing = new AbortController();
-  const logFailure = ({ stack }) => context.log.error({ stack }, 'tidying failed');
+  const logFailure = orLog(context.log, 'tidying failed');
   const sweep = removePartials(context, Date.now(), closing.signal).catch(logFailure);
   let round;
   function begin() {

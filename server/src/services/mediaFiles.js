@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import sumBy from 'lodash/sumBy.js';
 import { PICTURE_SIDES } from '#core/sync';
+import { logFailure } from '../log.js';
 
 const FOLDERS_AT_ONCE = 500;
 
@@ -105,6 +106,6 @@ export async function removeDiscardedFolders(context) {
       await discarded().whereIn('folder', folders).delete();
     } while (folders.length === FOLDERS_AT_ONCE);
   } catch (error) {
-    context.log.error({ stack: error.stack }, 'could not remove discarded pictures');
+    logFailure(context.log, 'could not remove discarded pictures', error);
   }
 }

@@ -123,6 +123,6 @@ async function applyAll(context, tripId, user, { known, edits }) {
  * Applies a member's edits in order, each exactly once, all in one transaction. The answer, as the
  * bytes of its JSON, brings a device from the version that is `known` to it up to date.
  */
-export const applyEdits = inTripThread(import.meta.url, applyAll, (_user, { edits }) =>
+export const applyEdits = inTripThread(import.meta.url, applyAll, (_db, _user, { edits }) =>
   sumBy(edits, (edit) => size(edit.items)),
 );

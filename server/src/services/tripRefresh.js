@@ -11,14 +11,19 @@ async function refresh(context, tripId) {
 
 export const refreshTrip = inTripThread(import.meta.url, refresh);
 
-/** Refreshes the trips that a query of `trips` finds, if they are of another edition. */
-export async function refreshTrips(context, query, signal) {
-  const tripIds = await query.whereNot({ edition: await findEdition() }).pluck('trips.id');
-  for (const tripId of tripIds) {
+/** Runs `work(tripId)` for each trip that a query of `trips` finds, until `signal` aborts. */
+export async function forEachTrip(query, work, signal) {
+  for (const tripId of await query.pluck('trips.id')) {
     if (signal?.aborted) return;
-    await refreshTrip(context, tripId).catch((error) => {
+    await work(tripId).catch((error) => {
       // Such a trip was deleted meanwhile, or a newer server has stored it.
       if (!(error instanceof HttpError)) throw error;
     });
   }
+}
+
+/** Refreshes the trips that a query of `trips` finds, if they are of another edition. */
+export async function refreshTrips(context, query, signal) {
+  const stale = query.whereNot({ edition: await findEdition() });
+  await forEachTrip(stale, (tripId) => refreshTrip(context, tripId), signal);
 }

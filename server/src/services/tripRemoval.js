@@ -1,6 +1,7 @@
 import omitBy from 'lodash/omitBy.js';
 import union from 'lodash/union.js';
 import { applyEdit } from '#core/route';
+import { ifNotAvailable } from '../errors.js';
 import { discardFolders, mediaFolder, removeDiscardedFolders } from './mediaFiles.js';
 import { changeTrip } from './tripChanges.js';
 import { hashOwnership } from './tripStanding.js';
@@ -57,5 +58,7 @@ export async function removeTravellerFromTrips(context, userId) {
     .where({ user_id: userId, invite_state: 'accepted' })
     .pluck('trip_id');
   const pictured = await db('media').where({ added_by: userId }).distinct().pluck('trip_id');
-  for (const tripId of union(joined, pictured)) await eraseTraveller(context, tripId, userId);
+  for (const tripId of union(joined, pictured)) {
+    await eraseTraveller(context, tripId, userId).catch(ifNotAvailable());
+  }
 }

@@ -10,7 +10,7 @@ import { draftChange, lockTrip } from './tripChanges.js';
 import { createTripOnce } from './tripCreation.js';
 import { deleteTripIn } from './tripRemoval.js';
 import { loadTrip } from './tripStore.js';
-import { inTripThread } from './tripThreads.js';
+import { countItems, inTripThread } from './tripThreads.js';
 
 async function lockOwnTrip(trx, tripId, user) {
   await requireOwner(trx, tripId, user);
@@ -80,7 +80,9 @@ const split = (context, tripId, user, { stop, newTripId, part }) =>
   });
 
 /** Makes a private draft with the same buddies of one part of a trip. A repeat changes nothing. */
-export const splitTripAt = inTripThread(import.meta.url, split);
+export const splitTripAt = inTripThread(import.meta.url, split, (db, _user, { newTripId }) =>
+  countItems(db, newTripId),
+);
 
 /** Someone who is on only one of the trips would see the other's photos, or lose their own. */
 async function requireSameBuddies(trx, tripIds) {
@@ -127,4 +129,6 @@ async function join(context, tripId, user, otherTripId) {
 }
 
 /** Gives a trip all of another, which is then deleted. A repeat changes nothing. */
-export const joinTripWith = inTripThread(import.meta.url, join);
+export const joinTripWith = inTripThread(import.meta.url, join, (db, _user, otherTripId) =>
+  countItems(db, otherTripId),
+);

@@ -19,6 +19,8 @@ const OPEN_TRIPS = {
   maxSize: 100_000,
   sizeCalculation: ({ row }) => JSON.parse(row.summary).itemCount + 50,
   ttl: 10 * MINUTE_MS,
+  // Otherwise a trip that is never asked for again keeps its memory.
+  ttlAutopurge: true,
 };
 const caches = new WeakMap();
 

@@ -5,14 +5,14 @@
 import { Piscina } from 'piscina';
 import { MINUTE_MS } from '#core/time';
 import { HttpError } from '../errors.js';
+import { orLog } from '../log.js';
 
 const tasks = new Map();
 
 /** The threads for `config.threadSizes`. The first is kept ready, since Building waits for it. */
-export const startTripThreads = (config) =>
-  config.threadSizes.map((fromItems, at) => ({
-    fromItems,
-    pool: new Piscina({
+export const startTripThreads = (config, log) =>
+  config.threadSizes.map((fromItems, at) => {
+    const pool = new Piscina({
       filename: new URL('tripThread.js', import.meta.url).href,
       workerData: config,
       minThreads: at === 0 ? 1 : 0,
@@ -21,27 +21,32 @@ export const startTripThreads = (config) =>
       // Tasks take turns as requests do, so the thread's event loop must never sleep.
       concurrentTasksPerWorker: Infinity,
       atomics: 'disabled',
-    }),
-  }));
+    });
+    // A thread that dies between tasks is replaced. Without a listener it would end the server.
+    return { fromItems, pool: pool.on('error', orLog(log, 'a thread failed')) };
+  });
 
-async function countItems(db, tripId) {
-  const row = await db('trips').where({ id: tripId }).first('summary');
-  return row ? JSON.parse(row.summary).itemCount : 0;
+/** A trip's items, with those that it holds for Undo. */
+export async function countItems(db, tripId) {
+  const removed = db('media').where({ trip_id: tripId, audience: 'nobody' }).count('*');
+  const row = await db('trips').where({ id: tripId }).first('summary', { removed });
+  return row ? JSON.parse(row.summary).itemCount + row.removed : 0;
 }
 
 /**
  * Makes `task(context, tripId, ...args)` run in its trip's thread. All that opens a trip is such a task.
  * @param {string} moduleUrl The module that makes this call.
  * @param {Function} task A named function, whose arguments and result are plain data.
- * @param {Function} [countAdded] How many items the `args` will add to the trip.
+ * @param {Function} [countFurther] Given `(db, ...args)`, counts the task's items beyond its trip's.
  */
-export function inTripThread(moduleUrl, task, countAdded = () => 0) {
+export function inTripThread(moduleUrl, task, countFurther = () => 0) {
   const key = `${moduleUrl} ${task.name}`;
   tasks.set(key, task);
 
   return async (context, tripId, ...args) => {
-    const size = (await countItems(context.db, tripId)) + countAdded(...args);
-    const thread = context.threads.findLast(({ fromItems }) => size >= fromItems);
+    const { db, threads } = context;
+    const size = (await countItems(db, tripId)) + (await countFurther(db, ...args));
+    const thread = threads.findLast(({ fromItems }) => size >= fromItems);
     if (!thread) return task(context, tripId, ...args);
     const { result, failure } = await thread.pool.run({ moduleUrl, key, args: [tripId, ...args] });
     if (failure) throw Object.assign(failure.status ? new HttpError() : new Error(), failure);

@@ -1,3 +1,4 @@
+import { logFailure } from '../log.js';
 import { wakeLookups } from './landmarks/queue.js';
 import { wakeMeasuring } from './looks/queue.js';
 import { awardAfterUpload } from './publishing.js';
@@ -5,7 +6,7 @@ import { awardAfterUpload } from './publishing.js';
 /** Each is called as `(context, { tripId })` after a call has marked pictures as uploaded. */
 const AFTER_UPLOAD = [wakeLookups, wakeMeasuring, awardAfterUpload];
 
-/** Returns a function that runs the hooks for an item. Shutdown waits for them to finish. */
+/** Returns a function that runs the hooks for an upload. Shutdown waits for them to finish. */
 export function getUploadHooks(context) {
   const running = new Set();
   context.onClose(() => Promise.all(running));
@@ -13,8 +14,8 @@ export function getUploadHooks(context) {
   async function run(hook, upload) {
     try {
       await hook(context, upload);
-    } catch ({ stack }) {
-      context.log.error({ stack }, 'work after an upload failed');
+    } catch (error) {
+      logFailure(context.log, 'work after an upload failed', error);
     }
   }
 

@@ -3,6 +3,7 @@
 import debounce from 'lodash/debounce.js';
 import { withLooks } from '#core/route';
 import { ifNotAvailable } from '../../errors.js';
+import { orLog } from '../../log.js';
 import { readPicture } from '../mediaFiles.js';
 import { changeTrip } from '../tripChanges.js';
 import { inTripThread } from '../tripThreads.js';
@@ -67,7 +68,7 @@ export function startMeasuring(context) {
   async function drain() {
     while (!isClosed && (await measureNext(context)));
   }
-  const logFailure = ({ stack }) => context.log.error({ stack }, 'measuring pictures failed');
+  const logFailure = orLog(context.log, 'measuring pictures failed');
   const wake = debounce(() => (work = work.then(drain).catch(logFailure)), PAUSE_MS, {
     maxWait: LONGEST_WAIT_MS,
   });
