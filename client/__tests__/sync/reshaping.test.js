@@ -190,3 +190,11 @@ test('a split is made again though another device has already brought back the n
     ]),
   );
 });
+
+test('a split of a trip that was deleted on another device says so', async () => {
+  const tripId = await newTrip(ROME, FLORENCE);
+  await untilSent();
+  const [, stop] = app.shown(tripId).route.stops;
+  await call(ana, 'DELETE', `/trips/${tripId}`);
+  await expect(app.splitTrip(tripId, stop, randomUUID())).rejects.toThrow('not available');
+});

@@ -22,8 +22,9 @@ async function catchUp(...tripIds) {
 /** Cuts a trip in two before a stop. Trying again with the same `newTripId` is safe. */
 export async function splitTrip(tripId, stop, newTripId) {
   await sendFirst(tripId);
-  const part = findLeavingPart(useWorkspace.getState().trips[tripId].trip);
-  const split = { stop: stop.ref, newTripId, part };
+  const { trip } = useWorkspace.getState().trips[tripId];
+  if (!trip) throw new ExpectedError('This trip is not available.');
+  const split = { stop: stop.ref, newTripId, part: findLeavingPart(trip) };
   await askToSplit(tripId, split);
   await currentWorkspace()?.note(tripId, { split });
   await currentWorkspace()?.note(newTripId, { splitFrom: tripId });
