@@ -2,7 +2,7 @@ import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { admit, identifyAsset } from '../route/edits/admission.js';
+import { admit, assetKey } from '../route/edits/admission.js';
 import { tidy } from '../route/edits/tidying.js';
 import { cameraKey, TABLES } from '../route/trip.js';
 
@@ -38,9 +38,8 @@ function tellClocksApart(trip, other) {
 
 /** A photo that is in both trips stays once, so what was decided of it passes to the id it keeps. */
 function passToTwins(trip, other) {
-  const identify = (item) => `${item.addedBy}/${identifyAsset(item)}`;
-  const twins = new Map(Object.values(trip.items).map((item) => [identify(item), item.id]));
-  const toTwin = (id) => (other.items[id] && twins.get(identify(other.items[id]))) ?? id;
+  const twins = new Map(Object.values(trip.items).map((item) => [assetKey(item), item.id]));
+  const toTwin = (id) => (other.items[id] && twins.get(assetKey(other.items[id]))) ?? id;
   const { coverItemId } = other.details;
   return {
     ...mapValues(TABLES, ({ byItem }, table) =>

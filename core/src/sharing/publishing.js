@@ -1,3 +1,4 @@
+/** From the fewest viewers to the most. */
 export const VISIBILITIES = ['private', 'followers', 'public'];
 
 /**

@@ -4,14 +4,14 @@ import { HttpError } from '../errors.js';
 import { attemptCounter } from '../services/attempts.js';
 
 const MINUTE = 60_000;
-const addressOf = (request) => ipKeyGenerator(request.ip);
-const emailOf = (request) => signInSchema.parse(request.body).email;
+const readAddress = (request) => ipKeyGenerator(request.ip);
+const readEmail = (request) => signInSchema.parse(request.body).email;
 
 const limiter = (context, name, minutes, options) =>
   rateLimit({
     windowMs: minutes * MINUTE,
     store: attemptCounter(context, name, minutes * MINUTE),
-    keyGenerator: addressOf,
+    keyGenerator: readAddress,
     legacyHeaders: false,
     standardHeaders: true,
     handler(request, _response, next) {
@@ -33,9 +33,9 @@ export const limitFailuresByAddress = (context) => failures(context, 'address', 
 export const limitPasswordGuesses = (context) => [
   failures(context, 'address-and-email', {
     limit: 10,
-    keyGenerator: (request) => `${addressOf(request)} ${emailOf(request)}`,
+    keyGenerator: (request) => `${readAddress(request)} ${readEmail(request)}`,
   }),
-  failures(context, 'email', { limit: 100, keyGenerator: emailOf }),
+  failures(context, 'email', { limit: 100, keyGenerator: readEmail }),
 ];
 
 /** A borrowed phone must not be a way to guess its owner's password. */

@@ -29,7 +29,7 @@ export function providerRoutes(context) {
 
   router.post('/auth/provider', limitFailuresByAddress(context), async (request, response) => {
     if (!provider) throw notAvailable();
-    const identity = await provider.identityOf(grantSchema.parse(request.body));
+    const identity = await provider.redeem(grantSchema.parse(request.body));
     const user = await userWithIdentity(db, identity, config.canSignUp);
     response.json({ token: await startSession(db, user.id), user });
   });

@@ -50,12 +50,12 @@ async function visibleTrips(db, userId, viewer) {
 }
 
 /** What an earlier release worked out for others may tell more than today's rules allow. */
-const refreshTripsOf = (context, person) =>
+const refreshJoined = (context, person) =>
   refreshTrips(context, selectJoined(context.db, person.id));
 
 export async function readProfile(context, person, viewer) {
   const { db } = context;
-  await refreshTripsOf(context, person);
+  await refreshJoined(context, person);
   const magnets = await visibleMagnets(db, person.id, viewer);
   return {
     person,
@@ -67,7 +67,7 @@ export async function readProfile(context, person, viewer) {
 }
 
 export async function readFridge(context, person, viewer) {
-  await refreshTripsOf(context, person);
+  await refreshJoined(context, person);
   const rows = await visibleMagnets(context.db, person.id, viewer);
   return rows.map((row) => ({ ...toMagnet(row), trip: row.trip }));
 }

@@ -46,7 +46,7 @@ export function connectProvider({ issuer, clientId, clientSecret, name }) {
     },
 
     /** Redeems a code with the provider, and gives the user's identity as "issuer subject". */
-    async identityOf({ code, codeVerifier, redirectUri, nonce }) {
+    async redeem({ code, codeVerifier, redirectUri, nonce }) {
       const { document, keys } = await discover();
       const { headers, fields } = presentSecret(document);
       const body = new URLSearchParams({

@@ -17,7 +17,7 @@ const MOST_PATIENCE = 16;
  * of each `change`, `answer`, `loadFailure` and `saveFailure`, and when the trip is `gone`, is
  * `joined` to another, is `restoring`, or is `awaited` from its owner.
  */
-export function createReplica({ userId, tripId, signal, on, sendDeletions, sendAllOf }) {
+export function createReplica({ userId, tripId, signal, on, sendDeletions, syncOrThrow }) {
   const outbox = createOutbox(userId, tripId);
   const copy = createServerCopy(userId, tripId);
   const inTurn = pLimit(1);
@@ -95,7 +95,7 @@ export function createReplica({ userId, tripId, signal, on, sendDeletions, sendA
   /** The trip is dropped only on the server's word. A server that has lost it is sent it again. */
   async function restore() {
     const [kept, answered] = [copy.current?.trip, await outbox.listAnswered()];
-    const plan = await planRestore({ tripId, userId, kept, answered, signal, sendAllOf });
+    const plan = await planRestore({ tripId, userId, kept, answered, signal, syncOrThrow });
     if (plan.joinedTo) {
       await on.joined(plan.joinedTo, [...outbox.edits()]);
       return drop({ isExpected: true });

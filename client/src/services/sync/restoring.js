@@ -6,12 +6,11 @@ import find from 'lodash/find';
 import isError from 'lodash/isError';
 import partition from 'lodash/partition';
 import { applyEdit, buildRoute, editSchema } from '#core/route';
+import { VISIBILITIES } from '#core/sharing';
 import { retainedItemIds } from '#core/sync';
 import { setVisibility } from '../api/sharing';
 import { fetchStanding, fetchJoinedTrip } from '../api/trips';
 import { editsAdding } from './outbox';
-
-const WIDEST_LAST = ['private', 'followers', 'public'];
 
 const makeEdit = (fields) => editSchema.parse({ ...fields, id: randomUUID() });
 
@@ -67,7 +66,7 @@ function planEdits({ tripId, kept, stored, lost, userId }) {
 
 /** A backup must not show a trip to people from whom its owner has since hidden it. */
 async function keepHidden(kept, stored, userId) {
-  const widths = [kept, stored].map((trip) => WIDEST_LAST.indexOf(trip.visibility));
+  const widths = [kept, stored].map((trip) => VISIBILITIES.indexOf(trip.visibility));
   if (kept.ownerId === userId && widths[0] < widths[1])
     await setVisibility(kept.id, kept.visibility);
 }
@@ -78,14 +77,14 @@ async function keepHidden(kept, stored, userId) {
  * `{ standing }`, and for 'behind' also to the server's `answer`, if it has the trip, and the `edits`
  * that it is to be sent. A trip that is 'awaited' can only be brought back by its owner.
  */
-export async function planRestore({ tripId, userId, kept, answered, signal, sendAllOf }) {
+export async function planRestore({ tripId, userId, kept, answered, signal, syncOrThrow }) {
   const ownerId = kept?.ownerId ?? userId;
   const editIds = answered.map((edit) => edit.id);
   const ask = () => fetchStanding(tripId, { ownerId, editIds }, signal);
   const first = await ask();
   // A trip that was split off comes back by that split, with its pictures and its buddies.
   const originId = first.standing === 'unknown' && find(answered, 'splitFrom')?.splitFrom;
-  if (originId) await sendAllOf(originId);
+  if (originId) await syncOrThrow(originId);
   const { standing, missingEditIds, joinedTo } = originId ? await ask() : first;
   if (standing === 'gone') return { standing, joinedTo };
   const isOwn = kept ? ownerId === userId : answered.some(({ type }) => type === 'createTrip');

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import orderBy from 'lodash/orderBy';
 import { orLog } from '../../utils/errors';
 import { decodeRecord, encodeRecord, recordKey } from './records';
@@ -64,8 +65,9 @@ export function createTripList(userId, show) {
       for (const summary of listed) if (!isFollowed(summary.id) && !isOlder(summary)) keep(summary);
       publish();
       const current = listed.filter(({ id, version }) => summaries.get(id)?.version === version);
-      const idsOf = (some) => some.map((summary) => summary.id);
-      return [...new Set(difference([...summaries.keys(), ...idsOf(listed)], idsOf(current)))];
+      return [
+        ...new Set(difference([...summaries.keys(), ...map(listed, 'id')], map(current, 'id'))),
+      ];
     },
 
     markKnown() {

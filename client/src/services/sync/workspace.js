@@ -102,7 +102,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   }
 
   /** Throws unless the server has all that this device has of a trip. */
-  async function sendAllOf(tripId) {
+  async function syncOrThrow(tripId) {
     const { replica, syncNow } = open(tripId);
     await syncNow();
     if (replica.status().failure) throw replica.status().failure;
@@ -112,7 +112,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
   async function sendDeletions() {
     await started;
     for (const [tripId, { replica }] of trips) {
-      if (replica.status().isRemoved) await sendAllOf(tripId);
+      if (replica.status().isRemoved) await syncOrThrow(tripId);
     }
   }
 
@@ -135,7 +135,7 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
         tell.unreadable({ key: recordKey('copies', userId, tripId) });
       },
     };
-    const replica = createReplica({ userId, tripId, signal, on, sendDeletions, sendAllOf });
+    const replica = createReplica({ userId, tripId, signal, on, sendDeletions, syncOrThrow });
     const loaded = replica.loaded.then(async () => {
       const { trip } = replica.status();
       if (trip) namer.withNames(trip);

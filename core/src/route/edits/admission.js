@@ -12,7 +12,7 @@ import { write } from './tables.js';
 export const identifyAsset = ({ localAssetId, wallClock, utc }) =>
   isNumberedPerPhone(localAssetId) ? `${localAssetId}/${wallClock ?? utc}` : localAssetId;
 
-const assetKey = (item) => `${item.addedBy}/${identifyAsset(item)}`;
+export const assetKey = (item) => `${item.addedBy}/${identifyAsset(item)}`;
 
 /** The trip with `items` added, except those that it has already. Refuses to go over the limit. */
 export function admit(trip, items) {
