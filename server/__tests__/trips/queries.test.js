@@ -11,8 +11,8 @@ import {
 } from '../../../test-support/server/trips.js';
 
 const server = serveForTests();
-// Work in the background, which is no part of a request.
-const BACKGROUND = /lookup_due_at|is_measured/;
+// Lookups, measuring and the hourly round, which are no part of a request.
+const BACKGROUND = /lookup_due_at|is_measured|from .trips. (limit|where not)/;
 
 /** The queries behind each kind of request, for a trip of `count` photos. */
 async function queriesFor(user, count) {
