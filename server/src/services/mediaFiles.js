@@ -10,10 +10,10 @@ const FOLDERS_AT_ONCE = 500;
 
 export const mediaFolder = (...ids) => ids.join('/');
 
-const pathOf = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...parts);
+const toPath = ({ config }, ...parts) => path.join(config.dataDir, 'media', ...parts);
 
 export const readPicture = (context, tripId, itemId, size) =>
-  fs.readFile(pathOf(context, tripId, itemId, `${size}.jpg`));
+  fs.readFile(toPath(context, tripId, itemId, `${size}.jpg`));
 
 const ifMissing = (fallback) => (error) => {
   if (!['ENOENT', 'ENOTDIR'].includes(error.code)) throw error;
@@ -22,21 +22,21 @@ const ifMissing = (fallback) => (error) => {
 
 /** The bytes of an item's files. */
 export async function weighPictures(context, tripId, itemId) {
-  const stat = (size) => fs.stat(pathOf(context, tripId, itemId, `${size}.jpg`)).catch(ifMissing());
+  const stat = (size) => fs.stat(toPath(context, tripId, itemId, `${size}.jpg`)).catch(ifMissing());
   return sumBy(await Promise.all(Object.keys(PICTURE_SIDES).map(stat)), 'size') ?? 0;
 }
 
 export async function hasPictures(context, tripId, itemId) {
-  const names = await fs.readdir(pathOf(context, tripId, itemId)).catch(ifMissing([]));
+  const names = await fs.readdir(toPath(context, tripId, itemId)).catch(ifMissing([]));
   return Object.keys(PICTURE_SIDES).every((size) => names.includes(`${size}.jpg`));
 }
 
 export const removePictures = (context, tripId, itemId) =>
-  fs.rm(pathOf(context, tripId, itemId), { recursive: true, force: true });
+  fs.rm(toPath(context, tripId, itemId), { recursive: true, force: true });
 
 /** Each file appears whole or not at all, and is on the disk before the database hears of it. */
 export async function writePictures(context, tripId, itemId, jpegsBySize) {
-  const folder = pathOf(context, tripId, itemId);
+  const folder = toPath(context, tripId, itemId);
   await fs.mkdir(folder, { recursive: true });
   const files = Object.entries(jpegsBySize).map(([size, jpeg]) => ({
     jpeg,
@@ -56,13 +56,13 @@ export async function writePictures(context, tripId, itemId, jpegsBySize) {
 
 /** Removes the half-written files that a crash has left. Those begun after `before` are in use. */
 export async function removePartials(context, before, signal) {
-  const list = (...ids) => fs.readdir(pathOf(context, ...ids)).catch(ifMissing([]));
+  const list = (...ids) => fs.readdir(toPath(context, ...ids)).catch(ifMissing([]));
   for (const tripId of await list()) {
     for (const itemId of await list(tripId)) {
       if (signal.aborted) return;
       for (const name of await list(tripId, itemId)) {
         if (!name.endsWith('.partial')) continue;
-        const file = pathOf(context, tripId, itemId, name);
+        const file = toPath(context, tripId, itemId, name);
         const stats = await fs.stat(file).catch(ifMissing());
         if (stats?.mtimeMs < before) await fs.rm(file, { force: true });
       }
@@ -73,7 +73,7 @@ export async function removePartials(context, before, signal) {
 /** Gives a second trip an item's files, if it has any. A link takes no time and no room. */
 export async function linkPictures(context, itemId, fromTripId, toTripId) {
   if (!(await hasPictures(context, fromTripId, itemId))) return;
-  const [from, to] = [fromTripId, toTripId].map((tripId) => pathOf(context, tripId, itemId));
+  const [from, to] = [fromTripId, toTripId].map((tripId) => toPath(context, tripId, itemId));
   await fs.mkdir(to, { recursive: true });
   for (const size of Object.keys(PICTURE_SIDES)) {
     const files = [from, to].map((folder) => path.join(folder, `${size}.jpg`));
@@ -101,7 +101,7 @@ export async function removeDiscardedFolders(context) {
     do {
       folders = await discarded().limit(FOLDERS_AT_ONCE).pluck('folder');
       for (const folder of folders) {
-        await fs.rm(pathOf(context, folder), { recursive: true, force: true, maxRetries: 3 });
+        await fs.rm(toPath(context, folder), { recursive: true, force: true, maxRetries: 3 });
       }
       await discarded().whereIn('folder', folders).delete();
     } while (folders.length === FOLDERS_AT_ONCE);
