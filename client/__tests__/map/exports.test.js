@@ -1,6 +1,6 @@
 import { kmPerPixel } from '#core/map';
 import { applyEdit, buildRoute } from '#core/route';
-import { createCamera, layOutFrame } from '#core/video';
+import { createCamera, layOutFrame, momentAt } from '#core/video';
 import { gatherFacts } from '../../src/drawing/posters/facts';
 import { frameMap } from '../../src/drawing/posters/parts/framing';
 import { buildStoryboard } from '../../src/drawing/video/storyboard';
@@ -48,4 +48,15 @@ test('a walk through one town fills the frame, and two photos show the country a
   expect(Math.min(...walk)).toBeGreaterThan(0.64);
   expect(Math.max(...walk)).toBeLessThan(1.2);
   expect(Math.min(...measureViews(walkThrough([FLORENCE], 2)))).toBeGreaterThan(25);
+});
+
+test('two homes that are shown at one spot still frame a video and a poster', () => {
+  const route = walkThrough([ROME, { ...ROME, lat: 41.93 }], 1);
+  expect(Math.min(...measureViews(route))).toBeGreaterThan(5);
+  const { timeline, ...storyboard } = buildStoryboard(route, OPTIONS, TRACK);
+  const { poseAt } = createCamera(storyboard, timeline, layOutFrame('9:16'));
+  for (let sec = 0; sec < timeline.durationSec; sec += 0.25) {
+    const { x, y, zoom } = poseAt(momentAt(timeline, sec)).view;
+    expect(x + y + zoom).not.toBeNaN();
+  }
 });

@@ -25,5 +25,9 @@ export function buildExportRoute(route) {
     if (isOnePlace && (stop.isPublic || stop.trail.length > 0)) return stop;
     return [stop, ...stop.trail].some(isAtHome) ? { ...hidden, trail: [] } : stop;
   });
-  return { ...route, stops: shown };
+  // Between two homes with one stand-in there is no way to draw.
+  const legs = route.legs.map((leg, order) =>
+    distanceKm(shown[order], shown[order + 1]) > 0 ? leg : { ...leg, distanceKm: 0, path: null },
+  );
+  return { ...route, stops: shown, legs };
 }

@@ -24,7 +24,7 @@ export function buildStoryboard(
   return {
     aspect,
     style: mapStyleById(mapStyle),
-    timeline: buildTimeline(route, { pace, photosPerStop, track, missingIds }),
+    timeline: buildTimeline(shown, { pace, photosPerStop, track, missingIds }),
     title: route.title,
     dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
     figures: listFigures(route),
@@ -33,6 +33,6 @@ export function buildStoryboard(
       label: labelled[order].name,
       detail: describeStop(stop),
     })),
-    legs: route.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight', 'path')),
+    legs: shown.legs.map((leg) => pick(leg, 'mode', 'distanceKm', 'isOvernight', 'path')),
   };
 }
