@@ -92,6 +92,15 @@ describe('labels', () => {
     expect(dot).toBeNull();
   });
 
+  test('a town under a leg’s icon is not named, since the name would stand at no place', () => {
+    const hidden = [{ left: 184, top: 184, right: 216, bottom: 216 }];
+    const placed = place([label('Siena', at(200, 200)), label('Asciano', at(200, 228))], {
+      hidden,
+    });
+    expect(texts(placed)).toEqual(['Asciano']);
+    expect(placed[0].y).toBeGreaterThan(228);
+  });
+
   test('a name moves off the route’s line', () => {
     const labels = [label('Siena', at(200, 200))];
     expect(place(labels)[0].y).toBeLessThan(200);

@@ -79,14 +79,17 @@ function candidatesIn({ zoom }, tiles) {
  * @param {View} view
  * @param {object[]} tiles From the atlas.
  * @param {object} [options]
- * @param {object[]} [options.avoid] Boxes in pixels, such as pins, that no label may touch.
+ * @param {object[]} [options.avoid] Boxes in pixels, such as pins, that no label may touch. A place
+ *   under one is named beside it.
+ * @param {object[]} [options.hidden] Boxes that stand for no place, such as a leg's icon or a button.
+ *   A place under one is not named.
  * @param {Point[][]} [options.lines] Only the label of a city, or of a place under a box to avoid,
  *   may cross these.
  * @param {number} [options.margin] A label stays this far from the view's edge if it can.
  */
-export function placeLabels(view, tiles, { avoid = [], lines = [], margin = 0 } = {}) {
+export function placeLabels(view, tiles, { avoid = [], hidden = [], lines = [], margin = 0 } = {}) {
   const strokes = lines.flatMap((points) => pixelLines(view, points));
-  const taken = [];
+  const taken = [...hidden];
   const placed = [];
 
   for (const { kind, sightKind, point, text: name } of candidatesIn(view, tiles)) {

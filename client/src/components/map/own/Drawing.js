@@ -16,7 +16,7 @@ const LEGEND = { width: 220, height: 36 };
 const CAPTION = { length: 24, omission: '…' };
 
 function measureMarkers(view, markers) {
-  return [...markers.pins, ...markers.legIcons, ...markers.photos].map((marker) => {
+  return markers.map((marker) => {
     const { x, y } = toScreen(view, marker);
     return {
       left: x - PIN_RADIUS,
@@ -64,7 +64,8 @@ Land.propTypes = {
 export const Drawing = memo(function Drawing({ view, tiles, trace, markers, mapStyle, insets }) {
   const { width, height, zoom } = view;
   const labels = placeLabels(view, [listCaptions(markers), ...tiles], {
-    avoid: [...measureMarkers(view, markers), ...controlBoxes(view, insets)],
+    avoid: measureMarkers(view, [...markers.pins, ...markers.photos]),
+    hidden: [...measureMarkers(view, markers.legIcons), ...controlBoxes(view, insets)],
     lines: trace.legs.map(({ points }) => points),
     margin: MARGIN_PX,
   });

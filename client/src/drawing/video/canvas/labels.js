@@ -14,15 +14,18 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
   const sets = new Map();
   const boxesAt = (view, points, side) => points.map((it) => boxAround(toScreen(view, it), side));
 
-  async function setFor(key, view, { avoid, named = [], said = named }) {
+  async function setFor(key, view, { hidden, named = [], said = named }) {
     if (!sets.has(key)) {
       await atlas.load(view);
-      const taken = [...avoid, ...boxesAt(view, camera.pauses, PIN_ROOM)];
+      const pins = boxesAt(view, camera.pauses, PIN_ROOM);
       const names = new Set(said.map(({ text }) => text));
       const tiles = atlas
         .tilesIn(view)
         .map(({ copy, labels }) => ({ copy, labels: labels.filter((it) => !names.has(it.text)) }));
-      const labels = placeLabels(view, [{ copy: 0, labels: named }, ...tiles], { avoid: taken });
+      const labels = placeLabels(view, [{ copy: 0, labels: named }, ...tiles], {
+        avoid: pins,
+        hidden,
+      });
       sets.set(key, { view, labels });
     }
     return sets.get(key);
@@ -31,7 +34,7 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
   function atRest(index) {
     const rest = camera.rests[index];
     return setFor(rest, rest.view, {
-      avoid: [findNameBox(frame), frame.photos],
+      hidden: [findNameBox(frame), frame.photos],
       said: [{ text: rest.stop.name }],
     });
   }
@@ -43,13 +46,13 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
       .filter(({ label }) => label.length <= LONGEST_NAME)
       .map(({ label, x, y }) => ({ kind: 'city', minZoom: -Infinity, text: label, x, y }));
     const points = vehicles.map(({ point }) => point);
-    const avoid = [frame.figures, ...boxesAt(overview, points, ICON_ROOM)];
-    return setFor('overview', overview, { avoid, named });
+    const hidden = [frame.figures, ...boxesAt(overview, points, ICON_ROOM)];
+    return setFor('overview', overview, { hidden, named });
   }
 
   function inFlight(moment) {
     const { view } = camera.poseAt({ ...moment, progress: 0.5 });
-    return setFor(moment.scene, view, { avoid: [findChipBox(frame)] });
+    return setFor(moment.scene, view, { hidden: [findChipBox(frame)] });
   }
 
   const fades = {
