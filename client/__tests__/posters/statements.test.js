@@ -11,7 +11,7 @@ import { DESIGNS } from '../../src/drawing/posters/templates';
 import { preparePoster } from '../../src/services/posters';
 import { tripPictureJpeg } from '../../src/services/tripPictures';
 import { formatDate, formatDateRange } from '../../src/utils/format';
-import { JOURNEYS } from '../support/journeys';
+import { JOURNEYS, travel } from '../support/journeys';
 
 jest.mock('../../src/services/tripPictures');
 // Watched, since only its arguments say where on the sheet each stop is.
@@ -180,11 +180,34 @@ describe.each(Object.keys(JOURNEYS))('on %s', (journey) => {
     }
   });
 
+  test('the boarding pass leads to the last place, or to the furthest of a round trip', () => {
+    const { phrases } = posters.find(({ design }) => design === 'Boarding pass');
+    const destination = journey === 'a trip round the world' ? 'Rotorua' : stops.at(-1).name;
+    expect(phrases.slice(3, 5)).toEqual([stops[0].name, destination]);
+  });
+
+  test('the four figures of a poster are of one size', () => {
+    const { drawings } = posters.find(({ design }) => design === 'Departures');
+    const sizes = listWords(drawings)
+      .filter(({ text }) => /^[\d,]+$/.test(text))
+      .map((words) => fitText(words.text, words.box, words).size);
+    expect(sizes).toEqual(Array(4).fill(sizes[0]));
+  });
+
   test('the boarding pass shows a plane only for a trip that was flown', () => {
     const { drawings } = posters.find(({ design }) => design === 'Boarding pass');
     const hasPlane = flatten(drawings).some(({ d }) => d?.startsWith('M16 0l-4 -2h-9'));
     expect(hasPlane).toBe(journey === 'a trip round the world');
   });
+});
+
+test('a trip of one stop counts its photos, and does not say 0 km', async () => {
+  const design = DESIGNS.find(({ name }) => name === 'In numbers');
+  const { phrases } = await draw(
+    design,
+    await travel('2025-05-03T07:00:00Z', 1, [[43.46, 11.88, 4]]),
+  );
+  expect(phrases.join(' ')).toContain('4 photos 1 stop 1 country 1 day');
 });
 
 test.each(['Illustrated', 'Pastel map'])(

@@ -4,7 +4,7 @@ import { loadDevicePlaces } from './devicePlaces';
 import { itemOf } from './trips';
 
 /** Each visit is `[lat, lon, photos, mode by which it is reached]`, `hours` after the last. */
-async function travel(start, hours, visits) {
+export async function travel(start, hours, visits) {
   const items = visits.flatMap(([lat, lon, photoCount], at) =>
     Array.from({ length: photoCount }, (_, photo) => {
       const time = Date.parse(start) + (at * hours * 60 + photo) * 60_000;

@@ -1,9 +1,11 @@
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import { distanceKm } from '#core/geo';
 import { traceRoute } from '#core/map';
 import { labelRoute } from '#core/route';
 import { buildExportRoute } from '#core/sharing';
-import { listFigures } from '../../utils/figures';
+import { listStudioFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
 import { findMainMode, listPlaces, mainPlaces } from './places';
 
@@ -16,6 +18,14 @@ function findSite(stops) {
     `${Math.abs(value).toFixed(2)}° ${value < 0 ? minus : plus}`;
   const coordinates = `${degrees(site.lat, 'NS')} / ${degrees(site.lon, 'EW')}`;
   return { site: site.name, coordinates, position: `${coordinates} · ${site.name}` };
+}
+
+/** The last place, or the furthest of a trip that ends where it began. */
+function findDestination(stops, places) {
+  const last = places[places.length - 1].name;
+  if (last !== places[0].name) return last;
+  const landed = stops.filter(({ isInFlight }) => !isInFlight);
+  return maxBy(landed, (stop) => distanceKm(landed[0], stop))?.name ?? last;
 }
 
 function listCountries(stops) {
@@ -34,7 +44,7 @@ const inWords = (figures) =>
 export function gatherFacts(route) {
   const labelled = labelRoute(buildExportRoute(route));
   const places = listPlaces(labelled);
-  const figures = listFigures(route);
+  const figures = listStudioFigures(route);
   return {
     trace: traceRoute(labelled),
     places,
@@ -47,7 +57,7 @@ export function gatherFacts(route) {
     ...findSite(labelled.stops),
     mode: findMainMode(route.legs),
     from: places[0].name,
-    to: places[places.length - 1].name,
+    to: findDestination(labelled.stops, places),
     highlights: uniq(mainPlaces(places, 4).map(({ name }) => name)).join(', '),
   };
 }

@@ -3,7 +3,7 @@ import pick from 'lodash/pick';
 import { labelRoute } from '#core/route';
 import { buildExportRoute } from '#core/sharing';
 import { buildTimeline } from '#core/video';
-import { listFigures } from '../../utils/figures';
+import { listStudioFigures } from '../../utils/figures';
 import { formatDateRange } from '../../utils/format';
 import { mapStyleById } from '../map/styles';
 
@@ -27,7 +27,7 @@ export function buildStoryboard(
     timeline: buildTimeline(shown, { pace, photosPerStop, track, missingIds }),
     title: route.title,
     dates: route.startDate ? formatDateRange(route.startDate, route.endDate) : '',
-    figures: listFigures(route),
+    figures: listStudioFigures(route),
     stops: shown.stops.map((stop, order) => ({
       ...pick(stop, 'order', 'name', 'lat', 'lon', 'trail'),
       label: labelled[order].name,

@@ -13,23 +13,32 @@ import {
   splitIntoCells,
   star,
 } from '../outlines';
+import { fitText } from '../lettering';
 import { mainPlaces } from '../places';
 import { fill, SPACED, stroke, tilted, words } from './basics';
 
 const formatDay = ({ date }, pattern = 'd MMM') => (date ? formatDate(date, pattern) : '');
 
+/** The share of its cell that a number may fill, so that two never read as one. */
+const NUMBER_WIDTH = 0.82;
+
+/** The four figures, all as large as the longest can be. */
 export const figures =
   (box, { columns = 4, size = 26, labelColor, labelSize, ...style }) =>
   (trip) =>
     splitIntoCells(box, columns, 4 / columns, 8).map(([x, y, w, h], at) => {
       const label = labelSize ?? Math.min(15, Math.max(9, size / 3.2));
       const top = y + (h - 1.2 * size - 1.5 * label) / 2;
+      const room = [
+        x + w * (style.align ?? 0.5) * (1 - NUMBER_WIDTH),
+        top,
+        NUMBER_WIDTH * w,
+        1.2 * size,
+      ];
+      const setting = { size, font: 'heavy', ...style };
+      const sizes = trip.figures.map(({ value }) => fitText(value, room, setting).size);
       return [
-        words(
-          trip.figures[at].value,
-          [x + w * (style.align ?? 0.5) * 0.14, top, 0.86 * w, 1.2 * size],
-          { size, font: 'heavy', ...style },
-        ),
+        words(trip.figures[at].value, room, { ...setting, size: Math.min(...sizes) }),
         words(trip.figures[at].unit, [x, top + 1.2 * size, w, 1.5 * label], {
           ...SPACED,
           size: label,

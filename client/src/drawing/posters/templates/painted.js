@@ -79,7 +79,7 @@ export const illustrated = {
   name: 'Illustrated',
   parts: [
     paper('#fbf4e2'),
-    fill(ragged(inset(PAINTED, -3), 7, 5), '#7fbfc6', 0.35),
+    fill(ragged(inset(PAINTED, -3), 7, 5), '#d2b98a', 0.35),
     map(inset(PAINTED, -12), GOUACHE, {
       outline: ragged(PAINTED, 6),
       margins: [200, 100, 120],

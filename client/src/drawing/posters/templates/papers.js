@@ -140,7 +140,7 @@ export const postage = {
     stroke(rect([84, 86, 432, 628]), '#1f2f2b', 2),
     fact('year', [94, 90, 130, 58], { font: 'narrow', size: 46, color: '#fbf5e6' }),
     title([102, 596, 396, 82], { font: 'serif', size: 54, isUpperCase: true, color: '#fbf5e6' }),
-    fact('countries', [102, 682, 396, 18], { ...SPACED, color: '#fbf5e6' }),
+    fact('countries', [102, 680, 396, 24], { ...SPACED, maxLines: 2, color: '#fbf5e6' }),
     tilted(
       -14,
       boxAround(494, 104, 130),
