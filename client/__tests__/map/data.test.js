@@ -1,5 +1,7 @@
 import { fitView, project, toScreen } from '#core/map';
 import { MAP_STYLES, mapStyleById } from '../../src/drawing/map/styles';
+import { frameMap } from '../../src/drawing/posters/parts/framing';
+import { groundFinder } from '../../src/drawing/posters/parts/ground';
 import { atlas } from '../../src/services/mapPacks';
 
 function luminance(color) {
@@ -80,6 +82,23 @@ describe('the bundled tiles', () => {
     expect(await measureShade(alps, 200)).toBeGreaterThan(10 * plain + 1000);
     expect(await measureShade(alps, 40)).toBe(0);
   });
+
+  test.each([300, 1000, 4000])(
+    'make Antarctica all ice, also below a world of %i px',
+    async (side) => {
+      const points = [0, 1].map((x) => ({ x, y: 1 }));
+      const frame = frameMap({ points }, [0, 0, side, side / 2], { margins: 0, minKm: 1 });
+      await atlas.load(frame.view);
+      const groundAt = groundFinder(frame, atlas.tilesIn(frame.view), 0);
+      const shelves = [
+        { lat: -81, lon: -175 },
+        { lat: -78, lon: -62 },
+      ].map(project);
+      const below = Array.from({ length: 50 }, (_, at) => ({ x: (at + 0.5) / 50, y: 1.2 }));
+      for (const point of [...shelves, ...below])
+        expect([point, groundAt(...frame.at(point))]).toEqual([point, 'glacier']);
+    },
+  );
 
   test.each([
     ['Venice', 45.438, 12.335, true],

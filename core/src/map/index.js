@@ -9,6 +9,6 @@ export * from './views.js';
 export * from './tiles/atlas.js';
 export * from './tiles/grid.js';
 export * from './tiles/pack.js';
-export { linePath } from './paths.js';
+export { linePath, parsePathData } from './paths.js';
 
 export const MAP_CREDIT = '© OpenStreetMap · GeoNames · GSHHG · Natural Earth';

@@ -5,6 +5,8 @@ import clamp from 'lodash/clamp.js';
 // into the land between these zooms.
 const ROUGH_FADES = { from: 4.5, to: 8.5 };
 const RELIEF_FADES = { from: 6.5, to: 8.5 };
+// Round corners are slow to draw, and show only on lines wider than this.
+const FINE_LINE = 4;
 
 // `width` runs from its first value at zoom 3 to its second at zoom 12. The coast's strokes lie
 // under the land, so only their seaward half shows.
@@ -47,6 +49,8 @@ export function listPaints(style, zoom) {
     const color = findColor(paint, colors, zoom);
     if (!width) return { id, layer, fill: color };
     const [far, near] = width;
-    return { id, layer, stroke: color, width: (far + (near - far) * closeness) * thinning, dash };
+    const drawnWidth = (far + (near - far) * closeness) * thinning;
+    const join = drawnWidth > FINE_LINE ? 'round' : 'bevel';
+    return { id, layer, stroke: color, width: drawnWidth, dash, join };
   });
 }

@@ -15,6 +15,17 @@ export function pathData(lines) {
   return data;
 }
 
+/**
+ * The lines of a tile's path data, each as x, y, x, y…
+ * @param {string} [data]
+ * @param {boolean} [isRing] Whether to end each line at its start, as a fill does.
+ */
+export const parsePathData = (data = '', isRing = false) =>
+  data
+    .split('M')
+    .slice(1)
+    .map((line) => (isRing ? `${line}L${line.split('L', 1)}` : line).split(/[L ]/).map(Number));
+
 /** The parts of a line of points that the view shows, as lines of `[x, y]` in its pixels. */
 export function pixelLines(view, points) {
   if (points.length < 2) return [];

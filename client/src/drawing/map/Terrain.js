@@ -3,8 +3,14 @@ import { G, Path } from 'react-native-svg';
 
 /** The tiles' shapes, paint by paint. In that order the tiles' overlap hides every seam. */
 export function Terrain({ tiles, paints }) {
-  return paints.map(({ id, layer, fill = 'none', stroke, width, dash }) => (
-    <G key={id} fill={fill} stroke={stroke} strokeLinecap="round" strokeLinejoin="round">
+  return paints.map(({ id, layer, fill = 'none', stroke, width, dash, join = 'round' }) => (
+    <G
+      key={id}
+      fill={fill}
+      stroke={stroke}
+      strokeLinecap={dash ? 'butt' : 'round'}
+      strokeLinejoin={join}
+    >
       {tiles
         .filter(({ paths }) => paths[layer])
         .map(({ id: tileId, paths, left, top, scale }) => (

@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 import { cutTile, PATH_EXTENT } from './cut.js';
 import { findPack, listSources, tileKey, tilesCovering } from './grid.js';
-import { decodeTile, openPack } from './pack.js';
+import { openPack } from './pack.js';
 
 // Zero bytes decode as empty lists. Tiles of open sea are not stored.
 const OPEN_SEA = new Uint8Array(32);
@@ -19,7 +19,6 @@ function remember(cache, key, make) {
 export function createAtlas(readPack) {
   const packs = new Map();
   const requests = new Map();
-  const decoded = new QuickLRU({ maxSize: 16 });
   const cut = new QuickLRU({ maxSize: 96 });
 
   async function requestPack(name) {
@@ -51,12 +50,11 @@ export function createAtlas(readPack) {
   function tileFor(address) {
     const source = listSources(address).find((it) => packs.has(findPack(it)));
     if (!source) return null;
-    const key = tileKey(source);
-    const decode = () => decodeTile(packs.get(findPack(source)).get(key) ?? OPEN_SEA);
+    const bytes = packs.get(findPack(source)).get(tileKey(source)) ?? OPEN_SEA;
     const name = `${tileKey(address)}/${source.z}`;
     const { copy, left, top, size } = address;
     return {
-      ...remember(cut, name, () => cutTile(address, source, remember(decoded, key, decode))),
+      ...remember(cut, name, () => cutTile(address, source, bytes)),
       id: `${name}/${copy}`,
       copy,
       left,

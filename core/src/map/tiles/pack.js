@@ -50,12 +50,17 @@ function encodeTile({ shapes, labels }) {
 /**
  * A tile's `{ shapes, labels }`.
  * @param {Uint8Array} bytes From `openPack`.
+ * @param {Function} [isWanted] Which shapes to keep.
  */
-export function decodeTile(bytes) {
+export function decodeTile(bytes, isWanted = () => true) {
   const reader = new PbfReader(bytes);
   let [x, y] = [0, 0];
   const readPoint = () => [(x += reader.readSVarint()), (y += reader.readSVarint())];
-  const readShapes = () => readList(reader, () => readList(reader, readPoint));
+  function readShape() {
+    const shape = readList(reader, readPoint);
+    return isWanted(shape) && shape;
+  }
+  const readShapes = () => readList(reader, readShape).filter(Boolean);
   return {
     shapes: Object.fromEntries(LAYERS.map((layer) => [layer, readShapes()])),
     labels: readList(reader, () => ({

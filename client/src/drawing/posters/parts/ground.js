@@ -1,15 +1,9 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
+import { parsePathData } from '#core/map';
 
 // Land layers, the most specific first.
 const LAYERS = ['glacier', 'urban', 'highland', 'desert', 'land'];
-
-/** Each ring of path data as x, y, x, y…, closed. */
-const parseRings = (d = '') =>
-  d
-    .split('M')
-    .slice(1)
-    .map((ring) => `${ring}L${ring.split('L', 1)}`.split(/[L ]/).map(Number));
 
 /** Where a layer's edges cross a row of the view, and whether each runs up or down. */
 function findCrossings(shapes, row) {
@@ -30,21 +24,21 @@ function findCrossings(shapes, row) {
 
 /**
  * A function that names what lies at a point of the sheet: a layer, "water", or null within `reach`
- * of a shore and past the ends of the world's tiles. Each new row costs a pass over the map, so ask
- * about few.
+ * of a shore. Each new row costs a pass over the map, so ask about few.
  */
-export function groundFinder({ box: [left, top], coarseness, at }, tiles, reach) {
+export function groundFinder({ box: [left, top], coarseness }, tiles, reach) {
   const covers = LAYERS.map((layer) => {
-    const shapes = tiles.map((tile) => ({ ...tile, rings: parseRings(tile.paths[layer]) }));
+    const shapes = tiles.map((tile) => ({
+      ...tile,
+      rings: parsePathData(tile.paths[layer], true),
+    }));
     const crossingsAt = memoize((y) => findCrossings(shapes, (y - top) / coarseness));
     return (x, y) =>
       sumBy(crossingsAt(y), (it) => (it.x > (x - left) / coarseness ? it.turn : 0)) !== 0;
   });
   const isLand = covers[LAYERS.indexOf('land')];
-  const [north, south] = [0, 1].map((y) => at({ x: 0, y })[1]);
 
   return (x, y) => {
-    if (y - reach < north || y + reach > south) return null;
     const around = [
       isLand(x - reach, y),
       isLand(x + reach, y),

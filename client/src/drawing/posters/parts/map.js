@@ -24,18 +24,14 @@ export async function loadTiles({ view }, atlas) {
   return tiles;
 }
 
-/** The land in a frame. Antarctica runs on below the edge of the projection. */
-export function terrain({ box: [x, y, w, h], view, coarseness, at }, tiles, style, washes = []) {
+/** The land in a frame. */
+export function terrain({ box: [x, y], view, coarseness }, tiles, style, washes = []) {
   const thinner = clamp(view.zoom / 5, 0.3, 1);
   const paints = [
     ...washes.map((wash) => ({ ...wash, width: wash.width * thinner })),
     ...listPaints(style, view.zoom),
   ];
-  const [, edge] = at({ x: 0, y: 1 });
-  return [
-    placed(x, y, coarseness, { type: 'terrain', tiles, paints }),
-    edge < y + h && fill(rect([x, edge - 1, w, h]), style.colors.glacier ?? style.colors.land),
-  ];
+  return placed(x, y, coarseness, { type: 'terrain', tiles, paints });
 }
 
 /** The base map's labels inside `bounds`, except those that the route repeats or covers. */

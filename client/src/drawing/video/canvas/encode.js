@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { FRAMES_PER_SEC } from '#core/video';
 import { orLog } from '../../../utils/errors';
 
@@ -7,7 +8,7 @@ const CODECS = ['avc1.640028', 'avc1.4d0028', 'avc1.42e028'];
 const BITS_PER_PIXEL_SEC = 7.7;
 const CHUNK_BYTES = 2 ** 19;
 
-const bitrateOf = ({ width, height }) => Math.round(width * height * BITS_PER_PIXEL_SEC);
+const chooseBitrate = ({ width, height }) => Math.round(width * height * BITS_PER_PIXEL_SEC);
 
 /**
  * A track's AAC packets, repeated for the length of a video. Many browsers cannot encode AAC, so
@@ -35,7 +36,7 @@ async function buildSoundtrack(mediabunny, trackBytes, durationSec) {
 /** The best codec that this device encodes at a size. An Android phone may offer only Baseline. */
 export async function chooseCodec(size) {
   for (const codec of CODECS) {
-    const wanted = { ...size, codec, bitrate: bitrateOf(size) };
+    const wanted = { ...size, codec, bitrate: chooseBitrate(size) };
     if ((await globalThis.VideoEncoder?.isConfigSupported(wanted))?.supported) return codec;
   }
   throw new Error(
@@ -47,10 +48,10 @@ export async function chooseCodec(size) {
 
 /**
  * Writes an MP4 piece by piece through `write(bytes, position)`, so that it is never in memory
- * whole. `drawFrame(frame)` paints the canvas, and resolves to whether the picture has changed.
+ * whole. `drawFrame(frame)` resolves to a canvas, or to null if the picture has not changed.
  */
 export async function encodeVideo(mediabunny, job) {
-  const { canvas, codec, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
+  const { size, codec, drawFrame, durationSec, trackBytes, write, onFrame, signal } = job;
   const { EncodedAudioPacketSource, VideoSample, VideoSampleSource } = mediabunny;
   const { Mp4OutputFormat, Output, StreamTarget } = mediabunny;
   const frameCount = Math.floor(durationSec * FRAMES_PER_SEC + 1e-6);
@@ -63,7 +64,7 @@ export async function encodeVideo(mediabunny, job) {
   const video = new VideoSampleSource({
     codec: 'avc',
     fullCodecString: codec,
-    bitrate: bitrateOf(canvas),
+    bitrate: chooseBitrate(size),
   });
   const audio = new EncodedAudioPacketSource('aac');
   output.addVideoTrack(video, { frameRate: FRAMES_PER_SEC, maximumPacketCount: frameCount });
@@ -75,7 +76,8 @@ export async function encodeVideo(mediabunny, job) {
     let sent = 0;
     for (let frame = 0; frame < frameCount; frame += 1) {
       signal.throwIfAborted();
-      if (await drawFrame(frame)) {
+      const canvas = await drawFrame(frame);
+      if (canvas) {
         picture?.close();
         picture = new VideoSample(canvas, { timestamp: 0, duration: 1 / FRAMES_PER_SEC });
       }
@@ -84,6 +86,8 @@ export async function encodeVideo(mediabunny, job) {
       const due = Math.ceil((packets.length * (frame + 1)) / frameCount);
       for (; sent < due; sent += 1) await audio.add(packets[sent], { decoderConfig });
       onFrame(frame, frameCount);
+      // The encoder takes its next frame only between tasks, and should work while one is drawn.
+      if (canvas) await globalThis.scheduler?.postTask(noop);
     }
     await output.finalize();
   } catch (error) {

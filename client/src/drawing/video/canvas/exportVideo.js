@@ -6,6 +6,8 @@ import { sizeForScreen } from './previewVideo';
 import { createRenderer } from './renderer';
 
 const FRAMES_PER_REPORT = 15;
+/** Frames take turns on these. To draw on one that the encoder still reads, the browser copies it. */
+const LAYER_COUNT = 3;
 
 /** Draws and encodes every frame off screen, and shows one now and then. */
 export async function exportVideo(storyboard, { canvas, sources, signal, host }) {
@@ -21,26 +23,32 @@ export async function exportVideo(storyboard, { canvas, sources, signal, host })
   });
 
   sizeForScreen(canvas, storyboard.aspect);
-  const layer = createLayer(size.width, size.height, { alpha: false });
-  const renderer = await createRenderer(layer.canvas, storyboard, sources);
+  const layers = Array.from({ length: LAYER_COUNT }, () =>
+    createLayer(size.width, size.height, { alpha: false }),
+  );
+  const renderer = await createRenderer(size, storyboard, sources);
   try {
     await encodeVideo(mediabunny, {
-      canvas: layer.canvas,
+      size,
       codec,
-      drawFrame: renderer.drawFrame,
+      async drawFrame(frame) {
+        if (!(await renderer.drawFrame(layers.at(-1), frame))) return null;
+        layers.unshift(layers.pop());
+        return layers[0].canvas;
+      },
       durationSec: storyboard.timeline.durationSec,
       trackBytes,
       signal,
       write: (bytes, position) => host().writeChunk(fromByteArray(bytes), position),
       onFrame(frame, frameCount) {
         if (frame % FRAMES_PER_REPORT !== 0) return;
-        canvas.getContext('2d').drawImage(layer.canvas, 0, 0, canvas.width, canvas.height);
+        canvas.getContext('2d').drawImage(layers[0].canvas, 0, 0, canvas.width, canvas.height);
         host().onProgress(frame / frameCount);
       },
     });
   } finally {
     renderer.release();
-    releaseLayer(layer);
+    layers.forEach(releaseLayer);
   }
   host().onDone();
 }

@@ -20,7 +20,7 @@ export async function previewVideo(storyboard, { canvas, sources, signal, host }
       const timeSec = Math.min(findPositionSec(host().playback), storyboard.timeline.durationSec);
       const frame = Math.floor(timeSec * FRAMES_PER_SEC);
       if (frame === shown) continue;
-      await renderer.drawFrame(frame);
+      await renderer.drawFrame(canvas.getContext('2d', { alpha: false }), frame);
       canvas.dataset.frame = shown = frame;
     }
   } finally {

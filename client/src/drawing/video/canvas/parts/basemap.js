@@ -3,10 +3,6 @@ import { fonts } from '../../../../theme';
 import { findSightIcon, ICON_UNITS } from '../../../map/sightIcons';
 import { drawDot, drawText } from './ink';
 
-/** Round corners are slow to draw, and show only on lines wider than this. */
-const FINE_LINE = 4;
-const SOLID_ICE_Y = 0.985;
-
 const shapesByPaths = new WeakMap();
 
 function buildShape({ paths }, layer) {
@@ -15,7 +11,7 @@ function buildShape({ paths }, layer) {
   return (shapes[layer] ??= new Path2D(paths[layer]));
 }
 
-function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
+function paintTile(ctx, tile, { layer, fill, stroke, width, dash, join }) {
   ctx.save();
   ctx.transform(tile.scale, 0, 0, tile.scale, tile.left, tile.top);
   if (fill) {
@@ -25,7 +21,7 @@ function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
     Object.assign(ctx, {
       strokeStyle: stroke,
       lineWidth: width / tile.scale,
-      lineJoin: width > FINE_LINE ? 'round' : 'bevel',
+      lineJoin: join,
     });
     ctx.setLineDash(dash?.map((length) => length / tile.scale) ?? []);
     ctx.stroke(buildShape(tile, layer));
@@ -33,16 +29,26 @@ function paintTile(ctx, tile, { layer, fill, stroke, width, dash }) {
   ctx.restore();
 }
 
-export function drawBasemap(ctx, { view, tiles, style }) {
+export async function drawBasemap(ctx, view, atlas, style) {
+  await atlas.load(view);
+  const tiles = atlas.tilesIn(view);
+  ctx.save();
+  // The canvas may be larger than the view. A clip is quick only if it ends on whole pixels.
+  const { a: across, d: down } = ctx.getTransform();
+  ctx.beginPath();
+  ctx.rect(
+    0,
+    0,
+    Math.ceil(view.width * across + 1) / across,
+    Math.ceil(view.height * down + 1) / down,
+  );
+  ctx.clip();
   Object.assign(ctx, { fillStyle: style.colors.water, lineCap: 'butt' });
-  ctx.fillRect(0, 0, view.width, view.height);
+  ctx.fill();
   for (const paint of listPaints(style, view.zoom)) {
     for (const tile of tiles) if (tile.paths[paint.layer]) paintTile(ctx, tile, paint);
   }
-  // Antarctica runs on below the edge of the world, which a trip around it brings into view.
-  const iceFrom = toScreen(view, { x: 0, y: SOLID_ICE_Y }).y;
-  ctx.fillStyle = style.colors.glacier ?? style.colors.land;
-  if (iceFrom < view.height) ctx.fillRect(0, iceFrom, view.width, view.height - iceFrom);
+  ctx.restore();
 }
 
 function drawSightIcon(ctx, { sightKind, size }, { x, y }, color) {

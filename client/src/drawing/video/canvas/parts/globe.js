@@ -1,6 +1,6 @@
 // The Earth from orbit, drawn from the same tiles as the flat map.
 import { RADIANS } from '#core/geo';
-import { listPaints, toWorld, unproject } from '#core/map';
+import { findBounds, listPaints, parsePathData, unproject } from '#core/map';
 import { drawDot } from './ink';
 
 export const WHOLE_WORLD = { x: 0.5, y: 0.5, zoom: 3, width: 2048, height: 2048 };
@@ -8,66 +8,83 @@ export const WHOLE_WORLD = { x: 0.5, y: 0.5, zoom: 3, width: 2048, height: 2048 
 const PAINT_IDS = ['coast', 'land', 'desert', 'highland', 'glacier', 'border'];
 /** A longer edge would cut through the sphere, and not follow it. */
 const LONGEST_EDGE = 16;
-const SHORTEST_STEP = 1.2;
+/** The shortest step of a line in points, on this side of the horizon and behind it. */
+const STEPS = { near: 1.2, behind: 6 };
 const SPACE = '#060a1c';
 const STAR = '#ffffff';
 const air = (opacity) => `rgba(132, 190, 255, ${opacity})`;
 const AIR_DEPTH = 0.2;
 const STAR_COUNT = 170;
 
-/** The lines of a tile's path data, as pixels of the whole world, in short steps. */
-function projectLines({ paths, left, top, scale }, { layer, fill }) {
-  return (paths[layer]?.split('M').slice(1) ?? []).map((line) => {
-    const corners = line.split('L').map((pair) => pair.split(' ').map((n) => n * scale));
-    if (fill) corners.push(corners[0]);
-    return corners.flatMap(([x, y], at) => {
-      const [toX, toY] = corners[at + 1] ?? [x, y];
-      const length = Math.ceil(Math.hypot(toX - x, toY - y) / LONGEST_EDGE) || 1;
-      return Array.from({ length }, (_, step) => ({
-        x: left + x + ((toX - x) * step) / length,
-        y: top + y + ((toY - y) * step) / length,
-      }));
-    });
+/**
+ * The lines of a tile's path data on the sphere, in short steps. Each is east, north and up in turn
+ * for its points, as seen from straight above `target`.
+ */
+function projectLines({ paths, left, top, scale }, { layer, fill }, target) {
+  const [sinTarget, cosTarget] = [Math.sin(target.lat * RADIANS), Math.cos(target.lat * RADIANS)];
+
+  function addPixel(line, x, y) {
+    const { lat: mapLat, lon } = unproject({ x: x / WHOLE_WORLD.width, y: y / WHOLE_WORLD.height });
+    // The flat map stops short of the pole, which would leave a hole in Antarctica.
+    const lat = (y >= WHOLE_WORLD.height - 1 ? -90 : mapLat) * RADIANS;
+    const east = (lon - target.lon) * RADIANS;
+    const near = Math.cos(lat) * Math.cos(east);
+    const north = Math.sin(lat) * cosTarget - near * sinTarget;
+    line.push(Math.cos(lat) * Math.sin(east), north, Math.sin(lat) * sinTarget + near * cosTarget);
+  }
+
+  return parsePathData(paths[layer], Boolean(fill)).map((corners) => {
+    const line = [];
+    for (let at = 0; at < corners.length; at += 2) {
+      const across = ((corners[at + 2] ?? corners[at]) - corners[at]) * scale;
+      const down = ((corners[at + 3] ?? corners[at + 1]) - corners[at + 1]) * scale;
+      const steps = Math.ceil(Math.hypot(across, down) / LONGEST_EDGE) || 1;
+      for (let step = 0; step < steps; step += 1) {
+        const x = left + corners[at] * scale + (across * step) / steps;
+        addPixel(line, x, top + corners[at + 1] * scale + (down * step) / steps);
+      }
+    }
+    return line;
   });
 }
 
-/** East, north and up in turn for each pixel, as seen from straight above `target`. */
-function onSphere(pixels, target) {
-  const [sinTarget, cosTarget] = [Math.sin(target.lat * RADIANS), Math.cos(target.lat * RADIANS)];
-  return Float32Array.from(
-    pixels.flatMap((pixel) => {
-      const { lat: mapLat, lon } = unproject(toWorld(WHOLE_WORLD, pixel));
-      // The flat map stops short of the pole, which would leave a hole in Antarctica.
-      const lat = pixel.y >= WHOLE_WORLD.height - 1 ? -90 : mapLat;
-      const [ring, height] = [Math.cos(lat * RADIANS), Math.sin(lat * RADIANS)];
-      const east = (lon - target.lon) * RADIANS;
-      const near = ring * Math.cos(east);
-      const north = height * cosTarget - near * sinTarget;
-      return [ring * Math.sin(east), north, height * sinTarget + near * cosTarget];
-    }),
-  );
-}
-
-/** What lies behind the horizon is drawn on it, which keeps an area's visible part whole. */
-function buildShape(lines, tilt, radius) {
+/**
+ * What lies behind the horizon is drawn on it, which keeps an area's visible part whole. There, and
+ * outside the box that the frame shows, a line takes longer steps.
+ */
+function buildShape(lines, { tilt, radius }, { left, top, right, bottom }) {
   const [sin, cos] = [Math.sin(tilt), Math.cos(tilt)];
-  const isNear = (line, at) => line[at + 2] * cos - line[at + 1] * sin > 0;
+  const longestEdge = (2 * Math.PI * radius * LONGEST_EDGE) / WHOLE_WORLD.width;
   const shape = new Path2D();
   for (const line of lines) {
-    if (!line.some((_, at) => at % 3 === 0 && isNear(line, at))) continue;
-    let [lastX, lastY] = [Infinity, Infinity];
+    const points = [];
+    let [lastX, lastY, step, isSeen] = [Infinity, Infinity, 0, false];
     for (let at = 0; at < line.length; at += 3) {
-      const x = line[at];
-      const y = -(line[at + 1] * cos + line[at + 2] * sin);
-      const scale = isNear(line, at) ? radius : radius / Math.hypot(x, y);
-      if (Math.abs(x * scale - lastX) + Math.abs(y * scale - lastY) < SHORTEST_STEP) continue;
-      lastX = x * scale;
-      lastY = y * scale;
-      if (at === 0) shape.moveTo(lastX, lastY);
-      else shape.lineTo(lastX, lastY);
+      const down = -(line[at + 1] * cos + line[at + 2] * sin);
+      const isNear = line[at + 2] * cos - line[at + 1] * sin > 0;
+      const scale = isNear ? radius : radius / Math.sqrt(line[at] ** 2 + down ** 2);
+      const x = line[at] * scale;
+      const y = down * scale;
+      if (Math.abs(x - lastX) + Math.abs(y - lastY) < step) continue;
+      const outside = Math.max(left - x, x - right, top - y, y - bottom);
+      step = Math.max(isNear ? STEPS.near : STEPS.behind, outside - longestEdge);
+      isSeen ||= isNear;
+      points.push((lastX = x), (lastY = y));
     }
+    if (!isSeen || points.length < 4) continue;
+    shape.moveTo(points[0], points[1]);
+    for (let at = 2; at < points.length; at += 2) shape.lineTo(points[at], points[at + 1]);
   }
   return shape;
+}
+
+/** The box round a canvas, in the units of its present transform. */
+function findCanvasBox(ctx) {
+  const { width, height } = ctx.canvas;
+  const inverse = ctx.getTransform().inverse();
+  return findBounds(
+    [0, width].flatMap((x) => [0, height].map((y) => inverse.transformPoint({ x, y }))),
+  );
 }
 
 function drawSpace(ctx, { width, height }, { tilt }) {
@@ -98,7 +115,7 @@ export function createGlobe(tiles, target, style) {
     .filter(({ id }) => PAINT_IDS.includes(id))
     .map((paint) => ({
       ...paint,
-      lines: tiles.flatMap((tile) => projectLines(tile, paint)).map((l) => onSphere(l, target)),
+      lines: tiles.flatMap((tile) => projectLines(tile, paint, target)),
     }));
 
   return (ctx, frame, globe) => {
@@ -113,7 +130,7 @@ export function createGlobe(tiles, target, style) {
     drawDot(ctx, { x: 0, y: 0 }, radius, style.colors.water);
     for (const { lines, fill, stroke } of paints) {
       Object.assign(ctx, { fillStyle: fill, strokeStyle: stroke, lineWidth: hairline });
-      ctx[fill ? 'fill' : 'stroke'](buildShape(lines, tilt, radius));
+      ctx[fill ? 'fill' : 'stroke'](buildShape(lines, globe, findCanvasBox(ctx)));
     }
     drawAir(ctx, radius);
     ctx.restore();
