@@ -49,8 +49,8 @@ export const ownMapStyles = StyleSheet.create({
     pointerEvents: 'none',
     position: 'absolute',
     top: 0,
-    // Or the browser paints every shape again on each frame of a move.
-    ...Platform.select({ web: { willChange: 'transform' } }),
+    // Or the browser paints every shape and sets every label again on each frame of a move.
+    ...Platform.select({ web: { textRendering: 'geometricPrecision', willChange: 'transform' } }),
   },
   markers: { pointerEvents: 'box-none' },
   marker: { left: -TOUCH_SIZE / 2, position: 'absolute', top: -TOUCH_SIZE / 2 },

@@ -3,19 +3,20 @@ import { tilesCovering } from '#core/map';
 import { atlas } from '../../services/mapPacks';
 import { useNetwork } from '../../stores/network';
 
-const TURN_MS = 12;
+const TURN_MS = 4;
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Loads and cuts a view's tiles in short turns, so that touches are served in between. */
 async function prepareTiles(view) {
   await atlas.load(view);
-  let turnStart = Date.now();
+  // The first turn is a new one too, or it would add to the frame or the touch that asked for it.
+  let turnStart = -Infinity;
   for (const address of tilesCovering(view)) {
-    atlas.tileFor(address);
     if (Date.now() - turnStart > TURN_MS) {
       await nextTurn();
       turnStart = Date.now();
     }
+    atlas.tileFor(address);
   }
   return atlas.tilesIn(view);
 }

@@ -1,7 +1,10 @@
+import pLimit from 'p-limit';
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 
 const FILL = { height: '100%', position: 'absolute', width: '100%' };
+// A map brings dozens of pictures at once, and starting them all in one task would stall it.
+const inTurn = pLimit(6);
 
 async function paint(canvas, uri, signal) {
   const response = await fetch(uri, { signal });
@@ -33,7 +36,7 @@ export function Picture({ uri, contentFit, label, onError }) {
   useEffect(() => {
     const canvas = canvasRef.current;
     const request = new AbortController();
-    paint(canvas, uri, request.signal).then(
+    inTurn(paint, canvas, uri, request.signal).then(
       () => setOutcome('drawn'),
       () => request.signal.aborted || setOutcome('failed'),
     );

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import PropTypes from 'prop-types';
-import { memo } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { nearestCopy, project, toScreen } from '#core/map';
@@ -75,10 +75,20 @@ PhotoButton.propTypes = {
   onPress: PropTypes.func.isRequired,
 };
 
+/** A new view's markers follow its drawing by a frame. Laying out both in one would stall it. */
+function useAfterDrawing(drawn, markers) {
+  const [shown, setShown] = useState({ drawn, markers });
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setShown({ drawn, markers })));
+    return () => cancelAnimationFrame(frame);
+  }, [drawn, markers]);
+  return shown.drawn === drawn ? { drawn, markers } : shown;
+}
+
 /** Pins, photos and icons in the drawn view. They keep their size, so a zoom moves each alone. */
 export function Markers(props) {
-  const { camera, drawn, markers, draftPin, mapStyle } = props;
-  const { onPinPress, onPhotoPress, onLegPress } = props;
+  const { camera, draftPin, mapStyle, onPinPress, onPhotoPress, onLegPress } = props;
+  const { drawn, markers } = useAfterDrawing(props.drawn, props.markers);
   const zoom = useStore(camera, (state) => state.view.zoom);
   const isDrawn = (point) => {
     const { x, y } = toScreen(drawn, point);
