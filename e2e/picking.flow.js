@@ -5,6 +5,7 @@ import { videoBytes } from '../test-support/mediaFiles.js';
 import { inspectPicture, writeEveryFormat } from '../test-support/flows/formats.js';
 import { expect, makePhoto, makePhotos, shoot, signUp, test } from '../test-support/flows/index.js';
 import { chooseFiles, confirmPick, pickPhotos } from '../test-support/flows/picking.js';
+import { openFromMenu } from '../test-support/flows/trips.js';
 
 const UPRIGHT = 'tall, red above blue';
 const ROME = { name: 'rome', localTime: '2025-05-03T10:00:00', lat: 41.8863, lon: 12.4931 };
@@ -179,11 +180,17 @@ test('a file deleted after it was chosen is named, and the rest build', async ({
   expect(await keptPictures(page)).toBe(2);
 });
 
-test('photos show when the first ones are picked without a connection', async ({ page }) => {
+test('a first trip made offline shows its photos, and its traveller on its page', async ({
+  page,
+}) => {
   await signUp(page);
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Pick photos' }).click();
   await pickPhotos(page, await makePhotos(4, ROME));
   await expect(page.getByTestId('asset-tile').locator('canvas')).toHaveCount(4);
   await expect(page.getByTestId('photo-placeholder')).toHaveCount(0);
+
+  await confirmPick(page);
+  await openFromMenu(page, 'Trip page');
+  await expect(page.getByTestId('trip-page')).toContainText('Ana Traveller');
 });

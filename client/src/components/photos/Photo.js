@@ -53,7 +53,7 @@ export function Photo({
     const request = new AbortController();
     const asked = { by: findUri, occasion: latest.current };
     findUri(request.signal)
-      .catch(orLog('Finding a picture', null))
+      .catch((error) => (request.signal.aborted ? null : orLog('Finding a picture', null)(error)))
       .then((address) => request.signal.aborted || setFound({ ...asked, uri: address }));
     return () => request.abort();
   }, [findUri, isWanted, found]);

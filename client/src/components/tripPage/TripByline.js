@@ -2,19 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { useMembers } from '../../stores/members';
+import { useSession } from '../../stores/session';
 import { tripBylineStyles as styles } from '../../styles/tripPage';
 import { text } from '../../theme';
 import { Avatar } from '../account/Avatar';
 import { Touchable } from '../common/Touchable';
 
 /** Who went on the trip. Each leads to their profile. */
-export function TripByline({ tripId }) {
+export function TripByline({ tripId, isMember }) {
   const navigation = useNavigation();
-  const { people } = useMembers(tripId);
+  const user = useSession((session) => session.user);
+  const listed = useMembers(tripId).people?.filter((person) => person.inviteState === 'accepted');
+  // A trip that was made offline has no list yet.
+  const people = listed ?? (isMember && user ? [user] : []);
   return (
     <View style={styles.people}>
       {people
-        ?.filter((person) => person.inviteState === 'accepted' && person.handle)
+        .filter((person) => person.handle)
         .map((person) => (
           <Touchable
             key={person.id}
@@ -31,4 +35,4 @@ export function TripByline({ tripId }) {
   );
 }
 
-TripByline.propTypes = { tripId: PropTypes.string.isRequired };
+TripByline.propTypes = { tripId: PropTypes.string.isRequired, isMember: PropTypes.bool };

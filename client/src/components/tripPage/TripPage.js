@@ -36,7 +36,7 @@ export function TripPage({ route, isMember, isOwner }) {
   const header = (
     <View style={styles.header}>
       <TripPageHeading route={route} isOwner={isOwner} />
-      <TripByline tripId={route.id} />
+      <TripByline tripId={route.id} isMember={isMember} />
       <View role="radiogroup" style={styles.views}>
         <Chip label="Itinerary" selected={!showsPhotos} onPress={() => setShowsPhotos(false)} />
         <Chip label="Photos" selected={showsPhotos} onPress={() => setShowsPhotos(true)} />
