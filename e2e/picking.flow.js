@@ -183,9 +183,7 @@ test('a file deleted after it was chosen is named, and the rest build', async ({
 test('a first trip made offline shows its photos, and its traveller on its page', async ({
   page,
 }) => {
-  await signUp(page);
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Pick photos' }).click();
   await pickPhotos(page, await makePhotos(4, ROME));
   await expect(page.getByTestId('asset-tile').locator('canvas')).toHaveCount(4);
   await expect(page.getByTestId('photo-placeholder')).toHaveCount(0);

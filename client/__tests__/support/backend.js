@@ -13,7 +13,7 @@ export const refusal =
   (status, code = 'refused', message = 'Refused.') =>
   () =>
     Response.json({ error: { code, message } }, { status });
-export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
+export { unreachable } from './network';
 
 export const listing = (trips) => ({ format: TRIP_FORMAT, trips });
 

@@ -8,7 +8,7 @@ import path from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { disk } from '../../__mocks__/expo-file-system/disk';
-import { realFetch } from '../support/network';
+import { realFetch, unreachable } from '../support/network';
 
 const SERVER = path.join(__dirname, '../../../server/src/index.js');
 const storage = require('@react-native-async-storage/async-storage');
@@ -26,7 +26,7 @@ export const library = { pictureJpeg: jest.fn(), forgetAssets: jest.fn(), keptAs
 
 /** `requests` are like "POST /trips/…/edits". `fault(request, send, init)` may answer for one. */
 export const network = { requests: [], fault: null };
-export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
+export { unreachable };
 export const failing = async () => new Response('{}', { status: 500 });
 export const sentLike = (pattern) => network.requests.filter((request) => pattern.test(request));
 
