@@ -99,7 +99,7 @@ export const TINY_MODEL_FILES = {
   'tokenizer_config.json': JSON.stringify({ pad_token: '</s>' }),
   'tokenizer.json': JSON.stringify({
     added_tokens: [],
-    normalizer: { type: 'Lowercase' },
+    normalizer: null,
     pre_tokenizer: { type: 'BertPreTokenizer' },
     post_processor: null,
     decoder: null,

@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { readConfig } from '../../src/config.js';
-import { PROMPTS } from '../../src/services/landmarks/prompts.js';
+import { PROMPT_TEXTS } from '../../src/services/landmarks/prompts.js';
 import { readShippedVectors } from '../../src/services/landmarks/promptVectors.js';
 import {
   createRecognizer,
@@ -43,6 +43,16 @@ describe('with a model in a folder', () => {
     const colors = [...Object.values(TINY_SIGHTS), '#808080'];
     const names = await Promise.all(colors.map(async (color) => nameIn(await jpegOf(color))));
     expect(names).toEqual(['Eiffel Tower', null, 'Colosseum', null]);
+  });
+
+  it.each([
+    ['gives no answer where a sight elsewhere', 'warwick', null],
+    ['still answers where a sight next door', 'elysees', 'Eiffel Tower'],
+  ])('%s fits as well as the landmark', async (_, word, name) => {
+    const tokenizer = JSON.parse(TINY_MODEL_FILES['tokenizer.json']);
+    tokenizer.model.vocab[word] = tokenizer.model.vocab.eiffel;
+    await writeTinyModel(folder, { 'tokenizer.json': JSON.stringify(tokenizer) });
+    expect(await nameIn(await jpegOf(TINY_SIGHTS.eiffel))).toBe(name);
   });
 
   it('reads other formats, transparency, grey and CMYK', async () => {
@@ -124,5 +134,5 @@ it('has a runtime that downloads nothing as it installs', async () => {
 
 it('ships a vector for every prompt (else run scripts/data/landmarkPrompts.js)', async () => {
   const { vectors } = await readShippedVectors();
-  expect(Object.keys(vectors)).toEqual(PROMPTS.map(({ text }) => text));
+  expect(Object.keys(vectors)).toEqual(PROMPT_TEXTS);
 });

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import keyBy from 'lodash/keyBy.js';
+import { distanceKm } from '#core/geo';
 import { listSights } from '#core/places';
+import { STOP_RADIUS_KM } from '#core/route';
+
+const HIGHLIGHT_RANK = 2;
 
 const read = (file) => readFileSync(new URL(`../../../../${file}`, import.meta.url));
 
@@ -16,7 +20,7 @@ function toLandmark(line) {
 }
 
 /**
- * The sights that the model is asked about. `server/data/landmarks.tsv` picks them from the table of
+ * The sights that the model may answer with. `server/data/landmarks.tsv` picks them from the table of
  * sights, and gives the city and any other name by which the model knows each, and the radius within
  * which other landmarks count as its parts.
  */
@@ -25,3 +29,13 @@ export const LANDMARKS = String(read('server/data/landmarks.tsv'))
   .split('\n')
   .slice(1)
   .map(toLandmark);
+
+const isBeside = (a, b) => distanceKm(a, b) <= a.radiusKm + b.radiusKm + STOP_RADIUS_KM;
+
+/**
+ * Each country's other highlights, so that Warwick Castle is not taken for Windsor. One beside a
+ * landmark is left out, since a photo of the landmark may well show it too.
+ */
+export const OTHER_SIGHTS = lesserFirst
+  .filter(({ rank }) => rank <= HIGHLIGHT_RANK)
+  .filter((sight) => !LANDMARKS.some((landmark) => isBeside(landmark, sight)));

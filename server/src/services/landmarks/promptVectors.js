@@ -1,5 +1,6 @@
 // Reading all prompts takes the model minutes, so the default model's vectors ship with the server.
 import { readFile, writeFile } from 'node:fs/promises';
+import mapValues from 'lodash/mapValues.js';
 
 const FILE = new URL('../../../data/landmark-prompts.json', import.meta.url);
 const FORMAT = 1;
@@ -17,18 +18,19 @@ function unpack(text) {
 
 export const readShippedVectors = async () => JSON.parse(await readFile(FILE));
 
-/** A vector for each text: the shipped one where this model made it, else a new one. */
+/** The vectors by text: the shipped one where this model made it, else a new one. */
 export async function loadVectors(model, texts) {
   const { format, fingerprint, vectors } = await readShippedVectors();
   const shipped = format === FORMAT && fingerprint === model.fingerprint ? vectors : {};
   const missing = texts.filter((text) => !shipped[text]);
   const made = missing.length > 0 ? await model.embedTexts(missing) : [];
-  return texts.map((text) => (shipped[text] ? unpack(shipped[text]) : made.shift()));
+  return Object.fromEntries(
+    texts.map((text) => [text, shipped[text] ? unpack(shipped[text]) : made.shift()]),
+  );
 }
 
 export async function shipVectors(model, texts) {
-  const packed = (await loadVectors(model, texts)).map((vector, at) => [texts[at], pack(vector)]);
-  const vectors = Object.fromEntries(packed);
+  const vectors = mapValues(await loadVectors(model, texts), pack);
   const shipped = { format: FORMAT, fingerprint: model.fingerprint, vectors };
   await writeFile(FILE, `${JSON.stringify(shipped, null, 1)}\n`);
 }

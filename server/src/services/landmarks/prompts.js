@@ -1,18 +1,28 @@
 import { feature } from '@rapideditor/country-coder';
+import compact from 'lodash/compact.js';
 import deburr from 'lodash/deburr.js';
 import uniq from 'lodash/uniq.js';
-import { LANDMARKS } from './knownSights.js';
+import { LANDMARKS, OTHER_SIGHTS } from './knownSights.js';
 import { KINDS_OF_STRUCTURE, ORDINARY_THINGS } from './otherThings.js';
 
 // "A clock tower" and "a street in London" are true of Big Ben too, so they count against Big Ben
 // only where they fit better.
 const ALSO_TRUE_PRIOR = -1.5;
+// Among thousands of names, one fits any picture a little by chance.
+const SIGHT_PRIOR = -1;
 
-function makePrompt(subject, { landmark = null, prior = 0 } = {}) {
-  return { text: deburr(`a photo of ${subject}.`), landmark, prior };
+function makePrompt(texts, { landmark = null, prior = 0 } = {}) {
+  return { texts: texts.map(deburr), landmark, prior };
 }
 
-const whereabouts = ({ city, countryCode }) => city ?? feature(countryCode).properties.nameEn;
+const caption = (subject) => `a photo of ${subject}.`;
+
+const nameCountry = (code) => feature(code).properties.nameEn;
+
+const fullName = ({ name, city, countryCode }) =>
+  uniq(compact([name, city?.name, nameCountry(countryCode)])).join(', ');
+
+const whereabouts = ({ city, countryCode }) => city ?? nameCountry(countryCode);
 
 // Without these, any photo that looks like Paris would go to one of the landmarks of Paris.
 const surroundings = (landmark) =>
@@ -21,13 +31,22 @@ const surroundings = (landmark) =>
 // One beach looks much like another, so a beach in the table names stops and places no photo.
 const answerOf = (landmark) => (landmark.name.endsWith(' Beach') ? null : landmark);
 
-/** All that a picture is compared with. `prior` is added to the log-odds of the match. */
+/**
+ * All that a picture is compared with. A prompt's `texts` say one thing in different ways, and its
+ * `prior` is added to the log-odds of the match.
+ */
 export const PROMPTS = [
   ...LANDMARKS.map((landmark) =>
-    makePrompt(`${landmark.name}, ${whereabouts(landmark)}`, { landmark: answerOf(landmark) }),
+    makePrompt([caption(`${landmark.name}, ${whereabouts(landmark)}`), landmark.name], {
+      landmark: answerOf(landmark),
+      prior: SIGHT_PRIOR,
+    }),
   ),
-  ...ORDINARY_THINGS.map((thing) => makePrompt(thing)),
+  ...OTHER_SIGHTS.map((sight) => makePrompt([fullName(sight)], { prior: SIGHT_PRIOR })),
+  ...ORDINARY_THINGS.map((thing) => makePrompt([caption(thing)])),
   ...uniq([...LANDMARKS.map(surroundings), ...KINDS_OF_STRUCTURE]).map((subject) =>
-    makePrompt(subject, { prior: ALSO_TRUE_PRIOR }),
+    makePrompt([caption(subject)], { prior: ALSO_TRUE_PRIOR }),
   ),
 ];
+
+export const PROMPT_TEXTS = uniq(PROMPTS.flatMap(({ texts }) => texts));

@@ -49,7 +49,8 @@ export async function loadSiglip(source, onProgress) {
       const { run, close } = await openTower(runtime, source.folder, tower);
       const vectors = [];
       for (const text of texts) {
-        const { ids } = tokenizer.encode(text);
+        // The models learnt from lower-case text, and SigLIP 2's tokenizer leaves that to its caller.
+        const { ids } = tokenizer.encode(text.toLowerCase());
         vectors.push(
           await run(Int32Array.from({ length: tower.length }, (_, at) => ids[at] ?? padding)),
         );
