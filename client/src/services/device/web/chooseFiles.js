@@ -5,7 +5,7 @@ import { ExpectedError } from '../../../utils/errors';
 import { readEach } from '../readEach';
 import { findShownTime } from '../shownTime';
 import { addChosen, chosenAsset } from './chosenAssets';
-import { openBytes, openFile, UNREACHABLE } from './openFile';
+import { openFile, UNREACHABLE } from './openFile';
 
 const READS_AT_ONCE = 8;
 const TAIL_BYTES = 16 * 1024;
@@ -28,13 +28,13 @@ export function openDialog(attributes) {
 }
 
 /** An id that a renamed copy shares. For speed it hashes only the file's size, start and end. */
-async function contentId(file, head) {
-  const tail = await openBytes(file.slice(-TAIL_BYTES));
+async function contentId({ head, size, read }) {
+  const tail = await read(Math.max(0, size - TAIL_BYTES), TAIL_BYTES);
   const sample = new Uint8Array(head.length + tail.length);
   sample.set(head);
   sample.set(tail, head.length);
   const hash = await crypto.subtle.digest('SHA-256', sample);
-  return `${fromByteArray(new Uint8Array(hash, 0, ID_BYTES))}-${file.size}`;
+  return `${fromByteArray(new Uint8Array(hash, 0, ID_BYTES))}-${size}`;
 }
 
 // Unlike `file.text()`, a FileReader also decodes the UTF-16 that Windows programs save.
@@ -49,7 +49,7 @@ const readText = ({ file }, maxBytes) =>
 async function toAsset({ name, file }, sidecars) {
   const { head, size, read } = await openFile(file);
   const reading = await sidecars.complete(name, await readMedia({ name, size, read }));
-  const localAssetId = await contentId(file, head);
+  const localAssetId = await contentId({ head, size, read });
   return {
     localAssetId,
     kind: reading.kind,
