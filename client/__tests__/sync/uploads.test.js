@@ -88,19 +88,31 @@ test('the gate itself refuses an item that has not been released', async () => {
   expect(sentLike(/media/)).toEqual([]);
 });
 
-test('three go at a time, and the rest go on by themselves after a restart', async () => {
-  network.fault = (request, _send, { signal }) =>
-    request.startsWith('PUT')
-      ? new Promise((_, reject) => signal.addEventListener('abort', reject))
-      : null;
-  await app.startUploads(tripId);
-  await until(() => expect(sentLike(/PUT/)).toHaveLength(3));
-  await until(() => expect(assetsRead()).toHaveLength(5));
-  expect([sentLike(/PUT/).length, app.uploadStates(tripId)]).toEqual([3, times(5, 'uploading')]);
-  network.fault = null;
-  await restart();
-  await untilStates(times(5, 'uploaded'));
-});
+test.each([
+  [5, 'small', JPEG],
+  [3, 'large', new Uint8Array(Buffer.concat([JPEG], 200_000))],
+])(
+  '%i %s pictures go at a time, and the rest go on after a restart',
+  async (count, _size, jpeg) => {
+    await app.addConfirmedItems(tripId, [app.itemOf(ROME)]);
+    await app.syncTrip(tripId);
+    library.pictureJpeg.mockResolvedValue(jpeg);
+    network.fault = (request, _send, { signal }) =>
+      request.startsWith('PUT')
+        ? new Promise((_, reject) => signal.addEventListener('abort', reject))
+        : null;
+    await app.startUploads(tripId);
+    await until(() => expect(sentLike(/PUT/)).toHaveLength(count));
+    await until(() => expect(assetsRead()).toHaveLength(6));
+    expect([sentLike(/PUT/).length, app.uploadStates(tripId)]).toEqual([
+      count,
+      times(6, 'uploading'),
+    ]);
+    network.fault = null;
+    await restart();
+    await untilStates(times(6, 'uploaded'));
+  },
+);
 
 test('a picture is not sent again when only an answer was lost', async () => {
   const lost = new Set();

@@ -10,7 +10,9 @@ import { pictureJpeg } from '../device/pictures';
 
 const REFUSED_FOR_GOOD = [400, 403, 413, 415];
 const READ_RETRIES = { retries: 3, minTimeout: 1000 };
-const SENT_AT_ONCE = 3;
+// Large pictures must leave connections free for edits. A small one's time is mostly the round trip.
+const SENT_AT_ONCE = { inAll: 5, large: 3 };
+const SMALL_BYTES = 200_000;
 const LATE_MS = 5000;
 
 /** A failure that trying again by itself cannot mend. */
@@ -26,7 +28,8 @@ function giveUp(error) {
  * `onLate(waiting)` if the picture is slow to come from the library, and goes on waiting for it.
  */
 export function createUploadGate(confirmedPicks, signal) {
-  const inTurn = pLimit(SENT_AT_ONCE);
+  const inTurn = pLimit(SENT_AT_ONCE.inAll);
+  const amongLarge = pLimit(SENT_AT_ONCE.large);
   // The library reads in order, so a picture's time runs only once those before it are here or late.
   const timeInTurn = pLimit(1);
 
@@ -40,7 +43,8 @@ export function createUploadGate(confirmedPicks, signal) {
     timeInTurn(pTimeout, waiting, { milliseconds: LATE_MS, fallback: () => void onLate(waiting) });
     const body = await reading.catch(giveUp);
     if (!body) throw new NotUploadable('This photo is no longer on this device.');
-    await inTurn(putPicture, tripId, itemId, body, signal).catch((error) => {
+    const send = () => inTurn(putPicture, tripId, itemId, body, signal);
+    await (body.length < SMALL_BYTES ? send() : amongLarge(send)).catch((error) => {
       if (REFUSED_FOR_GOOD.includes(error.status)) giveUp(error);
       throw error;
     });

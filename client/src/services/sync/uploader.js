@@ -11,7 +11,7 @@ import { createUploadLedger } from './uploadLedger';
 import { runUploadRound } from './uploadRound';
 
 // More than are sent at once, so that the next pictures are being shrunk meanwhile.
-const IN_HAND = 6;
+const IN_HAND = 8;
 const BACKOFF = { forever: true, minTimeout: 1000, maxTimeout: 30_000 };
 const SAVE_EVERY_MS = 2000;
 
