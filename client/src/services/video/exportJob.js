@@ -64,7 +64,7 @@ export async function runExport(job) {
       async writeChunk(text, position) {
         if (isOver) return;
         file ??= createVideoFile(userId, route.id);
-        await (await file).write(toByteArray(text), position);
+        await (await file).write(Uint8Array.fromBase64?.(text) ?? toByteArray(text), position);
       },
       onProgress: (share) => onProgress(CHECKING + (1 - CHECKING) * share),
       onDone: () => resolve(),

@@ -5,7 +5,7 @@ import { createLayer, releaseLayer } from './parts/ink';
 import { sizeForScreen } from './previewVideo';
 import { createRenderer } from './renderer';
 
-const FRAMES_PER_REPORT = 15;
+const FRAMES_PER_REPORT = 30;
 /** Frames take turns on these. To draw on one that the encoder still reads, the browser copies it. */
 const LAYER_COUNT = 3;
 
@@ -39,7 +39,9 @@ export async function exportVideo(storyboard, { canvas, sources, signal, host })
       durationSec: storyboard.timeline.durationSec,
       trackBytes,
       signal,
-      write: (bytes, position) => host().writeChunk(fromByteArray(bytes), position),
+      // Where the engine has its own base64, that is many times as fast.
+      write: (bytes, position) =>
+        host().writeChunk(bytes.toBase64?.() ?? fromByteArray(bytes), position),
       onFrame(frame, frameCount) {
         if (frame % FRAMES_PER_REPORT !== 0) return;
         canvas.getContext('2d').drawImage(layers[0].canvas, 0, 0, canvas.width, canvas.height);
