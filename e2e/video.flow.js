@@ -141,7 +141,7 @@ test('check 7: a 4:5 export, made offline, has a 4:5 frame, cuts on the beat and
   await expect
     .poll(() => page.evaluate(() => window.shared))
     .toEqual({
-      name: 'Rome and Florence.mp4',
+      name: 'Rome, Florence and Venice.mp4',
       type: 'video/mp4',
       size: fs.statSync(file).size,
     });
