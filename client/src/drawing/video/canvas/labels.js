@@ -8,7 +8,6 @@ import { boxAround } from './parts/ink';
 
 const PIN_ROOM = 16;
 const ICON_ROOM = 26;
-const LONGEST_NAME = 22;
 
 export function createLabeller({ atlas, camera, frame, vehicles }) {
   const sets = new Map();
@@ -42,9 +41,13 @@ export function createLabeller({ atlas, camera, frame, vehicles }) {
   /** The closing view names the trip's own stops before any town. */
   function inOverview() {
     const { overview, pauses } = camera;
-    const named = uniqBy(pauses, 'label')
-      .filter(({ label }) => label.length <= LONGEST_NAME)
-      .map(({ label, x, y }) => ({ kind: 'city', minZoom: -Infinity, text: label, x, y }));
+    const named = uniqBy(pauses, 'label').map(({ label, x, y }) => ({
+      kind: 'city',
+      minZoom: -Infinity,
+      text: label,
+      x,
+      y,
+    }));
     const points = vehicles.map(({ point }) => point);
     const hidden = [frame.figures, ...boxesAt(overview, points, ICON_ROOM)];
     return setFor('overview', overview, { hidden, named });
