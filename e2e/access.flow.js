@@ -26,7 +26,8 @@ import { openVideoMaker } from '../test-support/flows/video.js';
 
 const LISBON = { lat: 38.7139, lon: -9.1394 };
 
-test.use({ deviceScaleFactor: 1 });
+// On the smallest phone, more has to scroll and targets lie closer together.
+test.use({ viewport: { width: 320, height: 568 }, deviceScaleFactor: 1 });
 test.describe.configure({ mode: 'parallel' });
 
 /** Checks the page once the part with this test id shows. */

@@ -35,7 +35,7 @@ export function Publishing({ route }) {
         <Text style={text.secondary}>{whatStaysInTray(route)}</Text>
       ) : null}
       {award?.magnets.length ? (
-        <ScrollView horizontal>
+        <ScrollView horizontal tabIndex={0}>
           {award.magnets.map((magnet) => (
             <Magnet key={magnet.id} magnet={magnet} size={104} />
           ))}
