@@ -44,7 +44,7 @@ test('uploads that the background cut off are finished on return, with the scree
   network.fault = (request) =>
     request.startsWith('PUT') ? new Promise((resolve) => cutOff.push(resolve)) : undefined;
   await app.startUploads(tripId);
-  await until(() => expect(cutOff).toHaveLength(3));
+  await until(() => expect(cutOff).toHaveLength(4));
   expect(heldTags.size).toBeGreaterThan(0);
 
   // A suspended app hears that its connections were closed only when it runs again.
