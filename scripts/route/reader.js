@@ -1,8 +1,8 @@
-// The thread that reads the files while the route's rules load. Reads are small and it has nothing
+// A thread that reads files while the route's rules load. Reads are small and it has nothing
 // else to do, so blocking ones are the quickest.
 import fs from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
-import { openSidecars, readMedia, withoutLiveClips } from '#core/media';
+import { openSidecars, readMedia } from '#core/media';
 import { describeCause } from './inputError.js';
 
 // Files are read one by one, and most only at their head, so one buffer serves them all.
@@ -38,4 +38,4 @@ for (const { name, path } of workerData.files) {
     read.push({ name, path, size: file.size, reading });
   }).catch((error) => unread.push({ file: name, reason: describeCause(error) }));
 }
-parentPort.postMessage({ read: withoutLiveClips(read), unread: [...unread, ...sidecars.skipped] });
+parentPort.postMessage({ read, unread, unreadSidecars: sidecars.skipped });
