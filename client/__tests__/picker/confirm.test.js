@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { library } from '../../__mocks__/expo-media-library/library';
 import { PhotoPickerScreen } from '../../src/screens/PhotoPickerScreen';
 import { loadDeviceId } from '../../src/services/device/deviceId';
@@ -15,6 +15,7 @@ jest.useFakeTimers();
 const find = (words) => screen.findByText(words, {}, { timeout: 30_000 });
 async function press(words) {
   const element = await find(words);
+  await waitFor(() => expect(element).toBeEnabled());
   await act(async () => fireEvent.press(element));
 }
 

@@ -2,24 +2,14 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import { tilesCovering } from '#core/map';
 import { atlas } from '../../services/mapPacks';
 import { useNetwork } from '../../stores/network';
+import { runInTurns } from '../../utils/runInTurns';
 
-const TURN_MS = 4;
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
-
-/** Loads and cuts a view's tiles in short turns, so that touches are served in between. */
-async function prepareTiles(view) {
-  await atlas.load(view);
-  // The first turn is a new one too, or it would add to the frame or the touch that asked for it.
-  let turnStart = -Infinity;
-  for (const address of tilesCovering(view)) {
-    if (Date.now() - turnStart > TURN_MS) {
-      await nextTurn();
-      turnStart = Date.now();
-    }
-    atlas.tileFor(address);
-  }
+function* cutTiles(view) {
+  for (const address of tilesCovering(view)) yield atlas.tileFor(address);
   return atlas.tilesIn(view);
 }
+
+const prepareTiles = (view) => atlas.load(view).then(() => runInTurns(cutTiles(view)));
 
 /**
  * `{ view, tiles }` for the latest view whose tiles are ready, or null before the first. `view`

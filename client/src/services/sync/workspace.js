@@ -2,9 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import filter from 'lodash/filter';
 import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
-import { buildRoute, editSchema, identifyAsset } from '#core/route';
+import { buildRoute, buildRouteInSlices, editSchema, identifyAsset } from '#core/route';
 import { summarize } from '#core/sharing';
 import { logError, orLog } from '../../utils/errors';
+import { runInTurns } from '../../utils/runInTurns';
 import { forgetPictures, keepPicturesFor } from '../remotePictures';
 import { findLostItems } from './cleanup';
 import { createConfirmedPicks } from './confirmedPicks';
@@ -72,6 +73,10 @@ export function openWorkspace(userId, { isOnline, ...outputs }) {
     await picksLoaded;
     await follower.followSplit(after.trip);
     for (const otherId of edits.map(findReshapedId)) if (otherId) sync(otherId);
+    // Nobody is waiting for a change from elsewhere, so its route is worked out between frames.
+    if (edits.length === 0 && before && after.trip !== before.trip) {
+      await runInTurns(buildRouteInSlices(after.trip), signal);
+    }
     const lost = findLostItems(before?.trip, after.trip, edits);
     if (lost.length === 0) return;
     const freeing = [picks.release(tripId, lost), forgetPictures(userId, tripId, lost)];

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { toScreen, toWorld, worldPixels } from '../projection.js';
 
 // A tile's address is `{ z, x, y }`, with 2^z tiles each way. Data exists on the levels below.
@@ -74,10 +75,13 @@ export function tilesCovering(view) {
  * @param {Point[]} points
  */
 export function packsAround(points) {
+  // A long route has thousands of points, and those of one tile need the same packs.
+  const count = 2 ** DATA_LEVELS.at(-1).z;
+  const apart = uniqBy(points, ({ x, y }) => Math.floor(x * count) * count + Math.floor(y * count));
   const names = new Set();
   for (const { z } of DATA_LEVELS) {
     const steps = [-1 / 2 ** z, 1 / 2 ** z];
-    for (const { x, y } of points) {
+    for (const { x, y } of apart) {
       for (const east of steps) {
         for (const south of steps) names.add(findPack(tileAt({ x: x + east, y: y + south }, z)));
       }
