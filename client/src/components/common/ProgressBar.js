@@ -7,7 +7,12 @@ import { progressBarStyles as styles } from '../../styles/common';
 export function ProgressBar({ label, progress }) {
   return (
     <View style={styles.track}>
-      <PaperProgressBar aria-label={label} aria-valuenow={Math.round(100 * progress)} animatedValue={progress} style={styles.track} />
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(100 * progress)}
+        animatedValue={progress}
+        style={styles.track}
+      />
     </View>
   );
 }
