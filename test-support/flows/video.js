@@ -27,9 +27,13 @@ export async function seekPreview(page, share) {
 
 export async function exportVideo(page) {
   await button(page, 'Export').click();
-  const failure = page.getByTestId('export-failure');
-  await page.getByTestId('finished-video').or(failure).waitFor({ timeout: 480_000 });
-  expect(await failure.allTextContents()).toEqual([]);
+  // A locator looks only twice a second, which would count against the export in its benchmark.
+  await page.waitForFunction(
+    () => document.querySelector('[data-testid=finished-video], [data-testid=export-failure]'),
+    null,
+    { polling: 20, timeout: 480_000 },
+  );
+  expect(await page.getByTestId('export-failure').allTextContents()).toEqual([]);
 }
 
 export async function downloadVideo(page, file) {

@@ -7,6 +7,11 @@ const CODECS = ['avc1.640028', 'avc1.4d0028', 'avc1.42e028'];
 /** 16 Mbit/s at 1080 × 1920. Half of that smears the moving map. */
 const BITS_PER_PIXEL_SEC = 7.7;
 const CHUNK_BYTES = 2 ** 19;
+const FRAME_SEC = 1 / FRAMES_PER_SEC;
+/** Drawing runs a few pictures ahead, so that it goes on while the encoder repeats a still one. */
+const QUEUE = { highWaterMark: 4, size: ({ isNew }) => Number(isNew) };
+/** Those in the queue, the five that the encoder takes in, and the one that is being drawn. */
+export const PICTURES_AT_ONCE = QUEUE.highWaterMark + 6;
 
 const chooseBitrate = ({ width, height }) => Math.round(width * height * BITS_PER_PIXEL_SEC);
 
@@ -70,30 +75,37 @@ export async function encodeVideo(mediabunny, job) {
   output.addVideoTrack(video, { frameRate: FRAMES_PER_SEC, maximumPacketCount: frameCount });
   output.addAudioTrack(audio, { maximumPacketCount: packets.length });
 
-  let picture = null;
+  /** The picture that is being encoded, then those that wait their turn. */
+  const pictures = [];
+  let [drawn, sent] = [0, 0];
+
+  async function draw(frames) {
+    const canvas = await drawFrame(drawn);
+    if (canvas) pictures.push(new VideoSample(canvas, { timestamp: 0, duration: FRAME_SEC }));
+    frames.enqueue({ frame: drawn, isNew: Boolean(canvas) });
+    if (++drawn === frameCount) frames.close();
+    // The encoder takes its next frame only between tasks, and should work while one is drawn.
+    if (canvas) await globalThis.scheduler?.postTask(noop);
+  }
+
+  async function encode({ frame, isNew }) {
+    signal.throwIfAborted();
+    if (isNew && frame > 0) pictures.shift().close();
+    pictures[0].setTimestamp(frame / FRAMES_PER_SEC);
+    await video.add(pictures[0]);
+    const due = Math.ceil((packets.length * (frame + 1)) / frameCount);
+    for (; sent < due; sent += 1) await audio.add(packets[sent], { decoderConfig });
+    onFrame(frame, frameCount);
+  }
+
   try {
     await output.start();
-    let sent = 0;
-    for (let frame = 0; frame < frameCount; frame += 1) {
-      signal.throwIfAborted();
-      const canvas = await drawFrame(frame);
-      if (canvas) {
-        picture?.close();
-        picture = new VideoSample(canvas, { timestamp: 0, duration: 1 / FRAMES_PER_SEC });
-      }
-      picture.setTimestamp(frame / FRAMES_PER_SEC);
-      await video.add(picture);
-      const due = Math.ceil((packets.length * (frame + 1)) / frameCount);
-      for (; sent < due; sent += 1) await audio.add(packets[sent], { decoderConfig });
-      onFrame(frame, frameCount);
-      // The encoder takes its next frame only between tasks, and should work while one is drawn.
-      if (canvas) await globalThis.scheduler?.postTask(noop);
-    }
+    await new ReadableStream({ pull: draw }, QUEUE).pipeTo(new WritableStream({ write: encode }));
     await output.finalize();
   } catch (error) {
     await output.cancel().catch(orLog('Cancelling the encoder'));
     throw error;
   } finally {
-    picture?.close();
+    for (const picture of pictures) picture.close();
   }
 }

@@ -1,13 +1,11 @@
 import { fromByteArray } from 'base64-js';
 import { VIDEO_FORMATS } from '#core/video';
-import { chooseCodec, encodeVideo } from './encode';
+import { chooseCodec, encodeVideo, PICTURES_AT_ONCE } from './encode';
 import { createLayer, releaseLayer } from './parts/ink';
 import { sizeForScreen } from './previewVideo';
 import { createRenderer } from './renderer';
 
 const FRAMES_PER_REPORT = 30;
-/** Frames take turns on these. To draw on one that the encoder still reads, the browser copies it. */
-const LAYER_COUNT = 3;
 
 /** Draws and encodes every frame off screen, and shows one now and then. */
 export async function exportVideo(storyboard, { canvas, sources, signal, host }) {
@@ -23,7 +21,8 @@ export async function exportVideo(storyboard, { canvas, sources, signal, host })
   });
 
   sizeForScreen(canvas, storyboard.aspect);
-  const layers = Array.from({ length: LAYER_COUNT }, () =>
+  // Frames take turns on these. To draw on one that the encoder still reads, the browser copies it.
+  const layers = Array.from({ length: PICTURES_AT_ONCE }, () =>
     createLayer(size.width, size.height, { alpha: false }),
   );
   const renderer = await createRenderer(size, storyboard, sources);
