@@ -3,15 +3,19 @@ import fs from 'node:fs';
 import countBy from 'lodash/countBy.js';
 import partition from 'lodash/partition.js';
 
-const SAMPLE_BYTES = 16 * 1024;
-const sample = new Uint8Array(SAMPLE_BYTES);
+// The tags at a file's start can differ in one byte. Pixels that differ do so throughout.
+const SAMPLES = [
+  { share: 0, bytes: new Uint8Array(16 * 1024) },
+  { share: 0.5, bytes: new Uint8Array(4 * 1024) },
+  { share: 1, bytes: new Uint8Array(4 * 1024) },
+];
 
 function sampleHash({ path, size }) {
   const descriptor = fs.openSync(path);
   const hash = createHash('sha1');
-  for (const share of [0, 0.5, 1]) {
-    const position = Math.floor(Math.max(0, size - SAMPLE_BYTES) * share);
-    hash.update(sample.subarray(0, fs.readSync(descriptor, sample, { position })));
+  for (const { share, bytes } of SAMPLES) {
+    const position = Math.floor(Math.max(0, size - bytes.length) * share);
+    hash.update(bytes.subarray(0, fs.readSync(descriptor, bytes, { position })));
   }
   fs.closeSync(descriptor);
   return hash.digest('hex');
@@ -27,14 +31,15 @@ export function withoutCopies(files) {
   const [dated, undated] = partition(files, readTime);
   const likeness = (file) => `${file.size} ${readTime(file)}`;
   const counts = countBy(dated, likeness);
-  const sizeCounts = countBy(files, 'size');
+  const ordered = [...dated, ...undated];
+  const firstBySize = new Map(ordered.toReversed().map((file) => [file.size, file]));
   const looseSizes = new Set(
-    undated.map(({ size }) => size).filter((size) => sizeCounts[size] > 1),
+    undated.filter((file) => firstBySize.get(file.size) !== file).map(({ size }) => size),
   );
 
   const firsts = new Map();
   const originals = new Map();
-  for (const file of [...dated, ...undated]) {
+  for (const file of ordered) {
     if (!(counts[likeness(file)] > 1) && !looseSizes.has(file.size)) continue;
     const content = `${file.size} ${sampleHash(file)}`;
     const original = firsts

@@ -10,17 +10,22 @@ const gazetteer = await loadGazetteer();
 function numbered(items) {
   return [...items]
     .sort((a, b) => (a.id > b.id) - (a.id < b.id))
-    .map((item, at) => ({ ...item, tripItemId: `i${String(at).padStart(5, '0')}` }));
+    .map((item, at) => ({
+      tripItemId: `i${String(at).padStart(5, '0')}`,
+      localAssetId: item.id,
+      name: item.id,
+      ...item,
+    }));
 }
 
 function assembleTrip(items, { zoneAt, describe }) {
   const now = Date.now();
   const byMember = new Map();
-  for (const { id, tripItemId, addedBy, ...reading } of items) {
-    const member = addedBy ?? OWNER;
+  for (const item of items) {
+    const member = item.addedBy ?? OWNER;
     if (!byMember.has(member)) byMember.set(member, []);
-    const context = { id: tripItemId, deviceId: member, now, zoneAt };
-    byMember.get(member).push(createItem({ ...reading, localAssetId: id, name: id }, context));
+    const context = { id: item.tripItemId, deviceId: member, now, zoneAt };
+    byMember.get(member).push(createItem(item, context));
   }
   let trip = applyEdit(null, { type: 'createTrip', tripId: 'trip', status: 'draft' }, OWNER);
   for (const [member, added] of byMember) {

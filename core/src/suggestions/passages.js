@@ -57,7 +57,6 @@ export function* listPassages(trip, visits, terrain) {
     const ends = findEnds(from, to);
     const isCharted = from.landmass !== null && to.landmass !== null;
     return {
-      ...(ends && measure(ends)),
       leg,
       order,
       from,
@@ -68,6 +67,7 @@ export function* listPassages(trip, visits, terrain) {
       leavesAtSea: atSea[order],
       endsAtSea: atSea[order + 1],
       crossesSea: isCharted ? leg.crossesSea : !terrain.hasLandRoute(from, to),
+      ...(ends && measure(ends)),
     };
   }
   return yield* mapInSlices(buildRoute(trip).legs, toPassage, SHORT_SLICE);

@@ -39,6 +39,8 @@ const PRIOR = {
 };
 const ZONE_HOURS = 14;
 
+const findDay = (slot) => Math.floor(slot / SLOTS_PER_DAY);
+
 function findPrior(minutes, dayCount) {
   const isZoneApart = Math.abs(minutes) <= ZONE_HOURS * 60;
   if (Math.abs(minutes) <= DRIFT_MINUTES) return PRIOR.right / ((2 * DRIFT_MINUTES) / SLOT_MINUTES);
@@ -77,42 +79,45 @@ function roundShift(minutes, zoneMinutes) {
   return rounded?.[0] ?? minutes;
 }
 
-/** A function that says how much likelier than chance a shot is, shifted by some minutes. */
-function rateShot({ slot, position }, { odds, nearest, locate }) {
-  // Many slots in a row have one witness.
-  let witness = null;
-  let isSameSpot = false;
-  return (minutes) => {
-    const shifted = slot + minutes / SLOT_MINUTES;
-    const at = locate(shifted);
-    const alone = SHARE_ALONE * busynessAt(shifted);
-    if (at < 0) return alone * EMPTY_DAY_ODDS;
-    if (!position) return alone + odds[at];
-    if (odds[at] <= alone) return alone;
-    if (nearest[at] !== witness) {
-      witness = nearest[at];
-      isSameSpot = distanceKm(position, witness) <= SAME_SPOT_KM;
+/** Adds to each shift's score the logarithm of how much likelier than chance it makes a shot. */
+function addShot(scores, shifts, { slot, position, weight }, timeline) {
+  const { witnesses, dayStarts, odds, nearest } = timeline;
+  // Many shifts in a row fall on one day, and have one witness.
+  let [day, dayStart, witness, isSameSpot] = [NaN, -1, -1, false];
+  for (let order = 0; order < shifts.length; order++) {
+    const shifted = slot + shifts[order] / SLOT_MINUTES;
+    if (findDay(shifted) !== day) {
+      day = findDay(shifted);
+      dayStart = dayStarts.get(day) ?? -1;
     }
-    return isSameSpot ? alone + odds[at] * SAME_SPOT_ODDS : alone;
-  };
+    const inDay = shifted - day * SLOTS_PER_DAY;
+    const at = dayStart + inDay;
+    let rate = SHARE_ALONE * busynessAt(inDay);
+    if (dayStart < 0) rate *= EMPTY_DAY_ODDS;
+    else if (!position) rate += odds[at];
+    else if (odds[at] > rate) {
+      if (nearest[at] !== witness) {
+        witness = nearest[at];
+        isSameSpot = distanceKm(position, witnesses[witness]) <= SAME_SPOT_KM;
+      }
+      if (isSameSpot) rate += odds[at] * SAME_SPOT_ODDS;
+    }
+    scores[order] += weight * Math.log(rate);
+  }
+  return scores;
 }
 
 /** The logarithm of each shift's chance. A long trip has a million pairs of a shift and a shot. */
 function* scoreShifts(shifts, shots, timeline) {
-  const scores = shifts.map((minutes) => Math.log(findPrior(minutes, timeline.days.length)));
-  function add(shot) {
-    const rate = rateShot(shot, timeline);
-    for (let at = 0; at < shifts.length; at++)
-      scores[at] += shot.weight * Math.log(rate(shifts[at]));
-  }
-  yield* eachInSlices(shots, add, 1);
+  const scores = shifts.map((minutes) => Math.log(findPrior(minutes, timeline.dayStarts.size)));
+  yield* eachInSlices(shots, (shot) => addShot(scores, shifts, shot, timeline), 1);
   return scores;
 }
 
 /** The shifts worth weighing: next to none, and those that put the middle shot on the timeline. */
 function* listShifts(shots, timeline) {
   const middle = shots[shots.length >> 1].slot;
-  let shifts = timeline.slots.map((slot) => (slot - middle) * SLOT_MINUTES);
+  let shifts = Array.from(timeline.slots, (slot) => (slot - middle) * SLOT_MINUTES);
   if (shots.length > SIFTING.shots && shifts.length > SIFTING.kept) {
     const rough = yield* scoreShifts(shifts, spread(shots, SIFTING.shots), timeline);
     const bar = new Float64Array(rough).sort()[rough.length - SIFTING.kept];
@@ -128,7 +133,7 @@ function* listShifts(shots, timeline) {
  * @param {object} timeline From `buildTimeline`.
  */
 export function* fitClock(photos, timeline) {
-  const { witnesses, locate } = timeline;
+  const { witnesses, dayStarts } = timeline;
   const shots = sampleShots(photos);
   if (shots.length < SHOTS.fewest) return null;
 
@@ -139,7 +144,7 @@ export function* fitClock(photos, timeline) {
   if (Math.abs(best.minutes) < SMALLEST_MINUTES) return null;
 
   const isOnTrip = shots.some(({ slot }) =>
-    [-1, 0, 1].some((day) => locate(slot + day * SLOTS_PER_DAY) >= 0),
+    [-1, 0, 1].some((day) => dayStarts.has(findDay(slot) + day)),
   );
   const usedAlone =
     Math.log(PRIOR.rightButUsedAlone) +
@@ -152,7 +157,7 @@ export function* fitClock(photos, timeline) {
   if (support < SURE * total) return null;
 
   // A clock that was put right on the way has photos that no one shift suits.
-  const suits = (minutes) => (shot) => rateShot(shot, timeline)(minutes) > 1;
+  const suits = (minutes) => (shot) => addShot([0], [minutes], shot, timeline)[0] > 0;
   const spoilt = shots.filter((shot) => suits(0)(shot) && !suits(best.minutes)(shot));
   const suited = shots.filter(suits(best.minutes));
   if (suited.length < shots.length / 2 || spoilt.length > shots.length / 5) return null;
