@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useNetwork } from '../../stores/network';
 import { isRefusal } from '../../stores/remote';
 
-export const WATCH_MS = 4000;
+const WATCH_MS = 4000;
 
 /**
  * Reads a remote query again when its screen comes back into view, and every few seconds while it
