@@ -5,7 +5,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { CLIENT, ERRORS_ONLY, expo } from '../setup/expo.js';
-import { HAS_HERMES, runScript } from '../setup/hermes.js';
+import { HAS_HERMES, runBundle } from '../setup/hermes.js';
 
 const PLATFORMS = ['ios', 'android'];
 const BUNDLE = 'main.jsbundle';
@@ -45,9 +45,10 @@ function checkRefusal(folder) {
 function checkLoading(folder, platform) {
   const bundle = path.join(exportRelease(folder, platform), BUNDLE);
   if (!HAS_HERMES) return console.log(`Hermes does not run here: ${platform} was only bundled.`);
-  const parts = [NATIVE_SIDE, bundle].map((file) => fs.readFileSync(file, 'utf8'));
-  fs.writeFileSync(bundle, [...parts, REPORT].join('\n'));
-  const printed = runScript(bundle);
+  const printed = runBundle(bundle, {
+    before: fs.readFileSync(NATIVE_SIDE, 'utf8'),
+    after: REPORT,
+  });
   assert.ok(printed.includes(LOADED), `${platform} fails on Hermes:\n${printed}`);
   return console.log(`The ${platform} bundle loads on Hermes.`);
 }
