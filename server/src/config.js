@@ -20,7 +20,7 @@ const settingsSchema = z
     LANDMARK_MODEL: z
       .string()
       .regex(/^\w[\w.-]*\/\w[\w.-]*$/, 'must be a name such as owner/model')
-      .default('google/siglip2-base-patch16-256'),
+      .default('google/siglip2-large-patch16-256'),
     LANDMARK_MODEL_DIR: z.string().optional(),
     HF_ENDPOINT: z.url().default('https://huggingface.co'),
     OIDC_ISSUER: z.url().optional(),

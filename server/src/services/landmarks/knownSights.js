@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import keyBy from 'lodash/keyBy.js';
 import { distanceKm } from '#core/geo';
 import { listSights } from '#core/places';
-import { STOP_RADIUS_KM } from '#core/route';
 
 const HIGHLIGHT_RANK = 2;
 
@@ -30,12 +29,12 @@ export const LANDMARKS = String(read('server/data/landmarks.tsv'))
   .slice(1)
   .map(toLandmark);
 
-const isBeside = (a, b) => distanceKm(a, b) <= a.radiusKm + b.radiusKm + STOP_RADIUS_KM;
+const touches = (a, b) => distanceKm(a, b) <= a.radiusKm + b.radiusKm;
 
 /**
- * Each country's other highlights, so that Warwick Castle is not taken for Windsor. One beside a
+ * Each country's other highlights, so that Warwick Castle is not taken for Windsor. One that touches a
  * landmark is left out, since a photo of the landmark may well show it too.
  */
 export const OTHER_SIGHTS = lesserFirst
   .filter(({ rank }) => rank <= HIGHLIGHT_RANK)
-  .filter((sight) => !LANDMARKS.some((landmark) => isBeside(landmark, sight)));
+  .filter((sight) => !LANDMARKS.some((landmark) => touches(landmark, sight)));

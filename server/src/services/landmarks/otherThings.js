@@ -23,7 +23,8 @@ const TOWN = `a street, a narrow alley, a busy shopping street, a street at nigh
   a pedestrian crossing, a town square, a city skyline, a harbour, a house, colourful houses,
   an apartment building, an office building`;
 
-const STRUCTURES = `a pier, a skyscraper, a modern building, an old building, a hotel, a town hall, a government building, a university, a theatre, a museum,
+const STRUCTURES = `a pier, a skyscraper, a modern building, an old building, a hotel,
+  a town hall, a government building, a university, a theatre, a museum,
   a train station, a stadium, a theme park, a ferris wheel, a church, a gothic cathedral,
   a baroque church, an orthodox church, a church interior, a monastery, a mosque, a buddhist temple,
   a hindu temple, a japanese shrine, a pagoda, a castle, a japanese castle, a fortress, a palace,
@@ -32,11 +33,11 @@ const STRUCTURES = `a pier, a skyscraper, a modern building, an old building, a 
   a tower, a clock tower, a tv tower, a radio mast, an electricity pylon, a lighthouse, a windmill,
   a bridge, a stone bridge, a suspension bridge, a dam`;
 
-const entriesOf = (list) => list.split(/,\s+/);
+const splitList = (list) => list.split(/,\s+/);
 
-export const ORDINARY_THINGS = [
-  ...[EVERYDAY, SCENERY, TOWN].flatMap(entriesOf),
-  ...entriesOf(COASTS).map((coast) => `a beach in ${coast}`),
+export const EVERYDAY_THINGS = splitList(EVERYDAY);
+
+export const KINDS_OF_PLACE = [
+  ...[SCENERY, TOWN, STRUCTURES].flatMap(splitList),
+  ...splitList(COASTS).map((coast) => `a beach in ${coast}`),
 ];
-
-export const KINDS_OF_STRUCTURE = entriesOf(STRUCTURES);

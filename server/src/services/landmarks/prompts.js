@@ -3,7 +3,7 @@ import compact from 'lodash/compact.js';
 import deburr from 'lodash/deburr.js';
 import uniq from 'lodash/uniq.js';
 import { LANDMARKS, OTHER_SIGHTS } from './knownSights.js';
-import { KINDS_OF_STRUCTURE, ORDINARY_THINGS } from './otherThings.js';
+import { EVERYDAY_THINGS, KINDS_OF_PLACE } from './otherThings.js';
 
 // "A clock tower" and "a street in London" are true of Big Ben too, so they count against Big Ben
 // only where they fit better.
@@ -43,8 +43,8 @@ export const PROMPTS = [
     }),
   ),
   ...OTHER_SIGHTS.map((sight) => makePrompt([fullName(sight)], { prior: SIGHT_PRIOR })),
-  ...ORDINARY_THINGS.map((thing) => makePrompt([caption(thing)])),
-  ...uniq([...LANDMARKS.map(surroundings), ...KINDS_OF_STRUCTURE]).map((subject) =>
+  ...EVERYDAY_THINGS.map((thing) => makePrompt([caption(thing)])),
+  ...uniq([...LANDMARKS.map(surroundings), ...KINDS_OF_PLACE]).map((subject) =>
     makePrompt([caption(subject)], { prior: ALSO_TRUE_PRIOR }),
   ),
 ];
