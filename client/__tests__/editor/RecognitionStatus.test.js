@@ -27,6 +27,7 @@ beforeEach(() => {
 });
 
 it.each([
+  [{ status: 'not_loaded' }, /^Getting ready to recognize landmarks\. Some photos/],
   [{ status: 'downloading', progress: 0.428 }, /^Getting ready to recognize landmarks: 42%/],
   [{ status: 'ready' }, 'Looking for landmarks in 2 photos…'],
   [{ status: 'unavailable' }, /cannot be recognized right now. You can place these/],

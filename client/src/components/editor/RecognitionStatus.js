@@ -14,8 +14,9 @@ const awaitsPlace = ({ placement, takenAt }) =>
 function describeWork({ status, progress, movable } = {}, hasTray) {
   if (!movable) return null;
   if (status === 'ready') return `Looking for landmarks in ${formatCount(movable, 'photo')}…`;
-  if (status === 'downloading') {
-    return `Getting ready to recognize landmarks: ${Math.floor(100 * progress)}%. Some photos may then place themselves.`;
+  if (['not_loaded', 'downloading'].includes(status)) {
+    const share = progress === undefined ? '' : `: ${Math.floor(100 * progress)}%`;
+    return `Getting ready to recognize landmarks${share}. Some photos may then place themselves.`;
   }
   // Where time has placed every photo, the traveller has nothing to wait for.
   if (status === 'unavailable' && hasTray) {
