@@ -78,6 +78,7 @@ export async function encodeVideo(mediabunny, job) {
   /** The picture that is being encoded, then those that wait their turn. */
   const pictures = [];
   let [drawn, sent] = [0, 0];
+  let drawing;
 
   async function draw(frames) {
     const canvas = await drawFrame(drawn);
@@ -100,12 +101,15 @@ export async function encodeVideo(mediabunny, job) {
 
   try {
     await output.start();
-    await new ReadableStream({ pull: draw }, QUEUE).pipeTo(new WritableStream({ write: encode }));
+    const pull = (frames) => (drawing = draw(frames));
+    await new ReadableStream({ pull }, QUEUE).pipeTo(new WritableStream({ write: encode }));
     await output.finalize();
   } catch (error) {
     await output.cancel().catch(orLog('Cancelling the encoder'));
     throw error;
   } finally {
+    // A stream that is broken off does not wait for the frame that is being drawn.
+    await Promise.allSettled([drawing]);
     for (const picture of pictures) picture.close();
   }
 }

@@ -21,11 +21,11 @@ export async function exportVideo(storyboard, { canvas, sources, signal, host })
   });
 
   sizeForScreen(canvas, storyboard.aspect);
+  const renderer = await createRenderer(size, storyboard, sources);
   // Frames take turns on these. To draw on one that the encoder still reads, the browser copies it.
   const layers = Array.from({ length: PICTURES_AT_ONCE }, () =>
     createLayer(size.width, size.height, { alpha: false }),
   );
-  const renderer = await createRenderer(size, storyboard, sources);
   try {
     await encodeVideo(mediabunny, {
       size,
